@@ -1,0 +1,5 @@
+import type {TcpService} from '@/services/TcpService';
+
+export function createNodeTcp(): TcpService {
+  return {};
+}

@@ -1,0 +1,8 @@
+import type {IncomingMessage, ServerResponse} from 'node:http';
+
+export function handleWeatherRequest(
+  _request: IncomingMessage,
+  response: ServerResponse,
+): void {
+  response.writeHead(404).end();
+}

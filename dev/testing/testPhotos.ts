@@ -1,0 +1,13 @@
+import type {CameraService} from '@/services/CameraService';
+import type {FileService} from '@/services/FileService';
+import type {PhotoLibraryService} from '@/services/PhotoLibraryService';
+
+export function createTestCamera(_files: FileService): CameraService {
+  return {};
+}
+
+export function createTestPhotoLibrary(
+  _files: FileService,
+): PhotoLibraryService {
+  return {};
+}

@@ -1,0 +1,66 @@
+/* eslint-env node */
+const path = require('node:path');
+
+const HtmlWebpackPlugin = require('html-webpack-plugin');
+const webpack = require('webpack');
+
+const projectDirectory = path.resolve(__dirname, '..');
+
+module.exports = {
+  mode: 'development',
+  devtool: false,
+  context: projectDirectory,
+  entry: './dev/preview/index.ts',
+  output: {publicPath: '/'},
+  cache: {
+    type: 'filesystem',
+    cacheDirectory: path.join(projectDirectory, '.cache/webpack'),
+    buildDependencies: {
+      config: [__filename, path.join(projectDirectory, 'babel.config.js')],
+    },
+  },
+  watchOptions: {ignored: /node_modules/},
+  resolve: {
+    alias: {'react-native$': 'react-native-web'},
+    extensions: ['.web.js', '.ts', '.tsx', '.js', '.json'],
+  },
+  module: {
+    // CanvasKit requires Node modules in a branch that a browser never runs.
+    noParse: /canvaskit\.js$/,
+    rules: [
+      {test: /\.m?js$/, resolve: {fullySpecified: false}},
+      {test: /\.tsx?$/, exclude: /node_modules/, loader: 'babel-loader'},
+      {
+        // This library is published with untranspiled JSX.
+        test: /react-native-css-interop.*doctor\.js$/,
+        loader: 'babel-loader',
+        options: {
+          configFile: false,
+          plugins: ['@babel/plugin-transform-react-jsx'],
+        },
+      },
+      {
+        test: /\.css$/,
+        use: [
+          'style-loader',
+          'css-loader',
+          {
+            loader: 'postcss-loader',
+            options: {postcssOptions: {plugins: ['tailwindcss']}},
+          },
+        ],
+      },
+      {test: /\.(otf|png)$/, type: 'asset/resource'},
+    ],
+  },
+  plugins: [
+    new HtmlWebpackPlugin({template: './dev/preview/index.html'}),
+    new webpack.DefinePlugin({
+      __DEV__: 'true',
+      'process.env': '({NODE_ENV: "development"})',
+    }),
+  ],
+  optimization: {nodeEnv: false},
+  stats: 'errors-warnings',
+  infrastructureLogging: {level: 'warn'},
+};

@@ -1,0 +1,97 @@
+import type {Locator, Page} from '@playwright/test';
+import {expect, test as baseTest} from '@playwright/test';
+
+import type {PhoneState} from '../../dev/standIns/Simulator';
+
+export {expect};
+
+export async function openApp(page: Page): Promise<void> {
+  await page.goto('/?phone');
+  await page.getByRole('heading').first().waitFor({timeout: 90_000});
+}
+
+/** Each test starts on the Projects screen of a new, empty phone, and fails on an uncaught error. */
+export const test = baseTest.extend({
+  page: async ({page}, runTest) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    await openApp(page);
+    await runTest(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export function getButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return scope.getByRole('button', {name, exact: true});
+}
+
+/** Screens below the top one stay mounted, so text is looked up among visible elements only. */
+export function getText(scope: Page | Locator, text: string | RegExp): Locator {
+  return scope.getByText(text, {exact: true}).filter({visible: true});
+}
+
+export function getField(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return scope.getByRole('textbox', {name, exact: true});
+}
+
+/** Creates a project and leaves its map open. */
+export async function createProject(page: Page, name: string): Promise<void> {
+  await getButton(page, 'New project').click();
+  await getField(page, 'Project name').fill(name);
+  await getButton(page, 'Create').click();
+  await getButton(page, 'Back').waitFor();
+}
+
+export async function openProject(page: Page, name: string): Promise<void> {
+  await getButton(page, `Open ${name}`).click();
+  await getButton(page, 'Back').waitFor();
+}
+
+export async function loadSampleProject(page: Page): Promise<void> {
+  await page.evaluate(() =>
+    localStorage.setItem('pendingSeeds', '["sampleProject"]'),
+  );
+  await openApp(page);
+}
+
+export async function updatePhone(
+  page: Page,
+  changes: Partial<PhoneState>,
+): Promise<void> {
+  await page.evaluate(state => window.simulator.phone.update(state), changes);
+}
+
+/** Presses `button` and answers the file picker that it opens. */
+export async function pickFiles(
+  page: Page,
+  button: Locator,
+  paths: string[],
+): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button.click(),
+  ]);
+  await chooser.setFiles(paths);
+}
+
+/** Presses `button` and returns the path of the file that it gives to the share sheet. */
+export async function receiveSharedFile(
+  page: Page,
+  button: Locator,
+): Promise<string> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button.click(),
+  ]);
+  const path = test
+    .info()
+    .outputPath(crypto.randomUUID(), download.suggestedFilename());
+  await download.saveAs(path);
+  return path;
+}

@@ -1,0 +1,53 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'nativewind',
+  'lucide-react-native',
+  'standard-navigation',
+  'shpjs',
+  'but-unzip',
+  'parsedbf',
+  'uuid',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  transform: {
+    '\\.[cm]?[jt]sx?$': 'babel-jest',
+    '\\.(otf|png|css)$':
+      '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'domain',
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+    },
+    {
+      ...sharedConfig,
+      displayName: 'components',
+      testMatch: ['**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
+      },
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        '@shopify/react-native-skia/jestSetup.js',
+        'react-native-gesture-handler/jestSetup.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.js'],
+    },
+  ],
+};

@@ -1,0 +1,6 @@
+import {atom} from 'jotai/vanilla';
+
+import type {LivePosition} from '@/models/fix';
+
+/** Null until the selected receiver has given a position. */
+export const livePositionAtom = atom<LivePosition | null>(null);

@@ -1,0 +1,9 @@
+import {atom} from 'jotai/vanilla';
+
+export interface Toast {
+  message: string;
+  tone?: 'neutral' | 'error';
+  action?: {label: string; onPress: () => void};
+}
+
+export const toastAtom = atom<Toast | null>(null);

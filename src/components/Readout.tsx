@@ -1,0 +1,28 @@
+import {View} from 'react-native';
+
+import {Text} from './Text';
+
+interface ReadoutProps {
+  label: string;
+  value: string;
+  className?: string;
+}
+
+/** A measured figure under its name. */
+export function Readout({label, value, className}: ReadoutProps) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className={className}>
+      <Text className="font-medium text-small text-secondary">{label}</Text>
+      <Text
+        className="font-bold text-readout"
+        numberOfLines={1}
+        adjustsFontSizeToFit>
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import type {z} from 'zod';
+
+import type {SqlExecutor, SqlRow, SqlValue} from '@/services/SqliteService';
+
+import type {Transaction} from './AppDatabase';
+import {insertRows} from './insertRows';
+
+export type FieldName<Entity> = keyof Entity & string;
+
+export interface EntityTableDefinition<Entity> {
+  name: string;
+  schema: z.ZodType<Entity>;
+  jsonFields?: FieldName<Entity>[];
+  booleanFields?: FieldName<Entity>[];
+}
+
+/** Maps entities to a table whose columns have the same names as the entity's fields. */
+export class EntityTable<Entity extends {id: string}> {
+  readonly name: string;
+
+  constructor(private readonly definition: EntityTableDefinition<Entity>) {
+    this.name = definition.name;
+  }
+
+  /** `clause` follows the table name, for example `WHERE projectId = ? ORDER BY name`. */
+  async select(
+    sql: SqlExecutor,
+    clause = '',
+    parameters: SqlValue[] = [],
+  ): Promise<Entity[]> {
+    const rows = await sql.execute(
+      `SELECT ${this.name}.* FROM ${this.name} ${clause}`,
+      parameters,
+    );
+    return rows.map(row => this.decodeRow(row));
+  }
+
+  async find(sql: SqlExecutor, id: string): Promise<Entity | null> {
+    const [entity] = await this.select(sql, 'WHERE id = ?', [id]);
+    return entity ?? null;
+  }
+
+  async get(sql: SqlExecutor, id: string): Promise<Entity> {
+    const entity = await this.find(sql, id);
+    if (!entity) {
+      throw new Error(`Table ${this.name} has no row with id ${id}`);
+    }
+    return entity;
+  }
+
+  async insert(transaction: Transaction, entity: Entity): Promise<void> {
+    const row = this.encodeFields(this.definition.schema.parse(entity));
+    await insertRows(transaction, this.name, Object.keys(row), [
+      Object.values(row),
+    ]);
+    transaction.reportChange({table: this.name});
+  }
+
+  /** Overwrites the row with `entity.id`. */
+  async update(transaction: Transaction, entity: Entity): Promise<void> {
+    const row = this.encodeFields(this.definition.schema.parse(entity));
+    delete row.id;
+    const assignments = Object.keys(row).map(column => `${column} = ?`);
+    await transaction.execute(
+      `UPDATE ${this.name} SET ${assignments.join(', ')} WHERE id = ?`,
+      [...Object.values(row), entity.id],
+    );
+    transaction.reportChange({table: this.name});
+  }
+
+  async delete(transaction: Transaction, id: string): Promise<void> {
+    await transaction.execute(`DELETE FROM ${this.name} WHERE id = ?`, [id]);
+    transaction.reportChange({table: this.name});
+  }
+
+  private encodeFields(entity: Entity): SqlRow {
+    const row = {...entity} as Record<string, unknown>;
+    for (const field of this.definition.jsonFields ?? []) {
+      row[field] =
+        entity[field] === null ? null : JSON.stringify(entity[field]);
+    }
+    for (const field of this.definition.booleanFields ?? []) {
+      row[field] = entity[field] ? 1 : 0;
+    }
+    return row as SqlRow;
+  }
+
+  private decodeRow(row: SqlRow): Entity {
+    const fields: Record<string, unknown> = {...row};
+    for (const field of this.definition.jsonFields ?? []) {
+      fields[field] =
+        row[field] === null ? null : JSON.parse(String(row[field]));
+    }
+    for (const field of this.definition.booleanFields ?? []) {
+      fields[field] = row[field] === 1;
+    }
+    return this.definition.schema.parse(fields);
+  }
+}

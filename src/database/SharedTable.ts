@@ -1,0 +1,91 @@
+import {createId} from '@/models/id';
+import type {EntityFields, SharedEntity} from '@/models/sharedEntity';
+import type {SqlExecutor} from '@/services/SqliteService';
+
+import type {Transaction} from './AppDatabase';
+import type {EntityTableDefinition, FieldName} from './EntityTable';
+import {EntityTable} from './EntityTable';
+import {
+  listChangedKeys,
+  markProjectEdited,
+  recordFieldEdits,
+} from './fieldVersions';
+
+interface SharedTableDefinition<Entity> extends EntityTableDefinition<Entity> {
+  /** Fields that describe this device's view. They are not versioned, and a merge keeps the local value. */
+  localFields?: FieldName<Entity>[];
+}
+
+/** A table of entities that travel in project archives. Its writes record version vectors. */
+export class SharedTable<Entity extends SharedEntity> {
+  /** Unversioned access, for custom queries and for merging. */
+  readonly rows: EntityTable<Entity>;
+  readonly localFields: string[];
+
+  constructor(definition: SharedTableDefinition<Entity>) {
+    this.rows = new EntityTable(definition);
+    this.localFields = definition.localFields ?? [];
+  }
+
+  /** Returns the project's entities that are not deleted, oldest first. */
+  list(sql: SqlExecutor, projectId: string): Promise<Entity[]> {
+    return this.rows.select(
+      sql,
+      'WHERE projectId = ? AND deletedAt IS NULL ORDER BY createdAt, rowid',
+      [projectId],
+    );
+  }
+
+  async create(
+    transaction: Transaction,
+    projectId: string,
+    fields: EntityFields<Entity>,
+  ): Promise<Entity> {
+    const now = Date.now();
+    const entity = {
+      ...fields,
+      id: createId(),
+      projectId,
+      createdAt: now,
+      updatedAt: now,
+      deletedAt: null,
+    } as Entity;
+    await this.rows.insert(transaction, entity);
+    await markProjectEdited(transaction, projectId);
+    return entity;
+  }
+
+  async update(
+    transaction: Transaction,
+    id: string,
+    changes: Partial<Entity>,
+  ): Promise<Entity> {
+    const current = await this.rows.get(transaction, id);
+    const editedFields = listChangedKeys(current, changes).filter(
+      field => !this.localFields.includes(field),
+    );
+    const updated = {...current, ...changes};
+    if (editedFields.length > 0) {
+      updated.updatedAt = Date.now();
+      await recordFieldEdits(
+        transaction,
+        current.projectId,
+        [id],
+        editedFields,
+      );
+      await markProjectEdited(transaction, current.projectId);
+    }
+    await this.rows.update(transaction, updated);
+    return updated;
+  }
+
+  async markDeleted(transaction: Transaction, id: string): Promise<void> {
+    await this.update(transaction, id, {
+      deletedAt: Date.now(),
+    } as Partial<Entity>);
+  }
+
+  async restore(transaction: Transaction, id: string): Promise<void> {
+    await this.update(transaction, id, {deletedAt: null} as Partial<Entity>);
+  }
+}

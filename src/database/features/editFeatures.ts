@@ -1,0 +1,105 @@
+import type {Feature, FeatureDraft, FeatureFields} from '@/models/feature';
+import {createId} from '@/models/id';
+
+import type {Transaction} from '../AppDatabase';
+import {
+  listChangedKeys,
+  markProjectEdited,
+  recordFieldEdits,
+} from '../fieldVersions';
+import type {StoredFeature} from './readFeatures';
+import {getFeature, listFeaturesById} from './readFeatures';
+import {insertStoredFeatures, replaceStoredFeature} from './storeFeatures';
+
+export type FeatureChanges = Partial<
+  FeatureFields & Pick<Feature, 'deletedAt'>
+>;
+
+const GEOMETRY_KEYS = ['geometry', 'observations', 'vertexTimes', 'radiusM'];
+
+/** Each attribute is its own versioned field. A geometry and everything measured with it are one. */
+function listEditedFields(current: Feature, changes: FeatureChanges): string[] {
+  const fields = listChangedKeys<Feature>(current, changes).flatMap(key => {
+    if (key !== 'attributes') {
+      return GEOMETRY_KEYS.includes(key) ? 'geometry' : key;
+    }
+    return Object.keys({...current.attributes, ...changes.attributes})
+      .filter(
+        fieldKey =>
+          current.attributes[fieldKey] !== changes.attributes?.[fieldKey],
+      )
+      .map(fieldKey => `attributes.${fieldKey}`);
+  });
+  return [...new Set(fields)];
+}
+
+async function applyChanges(
+  transaction: Transaction,
+  current: StoredFeature,
+  changes: FeatureChanges,
+): Promise<StoredFeature> {
+  const editedFields = listEditedFields(current, changes);
+  if (editedFields.length === 0) {
+    return current;
+  }
+  const updated = {...current, ...changes, updatedAt: Date.now()};
+  await replaceStoredFeature(transaction, current, updated);
+  await recordFieldEdits(
+    transaction,
+    current.projectId,
+    [current.id],
+    editedFields,
+  );
+  await markProjectEdited(transaction, current.projectId);
+  return updated;
+}
+
+export async function createFeatures(
+  transaction: Transaction,
+  projectId: string,
+  drafts: FeatureDraft[],
+): Promise<StoredFeature[]> {
+  const now = Date.now();
+  const features = drafts.map((draft): Feature => ({
+    id: draft.id ?? createId(),
+    projectId,
+    layerId: draft.layerId,
+    folderId: draft.folderId ?? null,
+    createdAt: draft.createdAt ?? now,
+    updatedAt: now,
+    deletedAt: null,
+    kind: draft.kind,
+    name: draft.name ?? '',
+    note: draft.note ?? '',
+    icon: draft.icon ?? null,
+    color: draft.color ?? null,
+    strokeWidth: draft.strokeWidth ?? null,
+    radiusM: draft.radiusM ?? null,
+    attributes: draft.attributes ?? {},
+    geometry: draft.geometry,
+    observations: draft.observations ?? null,
+    vertexTimes: draft.vertexTimes ?? null,
+  }));
+  await markProjectEdited(transaction, projectId);
+  return insertStoredFeatures(transaction, features);
+}
+
+/** `changes.attributes` replaces all attributes; only the values that differ count as edited. */
+export async function updateFeature(
+  transaction: Transaction,
+  id: string,
+  changes: FeatureChanges,
+): Promise<StoredFeature> {
+  return applyChanges(transaction, await getFeature(transaction, id), changes);
+}
+
+/** Applies the same changes to each feature. `{deletedAt: Date.now()}` deletes and `{deletedAt: null}` restores. */
+export async function updateFeatures(
+  transaction: Transaction,
+  ids: string[],
+  changes: FeatureChanges,
+): Promise<void> {
+  for (const feature of await listFeaturesById(transaction, ids)) {
+    await applyChanges(transaction, feature, changes);
+  }
+}

@@ -1,0 +1,1 @@
+export const GEODESY_STATEMENTS: string[] = [];

@@ -1,0 +1,1 @@
+export const GNSS_STATEMENTS: string[] = [];

@@ -1,0 +1,1 @@
+export const STAKEOUT_STATEMENTS: string[] = [];

@@ -1,0 +1,5 @@
+import type {BluetoothService} from '@/services/BluetoothService';
+
+export function createBluetoothService(): BluetoothService {
+  return {};
+}

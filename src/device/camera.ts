@@ -1,0 +1,5 @@
+import type {CameraService} from '@/services/CameraService';
+
+export function createCameraService(): CameraService {
+  return {};
+}

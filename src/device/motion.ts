@@ -1,0 +1,5 @@
+import type {MotionService} from '@/services/MotionService';
+
+export function createMotionService(): MotionService {
+  return {};
+}

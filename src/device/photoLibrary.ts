@@ -1,0 +1,5 @@
+import type {PhotoLibraryService} from '@/services/PhotoLibraryService';
+
+export function createPhotoLibraryService(): PhotoLibraryService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SoundService} from '@/services/SoundService';
+
+export function createSoundService(): SoundService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {TcpService} from '@/services/TcpService';
+
+export function createTcpService(): TcpService {
+  return {};
+}

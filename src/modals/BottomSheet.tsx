@@ -1,0 +1,122 @@
+import X from 'lucide-react-native/icons/x';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {IconButton} from '@/components/IconButton';
+import {mergeClassNames} from '@/components/mergeClassNames';
+import {Text} from '@/components/Text';
+import {ToastHost} from '@/components/ToastHost';
+import {colors} from '@/constants/theme';
+
+export interface SheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+interface BottomSheetProps extends SheetProps {
+  title: string;
+  footer?: ReactNode;
+  /** Gives the sheet its full height and leaves scrolling to the content, for a list. */
+  isTall?: boolean;
+  /** Called once the sheet has left the screen. iOS cannot present another sheet or a picker before that. */
+  onClosed?: () => void;
+}
+
+/** The content is mounted only while the sheet is open, and has no side margin of its own. */
+export function BottomSheet({
+  isVisible,
+  onClose,
+  onClosed,
+  title,
+  footer,
+  isTall = false,
+  children,
+}: PropsWithChildren<BottomSheetProps>) {
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+
+  // Android's Modal has no onDismiss.
+  const wasVisibleRef = useRef(isVisible);
+  useEffect(() => {
+    const hasClosed = wasVisibleRef.current && !isVisible;
+    wasVisibleRef.current = isVisible;
+    if (hasClosed && Platform.OS === 'android') {
+      onClosed?.();
+    }
+  }, [isVisible, onClosed]);
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onClosed}>
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            className="flex-1 justify-end bg-scrim"
+            style={{paddingTop: top + 16}}>
+            <Pressable
+              aria-hidden
+              focusable={false}
+              className="absolute inset-0"
+              onPress={onClose}
+            />
+            <View
+              className={mergeClassNames(
+                'w-full max-w-xl shrink self-center rounded-t-sheet bg-white',
+                isTall && 'flex-1',
+              )}
+              style={{paddingBottom: bottom}}>
+              <View className="flex-row items-center pb-1 pe-2 ps-5 pt-3">
+                <Text
+                  role="heading"
+                  numberOfLines={3}
+                  className="flex-1 font-bold text-header">
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label={t('actions.close')}
+                  color={colors.secondary}
+                  onPress={onClose}
+                />
+              </View>
+              {isTall ? (
+                <View className="flex-1">{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="pb-3">
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? (
+                <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>
+              ) : null}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

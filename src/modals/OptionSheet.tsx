@@ -1,0 +1,82 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {CheckRow} from '@/components/CheckRow';
+import type {Option} from '@/components/Option';
+import {SearchField} from '@/components/SearchField';
+import {Text} from '@/components/Text';
+import {matchesSearch} from '@/models/searchText';
+
+import type {SheetProps} from './BottomSheet';
+import {BottomSheet} from './BottomSheet';
+import {useActionAfterClose} from './useActionAfterClose';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
+
+interface OptionSheetProps<Value> extends SheetProps {
+  title: string;
+  options: Option<Value>[];
+  value: Value | null | undefined;
+  onSelect: (value: Value) => void;
+}
+
+/** Picks one option, and is searchable when the list is long. Keep it mounted while it closes. */
+export function OptionSheet<Value>({
+  options,
+  value,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
+  const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+  const renderOption = (option: Option<Value>) => (
+    <CheckRow
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      description={option.description}
+      icon={option.icon}
+      isChecked={option.value === value}
+      hasDivider={false}
+      onPress={() => closeThenRun(() => onSelect(option.value))}
+    />
+  );
+  const handleClosed = () => {
+    setQuery('');
+    onClosed();
+  };
+  return (
+    <BottomSheet {...sheetProps} isTall={isSearchable} onClosed={handleClosed}>
+      {isSearchable ? (
+        <>
+          <SearchField
+            className="mx-5 mb-2"
+            label={t('actions.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <FlashList
+            keyboardShouldPersistTaps="handled"
+            data={options.filter(option =>
+              matchesSearch(
+                `${option.label} ${option.description ?? ''}`,
+                query,
+              ),
+            )}
+            renderItem={({item}) => renderOption(item)}
+            ListEmptyComponent={
+              <Text className="p-5 text-center text-secondary">
+                {t('noMatches', {query})}
+              </Text>
+            }
+          />
+        </>
+      ) : (
+        options.map(renderOption)
+      )}
+    </BottomSheet>
+  );
+}

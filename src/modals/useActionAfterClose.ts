@@ -1,0 +1,23 @@
+import {useRef} from 'react';
+
+interface ActionAfterClose {
+  closeThenRun: (action: () => void) => void;
+  /** Pass to `BottomSheet`. */
+  onClosed: () => void;
+}
+
+/** Defers an action until its sheet has closed, so the action may open another sheet or a system picker. */
+export function useActionAfterClose(onClose: () => void): ActionAfterClose {
+  const pendingActionRef = useRef<(() => void) | null>(null);
+  return {
+    closeThenRun(action) {
+      pendingActionRef.current = action;
+      onClose();
+    },
+    onClosed() {
+      const action = pendingActionRef.current;
+      pendingActionRef.current = null;
+      action?.();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+const TIME_SLICE_MS = 20;
+
+/** Options of any long-running job. */
+export interface TaskOptions {
+  signal?: AbortSignal;
+  /** `fraction` is from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export class CancellationError extends Error {
+  constructor() {
+    super('The task was cancelled');
+    this.name = 'CancellationError';
+  }
+}
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new CancellationError();
+  }
+}
+
+export interface TimeSlicer {
+  isSliceOver(): boolean;
+  /** Lets rendering and input run, then throws `CancellationError` if the signal has aborted. */
+  yieldToEventLoop(): Promise<void>;
+}
+
+/** Use in a loop: `if (slicer.isSliceOver()) await slicer.yieldToEventLoop()`. */
+export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
+  let deadline = Date.now() + TIME_SLICE_MS;
+  return {
+    isSliceOver: () => Date.now() >= deadline,
+    async yieldToEventLoop() {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      throwIfCancelled(signal);
+      deadline = Date.now() + TIME_SLICE_MS;
+    },
+  };
+}

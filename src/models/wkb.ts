@@ -1,0 +1,221 @@
+import type {Geometry, Position} from './geometry';
+import {hasHeights} from './geometry';
+
+// ISO 13249-3 well-known binary. The type code of a geometry is its index here plus 1.
+const GEOMETRY_TYPES = [
+  'Point',
+  'LineString',
+  'Polygon',
+  'MultiPoint',
+  'MultiLineString',
+  'MultiPolygon',
+  'GeometryCollection',
+] as const;
+const DIMENSION_CODE_STEP = 1000;
+const HEADER_BYTE_COUNT = 5;
+const COUNT_BYTE_COUNT = 4;
+
+function listMembers(geometry: Geometry): Geometry[] {
+  switch (geometry.type) {
+    case 'MultiPoint':
+      return geometry.coordinates.map(coordinates => ({
+        type: 'Point',
+        coordinates,
+      }));
+    case 'MultiLineString':
+      return geometry.coordinates.map(coordinates => ({
+        type: 'LineString',
+        coordinates,
+      }));
+    case 'MultiPolygon':
+      return geometry.coordinates.map(coordinates => ({
+        type: 'Polygon',
+        coordinates,
+      }));
+    case 'GeometryCollection':
+      return geometry.geometries;
+    default:
+      return [geometry];
+  }
+}
+
+function countBytes(geometry: Geometry, positionByteCount: number): number {
+  const countArrayBytes = (positions: Position[]) =>
+    COUNT_BYTE_COUNT + positions.length * positionByteCount;
+  switch (geometry.type) {
+    case 'Point':
+      return HEADER_BYTE_COUNT + positionByteCount;
+    case 'LineString':
+      return HEADER_BYTE_COUNT + countArrayBytes(geometry.coordinates);
+    case 'Polygon':
+      return geometry.coordinates.reduce(
+        (total, ring) => total + countArrayBytes(ring),
+        HEADER_BYTE_COUNT + COUNT_BYTE_COUNT,
+      );
+    default:
+      return listMembers(geometry).reduce(
+        (total, member) => total + countBytes(member, positionByteCount),
+        HEADER_BYTE_COUNT + COUNT_BYTE_COUNT,
+      );
+  }
+}
+
+class WkbWriter {
+  private offset = 0;
+
+  constructor(
+    private readonly view: DataView,
+    private readonly hasZ: boolean,
+  ) {}
+
+  writeGeometry(geometry: Geometry): void {
+    const typeCode = GEOMETRY_TYPES.indexOf(geometry.type) + 1;
+    this.view.setUint8(this.offset++, 1);
+    this.writeUint32(this.hasZ ? typeCode + DIMENSION_CODE_STEP : typeCode);
+    if (geometry.type === 'Point') {
+      this.writePositions([geometry.coordinates]);
+    } else if (geometry.type === 'LineString') {
+      this.writePositionArray(geometry.coordinates);
+    } else if (geometry.type === 'Polygon') {
+      this.writeUint32(geometry.coordinates.length);
+      geometry.coordinates.forEach(ring => this.writePositionArray(ring));
+    } else {
+      const members = listMembers(geometry);
+      this.writeUint32(members.length);
+      members.forEach(member => this.writeGeometry(member));
+    }
+  }
+
+  private writeUint32(value: number): void {
+    this.view.setUint32(this.offset, value, true);
+    this.offset += COUNT_BYTE_COUNT;
+  }
+
+  private writePositionArray(positions: Position[]): void {
+    this.writeUint32(positions.length);
+    this.writePositions(positions);
+  }
+
+  private writePositions(positions: Position[]): void {
+    const {view, hasZ} = this;
+    let {offset} = this;
+    for (let index = 0; index < positions.length; index++) {
+      const position = positions[index];
+      view.setFloat64(offset, position[0], true);
+      view.setFloat64(offset + 8, position[1], true);
+      if (hasZ) {
+        view.setFloat64(offset + 16, position[2] ?? NaN, true);
+      }
+      offset += hasZ ? 24 : 16;
+    }
+    this.offset = offset;
+  }
+}
+
+class WkbReader {
+  private offset = 0;
+  private isLittleEndian = true;
+  private hasZ = false;
+  private positionByteCount = 16;
+
+  constructor(private readonly view: DataView) {}
+
+  readGeometry(): Geometry {
+    const type = this.readHeader();
+    switch (type) {
+      case 'Point':
+        return {type, coordinates: this.readPositions(1)[0]};
+      case 'LineString':
+        return {type, coordinates: this.readPositionArray()};
+      case 'Polygon':
+        return {type, coordinates: this.readRings()};
+      case 'MultiPoint':
+        return {
+          type,
+          coordinates: this.readMembers(() => this.readPositions(1)[0]),
+        };
+      case 'MultiLineString':
+        return {
+          type,
+          coordinates: this.readMembers(() => this.readPositionArray()),
+        };
+      case 'MultiPolygon':
+        return {type, coordinates: this.readMembers(() => this.readRings())};
+      case 'GeometryCollection':
+        return {type, geometries: this.readList(() => this.readGeometry())};
+    }
+  }
+
+  private readHeader(): Geometry['type'] {
+    this.isLittleEndian = this.view.getUint8(this.offset++) === 1;
+    const typeCode = this.readUint32();
+    // 0 is XY, 1 is XYZ, 2 is XYM and 3 is XYZM.
+    const dimensionCode = Math.floor(typeCode / DIMENSION_CODE_STEP);
+    const type = GEOMETRY_TYPES[(typeCode % DIMENSION_CODE_STEP) - 1];
+    if (!type || dimensionCode > 3) {
+      throw new RangeError(`Unsupported WKB type code ${typeCode}`);
+    }
+    this.hasZ = dimensionCode % 2 === 1;
+    this.positionByteCount =
+      16 + (this.hasZ ? 8 : 0) + (dimensionCode >= 2 ? 8 : 0);
+    return type;
+  }
+
+  private readUint32(): number {
+    const value = this.view.getUint32(this.offset, this.isLittleEndian);
+    this.offset += COUNT_BYTE_COUNT;
+    return value;
+  }
+
+  private readList<Item>(readItem: () => Item): Item[] {
+    const items: Item[] = [];
+    for (let count = this.readUint32(); count > 0; count--) {
+      items.push(readItem());
+    }
+    return items;
+  }
+
+  private readMembers<Member>(readMember: () => Member): Member[] {
+    return this.readList(() => {
+      this.readHeader();
+      return readMember();
+    });
+  }
+
+  private readRings(): Position[][] {
+    return this.readList(() => this.readPositionArray());
+  }
+
+  private readPositionArray(): Position[] {
+    return this.readPositions(this.readUint32());
+  }
+
+  private readPositions(count: number): Position[] {
+    const {view, isLittleEndian, hasZ, positionByteCount} = this;
+    const positions: Position[] = [];
+    let {offset} = this;
+    for (let index = 0; index < count; index++) {
+      const x = view.getFloat64(offset, isLittleEndian);
+      const y = view.getFloat64(offset + 8, isLittleEndian);
+      const z = hasZ ? view.getFloat64(offset + 16, isLittleEndian) : null;
+      positions.push(z === null || Number.isNaN(z) ? [x, y] : [x, y, z]);
+      offset += positionByteCount;
+    }
+    this.offset = offset;
+    return positions;
+  }
+}
+
+/** Writes little-endian WKB. If any position has a height, a missing height is written as NaN. */
+export function encodeWkb(geometry: Geometry): Uint8Array {
+  const hasZ = hasHeights(geometry);
+  const bytes = new Uint8Array(countBytes(geometry, hasZ ? 24 : 16));
+  new WkbWriter(new DataView(bytes.buffer), hasZ).writeGeometry(geometry);
+  return bytes;
+}
+
+/** Drops M values and NaN heights. Throws `RangeError` for truncated input or a curve type. */
+export function decodeWkb(bytes: Uint8Array): Geometry {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return new WkbReader(view).readGeometry();
+}

@@ -1,0 +1,2 @@
+export type {AddServerScreenParams} from './AddServerScreen';
+export {AddServerScreen} from './AddServerScreen';

@@ -1,0 +1,2 @@
+export type {AlertsScreenParams} from './AlertsScreen';
+export {AlertsScreen} from './AlertsScreen';

@@ -1,0 +1,2 @@
+export type {AttributeTableScreenParams} from './AttributeTableScreen';
+export {AttributeTableScreen} from './AttributeTableScreen';

@@ -1,0 +1,2 @@
+export type {BaseMapEditorScreenParams} from './BaseMapEditorScreen';
+export {BaseMapEditorScreen} from './BaseMapEditorScreen';

@@ -1,0 +1,2 @@
+export type {CameraScreenParams} from './CameraScreen';
+export {CameraScreen} from './CameraScreen';

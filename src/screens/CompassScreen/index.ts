@@ -1,0 +1,2 @@
+export type {CompassScreenParams} from './CompassScreen';
+export {CompassScreen} from './CompassScreen';

@@ -1,0 +1,2 @@
+export type {CoordinateSystemScreenParams} from './CoordinateSystemScreen';
+export {CoordinateSystemScreen} from './CoordinateSystemScreen';

@@ -1,0 +1,2 @@
+export type {ExportScreenParams} from './ExportScreen';
+export {ExportScreen} from './ExportScreen';

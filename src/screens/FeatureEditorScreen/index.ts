@@ -1,0 +1,2 @@
+export type {FeatureEditorScreenParams} from './FeatureEditorScreen';
+export {FeatureEditorScreen} from './FeatureEditorScreen';

@@ -1,0 +1,2 @@
+export type {FoldersScreenParams} from './FoldersScreen';
+export {FoldersScreen} from './FoldersScreen';

@@ -1,0 +1,2 @@
+export type {GnssScreenParams} from './GnssScreen';
+export {GnssScreen} from './GnssScreen';

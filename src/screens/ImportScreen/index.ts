@@ -1,0 +1,2 @@
+export type {ImportScreenParams} from './ImportScreen';
+export {ImportScreen} from './ImportScreen';

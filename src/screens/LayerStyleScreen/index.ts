@@ -1,0 +1,2 @@
+export type {LayerStyleScreenParams} from './LayerStyleScreen';
+export {LayerStyleScreen} from './LayerStyleScreen';

@@ -1,0 +1,2 @@
+export type {LayersScreenParams} from './LayersScreen';
+export {LayersScreen} from './LayersScreen';

@@ -1,0 +1,2 @@
+export type {MapScreenParams} from './MapScreen';
+export {MapScreen} from './MapScreen';

@@ -1,0 +1,2 @@
+export type {NewDownloadScreenParams} from './NewDownloadScreen';
+export {NewDownloadScreen} from './NewDownloadScreen';

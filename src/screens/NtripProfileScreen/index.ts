@@ -1,0 +1,2 @@
+export type {NtripProfileScreenParams} from './NtripProfileScreen';
+export {NtripProfileScreen} from './NtripProfileScreen';

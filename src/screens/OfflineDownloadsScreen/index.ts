@@ -1,0 +1,2 @@
+export type {OfflineDownloadsScreenParams} from './OfflineDownloadsScreen';
+export {OfflineDownloadsScreen} from './OfflineDownloadsScreen';

@@ -1,0 +1,2 @@
+export type {OffsetScreenParams} from './OffsetScreen';
+export {OffsetScreen} from './OffsetScreen';

@@ -1,0 +1,2 @@
+export type {OpenArchiveScreenParams} from './OpenArchiveScreen';
+export {OpenArchiveScreen} from './OpenArchiveScreen';

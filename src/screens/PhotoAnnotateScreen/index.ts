@@ -1,0 +1,2 @@
+export type {PhotoAnnotateScreenParams} from './PhotoAnnotateScreen';
+export {PhotoAnnotateScreen} from './PhotoAnnotateScreen';

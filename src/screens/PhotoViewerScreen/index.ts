@@ -1,0 +1,2 @@
+export type {PhotoViewerScreenParams} from './PhotoViewerScreen';
+export {PhotoViewerScreen} from './PhotoViewerScreen';

@@ -1,0 +1,38 @@
+import {useState} from 'react';
+
+import {ListSkeleton} from '@/components/ListSkeleton';
+import {QueryView} from '@/components/QueryView';
+import {ScreenLayout} from '@/components/ScreenLayout';
+
+import {ProjectList} from './components/ProjectList';
+import {ProjectsFooter} from './components/ProjectsFooter';
+import {ProjectsHeader} from './components/ProjectsHeader';
+import {useProjectSummaries} from './hooks/useProjectSummaries';
+
+export function ProjectsScreen() {
+  const projectsQuery = useProjectSummaries();
+  const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  const hasProjects = (projectsQuery.data?.length ?? 0) > 0;
+  return (
+    <ScreenLayout
+      className="bg-page"
+      isScrollable={false}
+      isFullWidth
+      header={
+        <ProjectsHeader
+          canSearch={hasProjects}
+          searchQuery={searchQuery}
+          onSearch={setSearchQuery}
+        />
+      }
+      footer={searchQuery === null && <ProjectsFooter />}>
+      <QueryView
+        query={projectsQuery}
+        skeleton={<ListSkeleton itemClassName="h-44 rounded-card" />}>
+        {projects => (
+          <ProjectList projects={projects} searchQuery={searchQuery ?? ''} />
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

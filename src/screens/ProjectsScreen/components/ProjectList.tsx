@@ -1,0 +1,64 @@
+import {FlashList} from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {EmptyState} from '@/components/EmptyState';
+import type {ProjectSummary} from '@/database/projects';
+import {matchesSearch} from '@/models/searchText';
+
+import {ProjectCard} from './ProjectCard';
+import {SurveyIllustration} from './SurveyIllustration';
+
+const MIN_CARD_WIDTH = 250;
+
+interface ProjectListProps {
+  projects: ProjectSummary[];
+  searchQuery: string;
+}
+
+export function ProjectList({projects, searchQuery}: ProjectListProps) {
+  const {t} = useTranslation(['projects', 'common']);
+  const [width, setWidth] = useState(0);
+  const matchingProjects = projects.filter(project =>
+    matchesSearch(project.name, searchQuery),
+  );
+  if (projects.length === 0) {
+    return (
+      <EmptyState
+        illustration={<SurveyIllustration />}
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
+    );
+  }
+  if (matchingProjects.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('common:noMatches', {query: searchQuery})}
+        message={t('noMatchesMessage')}
+      />
+    );
+  }
+  return (
+    <View
+      className="flex-1"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <FlashList
+        data={matchingProjects}
+        numColumns={Math.max(1, Math.floor(width / MIN_CARD_WIDTH))}
+        keyExtractor={project => project.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+        renderItem={({item}) => <ProjectCard key={item.id} project={item} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: 14, paddingBottom: 8},
+});

@@ -1,0 +1,2 @@
+export type {RecentlyDeletedScreenParams} from './RecentlyDeletedScreen';
+export {RecentlyDeletedScreen} from './RecentlyDeletedScreen';

@@ -1,0 +1,2 @@
+export type {SchemaEditorScreenParams} from './SchemaEditorScreen';
+export {SchemaEditorScreen} from './SchemaEditorScreen';

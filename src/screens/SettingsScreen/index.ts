@@ -1,0 +1,2 @@
+export type {SettingsScreenParams} from './SettingsScreen';
+export {SettingsScreen} from './SettingsScreen';

@@ -1,0 +1,2 @@
+export type {StakeoutListScreenParams} from './StakeoutListScreen';
+export {StakeoutListScreen} from './StakeoutListScreen';

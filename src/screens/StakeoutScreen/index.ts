@@ -1,0 +1,2 @@
+export type {StakeoutScreenParams} from './StakeoutScreen';
+export {StakeoutScreen} from './StakeoutScreen';

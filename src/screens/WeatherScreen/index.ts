@@ -1,0 +1,2 @@
+export type {WeatherScreenParams} from './WeatherScreen';
+export {WeatherScreen} from './WeatherScreen';

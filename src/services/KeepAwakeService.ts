@@ -1,0 +1,3 @@
+export interface KeepAwakeService {
+  setScreenAwake(isAwake: boolean): void;
+}
