@@ -32,6 +32,7 @@ module.exports = {
       displayName: 'domain',
       testMatch: ['**/*.test.ts'],
       testEnvironment: 'node',
+      testPathIgnorePatterns: ['<rootDir>/dev/interop/'],
     },
     {
       ...sharedConfig,
