@@ -1,6 +1,18 @@
-import {ScreenLayout} from '@/components/ScreenLayout';
+import Search from 'lucide-react-native/icons/search';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ArrowBack} from '@/components/directionalIcons';
+import {IconButton} from '@/components/IconButton';
+import {mergeClassNames} from '@/components/mergeClassNames';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useProject} from '@/hooks/useProject';
 import type {Bounds} from '@/models/geometry';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {MapPanel} from './components/MapPanel';
+import {Toolbar} from './components/Toolbar';
+import {TopPill} from './components/TopPill';
 
 export interface MapScreenParams {
   projectId: string;
@@ -11,6 +23,28 @@ export interface MapScreenParams {
     | {type: 'editGeometry'; featureId: string};
 }
 
-export function MapScreen({route}: ScreenProps<'Map'>) {
-  return <ScreenLayout title={route.name} />;
+export function MapScreen({route, navigation}: ScreenProps<'Map'>) {
+  const {projectId} = route.params;
+  const {t} = useTranslation(['map', 'common']);
+  const {data: project} = useProject(projectId);
+  const isLandscape = useIsLandscape();
+  return (
+    <View
+      className={mergeClassNames('flex-1 bg-page', isLandscape && 'flex-row')}>
+      <View className="flex-1 flex-row gap-2 p-3">
+        <IconButton
+          variant="floating"
+          icon={ArrowBack}
+          label={t('common:actions.back')}
+          onPress={navigation.goBack}
+        />
+        <TopPill
+          text={project?.name ?? ''}
+          label={t('search.open')}
+          icon={Search}
+        />
+      </View>
+      <MapPanel footer={<Toolbar projectId={projectId} />} />
+    </View>
+  );
 }
