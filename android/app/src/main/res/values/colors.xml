@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0B4F6C</color>
+</resources>
