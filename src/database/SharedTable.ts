@@ -5,26 +5,27 @@ import type {SqlExecutor} from '@/services/SqliteService';
 import type {Transaction} from './AppDatabase';
 import type {EntityTableDefinition, FieldName} from './EntityTable';
 import {EntityTable} from './EntityTable';
-import {
-  listChangedKeys,
-  markProjectEdited,
-  recordFieldEdits,
-} from './fieldVersions';
+import type {FieldCodec} from './fieldCodecs';
+import {createPlainFieldCodec, listEditedFields} from './fieldCodecs';
+import {markProjectEdited, recordFieldEdits} from './fieldVersions';
 
 interface SharedTableDefinition<Entity> extends EntityTableDefinition<Entity> {
   /** Fields that describe this device's view. They are not versioned, and a merge keeps the local value. */
   localFields?: FieldName<Entity>[];
+  /** Replaces the default of one versioned field per column. */
+  fieldCodec?: FieldCodec<Entity>;
 }
 
 /** A table of entities that travel in project archives. Its writes record version vectors. */
 export class SharedTable<Entity extends SharedEntity> {
   /** Unversioned access, for custom queries and for merging. */
   readonly rows: EntityTable<Entity>;
-  readonly localFields: string[];
+  readonly fieldCodec: FieldCodec<Entity>;
 
   constructor(definition: SharedTableDefinition<Entity>) {
     this.rows = new EntityTable(definition);
-    this.localFields = definition.localFields ?? [];
+    this.fieldCodec =
+      definition.fieldCodec ?? createPlainFieldCodec(definition.localFields);
   }
 
   /** Returns the project's entities that are not deleted, oldest first. */
@@ -61,10 +62,8 @@ export class SharedTable<Entity extends SharedEntity> {
     changes: Partial<Entity>,
   ): Promise<Entity> {
     const current = await this.rows.get(transaction, id);
-    const editedFields = listChangedKeys(current, changes).filter(
-      field => !this.localFields.includes(field),
-    );
     const updated = {...current, ...changes};
+    const editedFields = listEditedFields(this.fieldCodec, current, updated);
     if (editedFields.length > 0) {
       updated.updatedAt = Date.now();
       await recordFieldEdits(

@@ -1,43 +1,22 @@
 import type {Transaction} from './AppDatabase';
 
-export interface EntityReference {
-  projectId: string;
-  id: string;
-}
-
-/** Increments this device's counter in the version vector of each of `fields`, for each entity. */
+/**
+ * Records an edit by this device in the version vector of each of `fields`, for each entity.
+ * The counter is per device, not per field, so it never repeats after a merge is undone.
+ */
 export async function recordFieldEdits(
   transaction: Transaction,
   projectId: string,
   entityIds: string[],
   fields: string[],
 ): Promise<void> {
+  await transaction.execute('UPDATE device SET editCounter = editCounter + 1');
   await transaction.execute(
     `INSERT INTO fieldVersions (projectId, entityId, field, vector)
-     SELECT ?1, entity.value, field.value, json_object(?2, 1)
-     FROM json_each(?3) AS entity, json_each(?4) AS field WHERE true
-     ON CONFLICT DO UPDATE
-     SET vector = json_patch(vector, json_object(?2, coalesce(vector ->> ?5, 0) + 1))`,
-    [
-      projectId,
-      transaction.deviceId,
-      JSON.stringify(entityIds),
-      JSON.stringify(fields),
-      `$."${transaction.deviceId}"`,
-    ],
-  );
-}
-
-/** Returns the keys of `changes` whose values differ from those of `current`. */
-export function listChangedKeys<Entity extends object>(
-  current: Entity,
-  changes: Partial<Entity>,
-): (keyof Entity & string)[] {
-  const keys = Object.keys(changes) as (keyof Entity & string)[];
-  return keys.filter(
-    key =>
-      changes[key] !== undefined &&
-      JSON.stringify(changes[key]) !== JSON.stringify(current[key]),
+     SELECT ?, entity.value, field.value, json_object(device.id, device.editCounter)
+     FROM device, json_each(?) AS entity, json_each(?) AS field WHERE true
+     ON CONFLICT DO UPDATE SET vector = json_patch(vector, excluded.vector)`,
+    [projectId, JSON.stringify(entityIds), JSON.stringify(fields)],
   );
 }
 

@@ -5,7 +5,8 @@ import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {Transaction} from './AppDatabase';
 import {EntityTable} from './EntityTable';
-import {listChangedKeys, recordFieldEdits} from './fieldVersions';
+import {createPlainFieldCodec, listEditedFields} from './fieldCodecs';
+import {recordFieldEdits} from './fieldVersions';
 
 export const projectTable = new EntityTable<Project>({
   name: 'projects',
@@ -45,13 +46,14 @@ export async function updateProject(
   changes: ProjectChanges,
 ): Promise<void> {
   const current = await projectTable.get(transaction, projectId);
-  const editedFields = listChangedKeys<Project>(current, changes);
+  const updated = {...current, ...changes, updatedAt: Date.now()};
+  const editedFields = listEditedFields(
+    createPlainFieldCodec(),
+    current,
+    updated,
+  );
   await recordFieldEdits(transaction, projectId, [projectId], editedFields);
-  await projectTable.update(transaction, {
-    ...current,
-    ...changes,
-    updatedAt: Date.now(),
-  });
+  await projectTable.update(transaction, updated);
 }
 
 /** Returns every project, most recently edited first. */

@@ -33,6 +33,8 @@ async function openConnection(path: string): Promise<SqlConnection> {
     name: path.slice(nameIndex),
     location: path.slice(DocumentDirectoryPath.length + 1, nameIndex - 1),
   });
+  // Android has no temporary directory in which SQLite could spill a large sort.
+  database.execute('PRAGMA temp_store = MEMORY');
   // close() throws while a statement is queued, and statements finish in order.
   let lastStatement: Promise<unknown> = Promise.resolve();
   return {

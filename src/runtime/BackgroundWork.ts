@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import type {BackgroundService} from '@/services/BackgroundService';
 
-type BackgroundReason = 'receiver' | 'track' | 'alerts';
+type BackgroundReason = 'receiver' | 'track' | 'walk' | 'alerts';
 
 /** Runs the device's single background service while any controller needs it. */
 export class BackgroundWork {

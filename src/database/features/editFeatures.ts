@@ -2,11 +2,8 @@ import type {Feature, FeatureDraft, FeatureFields} from '@/models/feature';
 import {createId} from '@/models/id';
 
 import type {Transaction} from '../AppDatabase';
-import {
-  listChangedKeys,
-  markProjectEdited,
-  recordFieldEdits,
-} from '../fieldVersions';
+import {FEATURE_FIELD_CODEC, listEditedFields} from '../fieldCodecs';
+import {markProjectEdited, recordFieldEdits} from '../fieldVersions';
 import type {StoredFeature} from './readFeatures';
 import {getFeature, listFeaturesById} from './readFeatures';
 import {insertStoredFeatures, replaceStoredFeature} from './storeFeatures';
@@ -15,34 +12,16 @@ export type FeatureChanges = Partial<
   FeatureFields & Pick<Feature, 'deletedAt'>
 >;
 
-const GEOMETRY_KEYS = ['geometry', 'observations', 'vertexTimes', 'radiusM'];
-
-/** Each attribute is its own versioned field. A geometry and everything measured with it are one. */
-function listEditedFields(current: Feature, changes: FeatureChanges): string[] {
-  const fields = listChangedKeys<Feature>(current, changes).flatMap(key => {
-    if (key !== 'attributes') {
-      return GEOMETRY_KEYS.includes(key) ? 'geometry' : key;
-    }
-    return Object.keys({...current.attributes, ...changes.attributes})
-      .filter(
-        fieldKey =>
-          current.attributes[fieldKey] !== changes.attributes?.[fieldKey],
-      )
-      .map(fieldKey => `attributes.${fieldKey}`);
-  });
-  return [...new Set(fields)];
-}
-
 async function applyChanges(
   transaction: Transaction,
   current: StoredFeature,
   changes: FeatureChanges,
 ): Promise<StoredFeature> {
-  const editedFields = listEditedFields(current, changes);
+  const updated = {...current, ...changes, updatedAt: Date.now()};
+  const editedFields = listEditedFields(FEATURE_FIELD_CODEC, current, updated);
   if (editedFields.length === 0) {
     return current;
   }
-  const updated = {...current, ...changes, updatedAt: Date.now()};
   await replaceStoredFeature(transaction, current, updated);
   await recordFieldEdits(
     transaction,

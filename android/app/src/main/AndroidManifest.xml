@@ -70,5 +70,9 @@
             <data android:mimeType="text/plain" />
         </intent-filter>
       </activity>
+      <service
+        android:name="app.notifee.core.ForegroundService"
+        android:exported="false"
+        android:foregroundServiceType="location|connectedDevice" />
     </application>
 </manifest>

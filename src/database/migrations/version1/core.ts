@@ -1,7 +1,7 @@
 import {SHARED_COLUMNS} from './sharedColumns';
 
 export const CORE_STATEMENTS = [
-  'CREATE TABLE device (id TEXT NOT NULL)',
+  'CREATE TABLE device (id TEXT NOT NULL, editCounter INTEGER NOT NULL DEFAULT 0)',
   `CREATE TABLE projects (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
