@@ -1,0 +1,65 @@
+import type {CoordinateSystem, HeightUnit} from '@/models/coordinateSystem';
+import {heightUnitSchema} from '@/models/coordinateSystem';
+import type {Bounds, Position} from '@/models/geometry';
+
+import {getMetresPerUnit} from './createTransformer';
+import {parseProjString} from './projString';
+import {METRES_PER_UNIT} from './units';
+
+/** The direction in which a grid coordinate grows. */
+export type AxisLetter = 'E' | 'N' | 'W' | 'S';
+
+export const WGS84: CoordinateSystem = {
+  code: 'EPSG:4326',
+  name: 'WGS 84',
+  definition: '+proj=longlat +ellps=WGS84 +towgs84=0,0,0',
+  datumCode: 4326,
+  areaOfUse: [-180, -90, 180, 90],
+};
+
+export function isGeographic(system: CoordinateSystem): boolean {
+  return parseProjString(system.definition).proj === 'longlat';
+}
+
+/** Null for a geographic system, and for a unit such as the link or Clarke's foot. */
+export function getLinearUnit(system: CoordinateSystem): HeightUnit | null {
+  const metresPerUnit = getMetresPerUnit(system.definition);
+  const unit = heightUnitSchema.options.find(
+    option => Math.abs(METRES_PER_UNIT[option] - metresPerUnit) < 1e-9,
+  );
+  return isGeographic(system) ? null : (unit ?? null);
+}
+
+/** The directions of x and y. */
+export function getAxisLetters(
+  system: CoordinateSystem,
+): [AxisLetter, AxisLetter] {
+  const axis = (parseProjString(system.definition).axis ?? 'enu').toUpperCase();
+  return [axis[0] as AxisLetter, axis[1] as AxisLetter];
+}
+
+/** `area` may cross the antimeridian, in which case its west exceeds its east. */
+export function isInsideArea(
+  [west, south, east, north]: Bounds,
+  [lon, lat]: Position,
+  marginDeg = 0,
+): boolean {
+  const isAfterWest = lon >= west - marginDeg;
+  const isBeforeEast = lon <= east + marginDeg;
+  return (
+    lat >= south - marginDeg &&
+    lat <= north + marginDeg &&
+    (west <= east ? isAfterWest && isBeforeEast : isAfterWest || isBeforeEast)
+  );
+}
+
+/** True also for a system without a stated area of use. */
+export function isInAreaOfUse(
+  system: CoordinateSystem,
+  position: Position,
+  marginDeg = 0,
+): boolean {
+  return (
+    !system.areaOfUse || isInsideArea(system.areaOfUse, position, marginDeg)
+  );
+}

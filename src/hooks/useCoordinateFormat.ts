@@ -1,0 +1,63 @@
+import type {TFunction} from 'i18next';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {formatCoordinates} from '@/geodesy/coordinateText';
+import {parseCoordinates} from '@/geodesy/parseCoordinates';
+import type {CoordinateDisplay} from '@/models/coordinateSystem';
+import type {Position} from '@/models/geometry';
+
+import {useProject} from './useProject';
+
+const LOADING_DISPLAY: CoordinateDisplay = {format: 'utm'};
+
+interface CoordinateFormat {
+  display: CoordinateDisplay;
+  systemName: string;
+  /** For a two-line readout: "UTM 33N" above "E 482 310.42  N 5 604 118.07". */
+  describePosition(position: Position): {label: string; text: string};
+  /** One line that `parsePosition` reads back. It includes the UTM zone. */
+  formatPosition(position: Position): string;
+  parsePosition(text: string): Position | null;
+}
+
+export function createCoordinateFormat(
+  display: CoordinateDisplay,
+  t: TFunction<'coordinates'>,
+): CoordinateFormat {
+  const systemName =
+    display.format === 'grid'
+      ? display.system.name
+      : t(`formats.${display.format}`);
+  return {
+    display,
+    systemName,
+    describePosition(position) {
+      const {text, zoneName, isOutsideAreaOfUse} = formatCoordinates(
+        position,
+        display,
+      );
+      return {
+        label:
+          text && isOutsideAreaOfUse
+            ? t('outsideArea', {name: systemName})
+            : (zoneName ?? systemName),
+        text: text ?? t('outsideRange'),
+      };
+    },
+    formatPosition(position) {
+      const {text, zoneName} = formatCoordinates(position, display);
+      return zoneName
+        ? `${zoneName.replace('UTM ', '')}  ${text}`
+        : (text ?? t('outsideRange'));
+    },
+    parsePosition: text => parseCoordinates(text, display),
+  };
+}
+
+/** Shows and reads positions in the project's coordinate system. */
+export function useCoordinateFormat(projectId: string): CoordinateFormat {
+  const {t} = useTranslation('coordinates');
+  const display = useProject(projectId).data?.crsDisplay ?? LOADING_DISPLAY;
+  return useMemo(() => createCoordinateFormat(display, t), [display, t]);
+}
