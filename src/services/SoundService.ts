@@ -1,1 +1,5 @@
-export interface SoundService {}
+export type SoundName = 'tick' | 'onTarget' | 'alert';
+
+export interface SoundService {
+  play(name: SoundName): void;
+}
