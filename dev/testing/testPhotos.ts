@@ -3,11 +3,11 @@ import type {FileService} from '@/services/FileService';
 import type {PhotoLibraryService} from '@/services/PhotoLibraryService';
 
 export function createTestCamera(_files: FileService): CameraService {
-  return {};
+  return {Preview: () => null};
 }
 
 export function createTestPhotoLibrary(
   _files: FileService,
 ): PhotoLibraryService {
-  return {};
+  return {pick: async () => []};
 }

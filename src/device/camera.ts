@@ -1,5 +1,7 @@
 import type {CameraService} from '@/services/CameraService';
 
+import {CameraPreview} from './CameraPreview';
+
 export function createCameraService(): CameraService {
-  return {};
+  return {Preview: CameraPreview};
 }

@@ -25,6 +25,9 @@ export type AttributeValue = z.infer<typeof attributeValueSchema>;
 /** Values by `AttributeField.key`. An unanswered field has no entry. */
 export type Attributes = Record<string, AttributeValue>;
 
+/** The `defaultValue` of a date field that starts at the day of capture. */
+export const TODAY = 'today';
+
 export const attributeFieldSchema = z.object({
   id: z.string(),
   /** The field's permanent key in `Attributes`. It is short because every feature repeats it. */

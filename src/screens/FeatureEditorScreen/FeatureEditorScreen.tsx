@@ -1,12 +1,37 @@
+import {useTranslation} from 'react-i18next';
+
+import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
-import type {FeatureDraft} from '@/models/feature';
 import type {ScreenProps} from '@/navigation/routes';
+import type {FormEdits} from '@/survey/forms/formEdits';
+
+import {FeatureForm} from './components/FeatureForm';
+import type {EditorSubject} from './hooks/useEditorData';
+import {useEditorData} from './hooks/useEditorData';
 
 export interface FeatureEditorScreenParams {
   projectId: string;
-  subject: {featureId: string} | {draft: FeatureDraft};
+  subject: EditorSubject;
+  /** What had been entered when the app was killed. */
+  restoredEdits?: FormEdits;
 }
 
 export function FeatureEditorScreen({route}: ScreenProps<'FeatureEditor'>) {
-  return <ScreenLayout title={route.name} />;
+  const {t} = useTranslation('editor');
+  const {subject, restoredEdits} = route.params;
+  const query = useEditorData(subject);
+  if (!query.data) {
+    return (
+      <ScreenLayout title={t('title')} isScrollable={false}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScreenLayout>
+    );
+  }
+  return (
+    <FeatureForm
+      key={query.data.feature.id}
+      data={query.data}
+      restoredEdits={restoredEdits}
+    />
+  );
 }
