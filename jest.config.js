@@ -2,6 +2,7 @@ const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
+  '@lucide',
   '@shopify',
   'nativewind',
   'lucide-react-native',

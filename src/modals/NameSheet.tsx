@@ -1,7 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
+import type {PropsWithChildren} from 'react';
 import {useEffect} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {TextField} from '@/components/TextField';
@@ -30,8 +32,9 @@ export function NameSheet({
   placeholder,
   maxLength = DEFAULT_MAX_LENGTH,
   onSubmit,
+  children,
   ...sheetProps
-}: NameSheetProps) {
+}: PropsWithChildren<NameSheetProps>) {
   const {t} = useTranslation();
   const {control, handleSubmit, reset} = useForm({
     defaultValues: {name: initialName},
@@ -79,6 +82,7 @@ export function NameSheet({
           />
         )}
       />
+      {children ? <View className="px-5 pt-4">{children}</View> : null}
     </BottomSheet>
   );
 }

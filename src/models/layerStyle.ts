@@ -1,6 +1,9 @@
 import {z} from 'zod';
 
+import type {AttributeValue} from './attributeSchema';
 import {attributeValueSchema} from './attributeSchema';
+import type {FeatureFields} from './feature';
+import {getGeometryClass} from './geometry';
 
 /** `#RRGGBB`. */
 export const colorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
@@ -48,4 +51,44 @@ export function createLayerStyle(color: string): LayerStyle {
     colorRules: null,
     labelField: NAME_LABEL_FIELD,
   };
+}
+
+export type ColorRules = z.infer<typeof colorRulesSchema>;
+
+/** What a feature sets in place of its layer's style. */
+export type StyleOverride = Pick<
+  FeatureFields,
+  'color' | 'icon' | 'strokeWidth'
+>;
+
+/** Returns the colour of the first rule that matches `value`. */
+export function findRuleColor(
+  colorRules: ColorRules | null,
+  value: AttributeValue | null | undefined,
+): string | undefined {
+  if (colorRules?.type === 'value') {
+    return colorRules.rules.find(rule => rule.value === value)?.color;
+  }
+  return typeof value === 'number'
+    ? colorRules?.rules.find(
+        rule => rule.minimum <= value && value <= rule.maximum,
+      )?.color
+    : undefined;
+}
+
+/** The feature's own colour, else its rule's, else the layer's: the stroke for a line and the fill otherwise. */
+export function resolveFeatureColor(
+  {
+    color,
+    attributes,
+    geometry,
+  }: Pick<FeatureFields, 'color' | 'attributes' | 'geometry'>,
+  {colorRules, fillColor, strokeColor}: LayerStyle,
+): string {
+  const isLine = geometry !== null && getGeometryClass(geometry) === 'line';
+  return (
+    color ??
+    findRuleColor(colorRules, colorRules && attributes[colorRules.fieldKey]) ??
+    (isLine ? strokeColor : fillColor)
+  );
 }

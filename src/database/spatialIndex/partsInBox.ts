@@ -1,0 +1,40 @@
+import {convertWorldToGrid} from '@/models/partRecord';
+import type {Box} from '@/models/webMercator';
+import type {SqlValue} from '@/services/SqliteService';
+
+import {listCellRanges} from './gridCells';
+
+/**
+ * The `FROM` and `WHERE` clauses that select, as `parts`, what intersects a box in some layers and is
+ * in no hidden folder. It takes parameters 1 to 7 from `listPartsInBoxParameters`.
+ * CROSS JOIN fixes the loop order, so that each range is one seek in the primary key.
+ */
+export const PARTS_IN_BOX = `
+  FROM json_each(?1) AS layerIds
+  CROSS JOIN json_each(?2) AS ranges
+  CROSS JOIN featureParts AS parts
+  WHERE parts.layerId = layerIds.value
+    AND cell BETWEEN ranges.value ->> 0 AND ranges.value ->> 1
+    AND maxX >= ?3 AND maxY >= ?4 AND minX <= ?5 AND minY <= ?6
+    AND (parts.folderId IS NULL OR parts.folderId NOT IN (SELECT value FROM json_each(?7)))`;
+
+/** `box` is in world coordinates. */
+export function listPartsInBoxParameters(
+  layerIds: string[],
+  box: Box,
+  hiddenFolderIds: string[],
+): SqlValue[] {
+  const [minX, minY, maxX, maxY] = box.map(convertWorldToGrid);
+  const gridBox: Box = [
+    Math.floor(minX),
+    Math.floor(minY),
+    Math.ceil(maxX),
+    Math.ceil(maxY),
+  ];
+  return [
+    JSON.stringify(layerIds),
+    JSON.stringify(listCellRanges(gridBox)),
+    ...gridBox,
+    JSON.stringify(hiddenFolderIds),
+  ];
+}

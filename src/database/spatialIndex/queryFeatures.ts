@@ -1,0 +1,92 @@
+import type {Bounds} from '@/models/geometry';
+import {convertGridToWorld} from '@/models/partRecord';
+import type {Box} from '@/models/webMercator';
+import {projectBounds, unprojectBox} from '@/models/webMercator';
+import type {SqlExecutor} from '@/services/SqliteService';
+
+import type {StoredFeature} from '../features/readFeatures';
+import {selectFeatures} from '../features/readFeatures';
+import {listPartsInBoxParameters, PARTS_IN_BOX} from './partsInBox';
+
+const LISTED_LAYERS =
+  'SELECT id FROM layers WHERE projectId = ? AND deletedAt IS NULL AND NOT isStaged';
+
+/** Includes the descendants of hidden folders. */
+export async function listHiddenFolderIds(
+  sql: SqlExecutor,
+  projectId: string,
+): Promise<string[]> {
+  const rows = await sql.execute<{id: string}>(
+    `WITH RECURSIVE hidden (id) AS (
+       SELECT id FROM folders WHERE projectId = ? AND deletedAt IS NULL AND NOT isVisible
+       UNION SELECT folders.id FROM folders JOIN hidden ON folders.parentId = hidden.id
+     ) SELECT id FROM hidden ORDER BY id`,
+    [projectId],
+  );
+  return rows.map(row => row.id);
+}
+
+/**
+ * Returns the features of visible layers and folders whose boxes intersect `bounds`, top layer first.
+ * Above `limit`, those nearest to the centre of `bounds` are kept.
+ */
+export async function listVisibleFeaturesInBounds(
+  sql: SqlExecutor,
+  projectId: string,
+  bounds: Bounds,
+  limit: number,
+): Promise<StoredFeature[]> {
+  const layers = await sql.execute<{id: string}>(
+    `${LISTED_LAYERS} AND isVisible`,
+    [projectId],
+  );
+  const parameters = listPartsInBoxParameters(
+    layers.map(layer => layer.id),
+    projectBounds(bounds),
+    await listHiddenFolderIds(sql, projectId),
+  );
+  return selectFeatures(
+    sql,
+    `WHERE features.rowId IN (
+       SELECT parts.rowId ${PARTS_IN_BOX}
+       ORDER BY max(0, minX - (?3 + ?5) / 2, (?3 + ?5) / 2 - maxX, minY - (?4 + ?6) / 2, (?4 + ?6) / 2 - maxY)
+       LIMIT ?8
+     ) ORDER BY layers.sortOrder DESC, features.rowId DESC`,
+    [...parameters, limit],
+  );
+}
+
+async function selectBounds(
+  sql: SqlExecutor,
+  layerIdsSql: string,
+  id: string,
+): Promise<Bounds | null> {
+  const [{minX, minY, maxX, maxY}] = await sql.execute<
+    Record<string, number | null>
+  >(
+    `SELECT min(minX) AS minX, min(minY) AS minY, max(maxX) AS maxX, max(maxY) AS maxY
+     FROM featureParts WHERE layerId IN (${layerIdsSql})`,
+    [id],
+  );
+  return minX === null
+    ? null
+    : unprojectBox(
+        ([minX, minY, maxX, maxY] as Box).map(convertGridToWorld) as Box,
+      );
+}
+
+/** Accurate to a centimetre. Returns null for a layer without geometry. */
+export function getLayerBounds(
+  sql: SqlExecutor,
+  layerId: string,
+): Promise<Bounds | null> {
+  return selectBounds(sql, '?', layerId);
+}
+
+/** Covers the features of every layer, hidden ones too. */
+export function getProjectBounds(
+  sql: SqlExecutor,
+  projectId: string,
+): Promise<Bounds | null> {
+  return selectBounds(sql, LISTED_LAYERS, projectId);
+}
