@@ -1,27 +1,42 @@
 import {useTranslation} from 'react-i18next';
 
-import {updateFeatures} from '@/database/features/editFeatures';
+import {editFeaturesInBulk} from '@/database/features/editFeaturesInBulk';
+import type {TaskOptions} from '@/models/task';
+import {CancellationError} from '@/models/task';
 
 import {useRuntime} from './useRuntime';
 import {useToast} from './useToast';
 
+type DeleteFeatures = (
+  ids: string[],
+  options?: TaskOptions,
+) => Promise<boolean>;
+
 /** The function deletes at once and offers Undo. It shows a failure itself, and then resolves to false. */
-export function useDeleteFeatures(): (ids: string[]) => Promise<boolean> {
+export function useDeleteFeatures(): DeleteFeatures {
   const {t} = useTranslation('editor');
   const {database} = useRuntime();
   const {showUndoToast, showErrorToast} = useToast();
-  return async ids => {
-    const setDeletedAt = (deletedAt: number | null) =>
-      database.write(transaction =>
-        updateFeatures(transaction, ids, {deletedAt}),
-      );
+  const setDeletedAt = (
+    ids: string[],
+    deletedAt: number | null,
+    options?: TaskOptions,
+  ) =>
+    database.write(transaction =>
+      editFeaturesInBulk(transaction, ids, () => ({deletedAt}), options),
+    );
+  return async (ids, options) => {
     try {
-      await setDeletedAt(Date.now());
+      await setDeletedAt(ids, Date.now(), options);
     } catch (error) {
-      showErrorToast(error);
+      if (!(error instanceof CancellationError)) {
+        showErrorToast(error);
+      }
       return false;
     }
-    showUndoToast(t('deleted', {count: ids.length}), () => setDeletedAt(null));
+    showUndoToast(t('deleted', {count: ids.length}), () =>
+      setDeletedAt(ids, null),
+    );
     return true;
   };
 }

@@ -1,5 +1,16 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useLayerWithFields} from '@/hooks/useLayers';
+import type {AttributeField} from '@/models/attributeSchema';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {FieldList} from './components/FieldList';
+import {FieldSheet} from './modals/FieldSheet';
 
 export interface SchemaEditorScreenParams {
   projectId: string;
@@ -7,5 +18,40 @@ export interface SchemaEditorScreenParams {
 }
 
 export function SchemaEditorScreen({route}: ScreenProps<'SchemaEditor'>) {
-  return <ScreenLayout title={route.name} />;
+  const {t} = useTranslation('schema');
+  const query = useLayerWithFields(route.params.layerId);
+  const [editedField, setEditedField] = useState<AttributeField | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const openField = (field: AttributeField | null) => {
+    setEditedField(field);
+    setIsSheetVisible(true);
+  };
+  return (
+    <ScreenLayout
+      title={t('title')}
+      subtitle={query.data?.layer.name}
+      footer={
+        query.data?.layer.isLocked === false && (
+          <Button
+            icon={Plus}
+            label={t('addField')}
+            onPress={() => openField(null)}
+          />
+        )
+      }>
+      <QueryView query={query}>
+        {data => (
+          <>
+            <FieldList {...data} onOpenField={openField} />
+            <FieldSheet
+              {...data}
+              field={editedField}
+              isVisible={isSheetVisible}
+              onClose={() => setIsSheetVisible(false)}
+            />
+          </>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
 }

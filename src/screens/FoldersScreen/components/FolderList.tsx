@@ -1,0 +1,64 @@
+import {FlashList} from '@shopify/flash-list';
+import FolderTree from 'lucide-react-native/icons/folder-tree';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '@/components/EmptyState';
+import {QueryView} from '@/components/QueryView';
+import {countFeaturesByFolder} from '@/database/folders';
+import {useFolderTree} from '@/hooks/useFolderTree';
+import {useStoredQuery} from '@/hooks/useStoredQuery';
+import type {Folder} from '@/models/folder';
+
+import {FolderActionsSheet} from '../modals/FolderActionsSheet';
+import {FolderRow} from './FolderRow';
+
+export function FolderList({projectId}: {projectId: string}) {
+  const {t} = useTranslation('editor');
+  const query = useFolderTree(projectId);
+  const {data: featureCounts} = useStoredQuery({
+    queryKey: ['folderFeatureCounts', projectId],
+    tables: ['folders', 'features', 'layers'],
+    read: sql => countFeaturesByFolder(sql, projectId),
+  });
+  const [menuFolder, setMenuFolder] = useState<Folder | null>(null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  return (
+    <>
+      <QueryView query={query}>
+        {nodes =>
+          nodes.length === 0 ? (
+            <EmptyState
+              icon={FolderTree}
+              title={t('folders.emptyTitle')}
+              message={t('folders.emptyMessage')}
+            />
+          ) : (
+            <FlashList
+              data={nodes}
+              maintainVisibleContentPosition={{disabled: true}}
+              keyExtractor={node => node.folder.id}
+              renderItem={({item}) => (
+                <FolderRow
+                  node={item}
+                  featureCount={featureCounts?.[item.folder.id] ?? 0}
+                  onOpenMenu={() => {
+                    setMenuFolder(item.folder);
+                    setIsMenuVisible(true);
+                  }}
+                />
+              )}
+            />
+          )
+        }
+      </QueryView>
+      {menuFolder && (
+        <FolderActionsSheet
+          isVisible={isMenuVisible}
+          onClose={() => setIsMenuVisible(false)}
+          folder={menuFolder}
+        />
+      )}
+    </>
+  );
+}
