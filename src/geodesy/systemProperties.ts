@@ -3,6 +3,7 @@ import {heightUnitSchema} from '@/models/coordinateSystem';
 import type {Bounds, Position} from '@/models/geometry';
 
 import {getMetresPerUnit} from './createTransformer';
+import {wrapLongitude} from './measurement';
 import {parseProjString} from './projString';
 import {METRES_PER_UNIT} from './units';
 
@@ -62,4 +63,39 @@ export function isInAreaOfUse(
   return (
     !system.areaOfUse || isInsideArea(system.areaOfUse, position, marginDeg)
   );
+}
+
+/** Moves the east edge of an area that crosses the antimeridian beyond 180. */
+function unwrapArea([west, south, east, north]: Bounds): Bounds {
+  return [west, south, east < west ? east + 360 : east, north];
+}
+
+export function getAreaCenter(area: Bounds): Position {
+  const [west, south, east, north] = unwrapArea(area);
+  return [wrapLongitude((west + east) / 2), (south + north) / 2];
+}
+
+/** In square degrees. */
+export function measureAreaOverlap(
+  firstArea: Bounds,
+  secondArea: Bounds,
+): number {
+  const first = unwrapArea(firstArea);
+  const second = unwrapArea(secondArea);
+  const measureWidth = (offsetDeg: number) =>
+    Math.max(
+      Math.min(first[2] + offsetDeg, second[2]) -
+        Math.max(first[0] + offsetDeg, second[0]),
+      0,
+    );
+  const heightDeg = Math.max(
+    Math.min(first[3], second[3]) - Math.max(first[1], second[1]),
+    0,
+  );
+  return heightDeg * (measureWidth(-360) + measureWidth(0) + measureWidth(360));
+}
+
+/** In square degrees. */
+export function measureAreaSize(area: Bounds): number {
+  return measureAreaOverlap(area, area);
 }

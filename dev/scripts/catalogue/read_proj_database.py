@@ -9,7 +9,7 @@ import sys
 import warnings
 from functools import cache
 
-from pyproj import CRS, Transformer, datadir
+from pyproj import CRS, Geod, Transformer, datadir
 from pyproj.exceptions import CRSError, ProjError
 from pyproj.transformer import TransformerGroup
 
@@ -17,6 +17,8 @@ warnings.simplefilter("ignore")
 database = sqlite3.connect(f"file:{datadir.get_data_dir()}/proj.db?mode=ro", uri=True)
 
 ARC_SECOND_RAD = math.radians(1 / 3600)
+SHIFT_TOLERANCE_M = 0.02
+WGS84_ELLIPSOID = Geod(ellps="WGS84")
 DATUM_ELLIPSOIDS = {"WGS84": "WGS84", "NAD83": "GRS80", "NAD27": "clrk66"}
 LOSSLESS_STEPS = {"pipeline", "axisswap", "unitconvert", "push", "pop", "cart", "noop", "longlat"}
 
@@ -53,17 +55,37 @@ def read_towgs84(pipeline: str) -> str | None:
     return ",".join(f"{round(value, 7) + 0:.12g}" for value in (total if any(total[3:]) else total[:3]))
 
 
+def get_meridian_deg(crs: CRS) -> float:
+    return math.degrees(crs.prime_meridian.longitude * crs.prime_meridian.unit_conversion_factor)
+
+
+def convert_to_geodetic(crs: CRS, lon: float, lat: float) -> tuple[float, float]:
+    """Express Greenwich degrees in the unit and from the prime meridian of `crs`."""
+    degrees_per_unit = math.degrees(crs.axis_info[0].unit_conversion_factor)
+    return (lon - get_meridian_deg(crs)) / degrees_per_unit, lat / degrees_per_unit
+
+
+def is_reproduced(geodetic_code: int, towgs84: str, transformer: Transformer) -> bool:
+    """Return whether the datum's PROJ string with `towgs84` gives the operation's own result."""
+    crs = CRS.from_epsg(geodetic_code)
+    lon, lat = list_sample_positions(transformer.area_of_use.bounds)[0]
+    expected = transformer.transform(*convert_to_geodetic(crs, lon, lat))
+    bound_transformer = Transformer.from_crs(f"{read_definition(crs)} +towgs84={towgs84}", 4326, always_xy=True)
+    actual = bound_transformer.transform(lon - get_meridian_deg(crs), lat)
+    return WGS84_ELLIPSOID.inv(*expected, *actual)[2] <= SHIFT_TOLERANCE_M
+
+
 @cache
 def list_shifts(geodetic_code: int) -> list[tuple[dict, Transformer]]:
     """Return the operations to WGS 84 that need no grid, in PROJ's order of preference."""
     shifts = []
     for transformer in TransformerGroup(geodetic_code, 4326, always_xy=True).transformers:
         towgs84 = read_towgs84(transformer.definition)
-        if towgs84 and transformer.accuracy >= 0 and "Ballpark" not in transformer.description:
+        if towgs84 and transformer.accuracy >= 0 and is_reproduced(geodetic_code, towgs84, transformer):
             name = " + ".join(part for part in transformer.description.split(" + ") if "axis order" not in part)
             shifts.append(({"name": name.replace(" (with axis order normalized for visualization)", ""),
                             "accuracyM": transformer.accuracy, "towgs84": towgs84,
-                            "bounds": transformer.area_of_use.bounds}, transformer))
+                            "areaName": transformer.area_of_use.name, "bounds": transformer.area_of_use.bounds}, transformer))
     return shifts
 
 
@@ -93,14 +115,11 @@ def read_definition(crs: CRS) -> str:
 def compute_samples(crs: CRS, geodetic_code: int) -> list[dict]:
     """Return coordinates of the system with their WGS 84 positions under the datum's first shift."""
     geodetic_crs = CRS.from_epsg(geodetic_code)
-    degrees_per_unit = math.degrees(geodetic_crs.axis_info[0].unit_conversion_factor)
-    meridian = geodetic_crs.prime_meridian
-    meridian_deg = math.degrees(meridian.longitude * meridian.unit_conversion_factor)
     projection = Transformer.from_crs(geodetic_crs, crs, always_xy=True)
     shifts = list_shifts(geodetic_code)
     samples = []
     for lon, lat in list_sample_positions(crs.area_of_use.bounds):
-        geodetic = ((lon - meridian_deg) / degrees_per_unit, lat / degrees_per_unit)
+        geodetic = convert_to_geodetic(geodetic_crs, lon, lat)
         samples.append({"coordinates": projection.transform(*geodetic, errcheck=True),
                         "position": shifts[0][1].transform(*geodetic) if shifts else (lon, lat)})
     return samples

@@ -1,0 +1,1 @@
+export {CoordinateSystemSheet} from './CoordinateSystemSheet';
