@@ -1,9 +1,14 @@
 import type {DeviceServices} from '@/services/DeviceServices';
 
 import type {Simulator} from '../Simulator';
+import {createBluetoothStandIn} from './bluetoothStandIn';
+import {createLocationStandIn} from './locationStandIn';
 
-export function createGnssStandIns(
-  _simulator: Simulator,
-): Pick<DeviceServices, 'location' | 'bluetooth'> {
-  return {location: {}, bluetooth: {}};
+export function createGnssStandIns({
+  gnss,
+}: Simulator): Pick<DeviceServices, 'location' | 'bluetooth'> {
+  return {
+    location: createLocationStandIn(gnss),
+    bluetooth: createBluetoothStandIn(gnss),
+  };
 }

@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {MIN_SAMPLE_COUNT} from '@/gnss/averaging/PositionAverager';
+import type {Averaging} from '@/hooks/useAveraging';
+import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {useUnits} from '@/hooks/useUnits';
+
+import {ObservationBadge} from '../ObservationBadge';
+import {ProgressBar} from '../ProgressBar';
+import {Readout} from '../Readout';
+import {Text} from '../Text';
+import {ScatterPlot} from './ScatterPlot';
+
+function formatTimer(elapsedMs: number): string {
+  const seconds = Math.floor(elapsedMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export function AveragingProgress({averaging}: {averaging: Averaging}) {
+  const {t} = useTranslation('gnss');
+  const {formatNumber} = useLocaleFormat();
+  const {formatAccuracy} = useUnits();
+  const {mean, stopRule, elapsedMs, excludedCount, phase} = averaging;
+  const sampleCount = mean?.observation.sampleCount ?? 0;
+  const fraction = {
+    count: sampleCount / stopRule.sampleCount,
+    time: elapsedMs / 1000 / stopRule.durationS,
+    manual: sampleCount / MIN_SAMPLE_COUNT,
+  }[stopRule.mode];
+  const formatStdDev = (stdDevM: number | null = null) =>
+    stdDevM === null ? '–' : formatAccuracy(stdDevM);
+  return (
+    <View className="gap-4">
+      <ProgressBar
+        label={t('averaging.title')}
+        fraction={phase === 'finished' ? 1 : Math.min(fraction, 1)}
+      />
+      <View className="flex-row items-center gap-4">
+        <ScatterPlot offsets={averaging.offsets} />
+        <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
+          <Readout
+            label={t('averaging.samples')}
+            value={formatNumber(sampleCount)}
+            className="grow"
+          />
+          <Readout
+            label={t('averaging.time')}
+            value={formatTimer(elapsedMs)}
+            className="grow"
+          />
+          <Readout
+            label={t('averaging.horizontalStdDev')}
+            value={formatStdDev(mean?.observation.horizontalStdDevM)}
+            className="w-full"
+          />
+          <Readout
+            label={t('averaging.verticalStdDev')}
+            value={formatStdDev(mean?.observation.verticalStdDevM)}
+            className="w-full"
+          />
+        </View>
+      </View>
+      <View className="min-h-7 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        {mean && <ObservationBadge observation={mean.observation} />}
+        {excludedCount > 0 && (
+          <Text className="font-medium text-small text-secondary">
+            {t('averaging.excluded', {count: excludedCount})}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

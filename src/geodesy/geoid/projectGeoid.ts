@@ -1,0 +1,71 @@
+import type {Transaction} from '@/database/AppDatabase';
+import {geoidTable} from '@/database/geoids';
+import type {Geoid} from '@/models/geoid';
+import {createId} from '@/models/id';
+import {UserError} from '@/models/UserError';
+import type {StorageContext} from '@/runtime/AppContext';
+import {getProjectDirectory} from '@/runtime/storagePaths';
+import type {LocalDocument} from '@/services/DocumentService';
+import type {FileService} from '@/services/FileService';
+
+import type {GeoidGrid} from './geoidGrid';
+import {parseGtx} from './gtx';
+
+const MAX_FILE_SIZE_MB = 64;
+const READ_BYTE_COUNT = 256 * 1024;
+
+async function readGtxFile(
+  files: FileService,
+  path: string,
+): Promise<GeoidGrid> {
+  const byteCount = await files.getByteCount(path);
+  if (byteCount > MAX_FILE_SIZE_MB * 1e6) {
+    throw new UserError('gnss:geoid.tooLarge', {limit: MAX_FILE_SIZE_MB});
+  }
+  const bytes = new Uint8Array(byteCount);
+  for (let offset = 0; offset < byteCount; offset += READ_BYTE_COUNT) {
+    bytes.set(await files.readRange(path, offset, READ_BYTE_COUNT), offset);
+  }
+  return parseGtx(bytes);
+}
+
+export function loadGeoidGrid(
+  files: FileService,
+  {projectId, filePath}: Geoid,
+): Promise<GeoidGrid> {
+  return readGtxFile(
+    files,
+    `${getProjectDirectory(files, projectId)}/${filePath}`,
+  );
+}
+
+export async function removeProjectGeoid(
+  transaction: Transaction,
+  projectId: string,
+): Promise<void> {
+  for (const {id} of await geoidTable.list(transaction, projectId)) {
+    await geoidTable.markDeleted(transaction, id);
+  }
+}
+
+/** Validates a GTX file, copies it into the project and makes it the project's only geoid. */
+export async function importProjectGeoid(
+  {database, services: {files}}: StorageContext,
+  projectId: string,
+  {name, path}: LocalDocument,
+): Promise<void> {
+  await readGtxFile(files, path);
+  const projectDirectory = getProjectDirectory(files, projectId);
+  const filePath = `geoids/${createId()}.gtx`;
+  await files.makeDirectory(`${projectDirectory}/geoids`);
+  try {
+    await files.copyFile(path, `${projectDirectory}/${filePath}`);
+    await database.write(async transaction => {
+      await removeProjectGeoid(transaction, projectId);
+      await geoidTable.create(transaction, projectId, {name, filePath});
+    });
+  } catch (error) {
+    await files.remove(`${projectDirectory}/${filePath}`);
+    throw error;
+  }
+}

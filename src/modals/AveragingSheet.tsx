@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+
+import {AveragingButtons} from '@/components/averaging/AveragingButtons';
+import {AveragingPanel} from '@/components/averaging/AveragingPanel';
+import {useAveraging} from '@/hooks/useAveraging';
+import type {MeasuredPosition} from '@/models/observation';
+
+import type {SheetProps} from './BottomSheet';
+import {BottomSheet} from './BottomSheet';
+import {useActionAfterClose} from './useActionAfterClose';
+
+interface AveragingSheetProps extends SheetProps {
+  projectId: string;
+  onComplete: (measured: MeasuredPosition) => void;
+}
+
+/** Keep it mounted while it closes: `onComplete` runs afterwards. */
+export function AveragingSheet({
+  projectId,
+  onComplete,
+  ...sheetProps
+}: AveragingSheetProps) {
+  const {t} = useTranslation('gnss');
+  const averaging = useAveraging(projectId);
+  const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
+  const handleClosed = () => {
+    averaging.reset();
+    onClosed();
+  };
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t('averaging.title')}
+      onClosed={handleClosed}
+      footer={
+        <AveragingButtons
+          averaging={averaging}
+          onAccept={measured => closeThenRun(() => onComplete(measured))}
+        />
+      }>
+      <AveragingPanel averaging={averaging} />
+    </BottomSheet>
+  );
+}
