@@ -1,6 +1,7 @@
 import type {StorageContext} from '@/runtime/AppContext';
 
 import {createNodeFiles} from './nodeFiles';
+import {createNodeGraphics} from './nodeGraphics';
 import {createNodeSqlite} from './nodeSqlite';
 import type {NodeStorage} from './NodeStorage';
 import {createNodeZip} from './nodeZip';
@@ -10,6 +11,7 @@ export function createStorageServices(
 ): StorageContext['services'] {
   return {
     files: createNodeFiles(storage),
+    graphics: createNodeGraphics(),
     sqlite: createNodeSqlite(storage),
     zip: createNodeZip(storage),
   };

@@ -1,5 +1,6 @@
 import {decode, encode} from '@msgpack/msgpack';
 
+import {createGraphicsService} from '@/device/graphics';
 import type {StorageContext} from '@/runtime/AppContext';
 
 import type {StorageReply} from '../server/storageProtocol';
@@ -81,6 +82,7 @@ export async function connectRemoteStorage({
       computeSha256: forwardMethod('computeSha256'),
       getFreeByteCount: forwardMethod('getFreeByteCount'),
     },
+    graphics: createGraphicsService(),
     zip: {
       listEntries: forwardMethod('listEntries'),
       extract: forwardMethod('extract'),

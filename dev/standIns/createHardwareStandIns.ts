@@ -9,6 +9,7 @@ type HostServiceName =
   | 'sqlite'
   | 'files'
   | 'zip'
+  | 'graphics'
   | 'tcp'
   | 'documents'
   | 'locale'

@@ -6,6 +6,7 @@ import {createCameraService} from './camera';
 import {createDocumentService} from './documents';
 import {createFeedbackService} from './feedback';
 import {createFileService} from './files';
+import {createGraphicsService} from './graphics';
 import {createHttpService} from './http';
 import {createKeepAwakeService} from './keepAwake';
 import {createLocaleService} from './locale';
@@ -30,6 +31,7 @@ export function createDeviceServices(): DeviceServices {
     documents: createDocumentService(files),
     feedback: createFeedbackService(),
     files,
+    graphics: createGraphicsService(),
     http: createHttpService(),
     keepAwake: createKeepAwakeService(),
     locale: createLocaleService(),

@@ -8,7 +8,7 @@ export type AtomStore = ReturnType<typeof createStore>;
 /** What importing, exporting and archiving need. Command-line scripts provide it without a device. */
 export interface StorageContext {
   database: AppDatabase;
-  services: Pick<DeviceServices, 'sqlite' | 'files' | 'zip'>;
+  services: Pick<DeviceServices, 'sqlite' | 'files' | 'zip' | 'graphics'>;
 }
 
 export interface AppContext extends StorageContext {

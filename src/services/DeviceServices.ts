@@ -4,6 +4,7 @@ import type {CameraService} from './CameraService';
 import type {DocumentService} from './DocumentService';
 import type {FeedbackService} from './FeedbackService';
 import type {FileService} from './FileService';
+import type {GraphicsService} from './GraphicsService';
 import type {HttpService} from './HttpService';
 import type {KeepAwakeService} from './KeepAwakeService';
 import type {LocaleService} from './LocaleService';
@@ -27,6 +28,7 @@ export interface DeviceServices {
   documents: DocumentService;
   feedback: FeedbackService;
   files: FileService;
+  graphics: GraphicsService;
   http: HttpService;
   keepAwake: KeepAwakeService;
   locale: LocaleService;
