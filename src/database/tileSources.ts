@@ -56,7 +56,11 @@ export async function selectBaseMap(
 ): Promise<void> {
   const setting = getBaseMapSetting(projectId);
   const {opacity} = await readSetting(transaction, setting);
-  await writeSetting(transaction, setting, {baseMapId, isVisible: true, opacity});
+  await writeSetting(transaction, setting, {
+    baseMapId,
+    isVisible: true,
+    opacity,
+  });
 }
 
 export interface ProjectSources {
@@ -76,7 +80,8 @@ export async function readProjectSources(
 ): Promise<ProjectSources> {
   const baseMaps = (await listBaseMaps(sql)).map(createBaseMapSource);
   const choice = await readSetting(sql, getBaseMapSetting(projectId));
-  const source = baseMaps.find(({id}) => id === choice.baseMapId) ?? baseMaps[0];
+  const source =
+    baseMaps.find(({id}) => id === choice.baseMapId) ?? baseMaps[0];
   const rasterSources = await rasterSourceTable.list(sql, projectId);
   const layers =
     rasterSources.length > 0 ? await listLayers(sql, projectId) : [];

@@ -68,7 +68,9 @@ export class BrowsingCache {
     for (const bucket of await this.listBuckets(stores)) {
       byteCount += bucket.byteCount;
       if (byteCount > limit) {
-        await Promise.all(stores.map(store => store.evictTiles(bucket.endTime)));
+        await Promise.all(
+          stores.map(store => store.evictTiles(bucket.endTime)),
+        );
         return;
       }
     }

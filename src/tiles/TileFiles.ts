@@ -83,7 +83,11 @@ export class TileFiles {
   }
 
   /** Opens the file of an MBTiles source or a ground overlay. */
-  openImportedFile({id, name, projectFile}: TileSource): Promise<SqlConnection> {
+  openImportedFile({
+    id,
+    name,
+    projectFile,
+  }: TileSource): Promise<SqlConnection> {
     const {files} = this.services;
     const path = projectFile
       ? `${getProjectDirectory(files, projectFile.projectId)}/${projectFile.filePath}`

@@ -27,7 +27,10 @@ export class TileManager implements Controller {
   readonly cache: BrowsingCache;
   readonly downloads: DownloadQueue;
   /** Reading the keychain for each tile would be slow. */
-  private readonly credentialsBySourceId = new Map<string, Credentials | null>();
+  private readonly credentialsBySourceId = new Map<
+    string,
+    Credentials | null
+  >();
 
   constructor(private readonly context: AppContext) {
     this.files = new TileFiles(context.services);
@@ -79,7 +82,11 @@ export class TileManager implements Controller {
     sourceId: string,
     credentials: Credentials | null,
   ): Promise<void> {
-    await writeCredentials(this.context.services.secrets, sourceId, credentials);
+    await writeCredentials(
+      this.context.services.secrets,
+      sourceId,
+      credentials,
+    );
     this.credentialsBySourceId.set(sourceId, credentials);
     this.clearError(sourceId);
   }

@@ -31,7 +31,9 @@ export function createCredentials(
   if (username === '' && password === '') {
     return null;
   }
-  const origins = expandSubdomains(urlTemplate).map(url => splitUrl(url).origin);
+  const origins = expandSubdomains(urlTemplate).map(
+    url => splitUrl(url).origin,
+  );
   return {username, password, origins};
 }
 

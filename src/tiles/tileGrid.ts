@@ -1,5 +1,9 @@
 import type {Bounds, Position} from '@/models/geometry';
-import {projectLatitude, projectLongitude, unprojectBox} from '@/models/webMercator';
+import {
+  projectLatitude,
+  projectLongitude,
+  unprojectBox,
+} from '@/models/webMercator';
 
 export const TILE_SIZE = 256;
 
@@ -19,7 +23,10 @@ export interface WorldPoint {
   y: number;
 }
 
-export function projectToWorld([longitudeDeg, latitudeDeg]: Position): WorldPoint {
+export function projectToWorld([
+  longitudeDeg,
+  latitudeDeg,
+]: Position): WorldPoint {
   return {x: projectLongitude(longitudeDeg), y: projectLatitude(latitudeDeg)};
 }
 

@@ -1,5 +1,5 @@
 import type {MultiPolygon, Polygon} from 'geojson';
-import {polygon as clipPolygon} from 'lineclip';
+import type * as lineclip from 'lineclip';
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 
@@ -15,6 +15,9 @@ interface CountryRing {
   points: Point[];
   bounds: Bounds;
 }
+
+// The type package describes version 2, which renames this export and cannot be loaded as CommonJS.
+const clipPolygon: typeof lineclip.clipPolygon = require('lineclip').polygon;
 
 const MIN_DETAILED_ZOOM = 6;
 const MARGIN_TILES = 0.05;
@@ -72,12 +75,10 @@ export function listCountryRings({z, x, y}: TileAddress): Point[][] {
           bounds[3] > box[1],
       )
       .map(({points}) =>
-        clipPolygon(points, box).map(
-          (point): Point => [
-            ((point[0] - left) / size) * TILE_SIZE,
-            ((point[1] - top) / size) * TILE_SIZE,
-          ],
-        ),
+        clipPolygon(points, box).map((point): Point => [
+          ((point[0] - left) / size) * TILE_SIZE,
+          ((point[1] - top) / size) * TILE_SIZE,
+        ]),
       )
       .filter(points => points.length > 2);
   });

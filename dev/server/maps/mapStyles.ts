@@ -38,7 +38,12 @@ const CROPS: Color[] = [
 ];
 
 /** Moves `color` towards `target`, brightened by `gain`. */
-function blendColor(color: Color, target: Color, fraction: number, gain = 1): void {
+function blendColor(
+  color: Color,
+  target: Color,
+  fraction: number,
+  gain = 1,
+): void {
   color[0] += (target[0] * gain - color[0]) * fraction;
   color[1] += (target[1] * gain - color[1]) * fraction;
   color[2] += (target[2] * gain - color[2]) * fraction;
@@ -64,7 +69,11 @@ const topographicStyle: MapStyle = {
         );
         blendColor(color, CONTOUR, contourCoverage * 0.62);
         blendColor(color, STREAM, stream.getLineCoverage(0, 2.6 * lineScale));
-        blendColor(color, ROAD_EDGE, road.getLineCoverage(0, 3.5 * lineScale + 1.4));
+        blendColor(
+          color,
+          ROAD_EDGE,
+          road.getLineCoverage(0, 3.5 * lineScale + 1.4),
+        );
         blendColor(color, ROAD, road.getLineCoverage(0, 3.5 * lineScale));
       }
     };
@@ -72,7 +81,12 @@ const topographicStyle: MapStyle = {
 };
 
 /** `x` and `y` are in tiles of zoom 17. Fields are staggered strips, turned against the tile grid. */
-function paintCrops(color: Color, x: number, y: number, hasFurrows: boolean): void {
+function paintCrops(
+  color: Color,
+  x: number,
+  y: number,
+  hasFurrows: boolean,
+): void {
   const across = (x * 0.94 + y * 0.34) * 1.6;
   const strip = Math.floor(across);
   const along = (y * 0.94 - x * 0.34) * (0.7 + hashIntegers(strip, 1));
@@ -101,12 +115,19 @@ const satelliteStyle: MapStyle = {
         blendColor(color, FARMLAND, 1);
       }
       if (forestCoverage > 0) {
-        const crown = sampleNoise(globalX * crownFrequency, globalY * crownFrequency);
+        const crown = sampleNoise(
+          globalX * crownFrequency,
+          globalY * crownFrequency,
+        );
         const light = 1 + crown * 0.24 + shade.value * 0.25;
         blendColor(color, CANOPY, forestCoverage * forestOpacity, light);
       }
       if (z >= MIN_DETAIL_ZOOM) {
-        blendColor(color, DARK_WATER, stream.getLineCoverage(0, 2.6 * lineScale));
+        blendColor(
+          color,
+          DARK_WATER,
+          stream.getLineCoverage(0, 2.6 * lineScale),
+        );
         blendColor(color, GRAVEL, road.getLineCoverage(0, 3 * lineScale));
       }
       const grain = (hashIntegers(globalX, globalY) - 0.5) * 0.09;

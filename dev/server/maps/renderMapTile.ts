@@ -24,7 +24,11 @@ const STROKE: PaintStyle.Stroke = 1;
 
 const renderedTiles = new LRUCache<string, Uint8Array>({max: 4000});
 
-function renderLand(skia: SkiaApi, style: MapStyle, tile: TileAddress): SkImage {
+function renderLand(
+  skia: SkiaApi,
+  style: MapStyle,
+  tile: TileAddress,
+): SkImage {
   const terrain = createTerrain(tile);
   const fields = Object.values(terrain);
   const paintPixel = style.createPainter(terrain, tile);
@@ -50,7 +54,11 @@ function renderLand(skia: SkiaApi, style: MapStyle, tile: TileAddress): SkImage 
   )!;
 }
 
-function renderTile(skia: SkiaApi, style: MapStyle, tile: TileAddress): SkImage {
+function renderTile(
+  skia: SkiaApi,
+  style: MapStyle,
+  tile: TileAddress,
+): SkImage {
   const rings = listCountryRings(tile);
   return renderImage(skia, TILE_SIZE, TILE_SIZE, canvas => {
     canvas.clear(skia.Color(style.seaColor));

@@ -64,7 +64,9 @@ export class Field {
 
   /** Returns the signed distance in pixels to where the field equals `level`. */
   private getDistanceTo(level: number): number {
-    const slope = Math.sqrt(this.slopeX * this.slopeX + this.slopeY * this.slopeY);
+    const slope = Math.sqrt(
+      this.slopeX * this.slopeX + this.slopeY * this.slopeY,
+    );
     return (this.value - level) / (slope + 1e-30);
   }
 
@@ -94,12 +96,17 @@ function createOctaveSum(
     octave++
   ) {
     const offset = seed * 31.7 + octave * 11.3;
-    octaves.push({frequency: 2 ** octave, amplitude: getAmplitude(octave), offset});
+    octaves.push({
+      frequency: 2 ** octave,
+      amplitude: getAmplitude(octave),
+      offset,
+    });
   }
   return (x, y) => {
     let sum = 0;
     for (const {frequency, amplitude, offset} of octaves) {
-      sum += amplitude * sampleNoise(x * frequency + offset, y * frequency - offset);
+      sum +=
+        amplitude * sampleNoise(x * frequency + offset, y * frequency - offset);
     }
     return sum;
   };
@@ -119,8 +126,18 @@ export interface Terrain {
 
 export function createTerrain(tile: TileAddress): Terrain {
   const {z} = tile;
-  const getHeight = createOctaveSum(1, z, [12, 19], n => 2.6 * 0.43 ** (n - 16) * Math.min(1, 0.6 ** (15 - n)));
-  const getRelief = createOctaveSum(1, z, [z - 1, Math.min(z + 4, 20)], n => 0.44 ** (n - z));
+  const getHeight = createOctaveSum(
+    1,
+    z,
+    [12, 19],
+    n => 2.6 * 0.43 ** (n - 16) * Math.min(1, 0.6 ** (15 - n)),
+  );
+  const getRelief = createOctaveSum(
+    1,
+    z,
+    [z - 1, Math.min(z + 4, 20)],
+    n => 0.44 ** (n - z),
+  );
   const lightStep = 2 ** -z / TILE_SIZE;
   return {
     height: new Field(tile, getHeight),
@@ -131,12 +148,15 @@ export function createTerrain(tile: TileAddress): Terrain {
     ),
     forest: new Field(
       tile,
-      createOctaveSum(2, z, [Math.min(z + 1, 13), 23], n => n <= 16 ? 0.85 ** (16 - Math.max(n, 13)) : 0.52 ** (n - 16),
+      createOctaveSum(2, z, [Math.min(z + 1, 13), 23], n =>
+        n <= 16 ? 0.85 ** (16 - Math.max(n, 13)) : 0.52 ** (n - 16),
       ),
     ),
     stream: new Field(
       tile,
-      createOctaveSum(3, z, [14, 20], n => (n === 14 ? 1 : 0.5 * 0.46 ** (n - 14))),
+      createOctaveSum(3, z, [14, 20], n =>
+        n === 14 ? 1 : 0.5 * 0.46 ** (n - 14),
+      ),
     ),
     road: new Field(
       tile,

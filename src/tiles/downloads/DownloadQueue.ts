@@ -116,7 +116,10 @@ export class DownloadQueue {
   pause(regionId: string): Promise<void> {
     return this.runCommand(async () => {
       await this.interruptJob(regionId);
-      const region = await offlineRegionTable.get(this.context.database, regionId);
+      const region = await offlineRegionTable.get(
+        this.context.database,
+        regionId,
+      );
       if (region.state === 'queued') {
         await this.updateRegion(regionId, {state: 'paused'});
       }
@@ -165,7 +168,11 @@ export class DownloadQueue {
 
   private async startNextJob(): Promise<void> {
     const {database, store} = this.context;
-    if (this.activeJob || !this.stopWatchingNetwork || !store.get(isOnlineAtom)) {
+    if (
+      this.activeJob ||
+      !this.stopWatchingNetwork ||
+      !store.get(isOnlineAtom)
+    ) {
       return;
     }
     const regions = await listOfflineRegions(database);

@@ -134,7 +134,9 @@ export class RegionDownload {
         if (retryCount === RETRY_DELAYS_MS.length) {
           throw error;
         }
-        await this.wait(isNotFoundError(error) ? 0 : RETRY_DELAYS_MS[retryCount]);
+        await this.wait(
+          isNotFoundError(error) ? 0 : RETRY_DELAYS_MS[retryCount],
+        );
       }
     }
   }
@@ -148,7 +150,10 @@ export class RegionDownload {
         minutes: Math.ceil(error.retryAfterMs / 60_000),
       });
     }
-    this.resumeTime = Math.max(this.resumeTime, Date.now() + error.retryAfterMs);
+    this.resumeTime = Math.max(
+      this.resumeTime,
+      Date.now() + error.retryAfterMs,
+    );
   }
 
   private wait(delayMs: number): Promise<void> {

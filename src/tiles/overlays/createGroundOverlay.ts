@@ -104,7 +104,8 @@ async function storeImage(
         opacity,
       });
       if (piece.level === 0) {
-        storedFraction += (piece.right - piece.left) * (piece.bottom - piece.top);
+        storedFraction +=
+          (piece.right - piece.left) * (piece.bottom - piece.top);
       }
       await onPiece(storedFraction);
     });

@@ -57,7 +57,11 @@ function listCells(matrix: TileMatrix, bounds: Bounds): MatrixCell[] {
     for (let column = firstColumn; column <= lastColumn; column++) {
       const left = matrix.left + column * width;
       const top = matrix.top - row * height;
-      cells.push({column, row, bounds: [left, top - height, left + width, top]});
+      cells.push({
+        column,
+        row,
+        bounds: [left, top - height, left + width, top],
+      });
     }
   }
   return cells;
