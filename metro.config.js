@@ -1,18 +1,7 @@
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {getDefaultConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
-const config = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: {
-    // shpjs imports but-unzip, which exports only the `node` and `browser` conditions.
-    resolveRequest: (context, moduleName, platform) =>
-      context.resolveRequest(
-        moduleName === 'but-unzip'
-          ? {...context, unstable_conditionNames: ['browser']}
-          : context,
-        moduleName,
-        platform,
-      ),
-  },
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  inlineRem: 16,
 });
-
-module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});

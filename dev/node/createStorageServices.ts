@@ -1,3 +1,5 @@
+import './defineSelf';
+
 import type {StorageContext} from '@/runtime/AppContext';
 
 import {createNodeFiles} from './nodeFiles';

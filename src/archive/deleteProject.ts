@@ -1,13 +1,22 @@
-import type {StorageContext} from '@/runtime/AppContext';
 import {projectTable} from '@/database/projects';
-import {getProjectDirectory} from '@/runtime/storagePaths';
+import {REPLICATED_TABLES} from '@/database/replication/replicatedTables';
+import type {StorageContext} from '@/runtime/AppContext';
+
+import {
+  markDirectoryPending,
+  removePendingDirectories,
+} from './pendingDirectories';
 
 export async function deleteProject(
-  {database, services: {files}}: StorageContext,
+  context: StorageContext,
   projectId: string,
 ): Promise<void> {
-  await database.write(transaction =>
-    projectTable.delete(transaction, projectId),
-  );
-  await files.remove(getProjectDirectory(files, projectId));
+  await context.database.write(async transaction => {
+    await projectTable.delete(transaction, projectId);
+    REPLICATED_TABLES.forEach(table =>
+      transaction.reportChange({table: table.name}),
+    );
+    await markDirectoryPending(transaction, projectId);
+  });
+  await removePendingDirectories(context);
 }

@@ -9,6 +9,7 @@ export async function insertRows(
   table: string,
   columns: readonly string[],
   rows: SqlValue[][],
+  conflictClause = '',
 ): Promise<void> {
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
   const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / columns.length);
@@ -16,7 +17,7 @@ export async function insertRows(
     const batch = rows.slice(start, start + rowsPerStatement);
     const placeholders = new Array(batch.length).fill(rowPlaceholder).join(',');
     await sql.execute(
-      `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders}`,
+      `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders} ${conflictClause}`,
       ([] as SqlValue[]).concat(...batch),
     );
   }

@@ -1,4 +1,7 @@
 // Hermes lacks TextDecoder, Intl.PluralRules and crypto.getRandomValues.
-import 'fast-text-encoding';
 import 'intl-pluralrules';
 import 'react-native-get-random-values';
+
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+
+Object.assign(globalThis, {TextDecoder});

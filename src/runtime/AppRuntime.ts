@@ -1,13 +1,6 @@
 import {createStore} from 'jotai/vanilla';
 
-import {
-  purgeExpiredDeletions,
-  recoverInterruptedRestore,
-} from '@/archive/startUp';
 import {isOnlineAtom} from '@/atoms/network';
-import {openDatabase} from '@/database/openDatabase';
-import {purgeStagedLayers} from '@/formats/import/purgeStagedLayers';
-import {registerShiftGrids} from '@/geodesy/shiftGrids';
 import {GnssController} from '@/gnss/GnssController';
 import type {DeviceServices} from '@/services/DeviceServices';
 import {ProximityMonitor} from '@/survey/alerts/ProximityMonitor';
@@ -16,13 +9,10 @@ import {TileManager} from '@/tiles/TileManager';
 
 import type {AppContext} from './AppContext';
 import {BackgroundWork} from './BackgroundWork';
-import {
-  getDatabasePath,
-  getDataDirectory,
-  removeTemporaryFiles,
-} from './storagePaths';
+import {openStorage} from './openStorage';
 
 export interface AppRuntime extends AppContext {
+  backgroundWork: BackgroundWork;
   gnss: GnssController;
   tiles: TileManager;
   tracks: TrackRecorder;
@@ -53,24 +43,15 @@ export async function startControllers(
       await controller.stop();
     }
   };
-  return {...context, gnss, tiles, tracks, alerts, stop};
+  return {...context, backgroundWork, gnss, tiles, tracks, alerts, stop};
 }
 
-/** Finishes interrupted work, opens the database and starts the long-lived controllers. */
 export async function startAppRuntime(
   services: DeviceServices,
 ): Promise<AppRuntime> {
-  const {files, sqlite} = services;
-  await recoverInterruptedRestore(files);
-  await removeTemporaryFiles(files);
-  await files.makeDirectory(getDataDirectory(files));
-  const database = await openDatabase(sqlite, getDatabasePath(files));
+  const database = await openStorage(services);
   try {
-    const context = {services, database, store: createStore()};
-    await purgeStagedLayers(context);
-    await purgeExpiredDeletions(context);
-    await registerShiftGrids(context);
-    return await startControllers(context);
+    return await startControllers({services, database, store: createStore()});
   } catch (error) {
     await database.close();
     throw error;

@@ -1,0 +1,69 @@
+import {measureFeatureByteCount} from '@/database/maintenance';
+import {projectTable} from '@/database/projects';
+import {copyProjectRows} from '@/database/replication/copyProjectRows';
+import {listReferencedPaths} from '@/database/replication/projectFiles';
+import type {TaskOptions} from '@/models/task';
+import type {StorageContext} from '@/runtime/AppContext';
+import {getDatabasePath, getProjectDirectory} from '@/runtime/storagePaths';
+
+import {
+  copyTreeFiles,
+  filterTreeFiles,
+  listTreeFiles,
+  sumByteCounts,
+} from './fileTrees';
+import {packArchive} from './packArchive';
+import {withStagedDatabase} from './withStagedDatabase';
+
+export async function measureProjectByteCount(
+  {database, services}: StorageContext,
+  projectId: string,
+): Promise<number> {
+  const treeFiles = await listTreeFiles(
+    services.files,
+    getProjectDirectory(services.files, projectId),
+  );
+  return (
+    sumByteCounts(treeFiles) +
+    (await measureFeatureByteCount(database, projectId))
+  );
+}
+
+/** Returns the path of a file that holds the whole project. Passwords are in the keychain, so never in it. */
+export async function createProjectArchive(
+  context: StorageContext,
+  projectId: string,
+  options: TaskOptions = {},
+): Promise<string> {
+  const {database, services} = context;
+  const {files} = services;
+  const projectDirectory = getProjectDirectory(files, projectId);
+  const stageContent = async (directory: string, stepOptions: TaskOptions) => {
+    const referencedPaths = await withStagedDatabase(
+      services,
+      directory,
+      async archive => {
+        await copyProjectRows(archive, getDatabasePath(files), projectId);
+        return listReferencedPaths(archive, projectId);
+      },
+    );
+    const treeFiles = filterTreeFiles(
+      await listTreeFiles(files, projectDirectory),
+      referencedPaths,
+    );
+    await copyTreeFiles(
+      files,
+      treeFiles,
+      projectDirectory,
+      `${directory}/projects/${projectId}`,
+      stepOptions,
+    );
+  };
+  const {name} = await projectTable.get(database, projectId);
+  const byteCount = await measureProjectByteCount(context, projectId);
+  return packArchive(
+    services,
+    {kind: 'project', name, byteCount, stageContent},
+    options,
+  );
+}

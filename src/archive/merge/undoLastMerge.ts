@@ -1,0 +1,75 @@
+import type {Transaction} from '@/database/AppDatabase';
+import {markProjectEdited} from '@/database/fieldVersions';
+import {
+  clearUndoLog,
+  listUndoEntries,
+} from '@/database/replication/mergeUndoLog';
+import {
+  findReferencedIds,
+  listReferences,
+} from '@/database/replication/references';
+import type {ReplicaChange} from '@/database/replication/replicas';
+import {readReplicas, storeReplicas} from '@/database/replication/replicas';
+import type {ReplicatedTable} from '@/database/replication/ReplicatedTable';
+import {REPLICATED_TABLES} from '@/database/replication/replicatedTables';
+
+import {breakFolderCycles} from './breakFolderCycles';
+
+/** Removing a row would take along the rows that were put into it after the merge. */
+async function omitReferencedRemovals(
+  transaction: Transaction,
+  table: ReplicatedTable,
+  changes: ReplicaChange[],
+): Promise<ReplicaChange[]> {
+  const removedIds = changes
+    .filter(change => !change.next.entity)
+    .map(change => change.id);
+  const referencedIds = new Set<string>();
+  for (const reference of await listReferences(transaction)) {
+    if (reference.parentTableName === table.name && reference.table !== table) {
+      (await findReferencedIds(transaction, reference, removedIds)).forEach(
+        id => referencedIds.add(id),
+      );
+    }
+  }
+  return changes.filter(change => !referencedIds.has(change.id));
+}
+
+/** Returns everything that the last merge changed to its earlier state, apart from what was edited since. */
+export async function undoLastMerge(
+  transaction: Transaction,
+  projectId: string,
+): Promise<void> {
+  for (const table of [...REPLICATED_TABLES].reverse()) {
+    let entries = await listUndoEntries(transaction, projectId, table, '');
+    while (entries.length > 0) {
+      const ids = entries.map(entry => entry.id);
+      const currentReplicas = await readReplicas(
+        transaction,
+        projectId,
+        table,
+        ids,
+      );
+      const changes = entries.map(({id, replica}, index) => ({
+        id,
+        previous: currentReplicas[index],
+        next: replica,
+      }));
+      await storeReplicas(
+        transaction,
+        projectId,
+        table,
+        await omitReferencedRemovals(transaction, table, changes),
+      );
+      entries = await listUndoEntries(
+        transaction,
+        projectId,
+        table,
+        ids[ids.length - 1],
+      );
+    }
+  }
+  await breakFolderCycles(transaction, projectId);
+  await clearUndoLog(transaction, projectId);
+  await markProjectEdited(transaction, projectId);
+}

@@ -1,0 +1,167 @@
+import {Buffer} from 'buffer';
+import {validate as isUuid} from 'uuid';
+
+import type {AppDatabase} from '@/database/AppDatabase';
+import {isDatabaseIntact} from '@/database/maintenance';
+import type {ProjectSummary} from '@/database/projects';
+import {listProjectSummaries} from '@/database/projects';
+import {listReferencedPaths} from '@/database/replication/projectFiles';
+import {extractZip, listZipEntries} from '@/formats/extractZip';
+import {hasZipSignature} from '@/formats/isProjectArchive';
+import type {TaskOptions} from '@/models/task';
+import {CancellationError, throwIfCancelled} from '@/models/task';
+import {isStorageFullError, UserError} from '@/models/UserError';
+import type {StorageContext} from '@/runtime/AppContext';
+import {createTemporaryDirectory} from '@/runtime/storagePaths';
+import type {LocalDocument} from '@/services/DocumentService';
+import type {FileService} from '@/services/FileService';
+
+import type {Manifest} from './manifest';
+import {
+  DATABASE_NAME,
+  FORMAT_VERSION,
+  MANIFEST_NAME,
+  manifestHeaderSchema,
+  manifestSchema,
+} from './manifest';
+import {scaleProgress} from './scaleProgress';
+import {withStagedDatabase} from './withStagedDatabase';
+
+type Services = StorageContext['services'];
+
+/** A verified archive in a temporary directory, which the caller removes. */
+export interface UnpackedArchive {
+  directory: string;
+  manifest: Manifest;
+  projects: ProjectSummary[];
+}
+
+const ESCAPING_PATH = /^[/\\]|(^|[/\\])\.\.([/\\]|$)|^$/;
+
+function assertValid(isValid: boolean, description: string): void {
+  if (!isValid) {
+    throw new Error(`Invalid archive: ${description}`);
+  }
+}
+
+async function readManifest(
+  files: FileService,
+  directory: string,
+  name: string,
+): Promise<Manifest> {
+  const json = JSON.parse(
+    Buffer.from(
+      await files.readFile(`${directory}/${MANIFEST_NAME}`),
+    ).toString(),
+  );
+  const header = manifestHeaderSchema.safeParse(json);
+  if (!header.success) {
+    throw new UserError('archive:errors.foreign', {name});
+  }
+  if (header.data.formatVersion > FORMAT_VERSION) {
+    throw new UserError('archive:errors.newer', {name});
+  }
+  return manifestSchema.parse(json);
+}
+
+async function verifyChecksums(
+  files: FileService,
+  directory: string,
+  manifest: Manifest,
+  extractedPaths: string[],
+  {signal, onProgress}: TaskOptions,
+): Promise<void> {
+  const checksums = new Map(
+    manifest.files.map(file => [file.path, file.sha256]),
+  );
+  const contentPaths = extractedPaths.filter(path => path !== MANIFEST_NAME);
+  assertValid(
+    contentPaths.length === checksums.size && checksums.has(DATABASE_NAME),
+    'files are missing',
+  );
+  for (const [index, path] of contentPaths.entries()) {
+    throwIfCancelled(signal);
+    assertValid(
+      (await files.computeSha256(`${directory}/${path}`)) ===
+        checksums.get(path),
+      `checksum of ${path}`,
+    );
+    onProgress?.((index + 1) / contentPaths.length);
+  }
+}
+
+/** Project IDs and stored paths become parts of file paths, so none may leave its directory. */
+async function verifyDatabase(
+  database: AppDatabase,
+  kind: Manifest['kind'],
+): Promise<ProjectSummary[]> {
+  assertValid(await isDatabaseIntact(database), 'database integrity');
+  const projects = await listProjectSummaries(database);
+  assertValid(
+    kind === 'backup' || projects.length === 1,
+    `${projects.length} projects`,
+  );
+  for (const {id} of projects) {
+    assertValid(isUuid(id), `project id ${id}`);
+    const paths = await listReferencedPaths(database, id);
+    assertValid(
+      !paths.some(path => ESCAPING_PATH.test(path)),
+      'a stored path leaves its project',
+    );
+  }
+  return projects;
+}
+
+function translateError(error: unknown, name: string): unknown {
+  const messageKey = error instanceof UserError ? error.messageKey : null;
+  if (messageKey === 'common:errors.newerDatabase') {
+    return new UserError('archive:errors.newer', {name});
+  }
+  const isExplained =
+    messageKey !== null && messageKey !== 'importing:errors.damagedZip';
+  return isExplained ||
+    error instanceof CancellationError ||
+    isStorageFullError(error)
+    ? error
+    : new UserError('archive:errors.damaged', {name}, {cause: error});
+}
+
+/** Extracts a project archive or a backup, and checks its version, checksums and database. */
+export async function unpackArchive(
+  services: Services,
+  {name, path}: LocalDocument,
+  options: TaskOptions = {},
+): Promise<UnpackedArchive> {
+  const {files} = services;
+  const directory = await createTemporaryDirectory(files);
+  try {
+    const isZip = hasZipSignature(await files.readRange(path, 0, 4));
+    if (
+      !isZip ||
+      !(await listZipEntries(services, path)).some(
+        entry => entry.path === MANIFEST_NAME,
+      )
+    ) {
+      throw new UserError('archive:errors.foreign', {name});
+    }
+    const extractedPaths = (await extractZip(services, path, directory)).map(
+      file => file.name,
+    );
+    const manifest = await readManifest(files, directory, name);
+    await verifyChecksums(
+      files,
+      directory,
+      manifest,
+      extractedPaths,
+      scaleProgress(options, 0.4, 0.9),
+    );
+    const projects = await withStagedDatabase(services, directory, database =>
+      verifyDatabase(database, manifest.kind),
+    );
+    throwIfCancelled(options.signal);
+    return {directory, manifest, projects};
+  } catch (error) {
+    await files.remove(directory);
+    throw translateError(error, name);
+  }
+}

@@ -1,0 +1,83 @@
+import type {Project} from '@/models/project';
+import type {SharedEntity} from '@/models/sharedEntity';
+
+import {alertTable} from '../alerts';
+import type {StoredFeature} from '../features/readFeatures';
+import {listFeaturesById} from '../features/readFeatures';
+import {
+  insertStoredFeatures,
+  replaceStoredFeature,
+} from '../features/storeFeatures';
+import {createPlainFieldCodec, FEATURE_FIELD_CODEC} from '../fieldCodecs';
+import {folderTable} from '../folders';
+import {layerTable} from '../layers';
+import {photoTable} from '../photos';
+import {projectTable} from '../projects';
+import {schemaTable} from '../schemas';
+import {removeFromSpatialIndex} from '../spatialIndex/updateSpatialIndex';
+import {stakedPointTable} from '../stakedPoints';
+import type {ReplicatedTable} from './ReplicatedTable';
+import {createReplicatedTable, ID_LIST_CLAUSE} from './ReplicatedTable';
+
+/** A project merges like its entities, but it is deleted only on one device, never by a merge. */
+const replicatedProjects: ReplicatedTable<Project & SharedEntity> = {
+  name: 'projects',
+  codec: createPlainFieldCodec(),
+  getProjectCondition: () => 'id = ?1',
+  async read(sql, ids) {
+    const projects = await projectTable.select(sql, ID_LIST_CLAUSE, [
+      JSON.stringify(ids),
+    ]);
+    return projects.map(project => ({
+      ...project,
+      projectId: project.id,
+      deletedAt: null,
+    }));
+  },
+  async insert(transaction, projects) {
+    for (const project of projects) {
+      await projectTable.insert(transaction, project);
+    }
+  },
+  replace: (transaction, _previous, next) =>
+    projectTable.update(transaction, next),
+  async remove(transaction, projects) {
+    for (const project of projects) {
+      await projectTable.delete(transaction, project.id);
+    }
+  },
+};
+
+const replicatedFeatures: ReplicatedTable<StoredFeature> = {
+  name: 'features',
+  codec: FEATURE_FIELD_CODEC,
+  getProjectCondition: databaseName =>
+    `layerId IN (SELECT id FROM ${databaseName}.layers WHERE projectId = ?1)`,
+  read: listFeaturesById,
+  insert: insertStoredFeatures,
+  replace: (transaction, previous, next) =>
+    replaceStoredFeature(transaction, previous, {
+      ...next,
+      rowId: previous.rowId,
+    }),
+  async remove(transaction, features) {
+    await removeFromSpatialIndex(transaction, features);
+    await transaction.execute(`DELETE FROM features ${ID_LIST_CLAUSE}`, [
+      JSON.stringify(features.map(feature => feature.id)),
+    ]);
+  },
+};
+
+/** Each table comes after the tables that it refers to. */
+export const REPLICATED_TABLES: ReplicatedTable[] = [
+  replicatedProjects,
+  createReplicatedTable(schemaTable),
+  createReplicatedTable(layerTable),
+  createReplicatedTable(folderTable),
+  replicatedFeatures,
+  createReplicatedTable(photoTable, ({filePath, annotatedPath}) =>
+    annotatedPath ? [filePath, annotatedPath] : [filePath],
+  ),
+  createReplicatedTable(alertTable),
+  createReplicatedTable(stakedPointTable),
+];
