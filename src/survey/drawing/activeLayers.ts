@@ -34,9 +34,11 @@ export function getTargetGeometryClass(target: CaptureTarget): GeometryClass {
   return target === 'track' || target === 'sketch' ? 'line' : target;
 }
 
+/** Captured heights are above sea level, so a layer of ellipsoidal heights accepts no new features. */
 export function acceptsCapture(layer: Layer, target: CaptureTarget): boolean {
   return (
     !layer.isLocked &&
+    layer.heightReference !== 'ellipsoidal' &&
     (layer.kind === getTargetGeometryClass(target) || layer.kind === 'mixed')
   );
 }
@@ -52,11 +54,11 @@ export function findActiveLayer(
 ): Layer | null {
   const candidates = layers.filter(layer => acceptsCapture(layer, target));
   const chosenLayer = candidates.find(({id}) => id === activeLayerIds[target]);
-  const defaultLayer = candidates.filter(
+  const defaultLayers = candidates.filter(
     layer =>
       layer.kind === target &&
       layer.sourceSystem === null &&
       !Object.values(activeLayerIds).includes(layer.id),
   );
-  return chosenLayer ?? defaultLayer.at(-1) ?? null;
+  return chosenLayer ?? defaultLayers.at(-1) ?? null;
 }
