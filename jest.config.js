@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@lucide',
   '@shopify',
   'nativewind',
+  'lineclip',
   'lucide-react-native',
   'standard-navigation',
   'shpjs',

@@ -133,7 +133,7 @@ export const FEATURE_ICONS = {
   trash,
 };
 
-export type FeatureIconName = keyof typeof FEATURE_ICONS;
+type FeatureIconName = keyof typeof FEATURE_ICONS;
 
 export const FEATURE_ICON_NAMES = Object.keys(
   FEATURE_ICONS,

@@ -1,25 +1,23 @@
-import {View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
-import type {Bounds} from '@/models/geometry';
 
-import type {MapShape} from './types';
+import {useLayoutSize} from './hooks/useLayoutSize';
+import type {ThumbnailProps} from './hooks/useThumbnailUri';
+import {useThumbnailUri} from './hooks/useThumbnailUri';
 
-interface MapThumbnailProps {
-  /** Draws the project's base map and layers. */
-  projectId?: string;
-  /** By default the shapes, or else the project's features. */
-  bounds?: Bounds | null;
-  shapes?: MapShape[];
-  showsFeatures?: boolean;
+interface MapThumbnailProps extends ThumbnailProps {
   /** Must give the thumbnail its size. */
   className?: string;
 }
 
-export function MapThumbnail({className}: MapThumbnailProps) {
+/** A still image of the map, which needs no GPU canvas. */
+export function MapThumbnail({className, ...props}: MapThumbnailProps) {
+  const [size, handleLayout] = useLayoutSize();
+  const uri = useThumbnailUri(size, props);
   return (
-    <View
-      className={mergeClassNames('overflow-hidden bg-divider', className)}
-    />
+    <View aria-hidden className={mergeClassNames('overflow-hidden bg-divider', className)} onLayout={handleLayout}>
+      {uri !== undefined && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
+    </View>
   );
 }

@@ -6,12 +6,13 @@ import {
   projectLongitude,
   unprojectPoint,
 } from '@/models/webMercator';
+import {TILE_SIZE} from '@/tiles/tileGrid';
 
 import type {MapInsets, MapViewState} from './types';
 
 // Everything here is in doubles. Skia's floats only ever receive offsets from a nearby origin.
 
-export const TILE_SIZE = 256;
+
 const MIN_ZOOM = 1;
 const MAX_ZOOM = 22;
 const MAX_FIT_ZOOM = 18;

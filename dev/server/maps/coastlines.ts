@@ -1,5 +1,5 @@
 import type {MultiPolygon, Polygon} from 'geojson';
-import type * as lineclip from 'lineclip';
+import {clipPolygon} from 'lineclip';
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 
@@ -15,9 +15,6 @@ interface CountryRing {
   points: Point[];
   bounds: Bounds;
 }
-
-// The type package describes version 2, which renames this export and cannot be loaded as CommonJS.
-const clipPolygon: typeof lineclip.clipPolygon = require('lineclip').polygon;
 
 const MIN_DETAILED_ZOOM = 6;
 const MARGIN_TILES = 0.05;

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import type {DerivedValue} from 'react-native-reanimated';
 import {
   Easing,
@@ -24,17 +24,17 @@ export interface MapCamera {
   getTarget: () => Camera;
   /** Worklet. Replaces the running animation. */
   moveTo: (camera: Camera, durationMs: number) => void;
-  /** Worklet. */
-  setSize: (size: Size) => void;
+  
 }
 
 /** The camera lives on the UI thread, so that gestures and animations never wait for JavaScript. */
-export function useMapCamera(): MapCamera {
+export function useMapCamera(layoutSize: Size | null): MapCamera {
   const [tracker] = useState(() => new CameraTracker());
   const size = useSharedValue<Size>({width: 0, height: 0});
   const transition = useSharedValue<{from: Camera; to: Camera} | null>(null);
   const progress = useSharedValue(1);
   const {update: updateTracker} = tracker;
+useEffect(() => {if (layoutSize) {size.set(layoutSize);}}, [size, layoutSize]);
 
   const camera = useDerivedValue(
     () =>
@@ -90,10 +90,7 @@ export function useMapCamera(): MapCamera {
           );
         }
       },
-      setSize: nextSize => {
-        'worklet';
-        size.set(nextSize);
-      },
+      
     };
   }, [tracker, viewport, transition, progress, size]);
 }

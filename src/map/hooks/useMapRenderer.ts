@@ -1,0 +1,68 @@
+import type {SkPicture} from '@shopify/react-native-skia';
+import {useAtomValue} from 'jotai';
+import {useEffect, useState} from 'react';
+import {PixelRatio} from 'react-native';
+
+import {isOnlineAtom} from '@/atoms/network';
+import {useRuntime} from '@/hooks/useRuntime';
+import {useToast} from '@/hooks/useToast';
+
+import type {Size, Viewport} from '../camera';
+import type {CameraTracker} from '../CameraTracker';
+import type {SceneContent, SceneOverlay} from '../rendering/drawScene';
+import {MapRenderer} from '../rendering/MapRenderer';
+import {usePainter} from './usePainter';
+
+interface MapRendererInputs {
+  tracker: CameraTracker;
+  size: Size | null;
+  content: SceneContent | null;
+  overlay: SceneOverlay;
+  showScene: (picture: SkPicture, viewport: Viewport) => void;
+}
+
+/** Keeps a renderer up to date with the camera, the database and the props. */
+export function useMapRenderer({tracker, size, content, overlay, showScene}: MapRendererInputs): MapRenderer | null {
+  const {database, tiles} = useRuntime();
+  const {showErrorToast} = useToast();
+  const painter = usePainter();
+  const isOnline = useAtomValue(isOnlineAtom);
+  const hasContent = content !== null;
+const [renderer, setRenderer] = useState<MapRenderer | null>(null);
+
+  useEffect(() => {
+    if (!painter) {
+      return undefined;
+    }
+    const created = new MapRenderer({
+      sql: database,
+      tiles,
+      painter,
+      pixelRatio: PixelRatio.get(),
+      onScene: showScene,
+      onError: showErrorToast,
+    });
+    const unsubscribe = database.subscribe(changes => created.invalidate(changes));
+    setRenderer(created);
+    return () => {
+      unsubscribe();
+      created.dispose();
+    };
+  }, [database, tiles, painter, showScene, showErrorToast]);
+
+  useEffect(() => {
+    if (!renderer || !size || !hasContent) {
+      return undefined;
+    }
+    return tracker.subscribe((camera, isSettled) => renderer.setViewport({...camera, ...size}, isSettled));
+  }, [renderer, tracker, size, hasContent]);
+
+  useEffect(() => {
+    if (content) {
+      renderer?.setContent(content);
+    }
+  }, [renderer, content]);
+  useEffect(() => renderer?.setOverlay(overlay), [renderer, overlay]);
+  useEffect(() => renderer?.setOnline(isOnline), [renderer, isOnline]);
+  return renderer;
+}

@@ -1,0 +1,35 @@
+import type {SkPicture} from '@shopify/react-native-skia';
+import {createPicture} from '@shopify/react-native-skia';
+import {useCallback, useState} from 'react';
+import type {SharedValue} from 'react-native-reanimated';
+import {useSharedValue} from 'react-native-reanimated';
+import {scheduleOnUI} from 'react-native-worklets';
+
+import type {Viewport} from '../camera';
+
+export interface ScenePicture {
+  picture: SharedValue<SkPicture>;
+  /** The view that `picture` was recorded for. */
+  recordedViewport: SharedValue<Viewport | null>;
+  showScene: (picture: SkPicture, viewport: Viewport) => void;
+}
+
+/** Hands scenes to the UI thread without a React render. */
+export function useScenePicture(): ScenePicture {
+  const [emptyPicture] = useState(() => createPicture(() => {}));
+  const picture = useSharedValue(emptyPicture);
+  const recordedViewport = useSharedValue<Viewport | null>(null);
+  // The swap and the disposal happen on the thread that draws, so it never meets a disposed picture.
+  const showScene = useCallback(
+    (nextPicture: SkPicture, viewport: Viewport) =>
+      scheduleOnUI(() => {
+        'worklet';
+        const previousPicture = picture.get();
+        picture.set(nextPicture);
+        recordedViewport.set(viewport);
+        previousPicture.dispose();
+      }),
+    [picture, recordedViewport],
+  );
+  return {picture, recordedViewport, showScene};
+}

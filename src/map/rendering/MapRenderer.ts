@@ -1,0 +1,142 @@
+import type {SkPicture} from '@shopify/react-native-skia';
+
+import {colors} from '@/constants/theme';
+import type {DatabaseChange} from '@/database/AppDatabase';
+
+import type {Point, Viewport} from '../camera';
+import {getWorldScale} from '../camera';
+import {RETRY_ICON} from '../iconPaths';
+import type {MapShape} from '../types';
+import type {SceneContent, SceneOverlay} from './drawScene';
+import {drawScene, listLayerRequests, listSceneTiles} from './drawScene';
+import {LayerPictureCache} from './LayerPictureCache';
+import type {TileReader} from './RasterTileCache';
+import {RasterTileCache} from './RasterTileCache';
+import type {RasterTile} from './rasterTiles';
+import {getTileBox} from './rasterTiles';
+import type {RenderContext} from './recordLayer';
+import type {MapSymbol} from './SymbolPlacer';
+
+/** The UI thread can move a scene this far before its edge shows. */
+const SCENE_MARGIN_PT = 112;
+/** Changes within this time are drawn together. */
+const DRAW_DELAY_MS = 16;
+const RETRY_TAP_RADIUS_PT = 26;
+
+export interface MapRendererOptions extends RenderContext {
+  tiles: TileReader;
+  /** The receiver disposes of the picture, which is in the screen coordinates of `viewport`. */
+  onScene: (picture: SkPicture, viewport: Viewport) => void;
+  onError: (error: unknown) => void;
+}
+
+/** Records a new scene whenever the view, the data or the overlay has changed, and never otherwise. */
+export class MapRenderer {
+  private readonly layerCache: LayerPictureCache;
+  private readonly tileCache: RasterTileCache;
+  private content: SceneContent = {baseMap: null, layers: []};
+  private overlay: SceneOverlay = {shapes: []};
+  private stroke: MapShape | null = null;
+private viewport: Viewport | null = null;
+  private isOnline = true;
+  private retrySymbols: MapSymbol[] = [];
+  private drawTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly options: MapRendererOptions) {
+    const scheduleDraw = () => this.scheduleDraw();
+    this.layerCache = new LayerPictureCache(options, scheduleDraw, options.onError);
+    this.tileCache = new RasterTileCache(options.painter.skia, options.tiles, scheduleDraw);
+  }
+
+  setViewport(viewport: Viewport, isSettled: boolean): void {
+    if (JSON.stringify(viewport) !== JSON.stringify(this.viewport)) {
+      this.viewport = viewport;
+      this.scheduleDraw();
+    }
+    this.layerCache.setViewport(viewport, isSettled);
+  }
+
+  setContent(content: SceneContent): void {
+    this.content = content;
+    this.layerCache.setLayers(listLayerRequests(content));
+    this.scheduleDraw();
+  }
+
+  setOverlay(overlay: SceneOverlay): void {
+    this.overlay = overlay;
+    this.scheduleDraw();
+  }
+
+  /** The freehand line under the finger. */
+setStroke(stroke: MapShape | null): void {this.stroke = stroke; this.scheduleDraw();}
+
+/** Offline, missing tiles are expected and get no retry icon. They load when the network returns. */
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.retryTiles();
+  }
+
+  invalidate(changes: DatabaseChange[]): void {
+    this.layerCache.invalidate(changes);
+  }
+
+  /** Loads the missing tiles again if `point`, in world coordinates, is on a retry icon. Returns whether it is. */
+  retryTilesAt(point: Point): boolean {
+    const radius = RETRY_TAP_RADIUS_PT / getWorldScale(this.viewport?.zoom ?? 0);
+    const isOnIcon = this.retrySymbols.some(({x, y}) => Math.hypot(x - point.x, y - point.y) < radius);
+    if (isOnIcon) {
+      this.retryTiles();
+    }
+    return isOnIcon;
+  }
+
+  dispose(): void {
+    this.viewport = null;
+    clearTimeout(this.drawTimer);
+    this.layerCache.dispose();
+    this.tileCache.dispose();
+  }
+
+  private retryTiles(): void {
+    this.tileCache.retry();
+    this.scheduleDraw();
+  }
+
+  private scheduleDraw(): void {
+    this.drawTimer ??= setTimeout(() => {
+      this.drawTimer = undefined;
+      if (this.viewport) {
+        this.draw(this.viewport);
+      }
+    }, DRAW_DELAY_MS);
+  }
+
+  private listRetrySymbols(tiles: RasterTile[]): MapSymbol[] {
+    return tiles
+      .filter(tile => this.isOnline && this.tileCache.needsRetry(tile))
+      .map(tile => {
+        const [minX, minY, maxX, maxY] = getTileBox(tile);
+        return {x: (minX + maxX) / 2, y: (minY + maxY) / 2, marker: {kind: 'icon', icon: RETRY_ICON, color: colors.secondary}};
+      });
+  }
+
+  private draw(viewport: Viewport): void {
+    const {painter, onScene} = this.options;
+    const tiles = listSceneTiles(this.content, viewport, SCENE_MARGIN_PT);
+    this.tileCache.setVisibleTiles(tiles);
+    this.retrySymbols = this.listRetrySymbols(tiles);
+    const picture = painter.recordPicture(canvas =>
+      drawScene(canvas, painter, {
+        ...this.content,
+        ...this.overlay,
+        shapes: [...this.overlay.shapes, ...(this.stroke ? [this.stroke] : [])],
+symbols: [...this.retrySymbols, ...(this.overlay.symbols ?? [])],
+        viewport,
+        marginPt: SCENE_MARGIN_PT,
+        tileCache: this.tileCache,
+        getLayerPicture: layerId => this.layerCache.getPicture(layerId),
+      }),
+    );
+    onScene(picture, viewport);
+  }
+}

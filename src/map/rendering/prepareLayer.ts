@@ -1,0 +1,78 @@
+import {readLayerParts} from '@/database/spatialIndex/readLayerParts';
+import type {Layer} from '@/models/layer';
+import {GRID_UNITS_PER_WORLD} from '@/models/partRecord';
+import type {TimeSlicer} from '@/models/task';
+import {expandBox} from '@/models/webMercator';
+import type {SqlExecutor} from '@/services/SqliteService';
+
+import type {Frame} from './frame';
+import {listWorldCopies} from './frame';
+import {LayerGeometry} from './LayerGeometry';
+import {listLayerSymbols} from './listLayerSymbols';
+import type {MapSymbol} from './SymbolPlacer';
+
+const MIN_OUTLINE_SIZE_PT = 3;
+const MIN_LABELLED_SIZE_PT = 36;
+const FINE_TOLERANCE_PT = 1;
+const CROWDED_TOLERANCE_PT = 2;
+/** A feature just outside the frame can reach into it with its stroke or marker. */
+const READ_MARGIN_PT = 6;
+
+// The counts below are for the area of one phone screen.
+const SCREEN_AREA_PT2 = 360 * 780;
+const MAX_MARKER_COUNT = 200;
+const MAX_LABEL_COUNT = 120;
+const CROWDED_PART_COUNT = 1000;
+const DENSE_VERTEX_COUNT = 8000;
+
+export interface LayerRequest {
+  layer: Pick<Layer, 'id' | 'style'>;
+  hiddenFolderIds: string[];
+  hiddenRowId: number | null;
+}
+
+export interface PreparedLayer {
+  geometry: LayerGeometry;
+  symbols: MapSymbol[];
+  /** Whether the points are among the symbols. */
+  hasMarkers: boolean;
+  /** Too heavy for the GPU to replay at each frame of a gesture. */
+  isDense: boolean;
+}
+
+/** Reads what the layer has in the frame, and chooses its level of detail from how crowded that is. */
+export async function prepareLayer(
+  sql: SqlExecutor,
+  {layer, hiddenFolderIds, hiddenRowId}: LayerRequest,
+  frame: Frame,
+  slicer: TimeSlicer,
+): Promise<PreparedLayer> {
+  const {style} = layer;
+  const screenCount = Math.max(0.5, (frame.width * frame.height) / SCREEN_AREA_PT2);
+  const unitsPerPoint = GRID_UNITS_PER_WORLD / frame.scale;
+  const minimumBodySize = Math.ceil(MIN_OUTLINE_SIZE_PT * unitsPerPoint);
+  const geometry = new LayerGeometry(frame, style, hiddenRowId);
+  for (const worldCopy of listWorldCopies(frame)) {
+    const parts = await readLayerParts(sql, {
+      layerId: layer.id,
+      box: expandBox(worldCopy.box, READ_MARGIN_PT / frame.scale),
+      hiddenFolderIds,
+      minimumBodySize,
+      tolerance: FINE_TOLERANCE_PT * unitsPerPoint,
+      ruleFieldKey: style.colorRules?.fieldKey ?? null,
+    });
+    const isCrowded = parts.partCount > CROWDED_PART_COUNT * screenCount;
+    const tolerancePt = isCrowded ? CROWDED_TOLERANCE_PT : FINE_TOLERANCE_PT;
+    await geometry.addParts(parts, worldCopy, {minimumBodySize, tolerancePt, isCrowded}, slicer);
+  }
+  const hasMarkers = geometry.points.length <= MAX_MARKER_COUNT * screenCount;
+  const markedPoints = hasMarkers ? geometry.points : [];
+  const largeOutlines = geometry.outlines.filter(outline => outline.sizePt >= MIN_LABELLED_SIZE_PT);
+  const hasLabels = markedPoints.length + largeOutlines.length <= MAX_LABEL_COUNT * screenCount;
+  return {
+    geometry,
+    hasMarkers,
+    symbols: await listLayerSymbols(sql, frame, hasLabels ? style.labelField : null, markedPoints, hasLabels ? largeOutlines : []),
+    isDense: geometry.vertexCount + geometry.speckCount > DENSE_VERTEX_COUNT * screenCount,
+  };
+}
