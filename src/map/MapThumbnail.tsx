@@ -16,8 +16,13 @@ export function MapThumbnail({className, ...props}: MapThumbnailProps) {
   const [size, handleLayout] = useLayoutSize();
   const uri = useThumbnailUri(size, props);
   return (
-    <View aria-hidden className={mergeClassNames('overflow-hidden bg-divider', className)} onLayout={handleLayout}>
-      {uri !== undefined && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
+    <View
+      aria-hidden
+      className={mergeClassNames('overflow-hidden bg-divider', className)}
+      onLayout={handleLayout}>
+      {uri !== undefined && (
+        <Image source={{uri}} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

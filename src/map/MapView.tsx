@@ -33,7 +33,13 @@ import type {MapHandle, MapViewRef} from './types';
 
 const NO_HANDLES: MapHandle[] = [];
 
-interface MapViewProps extends InitialCameraProps, ViewChangeProps, SceneContentProps, SceneOverlayProps, StrokeProps {
+interface MapViewProps
+  extends
+    InitialCameraProps,
+    ViewChangeProps,
+    SceneContentProps,
+    SceneOverlayProps,
+    StrokeProps {
   ref?: Ref<MapViewRef>;
   /** Positions from which a dashed line runs to the centre of the moving map. */
   guidePositions?: Position[];
@@ -48,7 +54,11 @@ interface MapViewProps extends InitialCameraProps, ViewChangeProps, SceneContent
 }
 
 /** Fills its parent. Children are laid over the map. */
-export function MapView({ref, children, ...props}: PropsWithChildren<MapViewProps>) {
+export function MapView({
+  ref,
+  children,
+  ...props
+}: PropsWithChildren<MapViewProps>) {
   const {t} = useTranslation('mapView');
   const {handles = NO_HANDLES, isFollowing = false, insets} = props;
   const [size, handleLayout] = useLayoutSize();
@@ -85,16 +95,30 @@ export function MapView({ref, children, ...props}: PropsWithChildren<MapViewProp
       if (handleId === null) {
         extendStroke(unprojectWrapped(point), isFinished);
       } else {
-        (isFinished ? props.onHandleDragEnd : props.onHandleDrag)?.(handleId, unprojectWrapped(point));
+        (isFinished ? props.onHandleDragEnd : props.onHandleDrag)?.(
+          handleId,
+          unprojectWrapped(point),
+        );
       }
     },
   });
 
   return (
     <View style={styles.map} onLayout={handleLayout}>
-      <MapCanvas {...scenePicture} viewport={viewport} markerState={markerState} guidePoints={guidePoints} />
+      <MapCanvas
+        {...scenePicture}
+        viewport={viewport}
+        markerState={markerState}
+        guidePoints={guidePoints}
+      />
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={t('map')} collapsable={false} style={StyleSheet.absoluteFill} />
+        <View
+          accessible
+          role="img"
+          aria-label={t('map')}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
       </GestureDetector>
       <MapFooter map={map} content={content} insets={insets} />
       {children}
@@ -102,4 +126,6 @@ export function MapView({ref, children, ...props}: PropsWithChildren<MapViewProp
   );
 }
 
-const styles = StyleSheet.create({map: {flex: 1, overflow: 'hidden', backgroundColor: LAND_COLOR}});
+const styles = StyleSheet.create({
+  map: {flex: 1, overflow: 'hidden', backgroundColor: LAND_COLOR},
+});

@@ -12,7 +12,6 @@ import type {MapInsets, MapViewState} from './types';
 
 // Everything here is in doubles. Skia's floats only ever receive offsets from a nearby origin.
 
-
 const MIN_ZOOM = 1;
 const MAX_ZOOM = 22;
 const MAX_FIT_ZOOM = 18;

@@ -3,7 +3,9 @@ import rotateCw from '@lucide/icons/icons/rotate-cw';
 import {FEATURE_ICONS} from '@/constants/featureIcons';
 
 export const RETRY_ICON = 'rotate-cw';
-const ICONS_BY_NAME = new Map(Object.entries({...FEATURE_ICONS, [RETRY_ICON]: rotateCw}));
+const ICONS_BY_NAME = new Map(
+  Object.entries({...FEATURE_ICONS, [RETRY_ICON]: rotateCw}),
+);
 
 /** The width and height of the coordinate space of an icon's paths. */
 export const ICON_VIEW_SIZE = 24;
@@ -30,5 +32,7 @@ function convertToPathData(
 /** Returns the SVG path data of the icon's strokes. A name that this version does not know gets the pin. */
 export function listIconPaths(name: string): string[] {
   const icon = ICONS_BY_NAME.get(name) ?? FEATURE_ICONS['map-pin'];
-  return icon.node.map(([tag, attributes]) => convertToPathData(tag, attributes));
+  return icon.node.map(([tag, attributes]) =>
+    convertToPathData(tag, attributes),
+  );
 }

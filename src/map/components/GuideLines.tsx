@@ -24,15 +24,34 @@ export function GuideLines({viewport, points}: GuideLinesProps) {
     return points.value.flatMap(point => {
       const {x, y} = convertWorldToScreen(view, getNearestCopy(view, point));
       // Skia would compute the dashes of the whole line, however far off the screen it ends.
-      const fraction = Math.min(1, maxLength / Math.hypot(x - center.x, y - center.y));
-      return [center, {x: center.x + (x - center.x) * fraction, y: center.y + (y - center.y) * fraction}];
+      const fraction = Math.min(
+        1,
+        maxLength / Math.hypot(x - center.x, y - center.y),
+      );
+      return [
+        center,
+        {
+          x: center.x + (x - center.x) * fraction,
+          y: center.y + (y - center.y) * fraction,
+        },
+      ];
     });
   });
   return (
     <Group style="stroke" strokeCap="round">
       <DashPathEffect intervals={DASH_INTERVALS_PT} />
-      <Points points={segments} mode="lines" color={colors.scrim} strokeWidth={4} />
-      <Points points={segments} mode="lines" color={colors.white} strokeWidth={2} />
+      <Points
+        points={segments}
+        mode="lines"
+        color={colors.scrim}
+        strokeWidth={4}
+      />
+      <Points
+        points={segments}
+        mode="lines"
+        color={colors.white}
+        strokeWidth={2}
+      />
     </Group>
   );
 }

@@ -11,7 +11,10 @@ import type {ScenePicture} from '../hooks/useScenePicture';
 import {GuideLines} from './GuideLines';
 import {PositionMarker} from './PositionMarker';
 
-interface MapCanvasProps extends Pick<ScenePicture, 'picture' | 'recordedViewport'> {
+interface MapCanvasProps extends Pick<
+  ScenePicture,
+  'picture' | 'recordedViewport'
+> {
   viewport: DerivedValue<Viewport>;
   markerState: SharedValue<MarkerState | null>;
   guidePoints: SharedValue<Point[]>;

@@ -14,11 +14,20 @@ interface MapFooterProps {
 }
 
 /** The scale bar and the sources' attributions. The end margin leaves room for the map's buttons. */
-export function MapFooter({map, content, insets: {bottom = 0, left = 0, right = 0} = {}}: MapFooterProps) {
-  const attributions = content ? listSceneSources(content).map(source => source.attribution) : [];
+export function MapFooter({
+  map,
+  content,
+  insets: {bottom = 0, left = 0, right = 0} = {},
+}: MapFooterProps) {
+  const attributions = content
+    ? listSceneSources(content).map(source => source.attribution)
+    : [];
   const attribution = [...new Set(attributions.filter(Boolean))].join(' · ');
   return (
-    <View pointerEvents="none" className="absolute items-start gap-1 pb-2 pe-20 ps-3" style={{bottom, left, right}}>
+    <View
+      pointerEvents="none"
+      className="absolute items-start gap-1 pb-2 pe-20 ps-3"
+      style={{bottom, left, right}}>
       <ScaleBar map={map} />
       {attribution !== '' && (
         <Text

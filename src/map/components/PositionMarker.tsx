@@ -22,19 +22,43 @@ interface PositionMarkerProps {
 /** Apart from the scene's picture, so a new fix records nothing again. */
 export function PositionMarker({viewport, state}: PositionMarkerProps) {
   const transform = useDerivedValue(() => {
-    const {x, y} = convertWorldToScreen(viewport.value, getNearestCopy(viewport.value, state.value ?? viewport.value));
-    return [{translateX: x}, {translateY: y}, {rotate: (state.value?.heading ?? 0) - viewport.value.bearing}];
+    const {x, y} = convertWorldToScreen(
+      viewport.value,
+      getNearestCopy(viewport.value, state.value ?? viewport.value),
+    );
+    return [
+      {translateX: x},
+      {translateY: y},
+      {rotate: (state.value?.heading ?? 0) - viewport.value.bearing},
+    ];
   });
   const opacity = useDerivedValue(() => (state.value ? 1 : 0));
-  const headingOpacity = useDerivedValue(() => (typeof state.value?.heading === 'number' ? 1 : 0));
-  const color = useDerivedValue(() => (state.value?.isStale ? colors.positionStale : colors.position));
-  const accuracyRadius = useDerivedValue(() => (state.value?.accuracy ?? 0) * getWorldScale(viewport.value.zoom));
+  const headingOpacity = useDerivedValue(() =>
+    typeof state.value?.heading === 'number' ? 1 : 0,
+  );
+  const color = useDerivedValue(() =>
+    state.value?.isStale ? colors.positionStale : colors.position,
+  );
+  const accuracyRadius = useDerivedValue(
+    () => (state.value?.accuracy ?? 0) * getWorldScale(viewport.value.zoom),
+  );
   return (
     <Group transform={transform} opacity={opacity}>
       <Circle c={ORIGIN} r={accuracyRadius} color={color} opacity={0.16} />
-      <Circle c={ORIGIN} r={accuracyRadius} color={color} opacity={0.5} style="stroke" strokeWidth={1} />
+      <Circle
+        c={ORIGIN}
+        r={accuracyRadius}
+        color={color}
+        opacity={0.5}
+        style="stroke"
+        strokeWidth={1}
+      />
       <Path path={HEADING_PATH} opacity={headingOpacity}>
-        <RadialGradient c={ORIGIN} r={HEADING_RADIUS_PT} colors={HEADING_COLORS} />
+        <RadialGradient
+          c={ORIGIN}
+          r={HEADING_RADIUS_PT}
+          colors={HEADING_COLORS}
+        />
       </Path>
       <Circle cx={0} cy={0} r={12} color={colors.ink} opacity={0.18} />
       <Circle c={ORIGIN} r={11} color={colors.white} />

@@ -24,7 +24,6 @@ export interface MapCamera {
   getTarget: () => Camera;
   /** Worklet. Replaces the running animation. */
   moveTo: (camera: Camera, durationMs: number) => void;
-  
 }
 
 /** The camera lives on the UI thread, so that gestures and animations never wait for JavaScript. */
@@ -34,7 +33,11 @@ export function useMapCamera(layoutSize: Size | null): MapCamera {
   const transition = useSharedValue<{from: Camera; to: Camera} | null>(null);
   const progress = useSharedValue(1);
   const {update: updateTracker} = tracker;
-useEffect(() => {if (layoutSize) {size.set(layoutSize);}}, [size, layoutSize]);
+  useEffect(() => {
+    if (layoutSize) {
+      size.set(layoutSize);
+    }
+  }, [size, layoutSize]);
 
   const camera = useDerivedValue(
     () =>
@@ -90,7 +93,6 @@ useEffect(() => {if (layoutSize) {size.set(layoutSize);}}, [size, layoutSize]);
           );
         }
       },
-      
     };
   }, [tracker, viewport, transition, progress, size]);
 }

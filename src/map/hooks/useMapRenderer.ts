@@ -22,13 +22,19 @@ interface MapRendererInputs {
 }
 
 /** Keeps a renderer up to date with the camera, the database and the props. */
-export function useMapRenderer({tracker, size, content, overlay, showScene}: MapRendererInputs): MapRenderer | null {
+export function useMapRenderer({
+  tracker,
+  size,
+  content,
+  overlay,
+  showScene,
+}: MapRendererInputs): MapRenderer | null {
   const {database, tiles} = useRuntime();
   const {showErrorToast} = useToast();
   const painter = usePainter();
   const isOnline = useAtomValue(isOnlineAtom);
   const hasContent = content !== null;
-const [renderer, setRenderer] = useState<MapRenderer | null>(null);
+  const [renderer, setRenderer] = useState<MapRenderer | null>(null);
 
   useEffect(() => {
     if (!painter) {
@@ -42,7 +48,9 @@ const [renderer, setRenderer] = useState<MapRenderer | null>(null);
       onScene: showScene,
       onError: showErrorToast,
     });
-    const unsubscribe = database.subscribe(changes => created.invalidate(changes));
+    const unsubscribe = database.subscribe(changes =>
+      created.invalidate(changes),
+    );
     setRenderer(created);
     return () => {
       unsubscribe();
@@ -54,7 +62,9 @@ const [renderer, setRenderer] = useState<MapRenderer | null>(null);
     if (!renderer || !size || !hasContent) {
       return undefined;
     }
-    return tracker.subscribe((camera, isSettled) => renderer.setViewport({...camera, ...size}, isSettled));
+    return tracker.subscribe((camera, isSettled) =>
+      renderer.setViewport({...camera, ...size}, isSettled),
+    );
   }, [renderer, tracker, size, hasContent]);
 
   useEffect(() => {

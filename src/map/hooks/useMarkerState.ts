@@ -23,30 +23,49 @@ export interface MarkerState extends Point {
   isStale: boolean;
 }
 
-function createMarkerState(position: LivePosition, headingDeg: number | null): MarkerState {
+function createMarkerState(
+  position: LivePosition,
+  headingDeg: number | null,
+): MarkerState {
   return {
     ...projectPosition([position.lon, position.lat]),
-    accuracy: (position.horizontalAccuracyM ?? 0) / computeWorldLengthM(position.lat),
+    accuracy:
+      (position.horizontalAccuracyM ?? 0) / computeWorldLengthM(position.lat),
     heading:
       headingDeg === null || position.isStale
         ? null
-        : (Math.round(headingDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG * Math.PI) / 180,
+        : (Math.round(headingDeg / HEADING_STEP_DEG) *
+            HEADING_STEP_DEG *
+            Math.PI) /
+          180,
     isStale: position.isStale,
   };
 }
 
-function looksSame(first: MarkerState | null, second: MarkerState | null, zoom: number): boolean {
+function looksSame(
+  first: MarkerState | null,
+  second: MarkerState | null,
+  zoom: number,
+): boolean {
   if (!first || !second) {
     return first === second;
   }
-  const change = Math.hypot(first.x - second.x, first.y - second.y, first.accuracy - second.accuracy);
+  const change = Math.hypot(
+    first.x - second.x,
+    first.y - second.y,
+    first.accuracy - second.accuracy,
+  );
   return (
-    change * getWorldScale(zoom) < POSITION_STEP_PT && first.heading === second.heading && first.isStale === second.isStale
+    change * getWorldScale(zoom) < POSITION_STEP_PT &&
+    first.heading === second.heading &&
+    first.isStale === second.isStale
   );
 }
 
 /** Passes the live position to the UI thread while the screen is in front, when the change would show. */
-export function useMarkerState(tracker: CameraTracker): SharedValue<MarkerState | null> {
+export function useMarkerState(
+  tracker: CameraTracker,
+): SharedValue<MarkerState | null> {
   const store = useStore();
   const sharedState = useSharedValue<MarkerState | null>(null);
   useFocusEffect(
@@ -54,8 +73,13 @@ export function useMarkerState(tracker: CameraTracker): SharedValue<MarkerState 
       let shownState: MarkerState | null | undefined;
       const updateState = () => {
         const position = store.get(livePositionAtom);
-        const state = position && createMarkerState(position, store.get(trueHeadingDegAtom));
-        if (shownState === undefined || !looksSame(state, shownState, tracker.camera?.zoom ?? 0)) {
+        const state =
+          position &&
+          createMarkerState(position, store.get(trueHeadingDegAtom));
+        if (
+          shownState === undefined ||
+          !looksSame(state, shownState, tracker.camera?.zoom ?? 0)
+        ) {
           shownState = state;
           sharedState.set(state);
         }

@@ -10,7 +10,8 @@ import type {Painter} from '../rendering/Painter';
 export function usePainter(): Painter | null {
   const {data} = useQuery({
     queryKey: ['painter'],
-    queryFn: () => loadData(labelFont, fontData => createPainter(Skia, fontData)),
+    queryFn: () =>
+      loadData(labelFont, fontData => createPainter(Skia, fontData)),
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,

@@ -13,7 +13,7 @@ import type {SceneContent, SceneLayer} from '../rendering/drawScene';
 export interface SceneContentProps {
   projectId: string;
   showsFeatures?: boolean;
-showsLabels?: boolean;
+  showsLabels?: boolean;
   hiddenFeatureId?: string | null;
   /** Drawn in place of the stored layer of the same ID, even if that one is hidden. */
   previewLayer?: Layer;
@@ -22,7 +22,8 @@ showsLabels?: boolean;
 /** The base map and the visible layers of a project; null while they load. */
 export function useSceneContent({
   projectId,
-  showsFeatures = true, showsLabels = true,
+  showsFeatures = true,
+  showsLabels = true,
   hiddenFeatureId = null,
   previewLayer,
 }: SceneContentProps): SceneContent | null {
@@ -44,15 +45,38 @@ export function useSceneContent({
         const source = sources.sourcesByLayerId[id];
         return source ? [{source, opacity}] : [];
       }
-      const style = showsLabels ? layer.style : {...layer.style, labelField: null};
-const hiddenRowId = hiddenFeature?.layerId === id ? hiddenFeature.rowId : null;
-      return showsFeatures ? [{opacity, request: {layer: {id, style}, hiddenFolderIds, hiddenRowId}}] : [];
+      const style = showsLabels
+        ? layer.style
+        : {...layer.style, labelField: null};
+      const hiddenRowId =
+        hiddenFeature?.layerId === id ? hiddenFeature.rowId : null;
+      return showsFeatures
+        ? [
+            {
+              opacity,
+              request: {layer: {id, style}, hiddenFolderIds, hiddenRowId},
+            },
+          ]
+        : [];
     };
-    return {baseMap: sources.baseMap,
+    return {
+      baseMap: sources.baseMap,
       layers: layers
-        .map(layer => (layer.id === previewLayer?.id ? {...previewLayer, isVisible: true} : layer))
+        .map(layer =>
+          layer.id === previewLayer?.id
+            ? {...previewLayer, isVisible: true}
+            : layer,
+        )
         .filter(layer => layer.isVisible)
         .flatMap(toSceneLayers),
     };
-  }, [layers, hiddenFolderIds, sources, hiddenFeature, showsFeatures, showsLabels, previewLayer]);
+  }, [
+    layers,
+    hiddenFolderIds,
+    sources,
+    hiddenFeature,
+    showsFeatures,
+    showsLabels,
+    previewLayer,
+  ]);
 }

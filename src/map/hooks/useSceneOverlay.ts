@@ -14,16 +14,24 @@ export interface SceneOverlayProps {
 }
 
 /** What is drawn above the layers. */
-export function useSceneOverlay({shapes, selectedFeatureId = null, handles}: SceneOverlayProps): SceneOverlay {
+export function useSceneOverlay({
+  shapes,
+  selectedFeatureId = null,
+  handles,
+}: SceneOverlayProps): SceneOverlay {
   const {data: selectedFeature} = useFeature(selectedFeatureId);
-  const selection = selectedFeature?.deletedAt === null ? selectedFeature.geometry : null;
+  const selection =
+    selectedFeature?.deletedAt === null ? selectedFeature.geometry : null;
   return useMemo(
     () => ({
       shapes: shapes ?? [],
       selection,
       symbols: handles?.map(({position, kind, isSelected}) => ({
         ...projectPosition(position),
-        marker: {kind: isSelected ? 'selectedVertex' : kind, color: colors.accent},
+        marker: {
+          kind: isSelected ? 'selectedVertex' : kind,
+          color: colors.accent,
+        },
       })),
     }),
     [shapes, selection, handles],

@@ -27,7 +27,11 @@ export function useStroke(
       }
     } else {
       positions.push(position);
-      renderer?.setStroke({id: 'stroke', geometry: {type: 'LineString', coordinates: positions}, style: strokeStyle});
+      renderer?.setStroke({
+        id: 'stroke',
+        geometry: {type: 'LineString', coordinates: positions},
+        style: strokeStyle,
+      });
     }
   };
 }

@@ -37,10 +37,16 @@ export interface ThumbnailProps {
   showsFeatures?: boolean;
 }
 
-async function chooseCamera(sql: SqlExecutor, size: Size, {projectId = '', bounds, shapes = []}: ThumbnailProps): Promise<Camera> {
+async function chooseCamera(
+  sql: SqlExecutor,
+  size: Size,
+  {projectId = '', bounds, shapes = []}: ThumbnailProps,
+): Promise<Camera> {
   const shownBounds =
     bounds ??
-    shapes.map(shape => computeBounds(shape.geometry)).reduce(mergeBounds, null) ??
+    shapes
+      .map(shape => computeBounds(shape.geometry))
+      .reduce(mergeBounds, null) ??
     (await getProjectBounds(sql, projectId));
   if (shownBounds) {
     return fitCamera(projectBounds(shownBounds), size, FIT_INSETS);
@@ -50,11 +56,18 @@ async function chooseCamera(sql: SqlExecutor, size: Size, {projectId = '', bound
 }
 
 /** Returns a data URI. A screen that is not in front draws nothing until it returns. */
-export function useThumbnailUri(size: Size | null, props: ThumbnailProps): string | undefined {
+export function useThumbnailUri(
+  size: Size | null,
+  props: ThumbnailProps,
+): string | undefined {
   const {projectId = '', bounds, shapes = [], showsFeatures = true} = props;
   const {tiles} = useRuntime();
   const painter = usePainter();
-  const content = useSceneContent({projectId, showsFeatures, showsLabels: false});
+  const content = useSceneContent({
+    projectId,
+    showsFeatures,
+    showsLabels: false,
+  });
   return useStoredQuery({
     queryKey: ['mapThumbnail', projectId, size, bounds, shapes, content],
     tables: ['features'],
@@ -68,7 +81,11 @@ export function useThumbnailUri(size: Size | null, props: ThumbnailProps): strin
       }
       const viewport = {...(await chooseCamera(sql, size, props)), ...size};
       const pixelRatio = Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
-      const image = await renderMapImage({sql, painter, tiles, pixelRatio}, viewport, {...content, shapes});
+      const image = await renderMapImage(
+        {sql, painter, tiles, pixelRatio},
+        viewport,
+        {...content, shapes},
+      );
       const base64 = image.encodeToBase64(JPEG_FORMAT, JPEG_QUALITY);
       image.dispose();
       return `data:image/jpeg;base64,${base64}`;

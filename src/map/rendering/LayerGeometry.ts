@@ -53,11 +53,18 @@ export class LayerGeometry {
     private readonly hiddenRowId: number | null,
   ) {
     this.speckColumnCount = Math.ceil(frame.width / SPECK_CELL_SIZE_PT);
-    this.speckCells = new Uint8Array(this.speckColumnCount * Math.ceil(frame.height / SPECK_CELL_SIZE_PT));
+    this.speckCells = new Uint8Array(
+      this.speckColumnCount * Math.ceil(frame.height / SPECK_CELL_SIZE_PT),
+    );
   }
 
   /** `worldCopy` is the copy of the frame that `parts` were read for. */
-  async addParts(parts: LayerParts, worldCopy: Frame, limits: DetailLimits, slicer: TimeSlicer): Promise<void> {
+  async addParts(
+    parts: LayerParts,
+    worldCopy: Frame,
+    limits: DetailLimits,
+    slicer: TimeSlicer,
+  ): Promise<void> {
     const {words, partCount} = parts;
     const projector = new RecordProjector(worldCopy, limits.tolerancePt);
     const {originX, originY, pointsPerUnit} = projector;
@@ -75,8 +82,13 @@ export class LayerGeometry {
         } else if (isPoint && !limits.isCrowded) {
           this.addPoint(parts, partIndex, offset, {x, y});
         } else if (this.claimSpeckCell(x, y)) {
-          const layerColor = isPoint ? this.style.fillColor : this.style.strokeColor;
-          this.addSpeck(this.findOwnColor(parts, partIndex, offset) ?? layerColor, {x, y});
+          const layerColor = isPoint
+            ? this.style.fillColor
+            : this.style.strokeColor;
+          this.addSpeck(
+            this.findOwnColor(parts, partIndex, offset) ?? layerColor,
+            {x, y},
+          );
         }
       }
       offset = hasBody ? skipRecord(words, offset) : offset + HEADER_WORD_COUNT;
@@ -89,17 +101,28 @@ export class LayerGeometry {
     }
   }
 
-  private findOwnColor(parts: LayerParts, partIndex: number, offset: number): string | undefined {
+  private findOwnColor(
+    parts: LayerParts,
+    partIndex: number,
+    offset: number,
+  ): string | undefined {
     return (
       parts.overridesByRowId[parts.words[offset]]?.color ??
       findRuleColor(this.style.colorRules, parts.ruleValues[partIndex])
     );
   }
 
-  private addOutline(parts: LayerParts, partIndex: number, offset: number, projector: RecordProjector): void {
+  private addOutline(
+    parts: LayerParts,
+    partIndex: number,
+    offset: number,
+    projector: RecordProjector,
+  ): void {
     const {words} = parts;
     const isPolygon = PART_CLASSES[words[offset + 1]] === 'polygon';
-    const rings = isPolygon ? projector.projectPolygon(words, offset) : projector.projectLine(words, offset);
+    const rings = isPolygon
+      ? projector.projectPolygon(words, offset)
+      : projector.projectLine(words, offset);
     if (rings.length === 0) {
       return;
     }
@@ -112,21 +135,37 @@ export class LayerGeometry {
       sizePt: words[offset + 4] * projector.pointsPerUnit,
       fillColor: ownColor ?? this.style.fillColor,
       strokeColor: ownColor ?? this.style.strokeColor,
-      strokeWidth: parts.overridesByRowId[words[offset]]?.strokeWidth ?? this.style.strokeWidth,
+      strokeWidth:
+        parts.overridesByRowId[words[offset]]?.strokeWidth ??
+        this.style.strokeWidth,
     });
   }
 
-  private addPoint(parts: LayerParts, partIndex: number, offset: number, {x, y}: Point): void {
+  private addPoint(
+    parts: LayerParts,
+    partIndex: number,
+    offset: number,
+    {x, y}: Point,
+  ): void {
     const rowId = parts.words[offset];
-    const color = this.findOwnColor(parts, partIndex, offset) ?? this.style.fillColor;
-    this.points.push({x, y, rowId, color, icon: parts.overridesByRowId[rowId]?.icon ?? this.style.icon});
+    const color =
+      this.findOwnColor(parts, partIndex, offset) ?? this.style.fillColor;
+    this.points.push({
+      x,
+      y,
+      rowId,
+      color,
+      icon: parts.overridesByRowId[rowId]?.icon ?? this.style.icon,
+    });
   }
 
   private claimSpeckCell(x: number, y: number): boolean {
     if (x < 0 || y < 0 || x >= this.frame.width || y >= this.frame.height) {
       return false;
     }
-    const cell = ((y / SPECK_CELL_SIZE_PT) | 0) * this.speckColumnCount + ((x / SPECK_CELL_SIZE_PT) | 0);
+    const cell =
+      ((y / SPECK_CELL_SIZE_PT) | 0) * this.speckColumnCount +
+      ((x / SPECK_CELL_SIZE_PT) | 0);
     const isFree = this.speckCells[cell] === 0;
     this.speckCells[cell] = 1;
     return isFree;

@@ -43,13 +43,15 @@ export class LayerPictureCache {
     return this.entries.get(layerId)?.current ?? null;
   }
 
-  
-
   setLayers(requests: LayerRequest[]): void {
     const previousEntries = this.entries;
     this.entries = new Map();
     for (const request of requests) {
-      const entry = previousEntries.get(request.layer.id) ?? {request, frame: null, current: null};
+      const entry = previousEntries.get(request.layer.id) ?? {
+        request,
+        frame: null,
+        current: null,
+      };
       if (JSON.stringify(entry.request) !== JSON.stringify(request)) {
         entry.request = request;
         entry.frame = null;
@@ -81,8 +83,13 @@ export class LayerPictureCache {
     for (const {table, layerId, bounds} of changes) {
       this.entries.forEach((entry, id) => {
         const isSameLayer = table === 'features' && (layerId ?? id) === id;
-        const copies = isSameLayer && entry.frame ? listWorldCopies(entry.frame) : [];
-        if (copies.some(copy => !bounds || intersectsBox(copy.box, projectBounds(bounds)))) {
+        const copies =
+          isSameLayer && entry.frame ? listWorldCopies(entry.frame) : [];
+        if (
+          copies.some(
+            copy => !bounds || intersectsBox(copy.box, projectBounds(bounds)),
+          )
+        ) {
           entry.frame = null;
         }
       });
@@ -95,7 +102,9 @@ export class LayerPictureCache {
   }
 
   private isOutdated({frame}: Entry, viewport: Viewport): boolean {
-    const maxZoomDrift = this.isSettled ? MAX_ZOOM_DRIFT_SETTLED : MAX_ZOOM_DRIFT_MOVING;
+    const maxZoomDrift = this.isSettled
+      ? MAX_ZOOM_DRIFT_SETTLED
+      : MAX_ZOOM_DRIFT_MOVING;
     return (
       frame === null ||
       Math.abs(frame.zoom - viewport.zoom) > maxZoomDrift ||
@@ -128,7 +137,12 @@ export class LayerPictureCache {
     this.recording = {entry, controller};
     entry.frame = frame;
     try {
-      const recorded = await recordLayer(this.context, entry.request, frame, controller.signal);
+      const recorded = await recordLayer(
+        this.context,
+        entry.request,
+        frame,
+        controller.signal,
+      );
       if (this.entries.get(entry.request.layer.id) === entry) {
         entry.current?.picture.dispose();
         entry.current = recorded;

@@ -37,15 +37,23 @@ export class MapRenderer {
   private content: SceneContent = {baseMap: null, layers: []};
   private overlay: SceneOverlay = {shapes: []};
   private stroke: MapShape | null = null;
-private viewport: Viewport | null = null;
+  private viewport: Viewport | null = null;
   private isOnline = true;
   private retrySymbols: MapSymbol[] = [];
   private drawTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: MapRendererOptions) {
     const scheduleDraw = () => this.scheduleDraw();
-    this.layerCache = new LayerPictureCache(options, scheduleDraw, options.onError);
-    this.tileCache = new RasterTileCache(options.painter.skia, options.tiles, scheduleDraw);
+    this.layerCache = new LayerPictureCache(
+      options,
+      scheduleDraw,
+      options.onError,
+    );
+    this.tileCache = new RasterTileCache(
+      options.painter.skia,
+      options.tiles,
+      scheduleDraw,
+    );
   }
 
   setViewport(viewport: Viewport, isSettled: boolean): void {
@@ -68,9 +76,12 @@ private viewport: Viewport | null = null;
   }
 
   /** The freehand line under the finger. */
-setStroke(stroke: MapShape | null): void {this.stroke = stroke; this.scheduleDraw();}
+  setStroke(stroke: MapShape | null): void {
+    this.stroke = stroke;
+    this.scheduleDraw();
+  }
 
-/** Offline, missing tiles are expected and get no retry icon. They load when the network returns. */
+  /** Offline, missing tiles are expected and get no retry icon. They load when the network returns. */
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
     this.retryTiles();
@@ -82,8 +93,11 @@ setStroke(stroke: MapShape | null): void {this.stroke = stroke; this.scheduleDra
 
   /** Loads the missing tiles again if `point`, in world coordinates, is on a retry icon. Returns whether it is. */
   retryTilesAt(point: Point): boolean {
-    const radius = RETRY_TAP_RADIUS_PT / getWorldScale(this.viewport?.zoom ?? 0);
-    const isOnIcon = this.retrySymbols.some(({x, y}) => Math.hypot(x - point.x, y - point.y) < radius);
+    const radius =
+      RETRY_TAP_RADIUS_PT / getWorldScale(this.viewport?.zoom ?? 0);
+    const isOnIcon = this.retrySymbols.some(
+      ({x, y}) => Math.hypot(x - point.x, y - point.y) < radius,
+    );
     if (isOnIcon) {
       this.retryTiles();
     }
@@ -116,7 +130,11 @@ setStroke(stroke: MapShape | null): void {this.stroke = stroke; this.scheduleDra
       .filter(tile => this.isOnline && this.tileCache.needsRetry(tile))
       .map(tile => {
         const [minX, minY, maxX, maxY] = getTileBox(tile);
-        return {x: (minX + maxX) / 2, y: (minY + maxY) / 2, marker: {kind: 'icon', icon: RETRY_ICON, color: colors.secondary}};
+        return {
+          x: (minX + maxX) / 2,
+          y: (minY + maxY) / 2,
+          marker: {kind: 'icon', icon: RETRY_ICON, color: colors.secondary},
+        };
       });
   }
 
@@ -130,7 +148,7 @@ setStroke(stroke: MapShape | null): void {this.stroke = stroke; this.scheduleDra
         ...this.content,
         ...this.overlay,
         shapes: [...this.overlay.shapes, ...(this.stroke ? [this.stroke] : [])],
-symbols: [...this.retrySymbols, ...(this.overlay.symbols ?? [])],
+        symbols: [...this.retrySymbols, ...(this.overlay.symbols ?? [])],
         viewport,
         marginPt: SCENE_MARGIN_PT,
         tileCache: this.tileCache,

@@ -1,14 +1,23 @@
-import type {SkCanvas, SkPaint, SkPicture, SkTypefaceFontProvider} from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkPaint,
+  SkPicture,
+  SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
 import {LRUCache} from 'lru-cache';
 
 import {colors, fonts} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
 
-
 import type {Size} from '../camera';
-import {BLEND_SOURCE, CAP_ROUND, CAP_SQUARE, JOIN_BEVEL, JOIN_ROUND, STYLE_STROKE} from './skiaConstants';
-
-
+import {
+  BLEND_SOURCE,
+  CAP_ROUND,
+  CAP_SQUARE,
+  JOIN_BEVEL,
+  JOIN_ROUND,
+  STYLE_STROKE,
+} from './skiaConstants';
 
 const MAX_PAINT_COUNT = 200;
 const MAX_SPRITE_COUNT = 1000;
@@ -23,8 +32,8 @@ export interface PaintOptions {
   /** Makes it a stroke. */
   width?: number;
   isDashed?: boolean;
-/** Turns anti-aliasing off. */
-hasHardEdges?: boolean;
+  /** Turns anti-aliasing off. */
+  hasHardEdges?: boolean;
   /** Overwrites pixels, with no anti-aliasing or blending. That is several times faster on the CPU. */
   isAliased?: boolean;
 }
@@ -54,7 +63,10 @@ export class Painter {
     readonly skia: SkiaApi,
     fontProvider: SkTypefaceFontProvider,
   ) {
-    this.paragraphBuilder = skia.ParagraphBuilder.Make({maxLines: 1, ellipsis: '…'}, fontProvider);
+    this.paragraphBuilder = skia.ParagraphBuilder.Make(
+      {maxLines: 1, ellipsis: '…'},
+      fontProvider,
+    );
   }
 
   getPaint(options: PaintOptions): SkPaint {
@@ -79,7 +91,10 @@ export class Painter {
   /** One line of shaped text with a halo. */
   getLabel(text: string): Sprite {
     return this.getSprite(`label/${text}`, () => {
-      const halo = this.layOutText(text, {color: colors.white, width: LABEL_HALO_WIDTH_PT});
+      const halo = this.layOutText(text, {
+        color: colors.white,
+        width: LABEL_HALO_WIDTH_PT,
+      });
       const glyphs = this.layOutText(text, {color: colors.ink});
       const width = glyphs.getLongestLine();
       const height = glyphs.getHeight();
@@ -103,7 +118,12 @@ export class Painter {
   beginRecording(): {canvas: SkCanvas; finish: () => SkPicture} {
     const recorder = this.skia.PictureRecorder();
     return {
-      canvas: recorder.beginRecording({x: -1e5, y: -1e5, width: 2e5, height: 2e5}),
+      canvas: recorder.beginRecording({
+        x: -1e5,
+        y: -1e5,
+        width: 2e5,
+        height: 2e5,
+      }),
       finish() {
         const picture = recorder.finishRecordingAsPicture();
         recorder.dispose();
@@ -115,14 +135,25 @@ export class Painter {
   private layOutText(text: string, paintOptions: PaintOptions) {
     this.paragraphBuilder.reset();
     const paragraph = this.paragraphBuilder
-      .pushStyle(LABEL_STYLE, this.getPaint(paintOptions), this.getPaint({color: colors.white, opacity: 0}))
+      .pushStyle(
+        LABEL_STYLE,
+        this.getPaint(paintOptions),
+        this.getPaint({color: colors.white, opacity: 0}),
+      )
       .addText(text)
       .build();
     paragraph.layout(MAX_LABEL_WIDTH_PT);
     return paragraph;
   }
 
-  private createPaint({color, opacity = 1, width, isDashed, hasHardEdges, isAliased}: PaintOptions): SkPaint {
+  private createPaint({
+    color,
+    opacity = 1,
+    width,
+    isDashed,
+    hasHardEdges,
+    isAliased,
+  }: PaintOptions): SkPaint {
     const paint = this.skia.Paint();
     paint.setColor(this.skia.Color(color));
     paint.setAlphaf(opacity);

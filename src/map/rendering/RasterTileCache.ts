@@ -1,7 +1,6 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {LRUCache} from 'lru-cache';
 
-
 import {isRemoteSource} from '@/models/tileSource';
 import type {SkiaApi} from '@/services/GraphicsService';
 import type {TileManager} from '@/tiles/TileManager';
@@ -32,7 +31,7 @@ export class RasterTileCache {
   });
   private readonly requests = new Map<string, TileRequest>();
   private readonly ancestorReads = new Map<string, Promise<boolean>>();
-  
+
   private isDisposed = false;
 
   constructor(
@@ -76,7 +75,9 @@ export class RasterTileCache {
     this.images.clear();
   }
 
-  private cancelRequests(shouldCancel: (key: string, request: TileRequest) => boolean): void {
+  private cancelRequests(
+    shouldCancel: (key: string, request: TileRequest) => boolean,
+  ): void {
     this.requests.forEach((request, key) => {
       if (shouldCancel(key, request)) {
         clearTimeout(request.timer);
@@ -109,11 +110,15 @@ export class RasterTileCache {
 
   private async loadTile(tile: RasterTile, signal: AbortSignal): Promise<void> {
     const {source, z, x, y} = tile;
-    const ownLoad = this.reader.getTile(source, z, x, y, signal).then(bytes => this.storeImage(tile, bytes));
+    const ownLoad = this.reader
+      .getTile(source, z, x, y, signal)
+      .then(bytes => this.storeImage(tile, bytes));
     // A file answers at once, so its ancestors are read only where it has no tile.
     const ancestorLoad = isRemoteSource(source)
       ? this.loadNearestAncestor(tile)
-      : ownLoad.then(hasImage => (hasImage ? undefined : this.loadNearestAncestor(tile)));
+      : ownLoad.then(hasImage =>
+          hasImage ? undefined : this.loadNearestAncestor(tile),
+        );
     // The first call waits for the stand-in even when the tile has failed; the second reports the failure.
     await Promise.allSettled([ownLoad, ancestorLoad]);
     await Promise.all([ownLoad, ancestorLoad]);
@@ -126,7 +131,11 @@ export class RasterTileCache {
       if (this.images.has(key)) {
         return;
       }
-      const read = this.ancestorReads.get(key) ?? this.readStoredTile(ancestor).finally(() => this.ancestorReads.delete(key));
+      const read =
+        this.ancestorReads.get(key) ??
+        this.readStoredTile(ancestor).finally(() =>
+          this.ancestorReads.delete(key),
+        );
       this.ancestorReads.set(key, read);
       if (await read) {
         return;
@@ -135,7 +144,10 @@ export class RasterTileCache {
   }
 
   private async readStoredTile(tile: RasterTile): Promise<boolean> {
-    return this.storeImage(tile, await this.reader.getCachedTile(tile.source, tile.z, tile.x, tile.y));
+    return this.storeImage(
+      tile,
+      await this.reader.getCachedTile(tile.source, tile.z, tile.x, tile.y),
+    );
   }
 
   /** Returns whether there was an image. */

@@ -1,6 +1,10 @@
 import {clipPolygon, clipPolyline} from 'lineclip';
 
-import {convertWorldToGrid, GRID_UNITS_PER_WORLD, HEADER_WORD_COUNT} from '@/models/partRecord';
+import {
+  convertWorldToGrid,
+  GRID_UNITS_PER_WORLD,
+  HEADER_WORD_COUNT,
+} from '@/models/partRecord';
 import type {Box} from '@/models/webMercator';
 import {expandBox, intersectsBox} from '@/models/webMercator';
 
@@ -58,15 +62,22 @@ export class RecordProjector {
   }
 
   /** `box` is in grid units. */
-intersects([minX, minY, maxX, maxY]: Box): boolean {
-const {originX, originY, pointsPerUnit} = this;
-return intersectsBox(this.clipBox, [(minX - originX) * pointsPerUnit, (minY - originY) * pointsPerUnit, (maxX - originX) * pointsPerUnit, (maxY - originY) * pointsPerUnit]);
-}
+  intersects([minX, minY, maxX, maxY]: Box): boolean {
+    const {originX, originY, pointsPerUnit} = this;
+    return intersectsBox(this.clipBox, [
+      (minX - originX) * pointsPerUnit,
+      (minY - originY) * pointsPerUnit,
+      (maxX - originX) * pointsPerUnit,
+      (maxY - originY) * pointsPerUnit,
+    ]);
+  }
 
-/** Returns the pieces of the line that lie in the frame. */
+  /** Returns the pieces of the line that lie in the frame. */
   projectLine(words: Int32Array, offset: number): Ring[] {
     const line = this.projectRing(words, offset + HEADER_WORD_COUNT + 1);
-    return this.isInside(words, offset) ? [line] : clipPolyline(line, this.clipBox);
+    return this.isInside(words, offset)
+      ? [line]
+      : clipPolyline(line, this.clipBox);
   }
 
   /** Returns the clipped outer ring, clockwise, and holes, anticlockwise, as the non-zero fill rule needs. */
@@ -77,9 +88,14 @@ return intersectsBox(this.clipBox, [(minX - originX) * pointsPerUnit, (minY - or
     let ringOffset = offset + HEADER_WORD_COUNT + 1;
     for (let ringIndex = 0; ringIndex < ringCount; ringIndex++) {
       const projected = this.projectRing(words, ringOffset);
-      const ring = isInside || projected.length === 0 ? projected : clipPolygon(projected, this.clipBox);
+      const ring =
+        isInside || projected.length === 0
+          ? projected
+          : clipPolygon(projected, this.clipBox);
       if (ring.length > 1) {
-        rings.push(isClockwise(ring) === (ringIndex === 0) ? ring : ring.reverse());
+        rings.push(
+          isClockwise(ring) === (ringIndex === 0) ? ring : ring.reverse(),
+        );
       }
       ringOffset += 1 + words[ringOffset] * 2;
     }
@@ -116,10 +132,15 @@ return intersectsBox(this.clipBox, [(minX - originX) * pointsPerUnit, (minY - or
     for (let offset = ringOffset + 1; offset <= lastOffset; offset += 2) {
       const x = (words[offset] - originX) * pointsPerUnit;
       const y = (words[offset + 1] - originY) * pointsPerUnit;
-      if ((x - lastX) * (x - lastX) + (y - lastY) * (y - lastY) < squaredTolerance && offset < lastOffset) {
+      if (
+        (x - lastX) * (x - lastX) + (y - lastY) * (y - lastY) <
+          squaredTolerance &&
+        offset < lastOffset
+      ) {
         continue;
       }
-      const code = (x < minX ? 1 : x > maxX ? 2 : 0) | (y < minY ? 4 : y > maxY ? 8 : 0);
+      const code =
+        (x < minX ? 1 : x > maxX ? 2 : 0) | (y < minY ? 4 : y > maxY ? 8 : 0);
       if (code & lastCode & secondLastCode) {
         // Of three vertices beyond the same side, the middle one changes nothing inside the frame.
         const middle = ring[ring.length - 1];

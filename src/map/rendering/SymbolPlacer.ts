@@ -18,10 +18,19 @@ export interface MapSymbol extends Point {
 }
 
 function getSpriteBox({x, y}: Point, width: number, height: number) {
-  return {minX: x - width / 2, minY: y - height / 2, maxX: x + width / 2, maxY: y + height / 2};
+  return {
+    minX: x - width / 2,
+    minY: y - height / 2,
+    maxX: x + width / 2,
+    maxY: y + height / 2,
+  };
 }
 
-export function drawSprite(canvas: SkCanvas, {picture}: Sprite, {x, y}: Point): void {
+export function drawSprite(
+  canvas: SkCanvas,
+  {picture}: Sprite,
+  {x, y}: Point,
+): void {
   canvas.save();
   canvas.translate(x, y);
   canvas.drawPicture(picture);
@@ -31,7 +40,11 @@ export function drawSprite(canvas: SkCanvas, {picture}: Sprite, {x, y}: Point): 
 /** Draws the symbols of one scene so that no label overlaps a marker or another label. */
 export class SymbolPlacer {
   private readonly occupied = new RBush<ReturnType<typeof getSpriteBox>>();
-  private readonly labelGroups: {text: string; anchor: Point; markerSize: number}[][] = [];
+  private readonly labelGroups: {
+    text: string;
+    anchor: Point;
+    markerSize: number;
+  }[][] = [];
 
   constructor(
     private readonly canvas: SkCanvas,
@@ -46,17 +59,26 @@ export class SymbolPlacer {
     const fullMarkers: {marker: Marker; anchor: Point}[] = [];
     const labels = [];
     for (const symbol of symbols) {
-      const anchor = convertWorldToScreen(this.viewport, getNearestCopy(this.viewport, symbol));
+      const anchor = convertWorldToScreen(
+        this.viewport,
+        getNearestCopy(this.viewport, symbol),
+      );
       const {marker, label} = symbol;
       if (!this.isNearScreen(anchor)) {
         continue;
       }
-      const markerSize = marker ? getMarkerSprite(this.painter, marker).width : 0;
+      const markerSize = marker
+        ? getMarkerSprite(this.painter, marker).width
+        : 0;
       if (marker) {
         const coreSize = markerSize * MARKER_CORE_FRACTION;
         const core = getSpriteBox(anchor, coreSize, coreSize);
         if (shrinksOverlaps && groupMarkers.collides(core)) {
-          drawSprite(this.canvas, getMarkerSprite(this.painter, {kind: 'small', color: marker.color}), anchor);
+          drawSprite(
+            this.canvas,
+            getMarkerSprite(this.painter, {kind: 'small', color: marker.color}),
+            anchor,
+          );
           continue;
         }
         groupMarkers.insert(core);
@@ -66,7 +88,9 @@ export class SymbolPlacer {
         labels.push({text: label, anchor, markerSize});
       }
     }
-    fullMarkers.forEach(({marker, anchor}) => drawSprite(this.canvas, getMarkerSprite(this.painter, marker), anchor));
+    fullMarkers.forEach(({marker, anchor}) =>
+      drawSprite(this.canvas, getMarkerSprite(this.painter, marker), anchor),
+    );
     this.occupied.load(groupMarkers.all());
     this.labelGroups.unshift(labels);
   }
@@ -87,7 +111,10 @@ export class SymbolPlacer {
               {x: x + (markerSize + width) / 2, y},
               {x: x - (markerSize + width) / 2, y},
             ];
-      const center = candidates.find(candidate => !this.occupied.collides(getSpriteBox(candidate, width, height)));
+      const center = candidates.find(
+        candidate =>
+          !this.occupied.collides(getSpriteBox(candidate, width, height)),
+      );
       if (center) {
         this.occupied.insert(getSpriteBox(center, width, height));
         drawSprite(this.canvas, sprite, center);
@@ -97,6 +124,11 @@ export class SymbolPlacer {
 
   private isNearScreen({x, y}: Point): boolean {
     const {width, height} = this.viewport;
-    return x > -this.marginPt && y > -this.marginPt && x < width + this.marginPt && y < height + this.marginPt;
+    return (
+      x > -this.marginPt &&
+      y > -this.marginPt &&
+      x < width + this.marginPt &&
+      y < height + this.marginPt
+    );
   }
 }

@@ -3,8 +3,6 @@ import type {SkData} from '@shopify/react-native-skia';
 import {fonts} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
 
-
-
 import {Painter} from './Painter';
 
 /** `labelFontData` is the font file of `fonts.bold`. */

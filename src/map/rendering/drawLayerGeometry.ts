@@ -41,7 +41,12 @@ function mergeOutlines(outlines: Outline[]): Outline[] {
   let vertexCount = 0;
   for (const outline of outlines) {
     const batch = batches[batches.length - 1];
-    if (batch && batch.rings.length < MAX_RINGS_PER_PATH && vertexCount < MAX_VERTICES_PER_PATH && hasSameStyle(batch, outline)) {
+    if (
+      batch &&
+      batch.rings.length < MAX_RINGS_PER_PATH &&
+      vertexCount < MAX_VERTICES_PER_PATH &&
+      hasSameStyle(batch, outline)
+    ) {
       outline.rings.forEach(ring => batch.rings.push(ring));
     } else {
       batches.push({...outline, rings: [...outline.rings]});
@@ -53,21 +58,32 @@ function mergeOutlines(outlines: Outline[]): Outline[] {
 }
 
 /** All fills, then all halos, then all strokes, so that no feature covers the edge of its neighbour. */
-function listPasses({fillOpacity, isDense}: LayerDrawing): ((outline: Outline) => PaintOptions | null)[] {
-  const isThin = (outline: Outline) => isDense || (outline.isPolygon && outline.sizePt < MIN_FULL_STROKE_SIZE_PT);
+function listPasses({
+  fillOpacity,
+  isDense,
+}: LayerDrawing): ((outline: Outline) => PaintOptions | null)[] {
+  const isThin = (outline: Outline) =>
+    isDense || (outline.isPolygon && outline.sizePt < MIN_FULL_STROKE_SIZE_PT);
   return [
     outline =>
-      outline.isPolygon && fillOpacity > 0 ? {color: outline.fillColor, opacity: fillOpacity, isAliased: isDense} : null,
+      outline.isPolygon && fillOpacity > 0
+        ? {color: outline.fillColor, opacity: fillOpacity, isAliased: isDense}
+        : null,
     outline => (isThin(outline) ? null : getHaloOptions(outline.strokeWidth)),
     outline => ({
       color: outline.strokeColor,
-      width: isThin(outline) ? Math.min(outline.strokeWidth, THIN_STROKE_WIDTH_PT) : outline.strokeWidth,
+      width: isThin(outline)
+        ? Math.min(outline.strokeWidth, THIN_STROKE_WIDTH_PT)
+        : outline.strokeWidth,
       isAliased: isDense,
     }),
   ];
 }
 
-async function drawOutlines(drawing: LayerDrawing, allOutlines: Outline[]): Promise<void> {
+async function drawOutlines(
+  drawing: LayerDrawing,
+  allOutlines: Outline[],
+): Promise<void> {
   const {canvas, painter, slicer, isDense} = drawing;
   const outlines = isDense ? mergeOutlines(allOutlines) : allOutlines;
   const paths: SkPath[] = [];
@@ -76,7 +92,11 @@ async function drawOutlines(drawing: LayerDrawing, allOutlines: Outline[]): Prom
       for (let index = 0; index < outlines.length; index++) {
         const outline = outlines[index];
         const options = getPaintOptions(outline);
-        paths[index] ??= createPath(painter.skia, outline.rings, outline.isPolygon);
+        paths[index] ??= createPath(
+          painter.skia,
+          outline.rings,
+          outline.isPolygon,
+        );
         if (options) {
           canvas.drawPath(paths[index], painter.getPaint(options));
         }
@@ -100,15 +120,28 @@ export async function drawLayerGeometry(
   await drawOutlines(drawing, geometry.outlines);
   for (const [color, specks] of geometry.specksByColor) {
     for (let start = 0; start < specks.length; start += SPECKS_PER_CALL) {
-      const paint = painter.getPaint({color, width: SPECK_SIZE_PT, isAliased: true});
-      canvas.drawPoints(MODE_POINTS, specks.slice(start, start + SPECKS_PER_CALL), paint);
+      const paint = painter.getPaint({
+        color,
+        width: SPECK_SIZE_PT,
+        isAliased: true,
+      });
+      canvas.drawPoints(
+        MODE_POINTS,
+        specks.slice(start, start + SPECKS_PER_CALL),
+        paint,
+      );
       if (slicer.isSliceOver()) {
         await slicer.yieldToEventLoop();
       }
     }
   }
   for (const {x, y, color} of drawsPoints ? geometry.points : []) {
-    canvas.drawCircle(x, y, DOT_RADIUS_PT + 1, painter.getPaint({color: colors.white}));
+    canvas.drawCircle(
+      x,
+      y,
+      DOT_RADIUS_PT + 1,
+      painter.getPaint({color: colors.white}),
+    );
     canvas.drawCircle(x, y, DOT_RADIUS_PT, painter.getPaint({color}));
     if (slicer.isSliceOver()) {
       await slicer.yieldToEventLoop();

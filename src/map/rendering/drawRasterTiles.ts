@@ -20,7 +20,8 @@ function getTileRect(tile: RasterTile, {box, scale}: Frame): SkRect {
 
 /** Returns the tile if it is loaded, else its nearest loaded ancestor, else its loaded children. */
 function listStandIns(tile: RasterTile, cache: RasterTileCache): RasterTile[] {
-  const isLoaded = (candidate: RasterTile) => cache.getImage(candidate) !== undefined;
+  const isLoaded = (candidate: RasterTile) =>
+    cache.getImage(candidate) !== undefined;
   if (isLoaded(tile)) {
     return [tile];
   }
@@ -30,7 +31,13 @@ function listStandIns(tile: RasterTile, cache: RasterTileCache): RasterTile[] {
 }
 
 /** Draws in the frame's coordinates. */
-export function drawRasterTiles(canvas: SkCanvas, painter: Painter, frame: Frame, tiles: RasterTile[], cache: RasterTileCache): void {
+export function drawRasterTiles(
+  canvas: SkCanvas,
+  painter: Painter,
+  frame: Frame,
+  tiles: RasterTile[],
+  cache: RasterTileCache,
+): void {
   for (const tile of tiles) {
     for (const standIn of listStandIns(tile, cache)) {
       const image = cache.getImage(standIn);

@@ -3,7 +3,6 @@ import type {SkCanvas, SkPath} from '@shopify/react-native-skia';
 import {colors} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
 
-
 import type {Painter, PaintOptions} from './Painter';
 import type {Ring} from './RecordProjector';
 
@@ -14,13 +13,18 @@ export function getHaloOptions(lineWidth: number): PaintOptions {
 }
 
 /** The caller disposes of the path. */
-export function createPath(skia: SkiaApi, rings: Ring[], isClosed: boolean): SkPath {
+export function createPath(
+  skia: SkiaApi,
+  rings: Ring[],
+  isClosed: boolean,
+): SkPath {
   const builder = skia.PathBuilder.Make();
   for (const ring of rings) {
     builder.moveTo(ring[0][0], ring[0][1]);
     // A closed ring's last vertex repeats its first, unless clipping has removed it.
     const last = ring[ring.length - 1];
-    const isRepeated = isClosed && last[0] === ring[0][0] && last[1] === ring[0][1];
+    const isRepeated =
+      isClosed && last[0] === ring[0][0] && last[1] === ring[0][1];
     const vertexCount = isRepeated ? ring.length - 1 : ring.length;
     for (let index = 1; index < vertexCount; index++) {
       builder.lineTo(ring[index][0], ring[index][1]);

@@ -22,7 +22,9 @@ import {SymbolPlacer} from './SymbolPlacer';
 /** A picture that was recorded this many levels further out is too coarse to stand in. */
 const MAX_PICTURE_ZOOM_GAP = 3.5;
 
-export type SceneLayer = {opacity: number} & ({source: TileSource} | {request: LayerRequest});
+export type SceneLayer = {opacity: number} & (
+  {source: TileSource} | {request: LayerRequest}
+);
 
 export interface SceneContent {
   baseMap: {source: TileSource; opacity: number} | null;
@@ -49,16 +51,32 @@ export function listLayerRequests({layers}: SceneContent): LayerRequest[] {
   return layers.flatMap(layer => ('request' in layer ? layer.request : []));
 }
 
-export function listSceneSources({baseMap, layers}: SceneContent): TileSource[] {
-  return [...(baseMap ? [baseMap] : []), ...layers].flatMap(layer => ('source' in layer ? layer.source : []));
+export function listSceneSources({
+  baseMap,
+  layers,
+}: SceneContent): TileSource[] {
+  return [...(baseMap ? [baseMap] : []), ...layers].flatMap(layer =>
+    'source' in layer ? layer.source : [],
+  );
 }
 
-export function listSceneTiles(content: SceneContent, viewport: Viewport, marginPt: number): RasterTile[] {
+export function listSceneTiles(
+  content: SceneContent,
+  viewport: Viewport,
+  marginPt: number,
+): RasterTile[] {
   const frame = createFrame(viewport, marginPt);
-  return listSceneSources(content).flatMap(source => listRasterTiles(source, frame));
+  return listSceneSources(content).flatMap(source =>
+    listRasterTiles(source, frame),
+  );
 }
 
-function drawWithOpacity(canvas: SkCanvas, painter: Painter, opacity: number, draw: () => void): void {
+function drawWithOpacity(
+  canvas: SkCanvas,
+  painter: Painter,
+  opacity: number,
+  draw: () => void,
+): void {
   if (opacity < 1) {
     canvas.saveLayer(painter.getPaint({color: colors.black, opacity}));
   } else {
@@ -69,7 +87,11 @@ function drawWithOpacity(canvas: SkCanvas, painter: Painter, opacity: number, dr
 }
 
 /** Puts together what is already loaded, in screen coordinates. It reads nothing and waits for nothing. */
-export function drawScene(canvas: SkCanvas, painter: Painter, scene: Scene): void {
+export function drawScene(
+  canvas: SkCanvas,
+  painter: Painter,
+  scene: Scene,
+): void {
   const {viewport, marginPt, baseMap, tileCache} = scene;
   const frame = createFrame(viewport, marginPt);
   const placer = new SymbolPlacer(canvas, painter, viewport, marginPt);
@@ -77,21 +99,32 @@ export function drawScene(canvas: SkCanvas, painter: Painter, scene: Scene): voi
   const isCovered =
     baseMap?.opacity === 1 &&
     baseMap.source.bounds === null &&
-    listRasterTiles(baseMap.source, frame).every(tile => tileCache.getImage(tile));
+    listRasterTiles(baseMap.source, frame).every(tile =>
+      tileCache.getImage(tile),
+    );
   if (!isCovered) {
-    drawInFrame(canvas, viewport, frame, () => drawBackground(canvas, painter, frame));
+    drawInFrame(canvas, viewport, frame, () =>
+      drawBackground(canvas, painter, frame),
+    );
   }
 
   for (const layer of baseMap ? [baseMap, ...scene.layers] : scene.layers) {
     drawWithOpacity(canvas, painter, layer.opacity, () => {
       if ('source' in layer) {
         const tiles = listRasterTiles(layer.source, frame);
-        drawInFrame(canvas, viewport, frame, () => drawRasterTiles(canvas, painter, frame, tiles, tileCache));
+        drawInFrame(canvas, viewport, frame, () =>
+          drawRasterTiles(canvas, painter, frame, tiles, tileCache),
+        );
         return;
       }
       const recorded = scene.getLayerPicture(layer.request.layer.id);
-      if (recorded && viewport.zoom - recorded.frame.zoom < MAX_PICTURE_ZOOM_GAP) {
-        drawInFrame(canvas, viewport, recorded.frame, () => canvas.drawPicture(recorded.picture));
+      if (
+        recorded &&
+        viewport.zoom - recorded.frame.zoom < MAX_PICTURE_ZOOM_GAP
+      ) {
+        drawInFrame(canvas, viewport, recorded.frame, () =>
+          canvas.drawPicture(recorded.picture),
+        );
         placer.drawMarkers(recorded.symbols, true);
       }
     });
@@ -100,7 +133,13 @@ export function drawScene(canvas: SkCanvas, painter: Painter, scene: Scene): voi
   if (scene.selection) {
     drawSelection(canvas, painter, viewport, frame, scene.selection);
   }
-  const shapeSymbols = drawShapes(canvas, painter, viewport, frame, scene.shapes);
+  const shapeSymbols = drawShapes(
+    canvas,
+    painter,
+    viewport,
+    frame,
+    scene.shapes,
+  );
   placer.drawMarkers([...shapeSymbols, ...(scene.symbols ?? [])], false);
   placer.drawLabels();
 }

@@ -28,8 +28,12 @@ const SELECTION_RADIUS_PT = 20;
 const recordsByGeometry = new WeakMap<Geometry, PartRecord[]>();
 
 /** Returns the lines and polygons of `geometry` that reach into the frame. */
-export function projectGeometry(geometry: Geometry, frame: Frame): {rings: Ring[]; isPolygon: boolean}[] {
-  const records = recordsByGeometry.get(geometry) ?? encodePartRecords(geometry);
+export function projectGeometry(
+  geometry: Geometry,
+  frame: Frame,
+): {rings: Ring[]; isPolygon: boolean}[] {
+  const records =
+    recordsByGeometry.get(geometry) ?? encodePartRecords(geometry);
   recordsByGeometry.set(geometry, records);
   return listWorldCopies(frame).flatMap(worldCopy => {
     const projector = new RecordProjector(worldCopy, TOLERANCE_PT);
@@ -39,14 +43,25 @@ export function projectGeometry(geometry: Geometry, frame: Frame): {rings: Ring[
         return [];
       }
       const isPolygon = partClass === 'polygon';
-      const rings = isPolygon ? projector.projectPolygon(words, 0) : projector.projectLine(words, 0);
+      const rings = isPolygon
+        ? projector.projectPolygon(words, 0)
+        : projector.projectLine(words, 0);
       return rings.length > 0 ? {rings, isPolygon} : [];
     });
   });
 }
 
-function listShapePaints(style: MapShapeStyle, isPolygon: boolean): PaintOptions[] {
-  const {color, width = DEFAULT_WIDTH_PT, isDashed = false, hasHalo = !isDashed, fillOpacity = 0} = style;
+function listShapePaints(
+  style: MapShapeStyle,
+  isPolygon: boolean,
+): PaintOptions[] {
+  const {
+    color,
+    width = DEFAULT_WIDTH_PT,
+    isDashed = false,
+    hasHalo = !isDashed,
+    fillOpacity = 0,
+  } = style;
   return [
     ...(isPolygon && fillOpacity > 0 ? [{color, opacity: fillOpacity}] : []),
     ...(width > 0 && hasHalo ? [getHaloOptions(width)] : []),
@@ -54,31 +69,61 @@ function listShapePaints(style: MapShapeStyle, isPolygon: boolean): PaintOptions
   ];
 }
 
-function getShapeMarker({marker, color, icon}: MapShapeStyle): Marker | undefined {
+function getShapeMarker({
+  marker,
+  color,
+  icon,
+}: MapShapeStyle): Marker | undefined {
   if (marker === 'none') {
     return undefined;
   }
-  return marker === 'vertex' ? {kind: 'vertex', color} : getPointMarker(color, icon);
+  return marker === 'vertex'
+    ? {kind: 'vertex', color}
+    : getPointMarker(color, icon);
 }
 
 function listShapeMarkers({geometry, style}: MapShape): MapSymbol[] {
   const {points, lines, polygons} = listGeometryParts(geometry);
-  const vertices = style.showsVertices ? [...lines.flat(), ...polygons.flat(2)] : [];
+  const vertices = style.showsVertices
+    ? [...lines.flat(), ...polygons.flat(2)]
+    : [];
   return [
-    ...points.map(point => ({...projectPosition(point), marker: getShapeMarker(style), label: style.label})),
-    ...vertices.map(vertex => ({...projectPosition(vertex), marker: getShapeMarker({...style, marker: 'vertex'})})),
+    ...points.map(point => ({
+      ...projectPosition(point),
+      marker: getShapeMarker(style),
+      label: style.label,
+    })),
+    ...vertices.map(vertex => ({
+      ...projectPosition(vertex),
+      marker: getShapeMarker({...style, marker: 'vertex'}),
+    })),
   ];
 }
 
 /** Draws the shapes' lines and polygons, and returns their markers and labels. */
-export function drawShapes(canvas: SkCanvas, painter: Painter, viewport: Viewport, frame: Frame, shapes: MapShape[]): MapSymbol[] {
+export function drawShapes(
+  canvas: SkCanvas,
+  painter: Painter,
+  viewport: Viewport,
+  frame: Frame,
+  shapes: MapShape[],
+): MapSymbol[] {
   const labels: MapSymbol[] = [];
   drawInFrame(canvas, viewport, frame, () => {
     for (const {geometry, style} of shapes) {
       projectGeometry(geometry, frame).forEach(({rings, isPolygon}, index) => {
-        drawRings(canvas, painter, rings, isPolygon, listShapePaints(style, isPolygon));
+        drawRings(
+          canvas,
+          painter,
+          rings,
+          isPolygon,
+          listShapePaints(style, isPolygon),
+        );
         if (style.label && index === 0) {
-          labels.push({...convertFrameToWorld(frame, findLabelAnchor(rings, isPolygon)), label: style.label});
+          labels.push({
+            ...convertFrameToWorld(frame, findLabelAnchor(rings, isPolygon)),
+            label: style.label,
+          });
         }
       });
     }
@@ -87,19 +132,38 @@ export function drawShapes(canvas: SkCanvas, painter: Painter, viewport: Viewpor
 }
 
 /** Outlines the selected feature in yellow with a dark edge, which shows on any base map and layer colour. */
-export function drawSelection(canvas: SkCanvas, painter: Painter, viewport: Viewport, frame: Frame, geometry: Geometry): void {
+export function drawSelection(
+  canvas: SkCanvas,
+  painter: Painter,
+  viewport: Viewport,
+  frame: Frame,
+  geometry: Geometry,
+): void {
   const strokes = [
     {color: colors.ink, width: 5.5},
     {color: SELECTION_COLOR, width: 3.5},
   ];
   drawInFrame(canvas, viewport, frame, () => {
     for (const {rings, isPolygon} of projectGeometry(geometry, frame)) {
-      drawRings(canvas, painter, rings, isPolygon, isPolygon ? [{color: SELECTION_COLOR, opacity: 0.25}, ...strokes] : strokes);
+      drawRings(
+        canvas,
+        painter,
+        rings,
+        isPolygon,
+        isPolygon
+          ? [{color: SELECTION_COLOR, opacity: 0.25}, ...strokes]
+          : strokes,
+      );
     }
     for (const position of listGeometryParts(geometry).points) {
       const {x, y} = getNearestCopy(viewport, projectPosition(position));
       strokes.forEach(stroke =>
-        canvas.drawCircle((x - frame.box[0]) * frame.scale, (y - frame.box[1]) * frame.scale, SELECTION_RADIUS_PT, painter.getPaint(stroke)),
+        canvas.drawCircle(
+          (x - frame.box[0]) * frame.scale,
+          (y - frame.box[1]) * frame.scale,
+          SELECTION_RADIUS_PT,
+          painter.getPaint(stroke),
+        ),
       );
     }
   });

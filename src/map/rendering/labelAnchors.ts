@@ -1,12 +1,17 @@
 import type {Ring, Vertex} from './RecordProjector';
 
 function getSegmentLength(line: Ring, index: number): number {
-  return Math.hypot(line[index][0] - line[index - 1][0], line[index][1] - line[index - 1][1]);
+  return Math.hypot(
+    line[index][0] - line[index - 1][0],
+    line[index][1] - line[index - 1][1],
+  );
 }
 
 /** Returns the point half-way along the piece with the most vertices. */
 function findLineMiddle(pieces: Ring[]): Vertex {
-  const line = pieces.reduce((longest, piece) => (piece.length > longest.length ? piece : longest));
+  const line = pieces.reduce((longest, piece) =>
+    piece.length > longest.length ? piece : longest,
+  );
   let remainingLength = 0;
   for (let index = 1; index < line.length; index++) {
     remainingLength += getSegmentLength(line, index) / 2;
@@ -16,7 +21,10 @@ function findLineMiddle(pieces: Ring[]): Vertex {
     if (length > remainingLength) {
       const [fromX, fromY] = line[index - 1];
       const fraction = remainingLength / length;
-      return [fromX + (line[index][0] - fromX) * fraction, fromY + (line[index][1] - fromY) * fraction];
+      return [
+        fromX + (line[index][0] - fromX) * fraction,
+        fromY + (line[index][1] - fromY) * fraction,
+      ];
     }
     remainingLength -= length;
   }
@@ -37,7 +45,9 @@ function findInteriorPoint(rings: Ring[]): Vertex {
     let from = ring[ring.length - 1];
     for (const to of ring) {
       if (from[1] > y !== to[1] > y) {
-        crossings.push(from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]));
+        crossings.push(
+          from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]),
+        );
       }
       from = to;
     }

@@ -17,7 +17,11 @@ function formatLabel(value: AttributeValue | undefined): string | undefined {
   if (typeof value === 'boolean') {
     return i18next.t(value ? 'yes' : 'no');
   }
-  return value?.toString().slice(0, MAX_LABEL_LENGTH).replace(/\s+/g, ' ').trim();
+  return value
+    ?.toString()
+    .slice(0, MAX_LABEL_LENGTH)
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Returns a marker for each point and a label for each feature, in a stable order so that labels stay put. */
@@ -50,7 +54,12 @@ export async function listLayerSymbols(
     .sort((first, second) => second.sizePt - first.sizePt)
     .flatMap(({rowId, rings, isPolygon}) => {
       const label = takeLabel(rowId);
-      return label ? {...convertFrameToWorld(frame, findLabelAnchor(rings, isPolygon)), label} : [];
+      return label
+        ? {
+            ...convertFrameToWorld(frame, findLabelAnchor(rings, isPolygon)),
+            label,
+          }
+        : [];
     });
   return [...pointSymbols, ...outlineSymbols];
 }

@@ -16,45 +16,83 @@ export interface Marker {
 function listDiscs({kind, color}: Marker): [radius: number, color: string][] {
   switch (kind) {
     case 'icon':
-      return [[16, colors.white], [14, color]];
+      return [
+        [16, colors.white],
+        [14, color],
+      ];
     case 'dot':
-      return [[8, colors.white], [6, color]];
+      return [
+        [8, colors.white],
+        [6, color],
+      ];
     case 'small':
-      return [[4.5, colors.white], [3.25, color]];
+      return [
+        [4.5, colors.white],
+        [3.25, color],
+      ];
     case 'vertex':
-      return [[9, color], [5.5, colors.white]];
+      return [
+        [9, color],
+        [5.5, colors.white],
+      ];
     case 'midpoint':
-      return [[6.5, colors.white], [4.5, color]];
+      return [
+        [6.5, colors.white],
+        [4.5, color],
+      ];
     case 'selectedVertex':
-      return [[14, colors.white], [11.5, color], [4, colors.ink]];
+      return [
+        [14, colors.white],
+        [11.5, color],
+        [4, colors.ink],
+      ];
   }
 }
 
-export function getPointMarker(color: string, icon: string | null | undefined): Marker {
+export function getPointMarker(
+  color: string,
+  icon: string | null | undefined,
+): Marker {
   return {kind: icon ? 'icon' : 'dot', color, icon};
 }
 
 export function getMarkerSprite(painter: Painter, marker: Marker): Sprite {
-  return painter.getSprite(`marker/${marker.kind}/${marker.color}/${marker.icon}`, () => {
-    const discs = listDiscs(marker);
-    const [outerRadius] = discs[0];
-    const picture = painter.recordPicture(canvas => {
-      if (marker.kind === 'icon') {
-        canvas.drawCircle(0, 0.75, outerRadius + 1, painter.getPaint({color: colors.ink, opacity: 0.22}));
-      }
-      discs.forEach(([radius, color]) => canvas.drawCircle(0, 0, radius, painter.getPaint({color})));
-      if (marker.kind === 'icon' && marker.icon) {
-        canvas.translate(-ICON_SIZE_PT / 2, -ICON_SIZE_PT / 2);
-        canvas.scale(ICON_SIZE_PT / ICON_VIEW_SIZE, ICON_SIZE_PT / ICON_VIEW_SIZE);
-        for (const pathData of listIconPaths(marker.icon)) {
-          const path = painter.skia.Path.MakeFromSVGString(pathData);
-          if (path) {
-            canvas.drawPath(path, painter.getPaint({color: colors.white, width: 2.2}));
-            path.dispose();
+  return painter.getSprite(
+    `marker/${marker.kind}/${marker.color}/${marker.icon}`,
+    () => {
+      const discs = listDiscs(marker);
+      const [outerRadius] = discs[0];
+      const picture = painter.recordPicture(canvas => {
+        if (marker.kind === 'icon') {
+          canvas.drawCircle(
+            0,
+            0.75,
+            outerRadius + 1,
+            painter.getPaint({color: colors.ink, opacity: 0.22}),
+          );
+        }
+        discs.forEach(([radius, color]) =>
+          canvas.drawCircle(0, 0, radius, painter.getPaint({color})),
+        );
+        if (marker.kind === 'icon' && marker.icon) {
+          canvas.translate(-ICON_SIZE_PT / 2, -ICON_SIZE_PT / 2);
+          canvas.scale(
+            ICON_SIZE_PT / ICON_VIEW_SIZE,
+            ICON_SIZE_PT / ICON_VIEW_SIZE,
+          );
+          for (const pathData of listIconPaths(marker.icon)) {
+            const path = painter.skia.Path.MakeFromSVGString(pathData);
+            if (path) {
+              canvas.drawPath(
+                path,
+                painter.getPaint({color: colors.white, width: 2.2}),
+              );
+              path.dispose();
+            }
           }
         }
-      }
-    });
-    return {picture, width: 2 * outerRadius, height: 2 * outerRadius};
-  });
+      });
+      return {picture, width: 2 * outerRadius, height: 2 * outerRadius};
+    },
+  );
 }

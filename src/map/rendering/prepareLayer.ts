@@ -48,7 +48,10 @@ export async function prepareLayer(
   slicer: TimeSlicer,
 ): Promise<PreparedLayer> {
   const {style} = layer;
-  const screenCount = Math.max(0.5, (frame.width * frame.height) / SCREEN_AREA_PT2);
+  const screenCount = Math.max(
+    0.5,
+    (frame.width * frame.height) / SCREEN_AREA_PT2,
+  );
   const unitsPerPoint = GRID_UNITS_PER_WORLD / frame.scale;
   const minimumBodySize = Math.ceil(MIN_OUTLINE_SIZE_PT * unitsPerPoint);
   const geometry = new LayerGeometry(frame, style, hiddenRowId);
@@ -63,16 +66,32 @@ export async function prepareLayer(
     });
     const isCrowded = parts.partCount > CROWDED_PART_COUNT * screenCount;
     const tolerancePt = isCrowded ? CROWDED_TOLERANCE_PT : FINE_TOLERANCE_PT;
-    await geometry.addParts(parts, worldCopy, {minimumBodySize, tolerancePt, isCrowded}, slicer);
+    await geometry.addParts(
+      parts,
+      worldCopy,
+      {minimumBodySize, tolerancePt, isCrowded},
+      slicer,
+    );
   }
   const hasMarkers = geometry.points.length <= MAX_MARKER_COUNT * screenCount;
   const markedPoints = hasMarkers ? geometry.points : [];
-  const largeOutlines = geometry.outlines.filter(outline => outline.sizePt >= MIN_LABELLED_SIZE_PT);
-  const hasLabels = markedPoints.length + largeOutlines.length <= MAX_LABEL_COUNT * screenCount;
+  const largeOutlines = geometry.outlines.filter(
+    outline => outline.sizePt >= MIN_LABELLED_SIZE_PT,
+  );
+  const hasLabels =
+    markedPoints.length + largeOutlines.length <= MAX_LABEL_COUNT * screenCount;
   return {
     geometry,
     hasMarkers,
-    symbols: await listLayerSymbols(sql, frame, hasLabels ? style.labelField : null, markedPoints, hasLabels ? largeOutlines : []),
-    isDense: geometry.vertexCount + geometry.speckCount > DENSE_VERTEX_COUNT * screenCount,
+    symbols: await listLayerSymbols(
+      sql,
+      frame,
+      hasLabels ? style.labelField : null,
+      markedPoints,
+      hasLabels ? largeOutlines : [],
+    ),
+    isDense:
+      geometry.vertexCount + geometry.speckCount >
+      DENSE_VERTEX_COUNT * screenCount,
   };
 }

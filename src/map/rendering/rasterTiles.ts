@@ -10,7 +10,7 @@ const MAX_ANCESTOR_DEPTH = 10;
 const MAX_TILE_COUNT = 100;
 
 export interface RasterTile extends TileAddress {
-source: TileSource;
+  source: TileSource;
   /** -1 or 1 for a tile that is drawn one world west or east, across the antimeridian. */
   wrap: number;
 }
@@ -35,7 +35,12 @@ export function listAncestors(tile: RasterTile): RasterTile[] {
 }
 
 export function listChildren(tile: RasterTile): RasterTile[] {
-  return [0, 1, 2, 3].map(index => ({...tile, z: tile.z + 1, x: tile.x * 2 + (index & 1), y: tile.y * 2 + (index >> 1)}));
+  return [0, 1, 2, 3].map(index => ({
+    ...tile,
+    z: tile.z + 1,
+    x: tile.x * 2 + (index & 1),
+    y: tile.y * 2 + (index >> 1),
+  }));
 }
 
 function listCoveredBoxes({bounds}: TileSource, frameBox: Box): Box[] {
@@ -55,8 +60,14 @@ function listCoveredBoxes({bounds}: TileSource, frameBox: Box): Box[] {
 }
 
 /** Returns the source's tiles in the frame, from its centre outwards. */
-export function listRasterTiles(source: TileSource, frame: Frame): RasterTile[] {
-  const z = Math.max(source.minZoom, Math.min(source.maxZoom, Math.round(frame.zoom)));
+export function listRasterTiles(
+  source: TileSource,
+  frame: Frame,
+): RasterTile[] {
+  const z = Math.max(
+    source.minZoom,
+    Math.min(source.maxZoom, Math.round(frame.zoom)),
+  );
   const tileCount = 2 ** z;
   const tiles: RasterTile[] = [];
   for (const box of listCoveredBoxes(source, frame.box)) {
@@ -64,7 +75,10 @@ export function listRasterTiles(source: TileSource, frame: Frame): RasterTile[] 
     const endColumn = Math.ceil(box[2] * tileCount);
     const firstRow = Math.max(0, Math.floor(box[1] * tileCount));
     const endRow = Math.min(tileCount, Math.ceil(box[3] * tileCount));
-    if (z > Math.round(frame.zoom) && (endColumn - firstColumn) * (endRow - firstRow) > MAX_TILE_COUNT) {
+    if (
+      z > Math.round(frame.zoom) &&
+      (endColumn - firstColumn) * (endRow - firstRow) > MAX_TILE_COUNT
+    ) {
       return [];
     }
     for (let y = firstRow; y < endRow; y++) {
@@ -76,7 +90,12 @@ export function listRasterTiles(source: TileSource, frame: Frame): RasterTile[] 
   }
   const getCenterDistance = (tile: RasterTile) => {
     const box = getTileBox(tile);
-    return Math.hypot(box[0] + box[2] - frame.box[0] - frame.box[2], box[1] + box[3] - frame.box[1] - frame.box[3]);
+    return Math.hypot(
+      box[0] + box[2] - frame.box[0] - frame.box[2],
+      box[1] + box[3] - frame.box[1] - frame.box[3],
+    );
   };
-  return tiles.sort((first, second) => getCenterDistance(first) - getCenterDistance(second));
+  return tiles.sort(
+    (first, second) => getCenterDistance(first) - getCenterDistance(second),
+  );
 }

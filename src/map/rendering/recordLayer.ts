@@ -30,13 +30,26 @@ export interface LayerPicture {
 
 type DrawLayer = (canvas: SkCanvas) => Promise<void>;
 
-async function drawThroughBitmap(canvas: SkCanvas, {painter, pixelRatio}: RenderContext, frame: Frame, draw: DrawLayer) {
-  const scale = Math.min(Math.max(pixelRatio, MIN_BITMAP_SCALE), MAX_BITMAP_SIDE_PX / Math.max(frame.width, frame.height));
+async function drawThroughBitmap(
+  canvas: SkCanvas,
+  {painter, pixelRatio}: RenderContext,
+  frame: Frame,
+  draw: DrawLayer,
+) {
+  const scale = Math.min(
+    Math.max(pixelRatio, MIN_BITMAP_SCALE),
+    MAX_BITMAP_SIDE_PX / Math.max(frame.width, frame.height),
+  );
   const surface = createScaledSurface(painter.skia, frame, scale);
   try {
     await draw(surface.getCanvas());
     const image = surface.makeImageSnapshot();
-    drawImageInRect(canvas, painter, image, {x: 0, y: 0, width: image.width() / scale, height: image.height() / scale});
+    drawImageInRect(canvas, painter, image, {
+      x: 0,
+      y: 0,
+      width: image.width() / scale,
+      height: image.height() / scale,
+    });
     image.dispose();
   } finally {
     surface.dispose();
@@ -52,7 +65,12 @@ export async function recordLayer(
 ): Promise<LayerPicture> {
   const {sql, painter} = context;
   const slicer = createTimeSlicer(signal);
-  const {geometry, symbols, hasMarkers, isDense} = await prepareLayer(sql, request, frame, slicer);
+  const {geometry, symbols, hasMarkers, isDense} = await prepareLayer(
+    sql,
+    request,
+    frame,
+    slicer,
+  );
   // Shaping text is slow, and drawing a scene cannot yield.
   for (const {label} of symbols) {
     if (label) {
@@ -64,10 +82,16 @@ export async function recordLayer(
   }
   const {fillOpacity} = request.layer.style;
   const draw: DrawLayer = canvas =>
-    drawLayerGeometry({canvas, painter, slicer, fillOpacity, isDense}, geometry, !hasMarkers);
+    drawLayerGeometry(
+      {canvas, painter, slicer, fillOpacity, isDense},
+      geometry,
+      !hasMarkers,
+    );
   const recording = painter.beginRecording();
   try {
-    await (isDense ? drawThroughBitmap(recording.canvas, context, frame, draw) : draw(recording.canvas));
+    await (isDense
+      ? drawThroughBitmap(recording.canvas, context, frame, draw)
+      : draw(recording.canvas));
   } catch (error) {
     recording.finish().dispose();
     throw error;

@@ -38,7 +38,10 @@ export async function renderMapImage(
   try {
     tileCache.setVisibleTiles(listSceneTiles(scene, viewport, 0));
     for (const request of listLayerRequests(scene)) {
-      pictures.set(request.layer.id, await recordLayer(context, request, createFrame(viewport, 0)));
+      pictures.set(
+        request.layer.id,
+        await recordLayer(context, request, createFrame(viewport, 0)),
+      );
     }
     await waitForTiles(tileCache);
     const canvas = surface.getCanvas();

@@ -1,9 +1,6 @@
 import type {
   BlendMode,
   ClipOp,
-  
-  
-  
   PaintStyle,
   PointMode,
   StrokeCap,

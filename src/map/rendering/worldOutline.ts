@@ -5,7 +5,10 @@ import type {Geometry, Position} from '@/models/geometry';
 import {listGeometryParts} from '@/models/geometry';
 import {unwrapLongitudes} from '@/tiles/tileGrid';
 
-type WorldAtlas = Topology<{land: GeometryCollection; countries: GeometryCollection}>;
+type WorldAtlas = Topology<{
+  land: GeometryCollection;
+  countries: GeometryCollection;
+}>;
 
 let worldOutline: {land: Geometry; borders: Geometry} | null = null;
 
@@ -15,7 +18,9 @@ function unwrapRing(ring: Position[]): Position[] {
   const [firstLon] = unwrapped[0];
   const [lastLon] = unwrapped[unwrapped.length - 1];
   // Antarctica's ring circles the globe, and closes through the pole.
-  return Math.abs(lastLon - firstLon) > 180 ? [...unwrapped, [lastLon, -90], [firstLon, -90]] : unwrapped;
+  return Math.abs(lastLon - firstLon) > 180
+    ? [...unwrapped, [lastLon, -90], [firstLon, -90]]
+    : unwrapped;
 }
 
 /** Adds the copy, one world away, of a polygon that extends past ±180°. */
@@ -25,7 +30,10 @@ function listPolygonCopies(rings: Position[][]): Position[][][] {
     return [rings];
   }
   const shiftDeg = -Math.sign(outside[0]) * 360;
-  return [rings, rings.map(ring => ring.map(([lon, lat]) => [lon + shiftDeg, lat]))];
+  return [
+    rings,
+    rings.map(ring => ring.map(([lon, lat]) => [lon + shiftDeg, lat])),
+  ];
 }
 
 /** Natural Earth at 1:110 million, loaded on first use. */
@@ -36,8 +44,17 @@ export function getWorldOutline(): {land: Geometry; borders: Geometry} {
       land => listGeometryParts(land.geometry as Geometry).polygons,
     );
     worldOutline = {
-      land: {type: 'MultiPolygon', coordinates: polygons.flatMap(rings => listPolygonCopies(rings.map(unwrapRing)))},
-      borders: mesh(atlas, atlas.objects.countries, (first, second) => first !== second),
+      land: {
+        type: 'MultiPolygon',
+        coordinates: polygons.flatMap(rings =>
+          listPolygonCopies(rings.map(unwrapRing)),
+        ),
+      },
+      borders: mesh(
+        atlas,
+        atlas.objects.countries,
+        (first, second) => first !== second,
+      ),
     };
   }
   return worldOutline;
