@@ -27,9 +27,11 @@ export function SlopeProfile({positions}: {positions: Position[]}) {
   const profile = computeProfile(positions);
   if (profile.every(point => point.slopePercent === null)) {
     return (
-      <Text className="rounded-input bg-page p-3 text-small text-secondary">
-        {t('slope.needsHeights')}
-      </Text>
+      <View className="min-h-[76px] justify-center rounded-input bg-page px-3">
+        <Text className="text-center text-small text-secondary">
+          {t('slope.needsHeights')}
+        </Text>
+      </View>
     );
   }
 

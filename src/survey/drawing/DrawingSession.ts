@@ -57,8 +57,13 @@ export class DrawingSession {
     }
   }
 
-  begin(drawing: Drawing, selectedVertex: VertexAddress | null = null): void {
-    this.setState({...drawing, undoShapes: [], redoShapes: [], selectedVertex});
+  begin(drawing: Drawing): void {
+    this.setState({
+      ...drawing,
+      undoShapes: [],
+      redoShapes: [],
+      selectedVertex: null,
+    });
   }
 
   end(): void {
@@ -84,6 +89,7 @@ export class DrawingSession {
     this.setState({
       ...state,
       shape,
+      isEdited: true,
       undoShapes: [...state.undoShapes, state.shape].slice(-MAX_UNDO_COUNT),
       redoShapes: [],
       selectedVertex:
@@ -133,12 +139,13 @@ export class DrawingSession {
     }
   }
 
-  /** The selection is an index, so it is valid only while the vertex count is the same. */
+  /** The selection is an index, so it is valid only while the path and vertex counts are the same. */
   private revertTo(
     state: DrawingState,
     history: Pick<DrawingState, 'shape' | 'undoShapes' | 'redoShapes'>,
   ): void {
     const keepsSelection =
+      history.shape.paths.length === state.shape.paths.length &&
       countVertices(history.shape) === countVertices(state.shape);
     this.setState({
       ...state,

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 
 import type {Setting} from '@/database/settings';
+import type {HeightReference} from '@/models/coordinateSystem';
+import {heightReferenceSchema} from '@/models/coordinateSystem';
 import type {Feature} from '@/models/feature';
 import type {Geometry, Position} from '@/models/geometry';
 import {
@@ -22,6 +24,9 @@ const drawingSchema = z.object({
   /** The feature that is edited, or the ID that the new feature will get. */
   featureId: z.string(),
   isNewFeature: z.boolean(),
+  isEdited: z.boolean(),
+  /** Of the shape's heights. */
+  heightReference: heightReferenceSchema,
   shape: shapeSchema,
 });
 
@@ -41,6 +46,8 @@ export function createDrawing(toolName: ToolName): Drawing {
     toolName,
     featureId: createId(),
     isNewFeature: true,
+    isEdited: false,
+    heightReference: 'seaLevel',
     shape: EMPTY_SHAPE,
   };
 }
@@ -92,9 +99,17 @@ function readCircle(geometry: Geometry, radiusM: number): Shape {
 }
 
 /** Opens a stored feature's geometry for editing. */
-export function createDrawingFromFeature(feature: Feature): Drawing {
+export function createDrawingFromFeature(
+  feature: Feature,
+  heightReference: HeightReference,
+): Drawing {
   const {geometry, kind, radiusM} = feature;
-  const stored = {featureId: feature.id, isNewFeature: false};
+  const stored = {
+    featureId: feature.id,
+    isNewFeature: false,
+    isEdited: false,
+    heightReference,
+  };
   const vertexCount = geometry ? listPositions(geometry).length : 0;
   if (!geometry || vertexCount === 0) {
     const toolName = kind === 'track' ? 'route' : kind;

@@ -44,7 +44,7 @@ async function storeFeature(
     ]);
   });
   const saveEdit = async (editShape: (shape: Shape) => Shape) => {
-    const drawing = createDrawingFromFeature(feature);
+    const drawing = createDrawingFromFeature(feature, 'seaLevel');
     await database.write(transaction =>
       saveEditedGeometry(transaction, {
         ...drawing,
@@ -108,8 +108,7 @@ it('recovers the centre of a stored circle', async () => {
     geometry: createCircle([14.75, 50.59], 250),
     radiusM: 250,
   });
-  expect(getCircleCenter(createDrawingFromFeature(feature).shape)).toEqual([
-    expect.closeTo(14.75, 9),
-    expect.closeTo(50.59, 9),
-  ]);
+  expect(
+    getCircleCenter(createDrawingFromFeature(feature, 'seaLevel').shape),
+  ).toEqual([expect.closeTo(14.75, 9), expect.closeTo(50.59, 9)]);
 });

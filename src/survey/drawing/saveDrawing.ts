@@ -4,7 +4,9 @@ import {getFeature} from '@/database/features/readFeatures';
 import {layerTable} from '@/database/layers';
 import {writeSetting} from '@/database/settings';
 import type {FeatureDraft} from '@/models/feature';
+import type {Layer} from '@/models/layer';
 import {UserError} from '@/models/UserError';
+import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {Drawing} from './drawing';
 import {getDrawingSetting} from './drawing';
@@ -74,14 +76,15 @@ export async function saveSketch(
   await writeSetting(transaction, getDrawingSetting(projectId), null);
 }
 
-export async function assertLayerUnlocked(
-  transaction: Transaction,
+export async function getUnlockedLayer(
+  sql: SqlExecutor,
   layerId: string,
-): Promise<void> {
-  const {isLocked, name} = await layerTable.rows.get(transaction, layerId);
-  if (isLocked) {
-    throw new UserError('tools:errors.layerLocked', {name});
+): Promise<Layer> {
+  const layer = await layerTable.rows.get(sql, layerId);
+  if (layer.isLocked) {
+    throw new UserError('tools:errors.layerLocked', {name: layer.name});
   }
+  return layer;
 }
 
 /** Replaces a stored feature's geometry. Strokes that were added with another pen become new features. */
@@ -93,8 +96,7 @@ export async function saveEditedGeometry(
     transaction,
     drawing.featureId,
   );
-  await assertLayerUnlocked(transaction, layerId);
-  const layer = await layerTable.rows.get(transaction, layerId);
+  const layer = await getUnlockedLayer(transaction, layerId);
   const [fields, ...addedFeatures] = buildFeatures(
     layer.heightReference === 'ellipsoidal'
       ? {...drawing, shape: convertToEllipsoidalHeights(drawing.shape)}

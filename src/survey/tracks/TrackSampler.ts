@@ -6,7 +6,7 @@ const MAX_GAP_MS = 30_000;
 // Epochs of a 1 Hz receiver arrive slightly early as often as late.
 const EPOCH_JITTER_MS = 100;
 
-export function isIntervalReached(
+function isIntervalReached(
   previous: MeasuredPosition,
   next: MeasuredPosition,
   interval: TrackInterval,

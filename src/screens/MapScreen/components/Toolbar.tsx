@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useSetAtom} from 'jotai';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -8,39 +9,36 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useRuntime} from '@/hooks/useRuntime';
-import {useStoredMutation} from '@/hooks/useStoredMutation';
-import {livePositionAtom} from '@/atoms/livePosition';
-import {ensureCaptureLayer} from '@/survey/drawing/ensureCaptureLayer';
+import {usePositionCapture} from '@/hooks/usePositionCapture';
+import {useToast} from '@/hooks/useToast';
+import {createDrawing} from '@/survey/drawing/drawing';
 
+import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
+import {useMapState} from '../mapState';
 import {MoreSheet} from '../modals/MoreSheet';
 import {ToolsSheet} from '../modals/ToolsSheet';
 import {ToolbarButton} from './ToolbarButton';
 
-export function Toolbar({projectId}: {projectId: string}) {
-  const {t} = useTranslation(['map', 'common']);
+export function Toolbar() {
+  const {t} = useTranslation(['map', 'tools', 'common']);
   const navigation = useNavigation();
-  const {store} = useRuntime();
+  const {projectId, session, panelAtom} = useMapState();
+  const setPanel = useSetAtom(panelAtom);
+  const {showToast} = useToast();
+  const {blockedReason, capturePosition} = usePositionCapture(projectId);
+  const createWaypoint = useCreateWaypoint();
   const [openSheet, setOpenSheet] = useState<'tools' | 'more' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const waypoint = useStoredMutation(
-    transaction => ensureCaptureLayer(transaction, projectId, 'point'),
-    layer => {
-      const {lon, lat} = store.get(livePositionAtom) ?? {lon: 0, lat: 0};
-      navigation.navigate('FeatureEditor', {
-        projectId,
-        subject: {
-          draft: {
-            layerId: layer.id,
-            kind: 'waypoint',
-            geometry: {type: 'Point', coordinates: [lon, lat]},
-          },
-        },
-      });
-    },
-  );
+  const addWaypoint = () => {
+    if (blockedReason === null) {
+      createWaypoint(capturePosition());
+    } else {
+      showToast(blockedReason);
+      session.begin(createDrawing('waypoint'));
+    }
+  };
   return (
-    <View className="flex-row items-end px-2 pb-2 pt-1">
+    <View className="flex-row items-end px-2 pb-2">
       <ToolbarButton
         label={t('actions.layers')}
         icon={Layers}
@@ -53,30 +51,22 @@ export function Toolbar({projectId}: {projectId: string}) {
       />
       <ToolbarButton
         isCapture
-        label={t('actions.waypoint')}
+        label={t('tools:names.waypoint')}
         icon={MapPinPlus}
-        onPress={waypoint.mutate}
+        onPress={addWaypoint}
       />
       <ToolbarButton
-        label={t('actions.track')}
+        label={t('tools:names.track')}
         icon={Footprints}
-        onPress={closeSheet}
+        onPress={() => setPanel({type: 'track'})}
       />
       <ToolbarButton
         label={t('common:actions.more')}
         icon={Menu}
         onPress={() => setOpenSheet('more')}
       />
-      <ToolsSheet
-        projectId={projectId}
-        isVisible={openSheet === 'tools'}
-        onClose={closeSheet}
-      />
-      <MoreSheet
-        projectId={projectId}
-        isVisible={openSheet === 'more'}
-        onClose={closeSheet}
-      />
+      <ToolsSheet isVisible={openSheet === 'tools'} onClose={closeSheet} />
+      <MoreSheet isVisible={openSheet === 'more'} onClose={closeSheet} />
     </View>
   );
 }

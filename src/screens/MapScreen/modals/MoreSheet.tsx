@@ -14,6 +14,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {SheetProps} from '@/modals/BottomSheet';
 
+import {useMapState} from '../mapState';
 import {TileSheet} from './TileSheet';
 
 const DESTINATIONS = [
@@ -34,10 +35,8 @@ const DESTINATIONS = [
   {route: 'Settings', labelKey: 'more.settings', icon: Settings},
 ] as const;
 
-export function MoreSheet({
-  projectId,
-  ...sheetProps
-}: SheetProps & {projectId: string}) {
+export function MoreSheet(sheetProps: SheetProps) {
+  const {projectId} = useMapState();
   const {t} = useTranslation(['map', 'common']);
   const navigation = useNavigation();
   return (

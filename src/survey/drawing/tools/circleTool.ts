@@ -4,7 +4,7 @@ import type {Position} from '@/models/geometry';
 import type {DrawingTool} from '../DrawingTool';
 import type {Shape} from '../shape';
 
-export const MAX_RADIUS_M = 1_000_000;
+export const RADIUS_RANGE_M = {minimum: 0.01, maximum: 1_000_000};
 
 export function getCircleCenter(shape: Shape): Position | null {
   return shape.paths[0].vertices[0]?.position ?? null;
@@ -19,8 +19,8 @@ export const circleTool: DrawingTool = {
       return {...shape, paths: [{vertices: [vertex]}]};
     }
     const radiusM = computeDistanceM(center, vertex.position);
-    return radiusM > 0
-      ? {...shape, radiusM: Math.min(radiusM, MAX_RADIUS_M)}
+    return radiusM >= RADIUS_RANGE_M.minimum
+      ? {...shape, radiusM: Math.min(radiusM, RADIUS_RANGE_M.maximum)}
       : shape;
   },
   buildFeatures(shape) {

@@ -1,8 +1,10 @@
+import {computeLengthM, solveInverse} from '@/geodesy/measurement';
+
 import {buildVertexFields} from '../buildVertexFields';
 import type {DrawingTool, DrawnFields} from '../DrawingTool';
 import {appendVertex} from '../editShape';
-import type {Path} from '../shape';
-import {listDrawnPaths, listPathPositions} from '../shape';
+import type {Path, Shape} from '../shape';
+import {getLastPath, listDrawnPaths, listPathPositions} from '../shape';
 
 export function isCompleteLine(path: Path): boolean {
   return path.vertices.length >= 2;
@@ -16,6 +18,20 @@ export function buildLineFields(paths: Path[]): DrawnFields {
         ? {type: 'LineString', coordinates: lines[0]}
         : {type: 'MultiLineString', coordinates: lines},
     ...buildVertexFields(paths.flatMap(path => path.vertices)),
+  };
+}
+
+export function measureRoute(shape: Shape): {
+  lengthM: number;
+  lastSegment: {distanceM: number; bearingDeg: number} | null;
+} {
+  const [start, end] = listPathPositions(getLastPath(shape)).slice(-2);
+  return {
+    lengthM: shape.paths.reduce(
+      (totalM, path) => totalM + computeLengthM(listPathPositions(path)),
+      0,
+    ),
+    lastSegment: end ? solveInverse(start, end) : null,
   };
 }
 

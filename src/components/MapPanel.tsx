@@ -7,34 +7,40 @@ import {shadows} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 
 interface MapPanelProps {
+  header?: ReactNode;
   /** The main actions. They stay in view while the content scrolls. */
   footer: ReactNode;
 }
 
-/** Lies under the map in portrait and beside it in landscape. */
-export function MapPanel({footer, children}: PropsWithChildren<MapPanelProps>) {
+/** Lies under the map in portrait and beside it in landscape. The content has no side margin of its own. */
+export function MapPanel({
+  header,
+  footer,
+  children,
+}: PropsWithChildren<MapPanelProps>) {
   const {top, bottom, left, right} = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const sideInset = Math.max(left, right);
   return (
     <View
       className={mergeClassNames(
         'bg-white',
-        isLandscape ? 'rounded-s-sheet' : 'max-h-[60%] rounded-t-sheet',
+        isLandscape ? 'rounded-s-sheet' : 'max-h-[52%] rounded-t-sheet',
       )}
       style={[
         shadows.floating,
         {paddingBottom: bottom},
-        isLandscape && {paddingTop: top, paddingEnd: sideInset},
+        isLandscape && {paddingTop: top, paddingEnd: Math.max(left, right)},
       ]}>
       <View
         className={mergeClassNames(
-          'shrink',
+          'shrink pt-3',
           isLandscape ? 'w-[340px] grow' : 'w-full max-w-xl self-center',
         )}>
+        {header}
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerClassName="gap-3 px-4 pt-3">
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3">
           {children}
         </ScrollView>
         {footer}

@@ -1,12 +1,13 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {Text} from '@/components/Text';
 import {colors, shadows} from '@/constants/theme';
 
 interface TopPillProps {
   text: string;
+  caption?: string;
   /** Read by screen readers. */
   label: string;
   leading?: ReactNode;
@@ -16,6 +17,7 @@ interface TopPillProps {
 
 export function TopPill({
   text,
+  caption,
   label,
   leading,
   icon: Icon,
@@ -30,12 +32,22 @@ export function TopPill({
       style={shadows.floating}
       className="h-[52px] max-w-md flex-1 flex-row items-center gap-2.5 rounded-full bg-white pe-4 ps-5 active:bg-divider">
       {leading}
-      <Text
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        className="flex-1 font-semibold text-button">
-        {text}
-      </Text>
+      <View className="flex-1">
+        {caption !== undefined && (
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className="-mb-0.5 font-medium text-caption text-secondary">
+            {caption}
+          </Text>
+        )}
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="font-semibold text-button">
+          {text}
+        </Text>
+      </View>
       {Icon && <Icon size={22} color={colors.ink} />}
     </Pressable>
   );

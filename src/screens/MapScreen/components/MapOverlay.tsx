@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import {useAtom, useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {trackRecordingAtom} from '@/atoms/track';
+import {ArrowBack} from '@/components/directionalIcons';
+import {FixBadge} from '@/components/FixBadge';
+import {IconButton} from '@/components/IconButton';
+import {MapControls} from '@/map/MapControls';
+
+import {useMapInsets} from '../hooks/useMapInsets';
+import {useMapState} from '../mapState';
+import {SearchPill} from './SearchPill';
+import {ToolHint} from './tools/ToolHint';
+import {ToolPill} from './tools/ToolPill';
+import {TrackChip} from './track/TrackChip';
+import {WaypointLayerChip} from './WaypointLayerChip';
+
+/** The controls that float over the map. */
+export function MapOverlay() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {projectId, mapRef, session, panelAtom, isFollowingAtom} =
+    useMapState();
+  const drawing = useAtomValue(session.stateAtom);
+  const showsToolbar = useAtomValue(panelAtom).type === 'toolbar' && !drawing;
+  const [isFollowing, setIsFollowing] = useAtom(isFollowingAtom);
+  const recording = useAtomValue(trackRecordingAtom);
+  const insets = useMapInsets();
+  return (
+    <>
+      {/* Keeps the status bar readable on dark imagery. */}
+      <View
+        pointerEvents="none"
+        className="absolute inset-x-0 top-0 bg-white/70"
+        style={{height: insets.top}}
+      />
+      <View pointerEvents="box-none" className="absolute" style={insets}>
+        <View pointerEvents="box-none" className="gap-2 px-3 pt-2">
+          <View pointerEvents="box-none" className="flex-row gap-2">
+            <IconButton
+              variant="floating"
+              icon={ArrowBack}
+              label={t('actions.back')}
+              onPress={navigation.goBack}
+            />
+            {drawing ? <ToolPill drawing={drawing} /> : <SearchPill />}
+          </View>
+          <View
+            pointerEvents="box-none"
+            className="flex-row flex-wrap items-center gap-2">
+            <FixBadge projectId={projectId} />
+            {showsToolbar && <WaypointLayerChip />}
+            {showsToolbar && recording && <TrackChip recording={recording} />}
+          </View>
+          {drawing && <ToolHint drawing={drawing} />}
+        </View>
+        <MapControls
+          className="absolute bottom-3 end-3"
+          mapRef={mapRef}
+          isFollowing={isFollowing}
+          onFollowingChange={setIsFollowing}
+        />
+      </View>
+    </>
+  );
+}

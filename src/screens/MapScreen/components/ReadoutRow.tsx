@@ -1,0 +1,23 @@
+import {View} from 'react-native';
+
+import {Readout} from '@/components/Readout';
+
+interface ReadoutRowProps {
+  readouts: {label: string; value: string | null}[];
+}
+
+/** A null value is not known yet, and shows as a dash. */
+export function ReadoutRow({readouts}: ReadoutRowProps) {
+  return (
+    <View className="flex-row justify-between gap-4 px-5">
+      {readouts.map(({label, value}) => (
+        <Readout
+          key={label}
+          className="shrink"
+          label={label}
+          value={value ?? '–'}
+        />
+      ))}
+    </View>
+  );
+}

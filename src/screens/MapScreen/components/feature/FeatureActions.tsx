@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Compass from 'lucide-react-native/icons/compass';
+import MoveUpRight from 'lucide-react-native/icons/move-up-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Target from 'lucide-react-native/icons/target';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {colors} from '@/constants/theme';
+import type {Feature} from '@/models/feature';
+
+import {ToolbarButton} from '../ToolbarButton';
+
+export interface FeatureActionProps {
+  feature: Feature;
+  isLocked: boolean;
+}
+
+export function FeatureActions({feature, isLocked}: FeatureActionProps) {
+  const {t} = useTranslation(['map', 'common']);
+  const navigation = useNavigation();
+  const {projectId, id: featureId} = feature;
+  return (
+    <View className="mt-2 flex-row border-t border-divider px-2 pb-2">
+      {!isLocked && (
+        <ToolbarButton
+          label={t('common:actions.edit')}
+          icon={Pencil}
+          color={colors.brand}
+          onPress={() =>
+            navigation.navigate('FeatureEditor', {
+              projectId,
+              subject: {featureId},
+            })
+          }
+        />
+      )}
+      {feature.geometry && (
+        <>
+          <ToolbarButton
+            label={t('feature.stakeOut')}
+            icon={Target}
+            onPress={() =>
+              navigation.navigate('Stakeout', {projectId, featureId})
+            }
+          />
+          <ToolbarButton
+            label={t('feature.compass')}
+            icon={Compass}
+            onPress={() =>
+              navigation.navigate('Compass', {projectId, featureId})
+            }
+          />
+          <ToolbarButton
+            label={t('feature.offset')}
+            icon={MoveUpRight}
+            onPress={() =>
+              navigation.navigate('Offset', {
+                projectId,
+                baseFeatureId: featureId,
+              })
+            }
+          />
+          <ToolbarButton
+            label={t('feature.alert')}
+            icon={BellRing}
+            onPress={() => navigation.navigate('Alerts', {projectId})}
+          />
+        </>
+      )}
+    </View>
+  );
+}

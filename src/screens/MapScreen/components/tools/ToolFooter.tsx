@@ -1,0 +1,60 @@
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
+import {mergeClassNames} from '@/components/mergeClassNames';
+
+import {useMapState} from '../../mapState';
+import type {DrawingProps} from './ToolPanel';
+
+interface ToolFooterProps extends DrawingProps {
+  canFinish: boolean;
+  onFinish: () => void;
+}
+
+/** Undo and redo, the tool's main button as `children`, and Finish. */
+export function ToolFooter({
+  drawing,
+  canFinish,
+  onFinish,
+  children,
+}: PropsWithChildren<ToolFooterProps>) {
+  const {t} = useTranslation(['tools', 'common']);
+  const {session} = useMapState();
+  const isSavedDirectly =
+    !drawing.isNewFeature || ['ruler', 'sketch'].includes(drawing.toolName);
+  return (
+    <View className="flex-row gap-2 px-4 py-3">
+      <View className="flex-row overflow-hidden rounded-button border border-outline">
+        <IconButton
+          icon={Undo2}
+          label={t('common:actions.undo')}
+          className="h-auto min-h-[62px] rounded-none"
+          isDisabled={drawing.undoShapes.length === 0}
+          onPress={() => session.undo()}
+        />
+        <IconButton
+          icon={Redo2}
+          label={t('redo')}
+          className="h-auto min-h-[62px] rounded-none"
+          isDisabled={drawing.redoShapes.length === 0}
+          onPress={() => session.redo()}
+        />
+      </View>
+      {children}
+      <Button
+        label={isSavedDirectly ? t('common:actions.save') : t('finish')}
+        className={mergeClassNames(
+          'px-3.5',
+          children ? 'max-w-[30%]' : 'flex-1',
+        )}
+        isDisabled={!canFinish}
+        onPress={onFinish}
+      />
+    </View>
+  );
+}

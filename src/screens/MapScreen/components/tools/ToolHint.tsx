@@ -1,0 +1,54 @@
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Notice} from '@/components/Notice';
+import {usePositionCapture} from '@/hooks/usePositionCapture';
+import {getLastPath} from '@/survey/drawing/shape';
+import {findSelfIntersections} from '@/survey/drawing/tools/areaTool';
+
+import {useMapState} from '../../mapState';
+import type {DrawingProps} from './ToolPanel';
+
+/** Says what to do next, or what is wrong. It floats over the map, so the panel keeps its height. */
+export function ToolHint({drawing: {toolName, shape}}: DrawingProps) {
+  const {t} = useTranslation('tools');
+  const {projectId, walkIntervalAtom} = useMapState();
+  const isWalking = useAtomValue(walkIntervalAtom) !== null;
+  const {blockedReason} = usePositionCapture(projectId);
+  const {vertices, isHole} = getLastPath(shape);
+
+  const findWarning = () => {
+    if (isWalking && blockedReason !== null) {
+      return blockedReason;
+    }
+    return toolName === 'area' && findSelfIntersections(shape).length > 0
+      ? t('selfIntersection.title')
+      : null;
+  };
+  const findHint = () => {
+    if (isWalking) {
+      return t('hints.walk');
+    }
+    if (toolName === 'circle' && shape.radiusM === undefined) {
+      return vertices.length === 0 ? t('hints.center') : t('hints.radius');
+    }
+    if (vertices.length > 0) {
+      return null;
+    }
+    if (shape.paths.length > 1) {
+      return isHole ? t('hints.hole') : t('hints.part');
+    }
+    return toolName === 'sketch' ? t('hints.sketch') : t('hints.place');
+  };
+
+  const warning = findWarning();
+  const message = warning ?? findHint();
+  return (
+    message !== null && (
+      <View pointerEvents="none" className="me-16 max-w-sm">
+        <Notice tone={warning ? 'warning' : 'info'} message={message} />
+      </View>
+    )
+  );
+}

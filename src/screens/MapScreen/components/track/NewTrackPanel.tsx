@@ -1,0 +1,71 @@
+import {useMutation} from '@tanstack/react-query';
+import {useAtomValue, useSetAtom} from 'jotai';
+import Play from 'lucide-react-native/icons/play';
+import {useTranslation} from 'react-i18next';
+
+import {livePositionAtom} from '@/atoms/livePosition';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {usePermission} from '@/hooks/usePermission';
+import {useRuntime} from '@/hooks/useRuntime';
+import {useSetting} from '@/hooks/useSetting';
+import {INTERVAL_SETTING} from '@/survey/tracks/intervalSetting';
+
+import {useMapState} from '../../mapState';
+import {MapPanel} from '@/components/MapPanel';
+import {PanelHeader} from '../PanelHeader';
+import {IntervalPicker} from './IntervalPicker';
+
+export function NewTrackPanel() {
+  const {t} = useTranslation(['track', 'tools']);
+  const {tracks, services} = useRuntime();
+  const {projectId, isFollowingAtom} = useMapState();
+  const setIsFollowing = useSetAtom(isFollowingAtom);
+  const {value: interval, setValue} = useSetting(INTERVAL_SETTING);
+  const location = usePermission('location');
+  const hasPosition = useAtomValue(livePositionAtom)?.isStale === false;
+  const needsPermission =
+    !hasPosition &&
+    location.status !== undefined &&
+    location.status !== 'granted';
+  const start = useMutation({
+    async mutationFn() {
+      // Android shows the recording's notification only with this permission; it records either way.
+      await services.permissions.request('notifications');
+      await tracks.startTrack(projectId, interval);
+      services.feedback.vibrate('record');
+      setIsFollowing(true);
+    },
+  });
+  return (
+    <MapPanel
+      header={
+        <PanelHeader title={t('tools:names.track')} subtitle={t('screenOff')} />
+      }
+      footer={
+        <Button
+          variant="capture"
+          className="mx-4 my-3"
+          icon={Play}
+          label={t('start')}
+          isDisabled={needsPermission}
+          isBusy={start.isPending}
+          onPress={start.mutate}
+        />
+      }>
+      {needsPermission ? (
+        <Notice
+          tone="warning"
+          className="mx-4"
+          message={t('needsLocation')}
+          action={{
+            label: t('allowLocation'),
+            onPress: location.requestOrOpenSettings,
+          }}
+        />
+      ) : (
+        <IntervalPicker value={interval} onChange={setValue} />
+      )}
+    </MapPanel>
+  );
+}

@@ -1,0 +1,99 @@
+import {useStore} from 'jotai';
+import {useMemo} from 'react';
+
+import {getFeature} from '@/database/features/readFeatures';
+import {useRuntime} from '@/hooks/useRuntime';
+import {useToast} from '@/hooks/useToast';
+import {findFeaturesAt} from '@/map/findFeaturesAt';
+import type {Feature} from '@/models/feature';
+import type {Bounds, Position} from '@/models/geometry';
+import {computeBounds} from '@/models/geometry';
+import {UserError} from '@/models/UserError';
+import {createDrawingFromFeature} from '@/survey/drawing/drawing';
+import {getUnlockedLayer} from '@/survey/drawing/saveDrawing';
+import type {VertexAddress} from '@/survey/drawing/shape';
+import {getVertex, listVertexAddresses} from '@/survey/drawing/shape';
+
+import {TOOLBAR_PANEL, useMapState} from '../mapState';
+
+const TAP_RADIUS_PT = 24;
+
+interface MapActions {
+  showBounds(bounds: Bounds): void;
+  centerOn(position: Position): void;
+  showFeature(feature: Feature): void;
+  selectFeaturesAt(position: Position): void;
+  editGeometry(featureId: string): void;
+  /** Selects a vertex of the drawing and puts the crosshair on it. */
+  focusVertex(address: VertexAddress): void;
+}
+
+export function useMapActions(): MapActions {
+  const {database} = useRuntime();
+  const store = useStore();
+  const {showErrorToast} = useToast();
+  const state = useMapState();
+  return useMemo(() => {
+    const {projectId, mapRef, session, panelAtom, isFollowingAtom} = state;
+    const showBounds = (bounds: Bounds) => {
+      store.set(isFollowingAtom, false);
+      mapRef.current?.fitBounds(bounds);
+    };
+    const centerOn = (position: Position) => {
+      store.set(isFollowingAtom, false);
+      mapRef.current?.flyTo(position);
+    };
+    const focusVertex = (address: VertexAddress) => {
+      const shape = session.getState()?.shape;
+      if (shape) {
+        session.selectVertex(address);
+        centerOn(getVertex(shape, address).position);
+      }
+    };
+    const showFeature = ({id, geometry}: Feature) => {
+      store.set(panelAtom, {type: 'feature', featureId: id, candidates: []});
+      const bounds = geometry && computeBounds(geometry);
+      if (bounds) {
+        showBounds(bounds);
+      }
+    };
+    const selectFeaturesAt = async (position: Position) => {
+      const candidates = await findFeaturesAt(
+        database,
+        projectId,
+        position,
+        TAP_RADIUS_PT * (mapRef.current?.getMetersPerPoint() ?? 0),
+      );
+      if (candidates.length === 0) {
+        store.set(panelAtom, TOOLBAR_PANEL);
+        return;
+      }
+      const featureId = candidates[0].id;
+      store.set(panelAtom, {type: 'feature', featureId, candidates});
+      centerOn(position);
+    };
+    const editGeometry = async (featureId: string) => {
+      if (session.getState()) {
+        throw new UserError('tools:errors.drawingInProgress');
+      }
+      const feature = await getFeature(database, featureId);
+      const layer = await getUnlockedLayer(database, feature.layerId);
+      const drawing = createDrawingFromFeature(feature, layer.heightReference);
+      session.begin(drawing);
+      showFeature(feature);
+      const [firstVertex] = listVertexAddresses(drawing.shape);
+      if (drawing.toolName === 'waypoint' && firstVertex) {
+        focusVertex(firstVertex);
+      }
+    };
+    return {
+      showBounds,
+      centerOn,
+      focusVertex,
+      showFeature,
+      selectFeaturesAt: position =>
+        selectFeaturesAt(position).catch(showErrorToast),
+      editGeometry: featureId => editGeometry(featureId).catch(showErrorToast),
+    };
+  }, [database, store, showErrorToast, state]);
+}

@@ -1,0 +1,42 @@
+import {useSetAtom} from 'jotai';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SearchField} from '@/components/SearchField';
+import type {SheetProps} from '@/modals/BottomSheet';
+import {BottomSheet} from '@/modals/BottomSheet';
+
+import {useMapActions} from '../hooks/useMapActions';
+import {useMapState} from '../mapState';
+import {SearchResults} from './SearchResults';
+
+export function SearchSheet(sheetProps: SheetProps) {
+  const {t} = useTranslation('map');
+  const setPanel = useSetAtom(useMapState().panelAtom);
+  const {showFeature, showBounds} = useMapActions();
+  const [query, setQuery] = useState('');
+  return (
+    <BottomSheet {...sheetProps} isTall title={t('search.title')}>
+      <SearchField
+        autoFocus
+        className="mx-5 mb-2"
+        label={t('search.field')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <SearchResults
+        query={query.trim()}
+        onSelectFeature={feature => {
+          sheetProps.onClose();
+          showFeature(feature);
+        }}
+        onSelectPosition={position => {
+          const [lon, lat] = position;
+          sheetProps.onClose();
+          setPanel({type: 'coordinates', position});
+          showBounds([lon, lat, lon, lat]);
+        }}
+      />
+    </BottomSheet>
+  );
+}
