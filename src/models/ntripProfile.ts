@@ -1,13 +1,18 @@
 import {z} from 'zod';
 
-export const HOST_PATTERN = /^[A-Za-z0-9._:-]{1,253}$/;
-export const MAX_PORT = 65_535;
+/** A host name, an IPv4 address or an IPv6 address. */
+export const hostSchema = z.union([
+  z.string().regex(/^[\w.-]{1,253}$/),
+  z.ipv6(),
+]);
+
+export const portSchema = z.number().int().min(1).max(65_535);
 
 /** The password is in the keychain only. */
 export const ntripProfileSchema = z.object({
   id: z.string(),
-  host: z.string().regex(HOST_PATTERN),
-  port: z.number().int().min(1).max(MAX_PORT),
+  host: hostSchema,
+  port: portSchema,
   mountpoint: z.string().min(1),
   user: z.string(),
   sendGga: z.boolean(),

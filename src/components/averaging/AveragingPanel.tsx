@@ -3,14 +3,20 @@ import {View} from 'react-native';
 import type {Averaging} from '@/hooks/useAveraging';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 
+import {mergeClassNames} from '../mergeClassNames';
 import {Notice} from '../Notice';
 import {AveragingProgress} from './AveragingProgress';
 import {StopRuleFields} from './StopRuleFields';
 
-export function AveragingPanel({averaging}: {averaging: Averaging}) {
+interface AveragingPanelProps {
+  averaging: Averaging;
+  className?: string;
+}
+
+export function AveragingPanel({averaging, className}: AveragingPanelProps) {
   const {blockedReason} = usePositionCapture(averaging.projectId);
   return (
-    <View className="gap-4 px-5">
+    <View className={mergeClassNames('gap-4 px-5', className)}>
       {averaging.phase === 'idle' ? (
         <StopRuleFields
           rule={averaging.stopRule}

@@ -1,6 +1,6 @@
 import type {FixQuality} from '@/models/fix';
 import {FIX_QUALITIES} from '@/models/fix';
-import type {MeasuredPosition} from '@/models/observation';
+import type {MeasuredPosition, Observation} from '@/models/observation';
 
 import type {CaptureRequirements} from '../captureRequirements';
 import {meetsCaptureRequirements} from '../captureRequirements';
@@ -18,10 +18,17 @@ export interface AveragingSummary {
   offsets: PlanOffset[];
 }
 
+/** One stored observation cannot describe samples from two setups, so a change sets the earlier samples aside. */
+function getSetupKey(observation: Observation): string {
+  const {receiverName, poleHeightM, phaseCenterOffsetM} = observation;
+  return [receiverName, poleHeightM, phaseCenterOffsetM].join();
+}
+
 /** Averages each fix quality separately, so that float never dilutes fixed. */
 export class PositionAverager {
   private readonly groups = new Map<FixQuality, SampleGroup>();
   private totalCount = 0;
+  private setupKey = '';
   private latestTimestamp: number | null = null;
 
   constructor(private readonly requirements: CaptureRequirements) {}
@@ -33,6 +40,11 @@ export class PositionAverager {
     }
     this.latestTimestamp = timestamp;
     this.totalCount++;
+    const setupKey = getSetupKey(sample.observation);
+    if (setupKey !== this.setupKey) {
+      this.setupKey = setupKey;
+      this.groups.clear();
+    }
     if (meetsCaptureRequirements(sample.observation, this.requirements)) {
       const group = this.groups.get(quality) ?? new SampleGroup(sample);
       this.groups.set(quality, group);

@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 
 import {APP_VERSION} from '@/constants/app';
-import {HOST_PATTERN} from '@/models/ntripProfile';
+import {hostSchema} from '@/models/ntripProfile';
 import type {TcpAddress} from '@/services/TcpService';
 
 export interface CasterLogin extends TcpAddress {
@@ -14,7 +14,7 @@ export function createNtripRequest(
   {host, port, user, password}: CasterLogin,
   mountpoint: string,
 ): Uint8Array {
-  if (!HOST_PATTERN.test(host)) {
+  if (!hostSchema.safeParse(host).success) {
     throw new RangeError(
       `host must be a host name or an IP address, received ${JSON.stringify(host)}`,
     );

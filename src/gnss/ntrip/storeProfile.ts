@@ -1,4 +1,8 @@
-import {ntripProfileTable} from '@/database/ntripProfiles';
+import {
+  ACTIVE_NTRIP_PROFILE_ID,
+  ntripProfileTable,
+} from '@/database/ntripProfiles';
+import {writeSetting} from '@/database/settings';
 import {createId} from '@/models/id';
 import type {NtripProfile} from '@/models/ntripProfile';
 import type {AppContext} from '@/runtime/AppContext';
@@ -23,7 +27,7 @@ export async function readNtripPassword(
   return (await secrets.read(getPasswordKey(profileId))) ?? '';
 }
 
-/** Creates the profile when `profileId` is undefined. */
+/** Creates the profile, and makes it the active one, when `profileId` is undefined. */
 export async function saveNtripProfile(
   {database, services: {secrets}}: AppContext,
   {password, ...fields}: NtripProfileFields,
@@ -36,9 +40,12 @@ export async function saveNtripProfile(
   };
   const key = getPasswordKey(profile.id);
   await database.write(async transaction => {
-    await (profileId
-      ? ntripProfileTable.update(transaction, profile)
-      : ntripProfileTable.insert(transaction, profile));
+    if (profileId) {
+      await ntripProfileTable.update(transaction, profile);
+    } else {
+      await ntripProfileTable.insert(transaction, profile);
+      await writeSetting(transaction, ACTIVE_NTRIP_PROFILE_ID, profile.id);
+    }
     // The keychain refuses an empty secret.
     await (password === ''
       ? secrets.remove(key)

@@ -1,0 +1,45 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+
+interface GnssLayoutProps {
+  status: ReactNode;
+  tabBar: ReactNode;
+  actions: ReactNode;
+}
+
+/** One scrolling column in portrait. In landscape the status and the actions form a side panel. */
+export function GnssLayout({
+  status,
+  tabBar,
+  actions,
+  children,
+}: PropsWithChildren<GnssLayoutProps>) {
+  const isLandscape = useIsLandscape();
+  const statusPanel = <View className="gap-2 px-5">{status}</View>;
+  return (
+    <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
+      <ScrollView
+        className="flex-1"
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[1]}
+        contentContainerClassName="w-full max-w-3xl grow self-center pb-4">
+        <View>{!isLandscape && statusPanel}</View>
+        <View className="bg-white">{tabBar}</View>
+        {children}
+      </ScrollView>
+      <View className={isLandscape ? 'w-[44%] max-w-md' : undefined}>
+        {isLandscape && <ScrollView>{statusPanel}</ScrollView>}
+        {actions ? (
+          <View
+            className={
+              isLandscape ? 'px-5 py-3' : 'border-t border-divider px-5 py-3'
+            }>
+            {actions}
+          </View>
+        ) : null}
+      </View>
+    </View>
+  );
+}

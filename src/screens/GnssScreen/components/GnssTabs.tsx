@@ -1,0 +1,77 @@
+import {useState} from 'react';
+
+import {AveragingButtons} from '@/components/averaging/AveragingButtons';
+import {AveragingPanel} from '@/components/averaging/AveragingPanel';
+import type {ReceiverSetup} from '@/database/receivers';
+import {useAveraging} from '@/hooks/useAveraging';
+
+import {useNmeaLog} from '../hooks/useNmeaLog';
+import {useOpenWaypointDraft} from '../hooks/useOpenWaypointDraft';
+import {AddProfileButton} from './AddProfileButton';
+import {AddReceiverButton} from './AddReceiverButton';
+import {GnssLayout} from './GnssLayout';
+import {LogButtons} from './LogButtons';
+import {LogTab} from './LogTab';
+import {NtripTab} from './NtripTab';
+import {ReceiverTab} from './ReceiverTab';
+import {SkyTab} from './SkyTab';
+import {StatusCard} from './StatusCard';
+import {StatusNotices} from './StatusNotices';
+import type {TabName} from './TabBar';
+import {TabBar} from './TabBar';
+
+interface GnssTabsProps {
+  projectId: string;
+  setup: ReceiverSetup;
+}
+
+export function GnssTabs({projectId, setup}: GnssTabsProps) {
+  const [tabName, setTabName] = useState<TabName>('sky');
+  // Held here, so that averaging goes on while another tab is open.
+  const averaging = useAveraging(projectId);
+  const log = useNmeaLog(tabName === 'log');
+  const openWaypointDraft = useOpenWaypointDraft(projectId, averaging.reset);
+  const {receiver} = setup;
+  const tab = {
+    sky: {
+      content: <SkyTab setup={setup} onOpenNtrip={() => setTabName('ntrip')} />,
+      actions: null,
+    },
+    receiver: {
+      content: <ReceiverTab projectId={projectId} setup={setup} />,
+      actions: <AddReceiverButton />,
+    },
+    ntrip: {
+      content: (
+        <NtripTab
+          hasReceiver={receiver !== null}
+          onOpenReceivers={() => setTabName('receiver')}
+        />
+      ),
+      actions: <AddProfileButton />,
+    },
+    average: {
+      content: <AveragingPanel averaging={averaging} className="pt-4" />,
+      actions: (
+        <AveragingButtons averaging={averaging} onAccept={openWaypointDraft} />
+      ),
+    },
+    log: {
+      content: <LogTab lines={log.lines} receiver={receiver} />,
+      actions: <LogButtons log={log} />,
+    },
+  }[tabName];
+  return (
+    <GnssLayout
+      status={
+        <>
+          <StatusCard receiver={receiver} />
+          <StatusNotices projectId={projectId} receiver={receiver} />
+        </>
+      }
+      tabBar={<TabBar value={tabName} onChange={setTabName} />}
+      actions={tab.actions}>
+      {tab.content}
+    </GnssLayout>
+  );
+}

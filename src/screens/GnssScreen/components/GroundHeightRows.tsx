@@ -1,0 +1,26 @@
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+
+import {measuredPositionAtom} from '@/atoms/gnss';
+import {Row} from '@/components/Row';
+import {useUnits} from '@/hooks/useUnits';
+
+export function GroundHeightRows() {
+  const {t} = useTranslation('gnss');
+  const {formatHeight} = useUnits();
+  const measured = useAtomValue(measuredPositionAtom);
+  const formatValue = (heightM: number | null = null) =>
+    heightM === null ? '–' : formatHeight(heightM, 3);
+  return (
+    <>
+      <Row
+        label={t('heights.groundSeaLevel')}
+        value={formatValue(measured?.position[2])}
+      />
+      <Row
+        label={t('heights.groundEllipsoidal')}
+        value={formatValue(measured?.observation.ellipsoidalHeightM)}
+      />
+    </>
+  );
+}

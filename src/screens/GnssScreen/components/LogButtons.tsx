@@ -1,0 +1,34 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
+
+import type {NmeaLogView} from '../hooks/useNmeaLog';
+
+export function LogButtons({log}: {log: NmeaLogView}) {
+  const {t} = useTranslation('gnss');
+  const isEmpty = log.lines.length === 0;
+  return (
+    <ButtonRow>
+      <Button
+        className="grow"
+        variant="secondary"
+        icon={log.isPaused ? Play : Pause}
+        label={t(log.isPaused ? 'log.resume' : 'log.pause')}
+        isDisabled={isEmpty}
+        onPress={log.togglePause}
+      />
+      <Button
+        className="grow"
+        icon={Share}
+        label={t('log.save')}
+        isDisabled={isEmpty}
+        isBusy={log.isSaving}
+        onPress={log.save}
+      />
+    </ButtonRow>
+  );
+}

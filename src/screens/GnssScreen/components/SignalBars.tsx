@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+
+import {Text} from '@/components/Text';
+import {colors} from '@/constants/theme';
+import type {Constellation, Satellite} from '@/models/fix';
+
+import {CONSTELLATION_STYLES} from './constellationStyles';
+
+const FULL_SCALE_DB_HZ = 52;
+const MIN_BAR_PITCH = 10;
+
+interface SignalBarsProps {
+  constellation: Constellation;
+  satellites: Satellite[];
+}
+
+/** One constellation's signal strengths. A satellite that is not tracked has a stub. */
+export function SignalBars({constellation, satellites}: SignalBarsProps) {
+  const {color} = CONSTELLATION_STYLES[constellation];
+  const usedCount = satellites.filter(({used}) => used).length;
+  const label = `${constellation} ${usedCount}/${satellites.length}`;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="grow items-center gap-1"
+      style={{minWidth: satellites.length * MIN_BAR_PITCH}}>
+      <View className="h-20 w-full flex-row items-end justify-center gap-0.5">
+        {[...satellites]
+          .sort((first, second) => first.prn - second.prn)
+          .map(({prn, snr, used}) => (
+            <View
+              key={prn}
+              className="min-h-1 max-w-4 flex-1 rounded border-[1.5px]"
+              style={{
+                height: `${Math.min((snr ?? 0) / FULL_SCALE_DB_HZ, 1) * 100}%`,
+                borderColor: color,
+                backgroundColor: used ? color : colors.white,
+              }}
+            />
+          ))}
+      </View>
+      <Text className="font-bold text-caption" style={{color}}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {
+  fixStateAtom,
+  latestFixAtom,
+  receiverStatusAtom,
+  satellitesAtom,
+} from '@/atoms/gnss';
+import {FIX_STATE_STYLES} from '@/components/fixStateStyles';
+import {Text} from '@/components/Text';
+import {colors} from '@/constants/theme';
+import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {useUnits} from '@/hooks/useUnits';
+import type {Receiver} from '@/models/receiver';
+
+export function StatusCard({receiver}: {receiver: Receiver | null}) {
+  const {t} = useTranslation('gnss');
+  const {formatNumber} = useLocaleFormat();
+  const {formatAccuracy} = useUnits();
+  const state = useAtomValue(fixStateAtom);
+  const latestFix = useAtomValue(latestFixAtom);
+  const linkPhase = useAtomValue(receiverStatusAtom)?.phase;
+  const inViewCount = useAtomValue(satellitesAtom).length;
+  const {icon: Icon, color} = FIX_STATE_STYLES[state];
+  const fix = latestFix?.quality === 'none' ? null : latestFix;
+  const formatSatellites = (usedCount: number) =>
+    inViewCount >= usedCount
+      ? `${formatNumber(usedCount)} / ${formatNumber(inViewCount)}`
+      : formatNumber(usedCount);
+  const figures = [
+    {
+      label: t('status.horizontal'),
+      value: fix?.horizontalAccuracyM,
+      format: formatAccuracy,
+    },
+    {
+      label: t('status.vertical'),
+      value: fix?.verticalAccuracyM,
+      format: formatAccuracy,
+    },
+    {label: t('hdop'), value: fix?.hdop, format: formatNumber},
+    {
+      label: t('status.satellites'),
+      value: fix?.satsUsed,
+      format: formatSatellites,
+    },
+  ].map(({label, value = null, format}) => ({
+    label,
+    text: value === null ? '–' : format(value),
+  }));
+  const correctionAgeS = fix?.correctionAgeS ?? null;
+  const detail =
+    correctionAgeS === null
+      ? linkPhase && t(`link.${linkPhase}`)
+      : t('status.correctionAge', {value: Math.round(correctionAgeS)});
+  return (
+    <View className="gap-3 rounded-card p-4" style={{backgroundColor: color}}>
+      <View className="min-h-10 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink flex-row items-center gap-2">
+          <Icon size={26} color={colors.white} />
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={1.4}
+            className="shrink font-bold text-title text-white">
+            {t(`states.${state}`)}
+          </Text>
+        </View>
+        <View className="shrink grow basis-28 items-end">
+          <Text numberOfLines={1} className="font-medium text-small text-white">
+            {receiver
+              ? `${receiver.name} · ${t(`receiver.transports.${receiver.transport}`)}`
+              : t('receiver.phone')}
+          </Text>
+          {detail !== undefined && (
+            <Text className="font-medium text-small text-white">{detail}</Text>
+          )}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-2">
+        {figures.map(({label, text}) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${text}`}>
+            <Text className="font-medium text-caption text-white">{label}</Text>
+            <Text className="font-bold text-button text-white">{text}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import {findProjectGeoid, geoidTable} from '@/database/geoids';
+import {useStoredQuery} from '@/hooks/useStoredQuery';
+import type {Geoid} from '@/models/geoid';
+
+export function useProjectGeoid(projectId: string): Geoid | null {
+  const {data} = useStoredQuery({
+    queryKey: ['projectGeoid', projectId],
+    tables: [geoidTable.rows.name],
+    read: sql => findProjectGeoid(sql, projectId),
+  });
+  return data ?? null;
+}

@@ -1,0 +1,83 @@
+import {FlashList} from '@shopify/flash-list';
+import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {QueryView} from '@/components/QueryView';
+import {Row} from '@/components/Row';
+import {SearchField} from '@/components/SearchField';
+import {Text} from '@/components/Text';
+import type {CasterLogin} from '@/gnss/ntrip/request';
+import type {Mountpoint} from '@/gnss/ntrip/sourcetable';
+import {fetchMountpoints, sortByDistance} from '@/gnss/ntrip/sourcetable';
+import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';
+import {useRuntime} from '@/hooks/useRuntime';
+import {useUnits} from '@/hooks/useUnits';
+import {matchesSearch} from '@/models/searchText';
+
+interface MountpointListProps {
+  login: CasterLogin;
+  onSelect: (mountpoint: Mountpoint) => void;
+}
+
+function describeMountpoint(mountpoint: Mountpoint): string {
+  const {identifier, country, format, navigationSystems} = mountpoint;
+  return [identifier, country, format, navigationSystems]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The caster's sourcetable, nearest mountpoint first. */
+export function MountpointList({login, onSelect}: MountpointListProps) {
+  const {t} = useTranslation(['gnss', 'common']);
+  const {tcp} = useRuntime().services;
+  const {formatLength} = useUnits();
+  const position = usePositionSnapshot();
+  const [query, setQuery] = useState('');
+  const mountpointsQuery = useQuery({
+    queryKey: ['mountpoints', login.host, login.port],
+    queryFn: async ({signal}) =>
+      sortByDistance(await fetchMountpoints(tcp, login, signal), position),
+    gcTime: 0,
+  });
+  return (
+    <QueryView query={mountpointsQuery}>
+      {mountpoints => (
+        <>
+          <SearchField
+            className="mx-5 mb-2"
+            label={t('common:actions.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <FlashList
+            keyboardShouldPersistTaps="handled"
+            data={mountpoints.filter(item =>
+              matchesSearch(`${item.name} ${describeMountpoint(item)}`, query),
+            )}
+            renderItem={({item}) => (
+              <Row
+                label={item.name}
+                description={describeMountpoint(item)}
+                value={
+                  item.distanceM === null
+                    ? undefined
+                    : formatLength(item.distanceM, 0)
+                }
+                trailing={null}
+                onPress={() => onSelect(item)}
+              />
+            )}
+            ListEmptyComponent={
+              <Text className="p-5 text-center text-secondary">
+                {mountpoints.length === 0
+                  ? t('ntrip.noMountpoints')
+                  : t('common:noMatches', {query})}
+              </Text>
+            }
+          />
+        </>
+      )}
+    </QueryView>
+  );
+}
