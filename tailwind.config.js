@@ -11,7 +11,7 @@ const mapTokens = (tokens, mapValue) =>
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./App.tsx', './src/**/*.tsx'],
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   // Each Pretendard weight is its own font family, so `font-bold` selects a family.
