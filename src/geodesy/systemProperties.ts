@@ -4,7 +4,7 @@ import type {Bounds, Position} from '@/models/geometry';
 
 import {getMetresPerUnit} from './createTransformer';
 import {wrapLongitude} from './measurement';
-import {parseProjString} from './projString';
+import {parseProjString, updateProjString} from './projString';
 import {METRES_PER_UNIT} from './units';
 
 /** The direction in which a grid coordinate grows. */
@@ -20,6 +20,17 @@ export const WGS84: CoordinateSystem = {
 
 export function isGeographic(system: CoordinateSystem): boolean {
   return parseProjString(system.definition).proj === 'longlat';
+}
+
+/** True if the systems differ at most in their datum shift. */
+export function isSameGrid(
+  first: CoordinateSystem,
+  second: CoordinateSystem,
+): boolean {
+  const getIdentity = ({code, definition}: CoordinateSystem) =>
+    code ??
+    updateProjString(definition, {towgs84: undefined, nadgrids: undefined});
+  return getIdentity(first) === getIdentity(second);
 }
 
 /** Null for a geographic system, and for a unit such as the link or Clarke's foot. */

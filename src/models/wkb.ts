@@ -2,7 +2,7 @@ import type {Geometry, Position} from './geometry';
 import {hasHeights} from './geometry';
 
 // ISO 13249-3 well-known binary. The type code of a geometry is its index here plus 1.
-const GEOMETRY_TYPES = [
+export const GEOMETRY_TYPES = [
   'Point',
   'LineString',
   'Polygon',

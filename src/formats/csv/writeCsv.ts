@@ -1,0 +1,131 @@
+import type {ExportFeature} from '@/database/features/exportQuery';
+import {getAxisLetters, isGeographic} from '@/geodesy/systemProperties';
+import type {AttributeValue} from '@/models/attributeSchema';
+
+import type {
+  ExportColumn,
+  ExportFormat,
+  ExportLayer,
+  ExportPlan,
+} from '../export/ExportFormat';
+import {reportCount, reportRenamedColumns} from '../export/losses';
+import {OutputFile} from '../export/OutputFile';
+import {UniqueNames} from '../export/UniqueNames';
+import {escapeCell} from './escapeCell';
+import {formatWkt} from './formatWkt';
+
+/** Without it Excel reads UTF-8 as the Windows code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+const LINE_END = '\r\n';
+const AXIS_HEADERS = {E: 'easting', N: 'northing', W: 'westing', S: 'southing'};
+const REFERENCE_NAMES = {
+  seaLevel: 'sea_level',
+  ellipsoidal: 'ellipsoidal',
+  unknown: 'unknown_datum',
+};
+const UNIT_NAMES = {metre: 'm', foot: 'ft', usSurveyFoot: 'ftus'};
+const LAYER_HEADER = 'layer';
+const WKT_HEADER = 'WKT';
+
+type CellReader = (feature: ExportFeature) => AttributeValue | undefined;
+
+function getHeightHeader({layer, heightUnit}: ExportLayer): string {
+  return `height_${REFERENCE_NAMES[layer.heightReference]}_${UNIT_NAMES[heightUnit]}`;
+}
+
+function listGeometryReaders(
+  layer: ExportLayer,
+  {layers, system}: ExportPlan,
+): [string, CellReader][] {
+  const hasOnlyPoints = layers.every(
+    ({geometryTypes, nullGeometryCount}) =>
+      nullGeometryCount === 0 && geometryTypes.every(type => type === 'Point'),
+  );
+  if (!hasOnlyPoints) {
+    return [
+      [
+        WKT_HEADER,
+        ({geometry}) => (geometry ? formatWkt(geometry) : undefined),
+      ],
+    ];
+  }
+  const headers = isGeographic(system)
+    ? ['longitude', 'latitude']
+    : getAxisLetters(system).map(letter => AXIS_HEADERS[letter]);
+  return [
+    ...headers,
+    ...(layer.heightFeatureCount > 0 ? [getHeightHeader(layer)] : []),
+  ].map((header, axisIndex) => [
+    header,
+    ({geometry}) =>
+      geometry?.type === 'Point' ? geometry.coordinates[axisIndex] : undefined,
+  ]);
+}
+
+function listColumnHeaders(layer: ExportLayer, plan: ExportPlan): string[] {
+  const reservedNames = plan.layers.flatMap(other =>
+    listGeometryReaders(other, plan).map(([header]) => header),
+  );
+  const headers = new UniqueNames({
+    reservedNames:
+      plan.layers.length > 1 ? [...reservedNames, LAYER_HEADER] : reservedNames,
+  });
+  return layer.columns.map(column => headers.claim(column.name));
+}
+
+function mapCellReaders(
+  layer: ExportLayer,
+  plan: ExportPlan,
+): Map<string, CellReader> {
+  const headers = listColumnHeaders(layer, plan);
+  const listColumnReaders = (isIncluded: (column: ExportColumn) => boolean) =>
+    layer.columns.flatMap((column, index): [string, CellReader][] =>
+      isIncluded(column) ? [[headers[index], column.getValue]] : [],
+    );
+  const layerReaders: [string, CellReader][] =
+    plan.layers.length > 1 ? [[LAYER_HEADER, () => layer.layer.name]] : [];
+  return new Map([
+    ...listColumnReaders(({role}) => role === 'name'),
+    ...listGeometryReaders(layer, plan),
+    ...layerReaders,
+    ...listColumnReaders(({role}) => role !== 'name'),
+  ]);
+}
+
+/** One table for all layers: columns of the same name are shared. */
+export const CSV_FORMAT: ExportFormat = {
+  extension: 'csv',
+  mimeType: 'text/csv',
+  isWgs84Only: false,
+  listLosses: (layer, plan) => [
+    ...reportRenamedColumns(layer.columns, listColumnHeaders(layer, plan)),
+    ...reportCount(layer.partialHeightCount, 'exporting:losses.partialHeights'),
+  ],
+  async write(job) {
+    const file = new OutputFile(job.services.files, job.outputPath);
+    const readersByLayer = job.layers.map(layer => mapCellReaders(layer, job));
+    const headers = [
+      ...new Set(readersByLayer.flatMap(readers => [...readers.keys()])),
+    ];
+    await file.write(
+      BYTE_ORDER_MARK + headers.map(escapeCell).join(',') + LINE_END,
+    );
+    for (const [layerIndex, layer] of job.layers.entries()) {
+      const readers = headers.map(header =>
+        readersByLayer[layerIndex].get(header),
+      );
+      await job.readFeatures(layer, features =>
+        file.write(
+          features
+            .map(
+              feature =>
+                readers.map(read => escapeCell(read?.(feature))).join(',') +
+                LINE_END,
+            )
+            .join(''),
+        ),
+      );
+    }
+    await file.flush();
+  },
+};

@@ -1,0 +1,178 @@
+import type {FeatureFilter} from '@/database/features/exportQuery';
+import {
+  listFilteredPhotos,
+  readLayerStatistics,
+} from '@/database/features/exportQuery';
+import {folderTable} from '@/database/folders';
+import {listLayers} from '@/database/layers';
+import {listLayerFields} from '@/database/schemas';
+import {getLinearUnit, isSameGrid, WGS84} from '@/geodesy/systemProperties';
+import type {CoordinateSystem, HeightUnit} from '@/models/coordinateSystem';
+import type {Layer} from '@/models/layer';
+import {isFeatureLayer} from '@/models/layer';
+import {GEOMETRY_TYPES} from '@/models/wkb';
+import type {StorageContext} from '@/runtime/AppContext';
+import {getProjectDirectory} from '@/runtime/storagePaths';
+import {listFolderTree} from '@/survey/forms/folderTree';
+
+import type {
+  ExportLayer,
+  ExportLoss,
+  ExportPhoto,
+  ExportPlan,
+} from './ExportFormat';
+import type {ExportFormatName} from './exportFormats';
+import {EXPORT_FORMATS} from './exportFormats';
+import {listColumns} from './listColumns';
+import {reportCount, reportIf} from './losses';
+
+export const PHOTO_DIRECTORY_NAME = 'photos';
+
+/** Which features to export. A feature must meet every condition that is present. */
+export interface ExportSelection extends Omit<FeatureFilter, 'layerId'> {
+  projectId: string;
+  layerIds?: string[];
+}
+
+export interface ExportOptions {
+  format: ExportFormatName;
+  /** The file's name without extension. */
+  name: string;
+  /** WGS84 by default, and always for a format that allows nothing else. */
+  system?: CoordinateSystem;
+}
+
+/** What the selection holds, whatever the format. */
+export interface ExportContents extends Pick<
+  ExportPlan,
+  'folders' | 'featureCount'
+> {
+  layers: Omit<ExportLayer, 'heightUnit'>[];
+}
+
+async function collectPhotos(
+  {database, services: {files}}: StorageContext,
+  projectId: string,
+  filter: FeatureFilter,
+  createLinkPath: (filePath: string) => string,
+): Promise<Pick<ExportLayer, 'photosByFeatureId' | 'missingPhotoCount'>> {
+  const photosByFeatureId = new Map<string, ExportPhoto[]>();
+  let missingPhotoCount = 0;
+  for (const {featureId, filePath, annotatedPath} of await listFilteredPhotos(
+    database,
+    filter,
+  )) {
+    for (const path of annotatedPath ? [filePath, annotatedPath] : [filePath]) {
+      const sourcePath = `${getProjectDirectory(files, projectId)}/${path}`;
+      if (await files.exists(sourcePath)) {
+        const photos = photosByFeatureId.get(featureId) ?? [];
+        photosByFeatureId.set(featureId, [
+          ...photos,
+          {sourcePath, linkPath: createLinkPath(path)},
+        ]);
+      } else {
+        missingPhotoCount++;
+      }
+    }
+  }
+  return {photosByFeatureId, missingPhotoCount};
+}
+
+export async function readExportContents(
+  context: StorageContext,
+  {projectId, layerIds, folderIds, featureIds, changedSince}: ExportSelection,
+): Promise<ExportContents> {
+  const {database} = context;
+  const folders = listFolderTree(await folderTable.list(database, projectId));
+  const contents: ExportContents = {layers: [], folders, featureCount: 0};
+  let photoCount = 0;
+  // Numbered names are short, so that many links fit a DBF column.
+  const createLinkPath = (path: string) =>
+    `${PHOTO_DIRECTORY_NAME}/${++photoCount}${/\.\w+$/.exec(path)?.[0] ?? ''}`;
+  const layers = (await listLayers(database, projectId)).filter(
+    layer => isFeatureLayer(layer) && (layerIds?.includes(layer.id) ?? true),
+  );
+  for (const layer of layers) {
+    const filter = {layerId: layer.id, folderIds, featureIds, changedSince};
+    const statistics = await readLayerStatistics(database, filter);
+    if (statistics.featureCount > 0) {
+      contents.featureCount += statistics.featureCount;
+      contents.layers.push({
+        ...statistics,
+        ...(await collectPhotos(context, projectId, filter, createLinkPath)),
+        layer,
+        filter,
+        geometryTypes: statistics.geometryTypeCodes.map(
+          code => GEOMETRY_TYPES[code - 1],
+        ),
+        columns: await listColumns(
+          database,
+          filter,
+          await listLayerFields(database, layer),
+          statistics,
+          folders,
+        ),
+      });
+    }
+  }
+  return contents;
+}
+
+/** A layer returns to its own system in its own height unit. Otherwise heights follow the grid's unit. */
+function chooseHeightUnit(
+  {sourceSystem, sourceHeightUnit}: Layer,
+  system: CoordinateSystem,
+): HeightUnit {
+  return sourceSystem && isSameGrid(sourceSystem, system)
+    ? sourceHeightUnit
+    : (getLinearUnit(system) ?? 'metre');
+}
+
+export function planExport(
+  contents: ExportContents,
+  options: ExportOptions,
+): ExportPlan {
+  const {isWgs84Only} = EXPORT_FORMATS[options.format];
+  const system = isWgs84Only ? WGS84 : (options.system ?? WGS84);
+  return {
+    ...contents,
+    name: options.name,
+    system,
+    layers: contents.layers.map(layer => ({
+      ...layer,
+      heightUnit: isWgs84Only ? 'metre' : chooseHeightUnit(layer.layer, system),
+    })),
+  };
+}
+
+export function listPhotos(
+  layer: Pick<ExportLayer, 'photosByFeatureId'>,
+): ExportPhoto[] {
+  return [...layer.photosByFeatureId.values()].flat();
+}
+
+/** Returns what the format cannot hold of one layer. */
+export function listExportLosses(
+  layer: ExportLayer,
+  plan: ExportPlan,
+  formatName: ExportFormatName,
+): ExportLoss[] {
+  const format = EXPORT_FORMATS[formatName];
+  const isEllipsoidal =
+    layer.heightFeatureCount > 0 &&
+    layer.layer.heightReference === 'ellipsoidal';
+  return [
+    ...format.listLosses(layer, plan),
+    ...(format.zipExtension
+      ? reportCount(layer.missingPhotoCount, 'exporting:losses.missingPhotos')
+      : reportCount(listPhotos(layer).length, 'exporting:losses.photos')),
+    ...reportIf(
+      layer.timedCount > 0 && !format.keepsVertexTimes,
+      'exporting:losses.vertexTimes',
+    ),
+    ...reportIf(
+      isEllipsoidal && format.hasSeaLevelHeights === true,
+      'exporting:losses.seaLevelHeights',
+    ),
+  ];
+}

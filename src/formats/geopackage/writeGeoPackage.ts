@@ -1,0 +1,256 @@
+import {insertRows} from '@/database/insertRows';
+import {WGS84} from '@/geodesy/systemProperties';
+import {hasStandardWkt, writeWkt} from '@/geodesy/wkt/writeWkt';
+import type {AttributeValue} from '@/models/attributeSchema';
+import type {Bounds, Geometry} from '@/models/geometry';
+import {computeBounds, mergeBounds} from '@/models/geometry';
+import {createId} from '@/models/id';
+import {encodeWkb} from '@/models/wkb';
+import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
+
+import type {
+  ExportColumn,
+  ExportFormat,
+  ExportJob,
+  ExportLayer,
+} from '../export/ExportFormat';
+import {reportIf, reportRenamedColumns} from '../export/losses';
+import {UniqueNames} from '../export/UniqueNames';
+
+// OGC GeoPackage 1.2. The file is temporary until it is complete, so it needs no journal.
+const SETUP_STATEMENTS = [
+  'PRAGMA application_id = 0x47504B47',
+  'PRAGMA user_version = 10200',
+  'PRAGMA journal_mode = OFF',
+  'PRAGMA synchronous = OFF',
+  `CREATE TABLE gpkg_spatial_ref_sys (srs_name TEXT NOT NULL, srs_id INTEGER NOT NULL PRIMARY KEY,
+    organization TEXT NOT NULL, organization_coordsys_id INTEGER NOT NULL, definition TEXT NOT NULL, description TEXT)`,
+  `CREATE TABLE gpkg_contents (table_name TEXT NOT NULL PRIMARY KEY, data_type TEXT NOT NULL, identifier TEXT UNIQUE,
+    description TEXT DEFAULT '', last_change DATETIME NOT NULL DEFAULT (strftime('%Y-%m-%dT%H:%M:%fZ','now')),
+    min_x DOUBLE, min_y DOUBLE, max_x DOUBLE, max_y DOUBLE, srs_id INTEGER REFERENCES gpkg_spatial_ref_sys (srs_id))`,
+  `CREATE TABLE gpkg_geometry_columns (table_name TEXT NOT NULL UNIQUE REFERENCES gpkg_contents (table_name),
+    column_name TEXT NOT NULL, geometry_type_name TEXT NOT NULL,
+    srs_id INTEGER NOT NULL REFERENCES gpkg_spatial_ref_sys (srs_id), z TINYINT NOT NULL, m TINYINT NOT NULL,
+    PRIMARY KEY (table_name, column_name))`,
+];
+const SQL_TYPES = {
+  text: 'TEXT',
+  integer: 'INTEGER',
+  decimal: 'REAL',
+  date: 'DATE',
+  boolean: 'BOOLEAN',
+};
+const WGS84_SRS_ID = 4326;
+const CUSTOM_SRS_ID = 100_000;
+const GEOMETRY_HEADER_BYTE_COUNT = 8;
+/** "GP", version 0, little-endian without an envelope. */
+const GEOMETRY_SIGNATURE = [0x47, 0x50, 0, 1];
+const Z_PROHIBITED = 0;
+const Z_MANDATORY = 1;
+const Z_OPTIONAL = 2;
+
+function quoteIdentifier(name: string): string {
+  return `"${name.replace(/"/g, '""')}"`;
+}
+
+function cleanIdentifier(name: string): string {
+  return name.replace(/\p{Cc}/gu, '_') || '_';
+}
+
+/** The key and geometry columns take their names last, so the user's columns keep theirs. */
+function listColumnNames(columns: ExportColumn[]): string[] {
+  const names = new UniqueNames();
+  return [
+    ...columns.map(column => cleanIdentifier(column.name)),
+    'geom',
+    'fid',
+  ].map(name => names.claim(name));
+}
+
+function encodeGeometry(geometry: Geometry, srsId: number): Uint8Array {
+  const wkb = encodeWkb(geometry);
+  const bytes = new Uint8Array(GEOMETRY_HEADER_BYTE_COUNT + wkb.length);
+  bytes.set(GEOMETRY_SIGNATURE);
+  new DataView(bytes.buffer).setInt32(GEOMETRY_SIGNATURE.length, srsId, true);
+  bytes.set(wkb, GEOMETRY_HEADER_BYTE_COUNT);
+  return bytes;
+}
+
+function encodeValue(
+  value: AttributeValue | undefined,
+  {type}: ExportColumn,
+): SqlValue {
+  if (value === undefined) {
+    return null;
+  }
+  return type === 'text' || type === 'date' ? String(value) : Number(value);
+}
+
+async function insertSystems(
+  sql: SqlExecutor,
+  {system}: ExportJob,
+): Promise<number> {
+  const srsId = system.code ? Number(system.code.split(':')[1]) : CUSTOM_SRS_ID;
+  await insertRows(
+    sql,
+    'gpkg_spatial_ref_sys',
+    [
+      'srs_name',
+      'srs_id',
+      'organization',
+      'organization_coordsys_id',
+      'definition',
+    ],
+    [
+      ['Undefined Cartesian SRS', -1, 'NONE', -1, 'undefined'],
+      ['Undefined geographic SRS', 0, 'NONE', 0, 'undefined'],
+      [WGS84.name, WGS84_SRS_ID, 'EPSG', WGS84_SRS_ID, writeWkt(WGS84)],
+      ...(srsId === WGS84_SRS_ID
+        ? []
+        : [
+            [
+              system.name,
+              srsId,
+              system.code ? 'EPSG' : 'NONE',
+              srsId,
+              writeWkt(system),
+            ],
+          ]),
+    ],
+  );
+  return srsId;
+}
+
+async function writeTable(
+  sql: SqlExecutor,
+  job: ExportJob,
+  layer: ExportLayer,
+  tableName: string,
+  srsId: number,
+): Promise<void> {
+  const {
+    columns,
+    geometryTypes,
+    heightFeatureCount,
+    featureCount,
+    nullGeometryCount,
+  } = layer;
+  const names = listColumnNames(columns);
+  const quotedNames = names.map(quoteIdentifier);
+  const geometryType =
+    geometryTypes.length === 1 ? geometryTypes[0].toUpperCase() : 'GEOMETRY';
+  const [geometryColumn, keyColumn] = quotedNames.slice(columns.length);
+  const definitions = [
+    `${keyColumn} INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL`,
+    `${geometryColumn} ${geometryType}`,
+    ...columns.map(
+      (column, index) => `${quotedNames[index]} ${SQL_TYPES[column.type]}`,
+    ),
+  ];
+  await sql.execute(
+    `CREATE TABLE ${quoteIdentifier(tableName)} (${definitions.join(', ')})`,
+  );
+
+  let bounds: Bounds | null = null;
+  await job.readFeatures(layer, features => {
+    const rows = features.map(feature => {
+      const {geometry} = feature;
+      bounds = mergeBounds(bounds, geometry && computeBounds(geometry));
+      return [
+        ...columns.map(column => encodeValue(column.getValue(feature), column)),
+        geometry && encodeGeometry(geometry, srsId),
+      ];
+    });
+    return insertRows(
+      sql,
+      quoteIdentifier(tableName),
+      quotedNames.slice(0, -1),
+      rows,
+    );
+  });
+
+  const zRequirement =
+    heightFeatureCount === featureCount - nullGeometryCount
+      ? Z_MANDATORY
+      : Z_OPTIONAL;
+  await insertRows(
+    sql,
+    'gpkg_contents',
+    [
+      'table_name',
+      'data_type',
+      'identifier',
+      'srs_id',
+      'min_x',
+      'min_y',
+      'max_x',
+      'max_y',
+    ],
+    [
+      [
+        tableName,
+        'features',
+        tableName,
+        srsId,
+        ...(bounds ?? [null, null, null, null]),
+      ],
+    ],
+  );
+  await insertRows(
+    sql,
+    'gpkg_geometry_columns',
+    ['table_name', 'column_name', 'geometry_type_name', 'srs_id', 'z', 'm'],
+    [
+      [
+        tableName,
+        names[columns.length],
+        geometryType,
+        srsId,
+        heightFeatureCount > 0 ? zRequirement : Z_PROHIBITED,
+        0,
+      ],
+    ],
+  );
+}
+
+export const GEOPACKAGE_FORMAT: ExportFormat = {
+  extension: 'gpkg',
+  mimeType: 'application/geopackage+sqlite3',
+  isWgs84Only: false,
+  listLosses: ({columns, partialHeightCount}, {system}) => [
+    ...reportRenamedColumns(
+      columns,
+      listColumnNames(columns).slice(0, columns.length),
+    ),
+    ...reportIf(partialHeightCount > 0, 'exporting:losses.heightsAsNaN'),
+    ...reportIf(!hasStandardWkt(system), 'exporting:losses.customProjection'),
+  ],
+  async write(job) {
+    // Open databases must differ in file name.
+    const path = `${job.scratchDirectory}/${createId()}.gpkg`;
+    const connection = await job.services.sqlite.open(path);
+    try {
+      for (const statement of SETUP_STATEMENTS) {
+        await connection.execute(statement);
+      }
+      const srsId = await insertSystems(connection, job);
+      const tableNames = new UniqueNames();
+      for (const layer of job.layers) {
+        const tableName = cleanIdentifier(layer.layer.name).replace(
+          /^(gpkg|sqlite|rtree)/i,
+          '_$1',
+        );
+        await writeTable(
+          connection,
+          job,
+          layer,
+          tableNames.claim(tableName),
+          srsId,
+        );
+      }
+    } finally {
+      await connection.close();
+    }
+    await job.services.files.move(path, job.outputPath);
+  },
+};

@@ -1,0 +1,203 @@
+import type {ExportFeature} from '@/database/features/exportQuery';
+import {hasStandardWkt, writeWkt} from '@/geodesy/wkt/writeWkt';
+import type {Geometry} from '@/models/geometry';
+import {listGeometryParts} from '@/models/geometry';
+
+import type {
+  ExportColumn,
+  ExportFormat,
+  ExportJob,
+  ExportLayer,
+} from '../export/ExportFormat';
+import {createNameColumn} from '../export/listColumns';
+import {
+  hasMissingHeights,
+  reportIf,
+  reportNames,
+  reportRenamedColumns,
+} from '../export/losses';
+import {orientRings} from '../export/orientRings';
+import {encodeUtf8, OutputFile} from '../export/OutputFile';
+import {UniqueNames} from '../export/UniqueNames';
+import {sanitizeFileName} from '../sanitizeFileName';
+import {
+  DbfWriter,
+  listDbfNames,
+  MAX_COLUMN_COUNT,
+  MAX_TEXT_BYTE_COUNT,
+} from './DbfWriter';
+import type {ShapeParts, ShapeType} from './ShpWriter';
+import {ShpWriter} from './ShpWriter';
+
+const SHAPE_TYPES: Record<Geometry['type'], ShapeType[]> = {
+  Point: ['point'],
+  MultiPoint: ['multipoint'],
+  LineString: ['line'],
+  MultiLineString: ['line'],
+  Polygon: ['polygon'],
+  MultiPolygon: ['polygon'],
+  GeometryCollection: ['multipoint', 'line', 'polygon'],
+};
+
+/** Links are joined with semicolons. Those that do not fit one column continue in the next. */
+function listPhotoColumns({photosByFeatureId}: ExportLayer): ExportColumn[] {
+  const photoLists = [...photosByFeatureId.values()];
+  const linkByteCount = photoLists
+    .flat()
+    .reduce((count, {linkPath}) => Math.max(count, linkPath.length + 1), 1);
+  const maxPhotoCount = photoLists.reduce(
+    (count, photos) => Math.max(count, photos.length),
+    0,
+  );
+  const linksPerColumn = Math.floor(MAX_TEXT_BYTE_COUNT / linkByteCount);
+  return Array.from(
+    {length: Math.ceil(maxPhotoCount / linksPerColumn)},
+    (_, index) => ({
+      name: index === 0 ? 'photos' : `photos_${index}`,
+      type: 'text',
+      role: 'photos',
+      maxByteCount: Math.min(maxPhotoCount, linksPerColumn) * linkByteCount,
+      getValue: ({id}) =>
+        photosByFeatureId
+          .get(id)
+          ?.slice(index * linksPerColumn, (index + 1) * linksPerColumn)
+          .map(photo => photo.linkPath)
+          .join(';'),
+    }),
+  );
+}
+
+/** A DBF table needs at least one column. */
+function listTableColumns(layer: ExportLayer): ExportColumn[] {
+  const columns = [...layer.columns, ...listPhotoColumns(layer)];
+  return columns.length > 0 ? columns : [createNameColumn(0)];
+}
+
+/** Points join the multipoints where a layer has both. Features without geometry go with the first type. */
+function listShapeTypes({geometryTypes}: ExportLayer): ShapeType[] {
+  const types = new Set(geometryTypes.flatMap(type => SHAPE_TYPES[type]));
+  if (types.has('multipoint')) {
+    types.delete('point');
+  }
+  return types.size > 0 ? [...types] : ['point'];
+}
+
+function listShapeParts(geometry: Geometry, type: ShapeType): ShapeParts {
+  const {points, lines, polygons} = listGeometryParts(geometry);
+  if (type === 'polygon') {
+    return polygons.flatMap(rings => orientRings(rings, 'clockwise'));
+  }
+  if (type === 'line') {
+    return lines;
+  }
+  return points.length > 0 ? [points] : [];
+}
+
+async function createShapefile(
+  job: ExportJob,
+  layer: ExportLayer,
+  type: ShapeType,
+  name: string,
+) {
+  const {files} = job.services;
+  const basePath = `${job.outputDirectory}/${name}`;
+  const createFile = (extension: string) =>
+    new OutputFile(files, `${basePath}.${extension}`);
+  const shp = new ShpWriter(
+    createFile('shp'),
+    createFile('shx'),
+    type,
+    layer.heightFeatureCount > 0,
+  );
+  const dbf = new DbfWriter(
+    createFile('dbf'),
+    listTableColumns(layer).slice(0, MAX_COLUMN_COUNT),
+  );
+  await files.writeFile(`${basePath}.prj`, encodeUtf8(writeWkt(job.system)));
+  await files.writeFile(`${basePath}.cpg`, encodeUtf8('UTF-8'));
+  await shp.begin();
+  await dbf.begin();
+  return {shp, dbf};
+}
+
+async function writeLayer(
+  job: ExportJob,
+  layer: ExportLayer,
+  fileNames: UniqueNames,
+): Promise<void> {
+  const types = listShapeTypes(layer);
+  const layerName = sanitizeFileName(layer.layer.name);
+  // A file is created by its first record, since a collection may lack some types.
+  const shapefiles = new Map<ShapeType, {shp: ShpWriter; dbf: DbfWriter}>();
+  await job.readFeatures(layer, async features => {
+    for (const type of types) {
+      const shapes: ShapeParts[] = [];
+      const records: ExportFeature[] = [];
+      for (const feature of features) {
+        const parts = feature.geometry
+          ? listShapeParts(feature.geometry, type)
+          : [];
+        if (parts.length > 0 || (!feature.geometry && type === types[0])) {
+          shapes.push(parts);
+          records.push(feature);
+        }
+      }
+      if (records.length > 0) {
+        const shapefile =
+          shapefiles.get(type) ??
+          (await createShapefile(
+            job,
+            layer,
+            type,
+            fileNames.claim(
+              types.length > 1 ? `${layerName}_${type}s` : layerName,
+            ),
+          ));
+        shapefiles.set(type, shapefile);
+        await shapefile.shp.writeShapes(shapes);
+        await shapefile.dbf.writeRecords(records);
+      }
+    }
+  });
+  for (const {shp, dbf} of shapefiles.values()) {
+    await shp.finish();
+    await dbf.finish();
+  }
+}
+
+export const SHAPEFILE_FORMAT: ExportFormat = {
+  extension: 'shp',
+  zipExtension: 'zip',
+  mimeType: 'application/zip',
+  isWgs84Only: false,
+  listLosses(layer, {system}) {
+    const allColumns = listTableColumns(layer);
+    const columns = allColumns.slice(0, MAX_COLUMN_COUNT);
+    const longColumns = columns.filter(
+      column => column.maxByteCount > MAX_TEXT_BYTE_COUNT,
+    );
+    return [
+      ...reportRenamedColumns(columns, listDbfNames(columns)),
+      ...reportNames(
+        longColumns.map(column => column.name),
+        'exporting:losses.cutText',
+      ),
+      ...reportNames(
+        allColumns.slice(MAX_COLUMN_COUNT).map(column => column.name),
+        'exporting:losses.droppedColumns',
+      ),
+      ...reportIf(
+        listShapeTypes(layer).length > 1,
+        'exporting:losses.splitByType',
+      ),
+      ...reportIf(hasMissingHeights(layer), 'exporting:losses.heightsAsNaN'),
+      ...reportIf(!hasStandardWkt(system), 'exporting:losses.customProjection'),
+    ];
+  },
+  async write(job) {
+    const fileNames = new UniqueNames();
+    for (const layer of job.layers) {
+      await writeLayer(job, layer, fileNames);
+    }
+  },
+};

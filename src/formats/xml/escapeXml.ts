@@ -1,0 +1,26 @@
+// XML 1.0 cannot hold control characters other than tab and line ends, not even as references.
+const SPECIAL_CHARACTER = /[&<>"\ufffe\uffff]|[^ -\uffff]/g;
+const REPLACEMENTS: Record<string, string | undefined> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  '\t': '&#9;',
+  '\n': '&#10;',
+  '\r': '&#13;',
+};
+
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
+
+/** For element text and double-quoted attributes. A character that XML forbids becomes U+FFFD. */
+export function escapeXml(text: string): string {
+  return text.replace(
+    SPECIAL_CHARACTER,
+    character => REPLACEMENTS[character] ?? '\ufffd',
+  );
+}
+
+/** Returns nothing for empty text. */
+export function formatXmlElement(name: string, text: string): string {
+  return text === '' ? '' : `<${name}>${escapeXml(text)}</${name}>`;
+}
