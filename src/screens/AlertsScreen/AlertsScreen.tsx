@@ -1,10 +1,84 @@
+import {FlashList} from '@shopify/flash-list';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useAlerts} from '@/hooks/useAlerts';
+import {AlertSheet} from '@/modals/AlertSheet';
+import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {AlertRow} from './components/AlertRow';
+import {NotificationNotice} from './components/NotificationNotice';
 
 export interface AlertsScreenParams {
   projectId: string;
 }
 
 export function AlertsScreen({route}: ScreenProps<'Alerts'>) {
-  return <ScreenLayout title={route.name} />;
+  const {projectId} = route.params;
+  const {t} = useTranslation('alerts');
+  const query = useAlerts(projectId);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'alert' | null>(null);
+  const [editedFeatureId, setEditedFeatureId] = useState<string | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const editAlert = (featureId: string) => {
+    setEditedFeatureId(featureId);
+    setOpenSheet('alert');
+  };
+  return (
+    <ScreenLayout
+      title={t('title')}
+      isScrollable={false}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('add')}
+          onPress={() => setOpenSheet('picker')}
+        />
+      }>
+      <QueryView query={query}>
+        {alerts =>
+          alerts.length === 0 ? (
+            <EmptyState
+              icon={BellRing}
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            />
+          ) : (
+            <FlashList
+              data={alerts}
+              keyExtractor={alert => alert.id}
+              ListHeaderComponent={NotificationNotice}
+              renderItem={({item}) => (
+                <AlertRow
+                  alert={item}
+                  onEdit={() => editAlert(item.featureId)}
+                />
+              )}
+            />
+          )
+        }
+      </QueryView>
+      <FeaturePickerSheet
+        projectId={projectId}
+        isVisible={openSheet === 'picker'}
+        onClose={closeSheet}
+        onSelect={feature => editAlert(feature.id)}
+      />
+      {editedFeatureId !== null && (
+        <AlertSheet
+          projectId={projectId}
+          featureId={editedFeatureId}
+          isVisible={openSheet === 'alert'}
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenLayout>
+  );
 }

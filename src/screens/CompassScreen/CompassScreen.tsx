@@ -1,5 +1,21 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import {CompassNotice} from '@/components/CompassNotice';
+import {Notice} from '@/components/Notice';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {SegmentedControl} from '@/components/SegmentedControl';
+import {useFeature} from '@/hooks/useFeature';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {usePermission} from '@/hooks/usePermission';
+import {useWatchHeading} from '@/hooks/useWatchHeading';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {CameraView} from './components/CameraView';
+import {DialView} from './components/DialView';
+import {NorthControl} from './components/NorthControl';
+import {TargetCard} from './components/TargetCard';
 
 export interface CompassScreenParams {
   projectId: string;
@@ -7,5 +23,82 @@ export interface CompassScreenParams {
 }
 
 export function CompassScreen({route}: ScreenProps<'Compass'>) {
-  return <ScreenLayout title={route.name} />;
+  const {projectId} = route.params;
+  const {t} = useTranslation('compass');
+  const isLandscape = useIsLandscape();
+  const cameraPermission = usePermission('camera');
+  const [featureId, setFeatureId] = useState(route.params.featureId ?? null);
+  const [view, setView] = useState<'dial' | 'camera'>('dial');
+  const target = useFeature(featureId).data ?? null;
+  const hasCamera = cameraPermission.status === 'granted';
+  useWatchHeading();
+
+  const viewControl = (
+    <SegmentedControl
+      label={t('view')}
+      options={(['dial', 'camera'] as const).map(value => ({
+        value,
+        label: t(value),
+      }))}
+      value={view}
+      onChange={async value => {
+        if (value === 'camera') {
+          await cameraPermission.request();
+        }
+        setView(value);
+      }}
+    />
+  );
+  const mainView =
+    view === 'camera' && hasCamera ? (
+      <CameraView target={target} />
+    ) : (
+      <DialView target={target} />
+    );
+  const details = (
+    <>
+      {view === 'camera' && !hasCamera && (
+        <Notice
+          tone="info"
+          message={t('cameraDenied.message')}
+          action={{
+            label: t('cameraDenied.allow'),
+            onPress: cameraPermission.requestOrOpenSettings,
+          }}
+        />
+      )}
+      <CompassNotice />
+      <TargetCard
+        projectId={projectId}
+        target={target}
+        onSelect={setFeatureId}
+      />
+      {view === 'dial' && <NorthControl />}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t('title')}
+      isScrollable={false}
+      isFullWidth={isLandscape}>
+      {isLandscape ? (
+        <View className="flex-1 flex-row gap-5 px-5">
+          <View className="flex-1 pb-3">{mainView}</View>
+          <View className="w-80 max-w-[50%]">
+            <ScrollView contentContainerClassName="gap-3 pb-3">
+              {viewControl}
+              {details}
+            </ScrollView>
+          </View>
+        </View>
+      ) : (
+        <ScrollView contentContainerClassName="grow gap-3 px-5 pb-3">
+          {viewControl}
+          {mainView}
+          {details}
+        </ScrollView>
+      )}
+    </ScreenLayout>
+  );
 }

@@ -1,9 +1,11 @@
+import {DEGREES_PER_RADIAN} from '@/geodesy/units';
+
 export function toRadians(angleDeg: number): number {
-  return (angleDeg * Math.PI) / 180;
+  return angleDeg / DEGREES_PER_RADIAN;
 }
 
 export function toDegrees(angleRad: number): number {
-  return (angleRad * 180) / Math.PI;
+  return angleRad * DEGREES_PER_RADIAN;
 }
 
 /** Returns the same direction in [0, 360). */

@@ -1,0 +1,64 @@
+import type {NavigationAction} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+
+import {useStoredMutation} from '@/hooks/useStoredMutation';
+import {useToast} from '@/hooks/useToast';
+import type {Position} from '@/models/geometry';
+import type {RouteParams} from '@/navigation/routes';
+import {ensureCaptureLayer} from '@/survey/drawing/ensureCaptureLayer';
+import {selectCoordinatesTarget} from '@/survey/stakeout/session';
+
+import type {OffsetSolution} from './useOffsetSolution';
+
+interface OffsetActions {
+  createPoint: () => void;
+  stakeOutPoint: () => void;
+  /** True once the screen is leaving with its result. */
+  isFinished: boolean;
+}
+
+export function useOffsetActions(
+  projectId: string,
+  {position, error}: OffsetSolution,
+): OffsetActions {
+  const navigation = useNavigation();
+  const {showErrorToast} = useToast();
+  // Dispatched from an effect, so that the discard question has been switched off first.
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
+
+  const creation = useStoredMutation(
+    (transaction, _coordinates: Position) =>
+      ensureCaptureLayer(transaction, projectId, 'point'),
+    (layer, coordinates) => {
+      const params: RouteParams['FeatureEditor'] = {
+        projectId,
+        subject: {
+          draft: {
+            layerId: layer.id,
+            kind: 'waypoint',
+            geometry: {type: 'Point', coordinates},
+          },
+        },
+      };
+      setExitAction(StackActions.replace('FeatureEditor', params));
+    },
+  );
+  const staking = useStoredMutation(
+    (transaction, coordinates: Position) =>
+      selectCoordinatesTarget(transaction, projectId, coordinates),
+    () => setExitAction(StackActions.popTo('Stakeout', {projectId})),
+  );
+  return {
+    createPoint: () =>
+      position ? creation.mutate(position) : showErrorToast(error),
+    stakeOutPoint: () =>
+      position ? staking.mutate(position) : showErrorToast(error),
+    isFinished: exitAction !== null,
+  };
+}

@@ -1,0 +1,66 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Badge} from '@/components/Badge';
+import {mergeClassNames} from '@/components/mergeClassNames';
+import {Text} from '@/components/Text';
+import {useUnits} from '@/hooks/useUnits';
+import type {Arrival, Guidance} from '@/survey/stakeout/guidance';
+
+interface DistanceReadoutProps {
+  guidance: Guidance | null;
+  arrival: Arrival;
+  toleranceM: number;
+}
+
+export function DistanceReadout({
+  guidance,
+  arrival,
+  toleranceM,
+}: DistanceReadoutProps) {
+  const {t} = useTranslation('stakeout');
+  const {formatLength, formatBearing, formatAccuracy} = useUnits();
+  if (!guidance) {
+    return (
+      <View className="min-h-[92px] justify-center">
+        <Text className="text-center font-bold text-readout">
+          {t('waiting')}
+        </Text>
+        <Text className="text-center text-secondary">{t('waitingHint')}</Text>
+      </View>
+    );
+  }
+  return (
+    <View className="items-center">
+      <Text
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        className={mergeClassNames(
+          'font-bold text-display',
+          arrival === 'onTarget' && 'text-success',
+        )}>
+        {formatLength(guidance.distanceM)}
+      </Text>
+      <View
+        aria-live={arrival === 'away' ? 'off' : 'polite'}
+        className="min-h-7 justify-center">
+        {arrival === 'away' && (
+          <Text className="text-center font-medium text-secondary">
+            {t('bearing', {bearing: formatBearing(guidance.bearingDeg)})}
+          </Text>
+        )}
+        {arrival === 'uncertain' && (
+          <Badge
+            tone="warning"
+            label={t('uncertain', {tolerance: formatAccuracy(toleranceM)})}
+          />
+        )}
+        {arrival === 'onTarget' && (
+          <Badge tone="success" icon={CircleCheck} label={t('onTarget')} />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,128 @@
+import {useAtomValue} from 'jotai';
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {compassStatusAtom} from '@/atoms/compass';
+import {livePositionAtom} from '@/atoms/livePosition';
+import {CompassNotice} from '@/components/CompassNotice';
+import {SquareFrame} from '@/components/SquareFrame';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {isNearTarget} from '@/survey/stakeout/approach';
+import {classifyArrival, computeGuidance} from '@/survey/stakeout/guidance';
+import type {StakeoutPreferences} from '@/survey/stakeout/preferences';
+import type {Target} from '@/survey/stakeout/target';
+
+import {useApproachSignal} from '../hooks/useApproachSignal';
+import {Bullseye} from './Bullseye';
+import {CutFillTile} from './CutFillTile';
+import {DirectionArrow} from './DirectionArrow';
+import {DistanceReadout} from './DistanceReadout';
+import {MoveTiles} from './MoveTiles';
+import {StationTiles} from './StationTiles';
+
+interface LiveGuidanceProps {
+  target: Target;
+  preferences: StakeoutPreferences;
+  onEditHeight: () => void;
+  /** The parts that a new fix does not render again. */
+  stepper: ReactNode;
+  fixBadge: ReactNode;
+  actions: ReactNode;
+}
+
+export function LiveGuidance({
+  target,
+  preferences,
+  onEditHeight,
+  stepper,
+  fixBadge,
+  actions,
+}: LiveGuidanceProps) {
+  const isLandscape = useIsLandscape();
+  const position = useAtomValue(livePositionAtom);
+  const compassStatus = useAtomValue(compassStatusAtom);
+  const {toleranceM} = preferences;
+  const fix = position?.isStale ? null : position;
+  const guidance = fix && computeGuidance(target, fix);
+  const arrival = guidance
+    ? classifyArrival(guidance.distanceM, fix.horizontalAccuracyM, toleranceM)
+    : 'away';
+  const isNear = guidance && isNearTarget(guidance.distanceM, toleranceM);
+  const isForwardRight = preferences.directions === 'forwardRight';
+  const usesCompass = isForwardRight || (guidance !== null && !isNear);
+  useApproachSignal(
+    guidance?.distanceM ?? null,
+    arrival === 'onTarget',
+    preferences,
+  );
+
+  const readout = (
+    <DistanceReadout
+      guidance={guidance}
+      arrival={arrival}
+      toleranceM={toleranceM}
+    />
+  );
+  const diagram = (
+    <SquareFrame>
+      {isNear ? (
+        <Bullseye
+          guidance={guidance}
+          accuracyM={fix.horizontalAccuracyM}
+          toleranceM={toleranceM}
+          isOnTarget={arrival === 'onTarget'}
+          followsCompass={isForwardRight}
+        />
+      ) : (
+        <DirectionArrow bearingDeg={guidance?.bearingDeg ?? null} />
+      )}
+    </SquareFrame>
+  );
+  const details = (
+    <>
+      {usesCompass && compassStatus !== 'working' && <CompassNotice />}
+      <View className="flex-row gap-2">
+        {target.kind === 'line' ? (
+          <StationTiles station={guidance?.station ?? null} />
+        ) : (
+          <MoveTiles guidance={guidance} followsCompass={isForwardRight} />
+        )}
+        <CutFillTile
+          target={target}
+          guidance={guidance}
+          onPress={onEditHeight}
+        />
+      </View>
+      <View className="flex-row justify-center">{fixBadge}</View>
+    </>
+  );
+
+  if (isLandscape) {
+    return (
+      <View className="flex-1 flex-row gap-5 px-5 pb-3">
+        <View className="flex-1">
+          {readout}
+          {diagram}
+        </View>
+        <View className="max-w-lg flex-1 gap-2">
+          <ScrollView contentContainerClassName="grow justify-end gap-2">
+            {stepper}
+            {details}
+          </ScrollView>
+          {actions}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View className="w-full max-w-2xl flex-1 self-center">
+      <ScrollView contentContainerClassName="grow gap-2 px-5">
+        {stepper}
+        {readout}
+        {diagram}
+        {details}
+      </ScrollView>
+      <View className="px-5 py-3">{actions}</View>
+    </View>
+  );
+}

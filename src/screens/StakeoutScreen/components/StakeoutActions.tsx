@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Text} from '@/components/Text';
+import {usePositionCapture} from '@/hooks/usePositionCapture';
+import type {StakeoutJob} from '@/hooks/useStakeoutJob';
+import {useToast} from '@/hooks/useToast';
+import {useUnits} from '@/hooks/useUnits';
+import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {formatTargetName} from '@/survey/stakeout/formatTargetName';
+import {computeGuidance} from '@/survey/stakeout/guidance';
+import type {StakeoutPreferences} from '@/survey/stakeout/preferences';
+import {toGroundPosition} from '@/survey/stakeout/stakedResult';
+import type {Target} from '@/survey/stakeout/target';
+
+import type {Measurement} from '../hooks/useSaveStakedPoint';
+import {useSaveStakedPoint} from '../hooks/useSaveStakedPoint';
+
+interface StakeoutActionsProps {
+  projectId: string;
+  job: StakeoutJob;
+  target: Target;
+  preferences: StakeoutPreferences;
+}
+
+export function StakeoutActions({
+  projectId,
+  job,
+  target,
+  preferences,
+}: StakeoutActionsProps) {
+  const {t} = useTranslation('stakeout');
+  const navigation = useNavigation();
+  const {formatLength, formatAccuracy} = useUnits();
+  const {showErrorToast} = useToast();
+  const {blockedReason, capturePosition} = usePositionCapture(projectId);
+  const saving = useSaveStakedPoint(projectId, job, preferences);
+  const [measurement, setMeasurement] = useState<Measurement | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // The position is taken at the press, so the pole may move while the question is open.
+  const measurePoint = () => {
+    try {
+      const measured = capturePosition();
+      const guidance = computeGuidance(
+        target,
+        toGroundPosition(measured.position, measured.observation),
+      );
+      if (guidance.distanceM <= preferences.toleranceM) {
+        saving.mutate({target, measured, guidance});
+      } else {
+        setMeasurement({target, measured, guidance});
+        setIsConfirming(true);
+      }
+    } catch (error) {
+      showErrorToast(error);
+    }
+  };
+
+  return (
+    <View className="gap-1.5">
+      {blockedReason !== null && (
+        <Text className="text-center font-semibold text-small text-warning">
+          {blockedReason}
+        </Text>
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          className="max-w-[40%]"
+          label={t('offset')}
+          onPress={() =>
+            navigation.navigate('Offset', {
+              projectId,
+              base:
+                target.kind === 'point'
+                  ? {name: formatTargetName(target), position: target.position}
+                  : undefined,
+            })
+          }
+        />
+        <Button
+          variant="capture"
+          className="flex-1"
+          icon={MapPinCheck}
+          label={t('save')}
+          isDisabled={blockedReason !== null}
+          isBusy={saving.isPending}
+          onPress={measurePoint}
+        />
+      </View>
+      {measurement && (
+        <ConfirmSheet
+          isVisible={isConfirming}
+          onClose={() => setIsConfirming(false)}
+          title={t('outside.title')}
+          message={t('outside.message', {
+            distance: formatLength(measurement.guidance.distanceM),
+            tolerance: formatAccuracy(preferences.toleranceM),
+          })}
+          confirmLabel={t('outside.confirm')}
+          onConfirm={() => saving.mutate(measurement)}
+        />
+      )}
+    </View>
+  );
+}

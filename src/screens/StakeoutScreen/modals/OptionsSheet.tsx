@@ -1,0 +1,117 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {ChipGroup} from '@/components/ChipGroup';
+import {LengthField} from '@/components/LengthField';
+import {Row} from '@/components/Row';
+import {SwitchRow} from '@/components/SwitchRow';
+import {useLengthText} from '@/hooks/useLengthText';
+import {useSetting} from '@/hooks/useSetting';
+import {useUnits} from '@/hooks/useUnits';
+import {useUpdateStakeoutSession} from '@/hooks/useUpdateStakeoutSession';
+import type {SheetProps} from '@/modals/BottomSheet';
+import {BottomSheet} from '@/modals/BottomSheet';
+import {useActionAfterClose} from '@/modals/useActionAfterClose';
+import type {StakeoutPreferences} from '@/survey/stakeout/preferences';
+import {
+  MAX_TOLERANCE_M,
+  MIN_TOLERANCE_M,
+  STAKEOUT_PREFERENCES_SETTING,
+} from '@/survey/stakeout/preferences';
+
+interface OptionsSheetProps extends SheetProps {
+  projectId: string;
+  onSelectNearestFirst: () => void;
+}
+
+export function OptionsSheet({
+  projectId,
+  onSelectNearestFirst,
+  ...sheetProps
+}: OptionsSheetProps) {
+  const {t} = useTranslation(['stakeout', 'common']);
+  const {formatAccuracy} = useUnits();
+  const {formatLengthText, parseLengthText} = useLengthText();
+  const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
+  const updateSession = useUpdateStakeoutSession(projectId);
+  const {value: preferences, setValue} = useSetting(
+    STAKEOUT_PREFERENCES_SETTING,
+  );
+  const updatePreferences = (changes: Partial<StakeoutPreferences>) =>
+    setValue({...preferences, ...changes});
+
+  const tolerance = formatLengthText(preferences.toleranceM);
+  const {control, handleSubmit, reset} = useForm({defaultValues: {tolerance}});
+  useEffect(() => reset({tolerance}), [tolerance, reset]);
+  const saveAndClose = handleSubmit(values => {
+    if (values.tolerance !== tolerance) {
+      updatePreferences({toleranceM: parseLengthText(values.tolerance)!});
+    }
+    sheetProps.onClose();
+  });
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t('options.title')}
+      onClose={() => saveAndClose()}
+      onClosed={onClosed}
+      footer={
+        <Button label={t('common:actions.done')} onPress={saveAndClose} />
+      }>
+      <Row
+        icon={Crosshair}
+        label={t('changeTarget')}
+        onPress={() => closeThenRun(() => updateSession({source: null}))}
+      />
+      <View className="gap-4 px-5 pb-2 pt-4">
+        <LengthField
+          control={control}
+          name="tolerance"
+          label={t('options.tolerance')}
+          minimumM={MIN_TOLERANCE_M}
+          maximumM={MAX_TOLERANCE_M}
+          errorMessage={t('options.toleranceRange', {
+            min: formatAccuracy(MIN_TOLERANCE_M),
+            max: formatAccuracy(MAX_TOLERANCE_M),
+          })}
+        />
+        <ChipGroup
+          label={t('options.order')}
+          options={(['listed', 'nearest'] as const).map(value => ({
+            value,
+            label: t(`options.${value}`),
+          }))}
+          value={preferences.order}
+          onChange={order => {
+            updatePreferences({order});
+            if (order === 'nearest') {
+              onSelectNearestFirst();
+            }
+          }}
+        />
+        <ChipGroup
+          label={t('options.directions')}
+          options={(['northEast', 'forwardRight'] as const).map(value => ({
+            value,
+            label: t(`options.${value}`),
+          }))}
+          value={preferences.directions}
+          onChange={directions => updatePreferences({directions})}
+        />
+      </View>
+      <SwitchRow
+        icon={Vibrate}
+        label={t('options.vibration')}
+        hasDivider={false}
+        isOn={preferences.hasVibration}
+        onChange={hasVibration => updatePreferences({hasVibration})}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,72 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {ListSkeleton} from '@/components/ListSkeleton';
+import {mergeClassNames} from '@/components/mergeClassNames';
+import {Notice} from '@/components/Notice';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useSetting} from '@/hooks/useSetting';
+import {describeError} from '@/locales/translateMessage';
+import {STORED_FORECAST_SETTING} from '@/weather/storedForecast';
+
+import {useForecastRefresh} from '../hooks/useForecastRefresh';
+import {CurrentConditions} from './CurrentConditions';
+import {DistantForecastNotice} from './DistantForecastNotice';
+import {HourlyForecast} from './HourlyForecast';
+
+export function ForecastContent({url}: {url: string}) {
+  const {t} = useTranslation(['weather', 'common']);
+  const isLandscape = useIsLandscape();
+  const {value: forecast, isLoaded} = useSetting(STORED_FORECAST_SETTING);
+  const refresh = useForecastRefresh(url);
+  if (!forecast) {
+    return refresh.isError && isLoaded ? (
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={t('unavailable')}
+        message={describeError(refresh.error)}
+        action={{
+          label: t('common:actions.retry'),
+          icon: RotateCw,
+          onPress: refresh.mutate,
+        }}
+      />
+    ) : (
+      <ListSkeleton />
+    );
+  }
+  return (
+    <ScrollView
+      contentContainerClassName={mergeClassNames(
+        'grow gap-4 px-5 pb-3',
+        isLandscape && 'flex-row',
+      )}>
+      <View className={mergeClassNames('gap-3', isLandscape && 'w-[42%]')}>
+        {refresh.isError && (
+          <Notice
+            tone="warning"
+            title={t('showingStored')}
+            message={describeError(refresh.error)}
+          />
+        )}
+        <DistantForecastNotice forecast={forecast} />
+        <CurrentConditions forecast={forecast} />
+      </View>
+      <View className="flex-1 justify-between gap-4">
+        <HourlyForecast hours={forecast.hourly} />
+        <Button
+          variant="secondary"
+          icon={RotateCw}
+          label={t('refresh')}
+          isBusy={refresh.isPending}
+          onPress={refresh.mutate}
+        />
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,34 @@
+import type {UseMutationResult} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
+import {atom, useAtomValue} from 'jotai';
+import {useEffect} from 'react';
+
+import {livePositionAtom} from '@/atoms/livePosition';
+import {useRuntime} from '@/hooks/useRuntime';
+import {UserError} from '@/models/UserError';
+import {createOpenMeteoSource} from '@/weather/createOpenMeteoSource';
+import {refreshForecast} from '@/weather/storedForecast';
+
+const hasPositionAtom = atom(get => get(livePositionAtom) !== null);
+
+/** Fetches when the screen opens, or at the first position after that. Moving does not fetch again. */
+export function useForecastRefresh(
+  url: string,
+): UseMutationResult<void, Error, void> {
+  const {database, services, store} = useRuntime();
+  const hasPosition = useAtomValue(hasPositionAtom);
+  const refresh = useMutation({
+    meta: {showsOwnError: true},
+    async mutationFn() {
+      const position = store.get(livePositionAtom);
+      if (!position) {
+        throw new UserError('weather:errors.noPosition');
+      }
+      const source = createOpenMeteoSource(services.http, url);
+      await refreshForecast(database, source, position);
+    },
+  });
+  const {mutate} = refresh;
+  useEffect(() => mutate(), [url, hasPosition, mutate]);
+  return refresh;
+}

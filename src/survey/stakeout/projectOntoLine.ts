@@ -1,0 +1,64 @@
+import {
+  findNearestPoint,
+  solveDirect,
+  solveInverse,
+} from '@/geodesy/measurement';
+import type {Position} from '@/models/geometry';
+
+import {toRadians} from '../compass/angles';
+import type {LineTarget} from './target';
+
+export interface Station {
+  /** Negative before the start of the line, and more than its length past the end. */
+  chainageM: number;
+  /** Positive to the right, looking along the line. */
+  offsetM: number;
+  lineBearingDeg: number;
+}
+
+/** Returns the nearest point of the line, with an interpolated height where both ends of its segment have one. */
+export function projectOntoLine(
+  {positions, chainagesM}: Pick<LineTarget, 'positions' | 'chainagesM'>,
+  position: Position,
+): {designPosition: Position; station: Station} {
+  const distancesM = positions
+    .slice(1)
+    .map(
+      (vertex, index) =>
+        findNearestPoint(
+          {type: 'LineString', coordinates: [positions[index], vertex]},
+          position,
+        ).distanceM,
+    );
+  const segmentIndex = distancesM.indexOf(Math.min(...distancesM));
+  const [start, end] = positions.slice(segmentIndex, segmentIndex + 2);
+  const segment = solveInverse(start, end);
+
+  // In polar coordinates about its start, the segment is a straight line.
+  const radial = solveInverse(start, position);
+  const angleRad = toRadians(radial.bearingDeg - segment.bearingDeg);
+  const alongM = radial.distanceM * Math.cos(angleRad);
+  const acrossM = radial.distanceM * Math.sin(angleRad);
+
+  const footM = Math.min(Math.max(alongM, 0), segment.distanceM);
+  const designPosition = solveDirect(start, segment.bearingDeg, footM);
+  if (start.length > 2 && end.length > 2) {
+    designPosition.push(
+      start[2] + ((end[2] - start[2]) * footM) / segment.distanceM,
+    );
+  }
+
+  const isBeyondLine =
+    (segmentIndex === 0 && alongM < 0) ||
+    (segmentIndex === positions.length - 2 && alongM > segment.distanceM);
+  // Outside a bend the nearest point is the vertex, and the offset is the distance to it.
+  const bendOffsetM = Math.sign(acrossM) * Math.hypot(alongM - footM, acrossM);
+  return {
+    designPosition,
+    station: {
+      chainageM: chainagesM[segmentIndex] + (isBeyondLine ? alongM : footM),
+      offsetM: isBeyondLine ? acrossM : bendOffsetM,
+      lineBearingDeg: segment.bearingDeg,
+    },
+  };
+}
