@@ -14,7 +14,7 @@ const projectionSchema = z.enum(['mercator', 'geographic']);
 
 export type Projection = z.infer<typeof projectionSchema>;
 
-const tileMatrixSchema = z.object({
+export const tileMatrixSchema = z.object({
   id: z.string(),
   /** `left`, `top` and `pixelSize` are in the projection's unit. */
   left: z.number(),

@@ -15,7 +15,7 @@ import type {TileAddress} from './tileGrid';
 const TRIM_INTERVAL_FRACTION = 0.02;
 
 /** In bytes, over all sources. */
-export const cacheLimitSetting: Setting<number> = {
+export const CACHE_LIMIT_SETTING: Setting<number> = {
   name: 'tileCacheLimit',
   schema: z.number().positive(),
   defaultValue: 500e6,
@@ -61,7 +61,7 @@ export class BrowsingCache {
 
   /** Evicts the oldest tiles until the cache is within its limit. */
   async trim(): Promise<void> {
-    const limit = await readSetting(this.database, cacheLimitSetting);
+    const limit = await readSetting(this.database, CACHE_LIMIT_SETTING);
     this.byteCountUntilTrim = limit * TRIM_INTERVAL_FRACTION;
     const stores = await this.openStores();
     let byteCount = 0;

@@ -10,6 +10,8 @@ export interface Login {
   password: string;
 }
 
+export const NO_LOGIN: Login = {username: '', password: ''};
+
 const credentialsSchema = z.object({
   username: z.string(),
   password: z.string(),
@@ -19,7 +21,7 @@ const credentialsSchema = z.object({
 
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-function getSecretKey(sourceId: string): string {
+export function getSecretKey(sourceId: string): string {
   return `tileSource.${sourceId}`;
 }
 

@@ -41,6 +41,12 @@ export class StatusError extends UserError {
   }
 }
 
+export function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof UserError && error.messageKey === 'baseMaps:errors.refused'
+  );
+}
+
 /** The header holds seconds or an HTTP date. */
 function parseRetryAfterMs(header = ''): number | null {
   const delayMs = /^\d+$/.test(header)

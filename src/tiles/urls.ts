@@ -1,3 +1,6 @@
+import type {TileSource} from '@/models/tileSource';
+import {UserError} from '@/models/UserError';
+
 import {flipRow} from './tileGrid';
 import type {TileAddress} from './tileGrid';
 
@@ -49,8 +52,9 @@ export function joinUrl({origin, path, queryPairs}: UrlParts): string {
   );
 }
 
+/** For display. A subdomain placeholder is left out. */
 export function getHost(url: string): string {
-  return splitUrl(url).origin.replace(/^\w+:\/\//, '');
+  return splitUrl(url).origin.replace(/^\w+:\/\/(\{[^}]*\}\.)?/, '');
 }
 
 export function getQueryName(queryPair: string): string {
@@ -117,7 +121,7 @@ export function hasQuadkey(urlTemplate: string): boolean {
   return /\{(quadkey|q)\}/i.test(urlTemplate);
 }
 
-export function hasTilePlaceholders(urlTemplate: string): boolean {
+function hasTilePlaceholders(urlTemplate: string): boolean {
   return (
     hasQuadkey(urlTemplate) ||
     [/\{z(oom)?\}/i, /\{x\}/i, /\{-?y\}/i].every(pattern =>
@@ -126,8 +130,27 @@ export function hasTilePlaceholders(urlTemplate: string): boolean {
   );
 }
 
-/** Returns a placeholder that the user still has to replace, such as `{apikey}`. */
-export function findUnknownPlaceholder(urlTemplate: string): string | null {
+/** Returns why tiles cannot be requested with `urlTemplate`, or null. */
+export function findTemplateProblem(urlTemplate: string): UserError | null {
+  if (!parseUrl(urlTemplate)) {
+    return new UserError('baseMaps:errors.address');
+  }
+  if (!hasTilePlaceholders(urlTemplate)) {
+    return new UserError('baseMaps:errors.placeholders');
+  }
   const url = createTileUrl(urlTemplate, {z: 1, x: 0, y: 0});
-  return /\{[^{}]*\}/.exec(url)?.[0] ?? null;
+  const placeholder = /\{[^{}]*\}/.exec(url)?.[0];
+  return placeholder
+    ? new UserError('baseMaps:errors.unknownPlaceholder', {placeholder})
+    : null;
+}
+
+/** Returns the address or template of a source's server; null for a file. */
+export function getSourceUrl(
+  definition: TileSource['definition'],
+): string | null {
+  if ('urlTemplate' in definition) {
+    return definition.urlTemplate;
+  }
+  return 'url' in definition ? definition.url : null;
 }

@@ -1,5 +1,14 @@
+import Download from 'lucide-react-native/icons/download';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {CacheButton} from './components/CacheButton';
+import {RegionList} from './components/RegionList';
+import {useListedRegions} from './hooks/useListedRegions';
 
 export interface OfflineDownloadsScreenParams {
   projectId: string;
@@ -7,6 +16,26 @@ export interface OfflineDownloadsScreenParams {
 
 export function OfflineDownloadsScreen({
   route,
+  navigation,
 }: ScreenProps<'OfflineDownloads'>) {
-  return <ScreenLayout title={route.name} />;
+  const {t} = useTranslation('downloads');
+  const {projectId} = route.params;
+  const regions = useListedRegions();
+  return (
+    <ScreenLayout
+      title={t('title')}
+      actions={<CacheButton />}
+      isScrollable={false}
+      footer={
+        <Button
+          icon={Download}
+          label={t('new')}
+          onPress={() => navigation.navigate('NewDownload', {projectId})}
+        />
+      }>
+      <QueryView query={regions}>
+        {items => <RegionList projectId={projectId} items={items} />}
+      </QueryView>
+    </ScreenLayout>
+  );
 }

@@ -7,8 +7,8 @@ import {computeWorldLengthM, unprojectPoint} from '@/models/webMercator';
 
 import {projectToWorld, unwrapLongitudes} from '../tileGrid';
 
-export const MIN_CORRIDOR_WIDTH_M = 50;
-export const MAX_CORRIDOR_WIDTH_M = 5000;
+const MIN_CORRIDOR_WIDTH_M = 50;
+const MAX_CORRIDOR_WIDTH_M = 5000;
 
 /** Clipper works on integers. With this many to the corridor's radius, they stay within its fast range. */
 const RADIUS_UNITS = 200;
@@ -49,14 +49,21 @@ export function createCorridorRegion(
       `widthM must be between ${MIN_CORRIDOR_WIDTH_M} and ${MAX_CORRIDOR_WIDTH_M}, received ${widthM}`,
     );
   }
+  return bufferLines(lines, widthM / 2);
+}
+
+/** Returns the area within `radiusM` of the lines. It errs on the large side, by about 3%. */
+export function bufferLines(
+  lines: Position[][],
+  radiusM: number,
+): RegionGeometry {
   const [firstPosition] = lines[0];
   const origin = projectToWorld(firstPosition);
   // The scale at the latitude nearest a pole makes the corridor wide enough everywhere.
   const maxLatitudeDeg = lines
     .flat()
     .reduce((maximum, position) => Math.max(maximum, Math.abs(position[1])), 0);
-  const scale =
-    (computeWorldLengthM(maxLatitudeDeg) / (widthM / 2)) * RADIUS_UNITS;
+  const scale = (computeWorldLengthM(maxLatitudeDeg) / radiusM) * RADIUS_UNITS;
   const offsetter = new ClipperLib.ClipperOffset(2, ARC_TOLERANCE_UNITS);
   for (const line of lines) {
     const points = unwrapLongitudes(line, firstPosition[0]).map(projectToWorld);

@@ -9,6 +9,7 @@ export const IS_BROWSED_TILE = `NOT EXISTS (
 
 // MBTiles 1.3, with two more columns in `tiles` and one more table. Other readers ignore them.
 const SCHEMA_STATEMENTS = [
+  'PRAGMA auto_vacuum = FULL',
   'CREATE TABLE IF NOT EXISTS metadata (name TEXT PRIMARY KEY, value TEXT)',
   `CREATE TABLE IF NOT EXISTS tiles (
     zoom_level INTEGER NOT NULL,
@@ -28,7 +29,14 @@ const SCHEMA_STATEMENTS = [
     is_empty INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (${TILE_KEY}, region_id)
   ) WITHOUT ROWID`,
+  'PRAGMA user_version = 1',
 ];
+
+export async function createStoreTables(sql: SqlExecutor): Promise<void> {
+  for (const statement of SCHEMA_STATEMENTS) {
+    await sql.execute(statement);
+  }
+}
 
 /** Writes nothing to a complete file, so tiles stay readable on a full disk. */
 export async function prepareTileStore(
@@ -39,15 +47,11 @@ export async function prepareTileStore(
     'PRAGMA user_version',
   );
   if (version === 0) {
-    await sql.execute('PRAGMA auto_vacuum = FULL');
-    for (const statement of SCHEMA_STATEMENTS) {
-      await sql.execute(statement);
-    }
+    await createStoreTables(sql);
     await sql.execute(
       "INSERT OR IGNORE INTO metadata (name, value) VALUES ('name', ?)",
       [name],
     );
-    await sql.execute('PRAGMA user_version = 1');
   }
   await sql.execute('PRAGMA journal_mode = WAL');
   // A tile that a power loss undoes is fetched again, so commits need not wait for the disk.

@@ -7,6 +7,7 @@ import {trackRecordingAtom} from '@/atoms/track';
 import {ArrowBack} from '@/components/directionalIcons';
 import {FixBadge} from '@/components/FixBadge';
 import {IconButton} from '@/components/IconButton';
+import {MapStatusChips} from '@/components/MapStatusChips';
 import {MapControls} from '@/map/MapControls';
 
 import {useMapInsets} from '../hooks/useMapInsets';
@@ -54,6 +55,7 @@ export function MapOverlay() {
             {showsToolbar && <WaypointLayerChip />}
             {showsToolbar && recording && <TrackChip recording={recording} />}
           </View>
+          {showsToolbar && <MapStatusChips projectId={projectId} />}
           {drawing && <ToolHint drawing={drawing} />}
         </View>
         <MapControls

@@ -1,0 +1,90 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {colors} from '@/constants/theme';
+import {getBaseMapSetting} from '@/database/tileSources';
+import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {useRasterSources} from '@/hooks/useRasterSources';
+import {useSetting} from '@/hooks/useSetting';
+import {AddBaseMapSheet} from '@/modals/AddBaseMapSheet';
+
+import {Button} from '../Button';
+import {CheckRow} from '../CheckRow';
+import {SectionHeader} from '../SectionHeader';
+import {SliderField} from '../SliderField';
+import {BaseMapRow} from './BaseMapRow';
+
+/** The base-map section of the Layers screen. */
+export function BaseMapList({projectId}: {projectId: string}) {
+  const {t} = useTranslation('baseMaps');
+  const {formatPercent} = useLocaleFormat();
+  const {baseMaps, baseMap} = useRasterSources(projectId);
+  const {value: choice, setValue: setChoice} = useSetting(
+    getBaseMapSetting(projectId),
+  );
+  const [draggedOpacity, setDraggedOpacity] = useState<number | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const opacity = draggedOpacity ?? choice.opacity;
+  return (
+    <View>
+      <SectionHeader title={t('title')} />
+      <View role="radiogroup" aria-label={t('title')}>
+        {baseMaps.map(source => (
+          <BaseMapRow
+            key={source.id}
+            projectId={projectId}
+            source={source}
+            isSelected={source.id === baseMap?.source.id}
+            onSelect={() =>
+              setChoice({...choice, baseMapId: source.id, isVisible: true})
+            }
+          />
+        ))}
+        <CheckRow
+          role="radio"
+          label={t('none')}
+          description={t('noneDescription')}
+          leading={
+            <View className="h-12 w-12 items-center justify-center rounded-input bg-page">
+              <Globe size={24} color={colors.secondary} />
+            </View>
+          }
+          accessory={<View className="w-12" />}
+          isChecked={baseMap === null}
+          onPress={() => setChoice({...choice, isVisible: false})}
+        />
+      </View>
+      {baseMap && (
+        <View className="px-5 pt-3">
+          <SliderField
+            label={t('opacity')}
+            valueText={formatPercent(opacity)}
+            value={opacity}
+            minimum={0.1}
+            maximum={1}
+            step={0.1}
+            onChange={setDraggedOpacity}
+            onChangeEnd={value =>
+              setChoice({...choice, opacity: Math.min(1, value)})
+            }
+          />
+        </View>
+      )}
+      <Button
+        variant="text"
+        className="mx-2 mt-1 self-start"
+        icon={Plus}
+        label={t('add')}
+        onPress={() => setIsAdding(true)}
+      />
+      <AddBaseMapSheet
+        projectId={projectId}
+        isVisible={isAdding}
+        onClose={() => setIsAdding(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export {BaseMapList} from './BaseMapList';

@@ -1,0 +1,1 @@
+export {MapStatusChips} from './MapStatusChips';

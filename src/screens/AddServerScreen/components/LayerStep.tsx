@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useMutation} from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {SearchField} from '@/components/SearchField';
+import {Text} from '@/components/Text';
+import {useRuntime} from '@/hooks/useRuntime';
+import {matchesSearch} from '@/models/searchText';
+import type {MapServer} from '@/tiles/services/connectServer';
+import {addServerLayers} from '@/tiles/services/connectServer';
+import type {ServerLayer} from '@/tiles/services/listServerLayers';
+
+import {ServerLayerRow} from './ServerLayerRow';
+
+interface LayerStepProps {
+  projectId: string;
+  server: MapServer;
+  onChangeServer: () => void;
+}
+
+export function LayerStep({projectId, server, onChangeServer}: LayerStepProps) {
+  const {t} = useTranslation(['baseMaps', 'common']);
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const [query, setQuery] = useState('');
+  const [chosenLayers, setChosenLayers] = useState<ServerLayer[]>([]);
+  const addition = useMutation({
+    mutationFn: () => addServerLayers(runtime, projectId, server, chosenLayers),
+    onSuccess: () => navigation.goBack(),
+  });
+  const toggleLayer = (layer: ServerLayer) =>
+    setChosenLayers(layers =>
+      layers.includes(layer)
+        ? layers.filter(other => other !== layer)
+        : [...layers, layer],
+    );
+  const chosenCount = chosenLayers.length;
+  return (
+    <ScreenLayout
+      title={server.title}
+      subtitle={`${server.service} · ${t('server.layerCount', {count: server.layers.length})}`}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('server.change')}
+          onPress={onChangeServer}
+        />
+      }
+      isScrollable={false}
+      footer={
+        <Button
+          label={
+            chosenCount > 0
+              ? t('server.add', {count: chosenCount})
+              : t('server.choose')
+          }
+          isDisabled={chosenCount === 0}
+          isBusy={addition.isPending}
+          onPress={addition.mutate}
+        />
+      }>
+      <SearchField
+        className="mx-5 my-2"
+        label={t('server.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        data={server.layers.filter(({title, name}) =>
+          matchesSearch(`${title} ${name}`, query),
+        )}
+        extraData={chosenLayers}
+        renderItem={({item}) => (
+          <ServerLayerRow
+            layer={item}
+            serverHost={server.host}
+            isChosen={chosenLayers.includes(item)}
+            onToggle={() => toggleLayer(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text className="p-5 text-center text-secondary">
+            {t('common:noMatches', {query})}
+          </Text>
+        }
+      />
+    </ScreenLayout>
+  );
+}

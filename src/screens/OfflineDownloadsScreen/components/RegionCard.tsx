@@ -1,0 +1,76 @@
+import {useAtomValue} from 'jotai';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {activeDownloadAtom} from '@/atoms/tiles';
+import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
+import {colors} from '@/constants/theme';
+import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {translateMessage} from '@/locales/translateMessage';
+import {MapThumbnail} from '@/map/MapThumbnail';
+
+import type {ListedRegion} from '../hooks/useListedRegions';
+import {RegionMenu} from './RegionMenu';
+import {RegionProgressRow} from './RegionProgressRow';
+import {RegionStateBadge} from './RegionStateBadge';
+
+const OUTLINE_STYLE = {color: colors.brand, width: 2, fillOpacity: 0.2};
+
+export function RegionCard({
+  projectId,
+  region,
+  sourceName,
+}: ListedRegion & {projectId: string}) {
+  const {t} = useTranslation('downloads');
+  const {formatByteCount} = useLocaleFormat();
+  const activeDownload = useAtomValue(activeDownloadAtom);
+  const {id, geometry, failure} = region;
+  const progress = activeDownload?.regionId === id ? activeDownload : region;
+  const shapes = useMemo(
+    () => [{id, geometry, style: OUTLINE_STYLE}],
+    [id, geometry],
+  );
+  const details = [
+    sourceName,
+    t('level', {level: region.maxZoom}),
+    formatByteCount(progress.byteCount),
+  ];
+  return (
+    <View
+      role="group"
+      aria-label={region.name}
+      className="mx-5 my-1.5 gap-2 rounded-card border border-divider p-3">
+      <View className="flex-row items-start gap-3">
+        <MapThumbnail
+          projectId={projectId}
+          shapes={shapes}
+          showsFeatures={false}
+          className="h-20 w-20 rounded-input"
+        />
+        <View className="flex-1 items-start">
+          <Text numberOfLines={2} className="font-semibold text-button">
+            {region.name}
+          </Text>
+          <Text className="mb-1.5 text-small text-secondary">
+            {details.join(' · ')}
+          </Text>
+          <RegionStateBadge state={region.state} />
+        </View>
+        <View className="-me-2 -ms-3 -mt-2">
+          <RegionMenu region={region} />
+        </View>
+      </View>
+      {failure && (
+        <Notice
+          tone="danger"
+          message={translateMessage(failure.messageKey, failure.parameters)}
+        />
+      )}
+      {region.state !== 'done' && (
+        <RegionProgressRow region={region} tilesDone={progress.tilesDone} />
+      )}
+    </View>
+  );
+}
