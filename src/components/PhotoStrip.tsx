@@ -13,14 +13,16 @@ import {PhotoImage} from './PhotoImage';
 interface PhotoStripProps extends PhotoOwner {
   /** Set by the feature's open form, whose photos can be annotated and removed. */
   isEditing?: boolean;
-  /** Tiles before the thumbnails. */
+  /** Tiles before and after the thumbnails. */
   leading?: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** Thumbnails that open the viewer, with the page margin. Renders nothing when it has no tile. */
 export function PhotoStrip({
   isEditing = false,
   leading,
+  trailing,
   ...owner
 }: PhotoStripProps) {
   const {t} = useTranslation('photos');
@@ -61,6 +63,7 @@ export function PhotoStrip({
           )}
         </Pressable>
       ))}
+      {trailing}
     </ScrollView>
   );
 }

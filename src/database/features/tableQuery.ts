@@ -123,7 +123,7 @@ function listSortExpressions(column: TableColumn): string[] {
   return [
     `rtrim(nullif(${cell}, ''), '0123456789') COLLATE NOCASE`,
     `length(${cell})`,
-    cell,
+    `${cell} COLLATE NOCASE`,
   ];
 }
 

@@ -1,10 +1,63 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useAddLibraryPhotos} from '@/hooks/useAddLibraryPhotos';
+import {usePermission} from '@/hooks/usePermission';
+import {useToast} from '@/hooks/useToast';
 import type {ScreenProps} from '@/navigation/routes';
+import type {PhotoOwner} from '@/photos/photoEdits';
 
-export interface CameraScreenParams {
-  projectId: string;
-}
+import {Viewfinder} from './components/Viewfinder';
 
-export function CameraScreen({route}: ScreenProps<'Camera'>) {
-  return <ScreenLayout title={route.name} />;
+export type CameraScreenParams = PhotoOwner;
+
+export function CameraScreen({route, navigation}: ScreenProps<'Camera'>) {
+  const {t} = useTranslation('photos');
+  const {showErrorToast} = useToast();
+  const {status, request, requestOrOpenSettings} = usePermission('camera');
+  const library = useAddLibraryPhotos(route.params);
+
+  useEffect(() => {
+    request().catch(showErrorToast);
+  }, [request, showErrorToast]);
+
+  if (status === 'granted') {
+    return <Viewfinder owner={route.params} />;
+  }
+  return (
+    <ScreenLayout
+      title={t('camera.title')}
+      isScrollable={false}
+      footer={
+        <Button
+          variant="secondary"
+          icon={Images}
+          label={t('chooseFromLibrary')}
+          isBusy={library.isPending}
+          onPress={() =>
+            library.mutate(undefined, {
+              onSuccess: count => count > 0 && navigation.goBack(),
+            })
+          }
+        />
+      }>
+      {status !== undefined && (
+        <EmptyState
+          icon={CameraOff}
+          tone="warning"
+          title={t('camera.deniedTitle')}
+          message={t('camera.deniedMessage')}
+          action={{
+            label: t('camera.allow'),
+            onPress: () => requestOrOpenSettings().catch(showErrorToast),
+          }}
+        />
+      )}
+    </ScreenLayout>
+  );
 }

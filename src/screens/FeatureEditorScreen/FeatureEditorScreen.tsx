@@ -6,6 +6,7 @@ import type {ScreenProps} from '@/navigation/routes';
 import type {FormEdits} from '@/survey/forms/formEdits';
 
 import {FeatureForm} from './components/FeatureForm';
+import {LockedFeature} from './components/LockedFeature';
 import type {EditorSubject} from './hooks/useEditorData';
 import {useEditorData} from './hooks/useEditorData';
 
@@ -26,6 +27,9 @@ export function FeatureEditorScreen({route}: ScreenProps<'FeatureEditor'>) {
         <QueryView query={query}>{() => null}</QueryView>
       </ScreenLayout>
     );
+  }
+  if (query.data.layer.isLocked && !query.data.isNew) {
+    return <LockedFeature {...query.data} />;
   }
   return (
     <FeatureForm

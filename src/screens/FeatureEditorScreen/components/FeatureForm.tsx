@@ -1,10 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
-import {FormProvider} from 'react-hook-form';
+import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {Button} from '@/components/Button';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {FormEdits} from '@/survey/forms/formEdits';
@@ -12,7 +10,14 @@ import type {FormEdits} from '@/survey/forms/formEdits';
 import type {EditorData} from '../hooks/useEditorData';
 import {useFeatureForm} from '../hooks/useFeatureForm';
 import {AttributeFields} from './AttributeFields';
+import {EditorFooter} from './EditorFooter';
+import {EditorMenu} from './EditorMenu';
 import {FeatureTextField} from './FeatureTextField';
+import {FolderRow} from './FolderRow';
+import {GeometryActions} from './GeometryActions';
+import {GeometryCard} from './GeometryCard';
+import {PhotoField} from './PhotoField';
+import {SymbolRow} from './SymbolRow';
 
 interface FeatureFormProps {
   data: EditorData;
@@ -20,35 +25,54 @@ interface FeatureFormProps {
 }
 
 export function FeatureForm({data, restoredEdits}: FeatureFormProps) {
-  const {t} = useTranslation(['editor', 'common']);
-  const navigation = useNavigation();
+  const {t} = useTranslation();
   const state = useFeatureForm(data, restoredEdits);
-  const {feature} = state;
+  const {feature, form} = state;
+  const {layer, fields} = data;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const [name = feature.name, icon = feature.icon, color = feature.color] =
+    useWatch({control: form.control, name: ['name', 'icon', 'color']});
+  const shownFeature = {...feature, icon, color};
   return (
-    <FormProvider {...state.form}>
+    <FormProvider {...form}>
       <ScreenLayout
-        title={feature.name}
-        subtitle={data.layer.name}
+        title={name || t('unnamedFeature')}
+        subtitle={layer.name}
+        actions={<EditorMenu data={data} state={state} />}
         isScrollable={false}
-        footer={
-          <Button
-            label={t('common:actions.save')}
-            isBusy={state.isSaving}
-            onPress={() => state.save(navigation.goBack)}
-          />
-        }>
+        footer={<EditorFooter data={data} state={state} />}>
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-          <View ref={contentRef} collapsable={false} className="gap-4 pb-6">
-            <FeatureTextField name="name" feature={feature} />
-            <AttributeFields
-              fields={data.fields}
-              storedAttributes={feature.attributes}
-              contentRef={contentRef}
-              onInvalidField={y => scrollRef.current?.scrollTo({y})}
+          <View
+            ref={contentRef}
+            collapsable={false}
+            className="gap-4 pb-6 pt-1">
+            <GeometryCard
+              feature={shownFeature}
+              layer={layer}
+              renderActions={closeThenRun => (
+                <GeometryActions
+                  data={data}
+                  state={state}
+                  closeThenRun={closeThenRun}
+                />
+              )}
             />
+            <FeatureTextField name="name" feature={feature} />
+            {fields.length > 0 && (
+              <AttributeFields
+                fields={fields}
+                storedAttributes={feature.attributes}
+                contentRef={contentRef}
+                onInvalidField={y => scrollRef.current?.scrollTo({y})}
+              />
+            )}
+            <PhotoField projectId={layer.projectId} featureId={feature.id} />
             <FeatureTextField name="note" feature={feature} />
+            <View>
+              <FolderRow projectId={layer.projectId} feature={feature} />
+              <SymbolRow feature={shownFeature} style={layer.style} />
+            </View>
           </View>
         </ScrollView>
         <DiscardChangesSheet

@@ -7,7 +7,7 @@ import type {StoredFeature} from '@/database/features/readFeatures';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSetting} from '@/hooks/useSetting';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
-import type {FeatureFields} from '@/models/feature';
+import type {MeasuredPosition} from '@/models/observation';
 import {getPhotoEditsSetting} from '@/photos/photoEdits';
 import type {FormEdits} from '@/survey/forms/formEdits';
 import {hasFormEdits} from '@/survey/forms/formEdits';
@@ -21,7 +21,19 @@ import {
 
 import type {EditorData} from './useEditorData';
 
-export type Placement = Pick<FeatureFields, 'geometry' | 'observations'>;
+/** A typed position has no observation. */
+type Placement = Pick<MeasuredPosition, 'position'> & Partial<MeasuredPosition>;
+
+function placeFeature(
+  feature: NewFeature,
+  {position, observation}: Placement,
+): NewFeature {
+  return {
+    ...feature,
+    geometry: {type: 'Point', coordinates: position},
+    observations: observation ? {0: observation} : null,
+  };
+}
 
 export interface FeatureFormState {
   form: UseFormReturn<FormEdits>;
@@ -29,7 +41,7 @@ export interface FeatureFormState {
   feature: NewFeature;
   hasChanges: boolean;
   isSaving: boolean;
-  /** Gives a new feature its position. */
+  /** Gives a new waypoint its position. */
   place: (placement: Placement) => void;
   /** Validates and saves, then calls `leave`, which navigates away. */
   save: (leave: (saved: StoredFeature) => void) => void;
@@ -50,7 +62,8 @@ export function useFeatureForm(
   const [placement, place] = useState<Placement>();
   const [pendingExit, setPendingExit] = useState<{leave?: () => void}>();
   const feature = useMemo(
-    () => ({...initialFeature, ...placement}),
+    () =>
+      placement ? placeFeature(initialFeature, placement) : initialFeature,
     [initialFeature, placement],
   );
   const owner = {projectId, featureId: feature.id};
@@ -102,11 +115,14 @@ export function useFeatureForm(
       (hasEdits || hasPhotoEdits || Boolean(newFeature?.geometry)),
     isSaving: saving.isPending || saving.isSuccess,
     save: leave =>
-      form.handleSubmit(() =>
-        saving.mutate(undefined, {
-          onSuccess: saved => setPendingExit({leave: () => leave(saved)}),
-        }),
-      )(),
+      form.handleSubmit(() => {
+        // A second press must not store a new feature twice.
+        if (isOpen) {
+          saving.mutate(undefined, {
+            onSuccess: saved => setPendingExit({leave: () => leave(saved)}),
+          });
+        }
+      })(),
     discard: leave =>
       discarding.mutate(undefined, {onSettled: () => setPendingExit({leave})}),
   };

@@ -1,0 +1,133 @@
+import {useNavigation} from '@react-navigation/native';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {mergeClassNames} from '@/components/mergeClassNames';
+import {TaskProgress} from '@/components/TaskProgress';
+import {Text} from '@/components/Text';
+import {colors} from '@/constants/theme';
+import {useDeleteFeatures} from '@/hooks/useDeleteFeatures';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {PoleHeightCorrectionSheet} from '@/modals/PoleHeightCorrectionSheet';
+import type {Layer} from '@/models/layer';
+
+import type {RowSelection} from '../hooks/useRowSelection';
+import {useSelectionTask} from '../hooks/useSelectionTask';
+import {MoveSheet} from '../modals/MoveSheet';
+import {SelectionAction} from './SelectionAction';
+
+interface SelectionBarProps {
+  layer: Layer;
+  layers: Layer[];
+  selection: RowSelection;
+}
+
+export function SelectionBar({layer, layers, selection}: SelectionBarProps) {
+  const {t} = useTranslation(['table', 'common']);
+  const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
+  const deleteFeatures = useDeleteFeatures();
+  const task = useSelectionTask(selection.selectedRowIds);
+  const [openSheet, setOpenSheet] = useState<'move' | 'pole' | null>(null);
+  const [correctedIds, setCorrectedIds] = useState<string[]>([]);
+  const count = selection.selectedRowIds.length;
+  if (count === 0) {
+    return null;
+  }
+  if (task.isPending && task.progress > 0) {
+    return (
+      <View className="border-t border-outline px-5 py-3">
+        <TaskProgress
+          label={t('common:featureCount', {count})}
+          fraction={task.progress}
+          onCancel={task.cancel}
+        />
+      </View>
+    );
+  }
+  const exportFeatures = (featureIds: string[]) =>
+    navigation.navigate('Export', {
+      projectId: layer.projectId,
+      layerId: layer.id,
+      featureIds,
+    });
+  const correctPoleHeight = (featureIds: string[]) => {
+    setCorrectedIds(featureIds);
+    setOpenSheet('pole');
+  };
+  return (
+    <View
+      pointerEvents={task.isPending ? 'none' : 'auto'}
+      className={mergeClassNames(
+        'border-t border-outline px-2 py-1',
+        isLandscape && 'flex-row items-center gap-4',
+      )}>
+      <View className="flex-row items-center justify-between gap-2 ps-3">
+        <View className="shrink">
+          <Text role="status" className="font-bold">
+            {t('selectedCount', {count})}
+          </Text>
+          {layer.isLocked && (
+            <Text className="text-small text-secondary">{t('locked')}</Text>
+          )}
+        </View>
+        <Button
+          variant="text"
+          label={t('deselect')}
+          onPress={selection.clear}
+        />
+      </View>
+      <View className="grow flex-row">
+        <SelectionAction
+          icon={Share}
+          label={t('export')}
+          onPress={() => task.mutate(exportFeatures)}
+        />
+        {!layer.isLocked && (
+          <>
+            <SelectionAction
+              icon={FolderInput}
+              label={t('move.action')}
+              onPress={() => setOpenSheet('move')}
+            />
+            <SelectionAction
+              icon={MoveVertical}
+              label={t('poleHeight')}
+              onPress={() => task.mutate(correctPoleHeight)}
+            />
+            <SelectionAction
+              icon={Trash}
+              color={colors.danger}
+              label={t('common:actions.delete')}
+              onPress={() =>
+                task.mutate(async (featureIds, options) => {
+                  if (await deleteFeatures(featureIds, options)) {
+                    selection.clear();
+                  }
+                })
+              }
+            />
+          </>
+        )}
+      </View>
+      <MoveSheet
+        isVisible={openSheet === 'move'}
+        onClose={() => setOpenSheet(null)}
+        layer={layer}
+        layers={layers}
+        onMove={move => task.mutate(move, {onSuccess: selection.clear})}
+      />
+      <PoleHeightCorrectionSheet
+        isVisible={openSheet === 'pole'}
+        onClose={() => setOpenSheet(null)}
+        featureIds={correctedIds}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AttributeList} from '@/components/AttributeList';
+import {FieldFrame} from '@/components/FieldFrame';
+import {LockedLayerNotice} from '@/components/LockedLayerNotice';
+import {PhotoStrip} from '@/components/PhotoStrip';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {Text} from '@/components/Text';
+
+import type {EditorData} from '../hooks/useEditorData';
+import {GeometryCard} from './GeometryCard';
+
+/** A stored feature of a locked layer, read-only. */
+export function LockedFeature({feature, layer, fields}: EditorData) {
+  const {t} = useTranslation(['editor', 'common']);
+  return (
+    <ScreenLayout
+      title={feature.name || t('common:unnamedFeature')}
+      subtitle={layer.name}>
+      <View className="gap-4 pt-1">
+        <LockedLayerNotice className="mx-5" />
+        <GeometryCard feature={feature} layer={layer} />
+        <AttributeList fields={fields} attributes={feature.attributes} />
+        <PhotoStrip projectId={layer.projectId} featureId={feature.id} />
+        {feature.note !== '' && (
+          <FieldFrame className="px-5" label={t('note')}>
+            <Text selectable>{feature.note}</Text>
+          </FieldFrame>
+        )}
+      </View>
+    </ScreenLayout>
+  );
+}

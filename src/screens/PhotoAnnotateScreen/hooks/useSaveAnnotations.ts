@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import type {UseMutationResult} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+
+import {useRuntime} from '@/hooks/useRuntime';
+import {createTimeSlicer} from '@/models/task';
+import {attachPhotoFile} from '@/photos/addFormPhoto';
+import type {FormPhoto} from '@/photos/photoEdits';
+import {createTemporaryDirectory} from '@/runtime/storagePaths';
+
+import type {Annotation, AnnotationContext} from '../annotations';
+import {flattenAnnotations} from '../annotations';
+
+const CHUNK_BYTE_COUNT = 512 * 1024;
+
+/** Gives the photo a flattened copy in the open form, then leaves the screen. The original is not touched. */
+export function useSaveAnnotations(
+  projectId: string,
+  photo: FormPhoto,
+  context: AnnotationContext,
+): UseMutationResult<void, Error, Annotation[]> {
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const {files} = runtime.services;
+  const saving = useMutation({
+    async mutationFn(annotations: Annotation[]) {
+      // Encoding blocks, so the busy state renders first.
+      await createTimeSlicer().yieldToEventLoop();
+      const directory = await createTemporaryDirectory(files);
+      const path = `${directory}/annotated.jpg`;
+      try {
+        const bytes = flattenAnnotations(context, annotations);
+        for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
+          await files.appendFile(
+            path,
+            bytes.subarray(start, start + CHUNK_BYTE_COUNT),
+          );
+        }
+        await attachPhotoFile(runtime, projectId, path, annotatedPath => ({
+          ...photo,
+          annotatedPath,
+        }));
+      } finally {
+        await files.remove(directory);
+      }
+    },
+  });
+  useEffect(() => {
+    if (saving.isSuccess) {
+      navigation.goBack();
+    }
+  }, [navigation, saving.isSuccess]);
+  return saving;
+}
