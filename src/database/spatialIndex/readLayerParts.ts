@@ -5,6 +5,7 @@ import {HEADER_WORD_COUNT} from '@/models/partRecord';
 import type {Box} from '@/models/webMercator';
 import type {SqlExecutor} from '@/services/SqliteService';
 
+import {toJsonPath} from '../features/fieldValues';
 import {listPartsInBoxParameters, PARTS_IN_BOX} from './partsInBox';
 
 interface LayerPartsRequest {
@@ -63,7 +64,7 @@ export async function readLayerParts(
       ),
       request.minimumBodySize,
       request.tolerance,
-      request.ruleFieldKey && `$.${JSON.stringify(request.ruleFieldKey)}`,
+      request.ruleFieldKey && toJsonPath(request.ruleFieldKey),
     ],
   );
   return {
@@ -87,7 +88,7 @@ export async function readLabelValues(
     [
       JSON.stringify(rowIds),
       Number(labelField === NAME_LABEL_FIELD),
-      `$.${JSON.stringify(labelField)}`,
+      toJsonPath(labelField),
     ],
   );
   return new Map(

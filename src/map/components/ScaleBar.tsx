@@ -45,11 +45,11 @@ export function ScaleBar({map}: {map: MapViewRef}) {
       className="rounded-md bg-white/80 px-1.5 pb-1">
       <Text
         maxFontSizeMultiplier={1.3}
-        className="-mb-1 px-1.5 pt-0.5 font-bold text-caption">
+        className="pt-0.5 font-bold text-caption">
         {distance}
       </Text>
       <View
-        className="h-2 border-x-2 border-b-2 border-ink"
+        className="h-1.5 border-x-2 border-b-2 border-ink"
         style={{width: (length * unit.size) / unitsPerPoint}}
       />
     </View>

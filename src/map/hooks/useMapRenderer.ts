@@ -1,9 +1,10 @@
 import type {SkPicture} from '@shopify/react-native-skia';
-import {useAtomValue} from 'jotai';
+import {useAtomValue, useStore} from 'jotai';
 import {useEffect, useState} from 'react';
 import {PixelRatio} from 'react-native';
 
 import {isOnlineAtom} from '@/atoms/network';
+import {tileErrorsAtom} from '@/atoms/tiles';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useToast} from '@/hooks/useToast';
 
@@ -32,6 +33,7 @@ export function useMapRenderer({
   const {database, tiles} = useRuntime();
   const {showErrorToast} = useToast();
   const painter = usePainter();
+  const store = useStore();
   const isOnline = useAtomValue(isOnlineAtom);
   const hasContent = content !== null;
   const [renderer, setRenderer] = useState<MapRenderer | null>(null);
@@ -74,5 +76,17 @@ export function useMapRenderer({
   }, [renderer, content]);
   useEffect(() => renderer?.setOverlay(overlay), [renderer, overlay]);
   useEffect(() => renderer?.setOnline(isOnline), [renderer, isOnline]);
+
+  // A source's error is cleared when it answers again, or when its login changes.
+  useEffect(() => {
+    let failingSourceIds = Object.keys(store.get(tileErrorsAtom));
+    return store.sub(tileErrorsAtom, () => {
+      const errors = store.get(tileErrorsAtom);
+      if (failingSourceIds.some(sourceId => !(sourceId in errors))) {
+        renderer?.retryTiles();
+      }
+      failingSourceIds = Object.keys(errors);
+    });
+  }, [renderer, store]);
   return renderer;
 }

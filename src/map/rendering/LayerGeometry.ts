@@ -10,8 +10,8 @@ import type {Ring} from './RecordProjector';
 import {RecordProjector, skipRecord} from './RecordProjector';
 
 const WORDS_PER_SLICE_CHECK = 2000;
-/** Of the specks in one square of this size, only the first is drawn. */
-const SPECK_CELL_SIZE_PT = 2;
+/** Specks are the cells of a grid of this size. The first part in a cell gives it its colour. */
+export const SPECK_SIZE_PT = 2.5;
 
 export interface Outline {
   rowId: number;
@@ -52,9 +52,9 @@ export class LayerGeometry {
     private readonly style: LayerStyle,
     private readonly hiddenRowId: number | null,
   ) {
-    this.speckColumnCount = Math.ceil(frame.width / SPECK_CELL_SIZE_PT);
+    this.speckColumnCount = Math.ceil(frame.width / SPECK_SIZE_PT);
     this.speckCells = new Uint8Array(
-      this.speckColumnCount * Math.ceil(frame.height / SPECK_CELL_SIZE_PT),
+      this.speckColumnCount * Math.ceil(frame.height / SPECK_SIZE_PT),
     );
   }
 
@@ -164,14 +164,18 @@ export class LayerGeometry {
       return false;
     }
     const cell =
-      ((y / SPECK_CELL_SIZE_PT) | 0) * this.speckColumnCount +
-      ((x / SPECK_CELL_SIZE_PT) | 0);
+      ((y / SPECK_SIZE_PT) | 0) * this.speckColumnCount +
+      ((x / SPECK_SIZE_PT) | 0);
     const isFree = this.speckCells[cell] === 0;
     this.speckCells[cell] = 1;
     return isFree;
   }
 
-  private addSpeck(color: string, point: Point): void {
+  private addSpeck(color: string, {x, y}: Point): void {
+    const point = {
+      x: x - (x % SPECK_SIZE_PT) + SPECK_SIZE_PT / 2,
+      y: y - (y % SPECK_SIZE_PT) + SPECK_SIZE_PT / 2,
+    };
     const specks = this.specksByColor.get(color);
     if (specks) {
       specks.push(point);

@@ -111,7 +111,7 @@ export class MapRenderer {
     this.tileCache.dispose();
   }
 
-  private retryTiles(): void {
+  retryTiles(): void {
     this.tileCache.retry();
     this.scheduleDraw();
   }

@@ -61,7 +61,7 @@ export class Painter {
   /** `fontProvider` has `fonts.bold`. On a phone, other scripts fall back to the system's fonts. */
   constructor(
     readonly skia: SkiaApi,
-    fontProvider: SkTypefaceFontProvider,
+    readonly fontProvider: SkTypefaceFontProvider,
   ) {
     this.paragraphBuilder = skia.ParagraphBuilder.Make(
       {maxLines: 1, ellipsis: '…'},

@@ -5,13 +5,13 @@ import type {TimeSlicer} from '@/models/task';
 
 import {createPath, getHaloOptions} from './drawRings';
 import type {LayerGeometry, Outline} from './LayerGeometry';
+import {SPECK_SIZE_PT} from './LayerGeometry';
 import type {Painter, PaintOptions} from './Painter';
 import {MODE_POINTS} from './skiaConstants';
 
 /** A full stroke and its halo would hide a smaller outline, so it gets a thin stroke. */
 const MIN_FULL_STROKE_SIZE_PT = 20;
 const THIN_STROKE_WIDTH_PT = 1;
-const SPECK_SIZE_PT = 3;
 const DOT_RADIUS_PT = 3;
 const MAX_RINGS_PER_PATH = 24;
 const MAX_VERTICES_PER_PATH = 400;

@@ -73,25 +73,23 @@ export async function prepareLayer(
       slicer,
     );
   }
-  const hasMarkers = geometry.points.length <= MAX_MARKER_COUNT * screenCount;
-  const markedPoints = hasMarkers ? geometry.points : [];
-  const largeOutlines = geometry.outlines.filter(
+  const {points, outlines, vertexCount, speckCount} = geometry;
+  const isDense = vertexCount + speckCount > DENSE_VERTEX_COUNT * screenCount;
+  const hasMarkers = points.length <= MAX_MARKER_COUNT * screenCount;
+  const markedPoints = hasMarkers ? points : [];
+  const largeOutlines = outlines.filter(
     outline => outline.sizePt >= MIN_LABELLED_SIZE_PT,
   );
   const hasLabels =
+    outlines.length <= CROWDED_PART_COUNT * screenCount &&
     markedPoints.length + largeOutlines.length <= MAX_LABEL_COUNT * screenCount;
-  return {
-    geometry,
-    hasMarkers,
-    symbols: await listLayerSymbols(
-      sql,
-      frame,
-      hasLabels ? style.labelField : null,
-      markedPoints,
-      hasLabels ? largeOutlines : [],
-    ),
-    isDense:
-      geometry.vertexCount + geometry.speckCount >
-      DENSE_VERTEX_COUNT * screenCount,
-  };
+  const labelField = hasLabels ? style.labelField : null;
+  const symbols = await listLayerSymbols(
+    sql,
+    frame,
+    labelField,
+    markedPoints,
+    largeOutlines,
+  );
+  return {geometry, symbols, hasMarkers, isDense};
 }

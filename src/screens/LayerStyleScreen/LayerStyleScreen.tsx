@@ -1,5 +1,11 @@
+import {useTranslation} from 'react-i18next';
+
+import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useLayerWithFields} from '@/hooks/useLayers';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {StyleEditor} from './components/StyleEditor';
 
 export interface LayerStyleScreenParams {
   projectId: string;
@@ -7,5 +13,14 @@ export interface LayerStyleScreenParams {
 }
 
 export function LayerStyleScreen({route}: ScreenProps<'LayerStyle'>) {
-  return <ScreenLayout title={route.name} />;
+  const {t} = useTranslation('layers');
+  const query = useLayerWithFields(route.params.layerId);
+  if (query.data) {
+    return <StyleEditor {...query.data} />;
+  }
+  return (
+    <ScreenLayout title={t('style.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </ScreenLayout>
+  );
 }

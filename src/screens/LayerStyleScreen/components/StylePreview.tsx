@@ -1,0 +1,68 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+
+import {LayerSymbol} from '@/components/LayerSymbol';
+import {shadows} from '@/constants/theme';
+import {listLayerFeatures} from '@/database/features/readFeatures';
+import {expandBounds} from '@/geodesy/measurement';
+import {useStoredQuery} from '@/hooks/useStoredQuery';
+import {MapView} from '@/map/MapView';
+import type {Bounds} from '@/models/geometry';
+import {computeBounds, mergeBounds} from '@/models/geometry';
+import type {Layer} from '@/models/layer';
+import type {LayerStyle} from '@/models/layerStyle';
+import type {SqlExecutor} from '@/services/SqliteService';
+
+const MAX_SHOWN_FEATURE_COUNT = 12;
+const SURROUNDINGS_M = 100;
+
+/** A small layer is shown whole. Of a large one, the first feature is shown close enough to judge its symbol. */
+async function readPreviewBounds(
+  sql: SqlExecutor,
+  layerId: string,
+): Promise<Bounds | null> {
+  const features = await listLayerFeatures(sql, layerId, {
+    afterRowId: 0,
+    limit: MAX_SHOWN_FEATURE_COUNT + 1,
+  });
+  const allBounds = features.flatMap(({geometry}) =>
+    geometry ? [computeBounds(geometry)] : [],
+  );
+  const [firstBounds] = allBounds;
+  return features.length > MAX_SHOWN_FEATURE_COUNT && firstBounds
+    ? expandBounds(firstBounds, SURROUNDINGS_M)
+    : allBounds.reduce(mergeBounds, null);
+}
+
+/** The project's map with the unsaved style. The symbol in the corner also shows it for an empty layer. */
+export function StylePreview({
+  layer,
+  style,
+}: {
+  layer: Layer;
+  style: LayerStyle;
+}) {
+  const previewLayer = useMemo(() => ({...layer, style}), [layer, style]);
+  const bounds = useStoredQuery({
+    queryKey: ['stylePreviewBounds', layer.id],
+    tables: [],
+    read: sql => readPreviewBounds(sql, layer.id),
+  });
+  return (
+    <View className="flex-1 overflow-hidden rounded-card border border-divider bg-page">
+      {!bounds.isPending && (
+        <MapView
+          projectId={layer.projectId}
+          initialBounds={bounds.data}
+          previewLayer={previewLayer}
+        />
+      )}
+      <View
+        pointerEvents="none"
+        className="absolute end-2 top-2 rounded-input bg-white p-1.5"
+        style={shadows.floating}>
+        <LayerSymbol layer={previewLayer} size={36} />
+      </View>
+    </View>
+  );
+}
