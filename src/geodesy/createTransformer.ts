@@ -5,7 +5,12 @@ import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
 import {findGrid} from './ntv2';
-import {parseProjString, updateProjString} from './projString';
+import {
+  getMetresPerUnit,
+  parseProjString,
+  readDefinitionValues,
+  updateProjString,
+} from './projString';
 import {DEGREES_PER_RADIAN} from './units';
 
 /**
@@ -71,8 +76,12 @@ function createGridConversions(
   if (!grid) {
     throw new UserError('coordinates:errors.missingGrid', {name: systemName});
   }
+  const {a, b} = readDefinitionValues(definition);
   const {inverse, forward} = createConversions(
     updateProjString(definition, {
+      a: String(a),
+      b: String(b),
+      rf: undefined,
       nadgrids: undefined,
       towgs84: undefined,
       datum: undefined,
@@ -113,12 +122,6 @@ function createConversions(
   return proj === 'longlat'
     ? {inverse: copyCoordinates, forward: copyCoordinates}
     : createProjectionConversions(definition);
-}
-
-/** The length of a grid's unit; 1 for a geographic system. */
-export function getMetresPerUnit(definition: string): number {
-  const projection = new proj4.Proj(definition) as {to_meter?: number};
-  return projection.to_meter ?? 1;
 }
 
 export function createTransformer({

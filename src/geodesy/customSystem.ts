@@ -1,14 +1,23 @@
 import proj4 from 'proj4';
 
 import type {CoordinateSystem} from '@/models/coordinateSystem';
+import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
+import {convertFromGrid, convertToGrid} from './coordinateText';
 import {findGrid} from './ntv2';
 import type {ProjParameters} from './projString';
-import {formatProjString, parseProjString} from './projString';
+import {
+  formatProjString,
+  getMetresPerUnit,
+  parseProjString,
+} from './projString';
 
 // proj4 ignores a parameter or a name that it does not know, and then returns plausible wrong positions.
 
+const UTM_SAMPLE_COORDINATES_M = [500_000, 5_000_000];
+/** Some projections are singular at their very origin. */
+const SAMPLE_OFFSET = 10;
 const NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e-?\d+)?$/i;
 const NUMERIC_PARAMETERS =
   'a b rf R k k_0 x_0 y_0 h_0 lon_0 lon_1 lon_2 lonc alpha gamma to_meter'.split(
@@ -119,6 +128,29 @@ function findMissingParameter({
   return requirements.find(([, isMet]) => !isMet)?.[0] ?? null;
 }
 
+/** Returns `near` if the system can express it, or else a position at the grid's origin. */
+export function findSamplePosition(
+  system: CoordinateSystem,
+  near: Position | null,
+): Position {
+  const {proj, x_0 = 0, y_0 = 0} = parseProjString(system.definition);
+  const originM =
+    proj === 'utm' ? UTM_SAMPLE_COORDINATES_M : [Number(x_0), Number(y_0)];
+  const origin = originM.map(
+    valueM => valueM / getMetresPerUnit(system.definition) + SAMPLE_OFFSET,
+  );
+  const position =
+    near && convertToGrid(near, system)
+      ? near
+      : convertFromGrid(origin, system);
+  if (!position) {
+    throw new UserError('coordinates:errors.unsupportedSystem', {
+      name: system.name,
+    });
+  }
+  return position;
+}
+
 /** Validates a proj4 string, and throws `UserError` naming the first fault. */
 export function createCustomSystem(
   name: string,
@@ -126,7 +158,8 @@ export function createCustomSystem(
 ): CoordinateSystem {
   // proj4 splits the string at every plus sign, also inside a value.
   const normalizedText = text.replace(/([=,]|\de)\+/gi, '$1');
-  const parameters = parseProjString(normalizedText);
+  const parameters =
+    normalizedText.trim() === '' ? {} : parseProjString(normalizedText);
   for (const [parameter, value = ''] of Object.entries(parameters)) {
     const isValid = isValueValid(parameter, value);
     if (!isValid) {
@@ -148,15 +181,22 @@ export function createCustomSystem(
   if (nadgrids !== undefined && nadgrids !== '@null' && !findGrid(nadgrids)) {
     throw new UserError('coordinates:errors.unknownGrid', {value: nadgrids});
   }
-  const definition = formatProjString(parameters);
+  const system = {code: null, name, definition: formatProjString(parameters)};
   try {
-    proj4(definition);
+    findSamplePosition(
+      {
+        ...system,
+        definition: formatProjString({...parameters, nadgrids: undefined}),
+      },
+      null,
+    );
   } catch (cause) {
+    // proj4 throws strings and plain errors for parameters that contradict each other.
     throw new UserError(
       'coordinates:errors.unsupportedSystem',
       {name},
       {cause},
     );
   }
-  return {code: null, name, definition};
+  return system;
 }

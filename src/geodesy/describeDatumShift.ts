@@ -1,7 +1,9 @@
 import {translateMessage} from '@/locales/translateMessage';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 
+import {findGrid} from './ntv2';
 import {parseProjString} from './projString';
+import {WGS84} from './systemProperties';
 
 export interface DatumShiftDescription {
   /** Translated, for example "OSGB36 to WGS 84 (6)". */
@@ -12,13 +14,28 @@ export interface DatumShiftDescription {
   isKnown: boolean;
 }
 
-export function describeDatumShift({
-  definition,
-  datumCode,
-  datumShift,
-}: CoordinateSystem): DatumShiftDescription {
+export function isOnWgs84({definition, datumCode}: CoordinateSystem): boolean {
+  const {datum, nadgrids} = parseProjString(definition);
+  return (
+    datumCode === WGS84.datumCode || datum === 'WGS84' || nadgrids === '@null'
+  );
+}
+
+export function describeDatumShift(
+  system: CoordinateSystem,
+): DatumShiftDescription {
+  const {definition, datumShift} = system;
   const {towgs84, datum, nadgrids} = parseProjString(definition);
-  if (datumCode === 4326 || datum === 'WGS84' || nadgrids === '@null') {
+  if (nadgrids && nadgrids !== '@null' && !findGrid(nadgrids)) {
+    return {
+      name: datumShift?.name ?? nadgrids,
+      accuracy: translateMessage('coordinates:errors.missingGrid', {
+        name: system.name,
+      }),
+      isKnown: false,
+    };
+  }
+  if (isOnWgs84(system)) {
     return {
       name: translateMessage('coordinates:shift.none'),
       accuracy: translateMessage('coordinates:shift.noneAccuracy'),

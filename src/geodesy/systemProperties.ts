@@ -2,9 +2,12 @@ import type {CoordinateSystem, HeightUnit} from '@/models/coordinateSystem';
 import {heightUnitSchema} from '@/models/coordinateSystem';
 import type {Bounds, Position} from '@/models/geometry';
 
-import {getMetresPerUnit} from './createTransformer';
 import {wrapLongitude} from './measurement';
-import {parseProjString, updateProjString} from './projString';
+import {
+  getMetresPerUnit,
+  parseProjString,
+  updateProjString,
+} from './projString';
 import {METRES_PER_UNIT} from './units';
 
 /** The direction in which a grid coordinate grows. */

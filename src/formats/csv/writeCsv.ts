@@ -94,9 +94,11 @@ function mapCellReaders(
 
 /** One table for all layers: columns of the same name are shared. */
 export const CSV_FORMAT: ExportFormat = {
+  title: 'CSV',
   extension: 'csv',
   mimeType: 'text/csv',
   isWgs84Only: false,
+  omitsSystem: true,
   listLosses: (layer, plan) => [
     ...reportRenamedColumns(layer.columns, listColumnHeaders(layer, plan)),
     ...reportCount(layer.partialHeightCount, 'exporting:losses.partialHeights'),

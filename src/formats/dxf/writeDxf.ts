@@ -1,6 +1,6 @@
 import type {ExportFeature} from '@/database/features/exportQuery';
-import {getMetresPerUnit} from '@/geodesy/createTransformer';
 import {computeDegreeLengths} from '@/geodesy/measurement';
+import {getMetresPerUnit} from '@/geodesy/projString';
 import {isGeographic} from '@/geodesy/systemProperties';
 import type {Position} from '@/models/geometry';
 import {listGeometryParts, listPositionArrays} from '@/models/geometry';
@@ -90,9 +90,11 @@ function formatPreamble(layerNames: string[]): string {
 }
 
 export const DXF_FORMAT: ExportFormat = {
+  title: 'DXF',
   extension: 'dxf',
   mimeType: 'image/vnd.dxf',
   isWgs84Only: false,
+  omitsSystem: true,
   listLosses: layer => [
     ...reportIf(
       layer.columns.some(column => column.name.toLowerCase() !== 'name'),

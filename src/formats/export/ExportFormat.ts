@@ -72,12 +72,16 @@ export interface ExportLoss {
 }
 
 export interface ExportFormat {
+  /** The same in every language. */
+  title: string;
   extension: string;
   /** A zipped format carries photos. */
   zipExtension?: string;
   mimeType: string;
   /** The format's standard allows only WGS84 and metres. */
   isWgs84Only: boolean;
+  /** The file does not say which coordinate system it is in. */
+  omitsSystem?: boolean;
   /** The format's standard defines heights as above sea level. */
   hasSeaLevelHeights?: boolean;
   keepsVertexTimes?: boolean;

@@ -53,6 +53,7 @@ function listKeys(columns: ExportColumn[]): string[] {
 }
 
 export const GEOJSON_FORMAT: ExportFormat = {
+  title: 'GeoJSON',
   extension: 'geojson',
   mimeType: 'application/geo+json',
   isWgs84Only: true,

@@ -214,6 +214,7 @@ async function writeTable(
 }
 
 export const GEOPACKAGE_FORMAT: ExportFormat = {
+  title: 'GeoPackage',
   extension: 'gpkg',
   mimeType: 'application/geopackage+sqlite3',
   isWgs84Only: false,

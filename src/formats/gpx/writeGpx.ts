@@ -74,6 +74,7 @@ function formatTrack(
 }
 
 export const GPX_FORMAT: ExportFormat = {
+  title: 'GPX',
   extension: 'gpx',
   mimeType: 'application/gpx+xml',
   isWgs84Only: true,

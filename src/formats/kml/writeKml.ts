@@ -197,6 +197,7 @@ async function writeKml(job: ExportJob, hasPhotos: boolean): Promise<void> {
 }
 
 export const KML_FORMAT: ExportFormat = {
+  title: 'KML',
   extension: 'kml',
   mimeType: 'application/vnd.google-earth.kml+xml',
   isWgs84Only: true,
@@ -211,6 +212,7 @@ export const KML_FORMAT: ExportFormat = {
 
 export const KMZ_FORMAT: ExportFormat = {
   ...KML_FORMAT,
+  title: 'KMZ',
   zipExtension: 'kmz',
   mimeType: 'application/vnd.google-earth.kmz',
   write: job => writeKml(job, true),

@@ -166,6 +166,7 @@ async function writeLayer(
 }
 
 export const SHAPEFILE_FORMAT: ExportFormat = {
+  title: 'Shapefile',
   extension: 'shp',
   zipExtension: 'zip',
   mimeType: 'application/zip',

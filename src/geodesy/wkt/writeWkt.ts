@@ -1,11 +1,12 @@
-import proj4 from 'proj4';
-
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 
 import {findCatalogueEntry} from '../catalogue';
-import {getMetresPerUnit} from '../createTransformer';
 import type {ProjParameters} from '../projString';
-import {parseProjString} from '../projString';
+import {
+  getMetresPerUnit,
+  parseProjString,
+  readDefinitionValues,
+} from '../projString';
 import {isGeographic, WGS84} from '../systemProperties';
 import {DEGREES_PER_RADIAN} from '../units';
 
@@ -67,12 +68,7 @@ function writeCustomGeographicWkt(definition: string): string {
     b,
     from_greenwich: meridianRad = 0,
     datum_params: shift,
-  } = new proj4.Proj(definition) as unknown as {
-    a: number;
-    b: number;
-    from_greenwich?: number;
-    datum_params?: (string | number)[];
-  };
+  } = readDefinitionValues(definition);
   const towgs84 = shift
     ? `,TOWGS84[${[...shift, 0, 0, 0, 0].slice(0, 7).join(',')}]`
     : '';

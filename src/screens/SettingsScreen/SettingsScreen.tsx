@@ -1,5 +1,12 @@
+import {useTranslation} from 'react-i18next';
+
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
+
+import {AppSection} from './components/AppSection';
+import {DisplaySection} from './components/DisplaySection';
+import {ProjectSection} from './components/ProjectSection';
+import {UnitsSection} from './components/UnitsSection';
 
 export interface SettingsScreenParams {
   /** With a project, its own settings are shown too. */
@@ -7,5 +14,14 @@ export interface SettingsScreenParams {
 }
 
 export function SettingsScreen({route}: ScreenProps<'Settings'>) {
-  return <ScreenLayout title={route.name} />;
+  const {t} = useTranslation('settings');
+  const {projectId} = route.params;
+  return (
+    <ScreenLayout title={t('title')}>
+      {projectId !== undefined && <ProjectSection projectId={projectId} />}
+      <UnitsSection />
+      <DisplaySection />
+      <AppSection />
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+
+import {CheckRow} from '@/components/CheckRow';
+import {SectionHeader} from '@/components/SectionHeader';
+import {createCoordinateFormat} from '@/hooks/useCoordinateFormat';
+import type {CoordinateDisplay} from '@/models/coordinateSystem';
+import {WORLDWIDE_FORMATS} from '@/models/coordinateSystem';
+import type {Position} from '@/models/geometry';
+
+/** Shows what each format looks like until the project has a position. */
+const EXAMPLE_POSITION = [15.0181, 52.4612];
+
+interface WorldwideSectionProps {
+  display: CoordinateDisplay;
+  position: Position | null;
+  onSelect: (display: CoordinateDisplay) => void;
+}
+
+export function WorldwideSection({
+  display,
+  position,
+  onSelect,
+}: WorldwideSectionProps) {
+  const {t} = useTranslation('coordinates');
+  return (
+    <>
+      <SectionHeader title={t('worldwide')} />
+      {WORLDWIDE_FORMATS.map(format => (
+        <CheckRow
+          key={format}
+          role="radio"
+          label={t(`formats.${format}`)}
+          description={createCoordinateFormat({format}, t).formatPosition(
+            position ?? EXAMPLE_POSITION,
+          )}
+          isChecked={display.format === format}
+          onPress={() => onSelect({format})}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import {hashKey, useMutation} from '@tanstack/react-query';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {TaskProgress} from '@/components/TaskProgress';
+import type {
+  ExportedFile,
+  ExportRequest,
+} from '@/formats/export/exportFeatures';
+import {exportFeatures} from '@/formats/export/exportFeatures';
+import {useRuntime} from '@/hooks/useRuntime';
+import {useTask} from '@/hooks/useTask';
+import {describeError} from '@/locales/translateMessage';
+
+interface ExportFooterProps {
+  request: ExportRequest;
+  featureCount: number;
+  isCounting: boolean;
+}
+
+export function ExportFooter({
+  request,
+  featureCount,
+  isCounting,
+}: ExportFooterProps) {
+  const {t} = useTranslation('exporting');
+  const runtime = useRuntime();
+  const {mutate: shareFile} = useMutation({
+    mutationFn: ({path, mimeType}: ExportedFile) =>
+      runtime.services.documents.share(path, mimeType),
+  });
+  const task = useTask(
+    (taskRequest: ExportRequest, options) =>
+      exportFeatures(runtime, taskRequest, options),
+    file => shareFile(file),
+  );
+  if (task.isPending) {
+    return (
+      <TaskProgress
+        label={t('progress')}
+        fraction={task.progress}
+        onCancel={task.cancel}
+      />
+    );
+  }
+  const isResultCurrent = hashKey([task.variables]) === hashKey([request]);
+  if (isResultCurrent && task.isSuccess) {
+    return (
+      <>
+        <Notice
+          tone="success"
+          message={t('ready', {name: task.data.path.split('/').pop()})}
+        />
+        <Button
+          icon={Share2}
+          label={t('shareAgain')}
+          onPress={() => shareFile(task.data)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {isResultCurrent && task.failure && (
+        <Notice tone="danger" message={describeError(task.failure)} />
+      )}
+      <Button
+        icon={Share2}
+        label={
+          featureCount > 0 ? t('submit', {count: featureCount}) : t('title')
+        }
+        isBusy={isCounting}
+        isDisabled={!isCounting && featureCount === 0}
+        onPress={() => task.mutate(request)}
+      />
+    </>
+  );
+}
