@@ -10,7 +10,7 @@ export function SquareFrame({children}: PropsWithChildren) {
   return (
     <View
       aria-hidden
-      className="min-h-40 flex-1 items-center justify-center self-stretch"
+      className="min-h-24 flex-1 items-center justify-center self-stretch"
       onLayout={({nativeEvent: {layout}}) =>
         setSide(Math.min(layout.width, layout.height, MAX_SIDE))
       }>

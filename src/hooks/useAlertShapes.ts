@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 
 import {colors} from '@/constants/theme';
-import {createCircle} from '@/geodesy/measurement';
 import type {MapShape} from '@/map/types';
+import {createAlertZone} from '@/survey/alerts/createAlertZone';
 
 import {useAlerts} from './useAlerts';
 
@@ -20,10 +20,10 @@ export function useAlertShapes(projectId: string): MapShape[] {
   return useMemo(
     () =>
       (alerts ?? []).flatMap(({id, isActive, radiusM, feature: {geometry}}) =>
-        isActive && geometry?.type === 'Point'
+        isActive && geometry
           ? {
               id: `alert/${id}`,
-              geometry: createCircle(geometry.coordinates, radiusM),
+              geometry: createAlertZone(geometry, radiusM),
               style: ZONE_STYLE,
             }
           : [],

@@ -21,7 +21,7 @@ import type {SheetProps} from './BottomSheet';
 import {BottomSheet} from './BottomSheet';
 
 /** In metres or feet, as the user has chosen. */
-const PRESET_RADII = [10, 50, 100, 500];
+const PRESET_RADII = [10, 50, 100];
 const DEFAULT_RADIUS = 50;
 
 interface AlertSheetProps extends SheetProps {

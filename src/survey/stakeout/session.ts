@@ -25,7 +25,7 @@ export type TargetSource = z.infer<typeof targetSourceSchema>;
 
 const sessionSchema = z.object({
   source: targetSourceSchema.nullable(),
-  /** Null means the first target that is not staked. */
+  /** Null means the first, or the nearest, target that is not staked. */
   targetKey: z.string().nullable(),
   /** Typed heights by target key. The design features stay as they are. */
   heights: z.record(

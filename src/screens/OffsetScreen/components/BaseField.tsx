@@ -25,6 +25,7 @@ interface BaseFieldProps {
   initialBases: BasePoint[];
   value: BasePoint | null;
   error?: string;
+  className?: string;
   onChange: (base: BasePoint) => void;
 }
 
@@ -35,6 +36,7 @@ export function BaseField({
   initialBases,
   value,
   error,
+  className,
   onChange,
 }: BaseFieldProps) {
   const {t} = useTranslation('stakeout');
@@ -100,6 +102,7 @@ export function BaseField({
   return (
     <>
       <SelectField
+        className={className}
         label={label}
         valueText={value?.name ?? null}
         placeholder={t('offsets.chooseBase')}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {LengthField} from '@/components/LengthField';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {NumberField} from '@/components/NumberField';
 import {useUnits} from '@/hooks/useUnits';
 import {MAX_OFFSET_DISTANCE_M} from '@/survey/offsets/intersections';
@@ -39,15 +40,19 @@ export function LegFields({
 }: LegFieldsProps) {
   const {t} = useTranslation('stakeout');
   const {formatLength} = useUnits();
+  // With two bases, each shares a row with its one value, so that the whole form fits on the screen.
+  const columnClassName = method === 'polar' ? undefined : 'flex-1';
   const letter = LEG_LETTERS[name];
   return (
-    <>
+    <View
+      className={mergeClassNames('gap-3', method !== 'polar' && 'flex-row')}>
       <Controller
         control={control}
         name={`${name}.base`}
         rules={{required: t('offsets.errors.baseRequired')}}
         render={({field, fieldState}) => (
           <BaseField
+            className={columnClassName}
             projectId={projectId}
             label={t('offsets.base', {letter})}
             initialBases={initialBases}
@@ -57,7 +62,7 @@ export function LegFields({
           />
         )}
       />
-      <View className="flex-row gap-3">
+      <View className={mergeClassNames('flex-row gap-3', columnClassName)}>
         {method !== 'bearings' && (
           <View className="flex-1">
             <LengthField
@@ -94,6 +99,6 @@ export function LegFields({
           />
         )}
       </View>
-    </>
+    </View>
   );
 }

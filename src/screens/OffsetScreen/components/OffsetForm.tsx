@@ -43,7 +43,7 @@ export function OffsetForm({projectId, initialBases}: OffsetFormProps) {
     <OffsetPreview
       projectId={projectId}
       solution={solution}
-      className={isLandscape ? 'flex-1' : 'h-56'}
+      className={isLandscape ? 'flex-1' : 'h-64'}
     />
   );
   const actions = (

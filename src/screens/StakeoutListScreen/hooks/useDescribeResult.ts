@@ -42,7 +42,7 @@ export function useDescribeResult(): (result: StakedResult) => {
           distance,
         },
       ),
-      parts: parts.join(' · '),
+      parts: parts.join('   '),
     };
   };
 }

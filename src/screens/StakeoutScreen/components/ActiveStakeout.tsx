@@ -9,14 +9,13 @@ import {IconButton} from '@/components/IconButton';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {useSetting} from '@/hooks/useSetting';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
-import {useUpdateStakeoutSession} from '@/hooks/useUpdateStakeoutSession';
 import {useWatchHeading} from '@/hooks/useWatchHeading';
 import {STAKEOUT_PREFERENCES_SETTING} from '@/survey/stakeout/preferences';
 import type {Target} from '@/survey/stakeout/target';
 import {applyTargetHeight} from '@/survey/stakeout/target';
 
 import {useKeepScreenAwake} from '../hooks/useKeepScreenAwake';
-import {useNextTarget} from '../hooks/useNextTarget';
+import {useNearestFirstTarget} from '../hooks/useNearestFirstTarget';
 import {OptionsSheet} from '../modals/OptionsSheet';
 import {TargetHeightSheet} from '../modals/TargetHeightSheet';
 import {LineModeControl} from './LineModeControl';
@@ -47,8 +46,7 @@ export function ActiveStakeout({
     [designTarget, typedHeight],
   );
   const {hasSound} = preferences;
-  const updateSession = useUpdateStakeoutSession(projectId);
-  const findNearestTarget = useNextTarget(job, 'nearest');
+  useNearestFirstTarget(projectId, job, preferences.order);
   useWatchHeading();
   useKeepScreenAwake();
   return (
@@ -102,9 +100,6 @@ export function ActiveStakeout({
       />
       <OptionsSheet
         projectId={projectId}
-        onSelectNearestFirst={() =>
-          updateSession({targetKey: findNearestTarget(null)?.key ?? null})
-        }
         isVisible={openSheet === 'options'}
         onClose={closeSheet}
       />

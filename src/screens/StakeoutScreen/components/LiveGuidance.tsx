@@ -56,6 +56,10 @@ export function LiveGuidance({
     preferences,
   );
 
+  // The stepper is under the thumb, clear of the toast whose Undo appears at the top.
+  const status = (
+    <View className="flex-row justify-center pt-1">{fixBadge}</View>
+  );
   const readout = (
     <DistanceReadout
       guidance={guidance}
@@ -93,7 +97,7 @@ export function LiveGuidance({
           onPress={onEditHeight}
         />
       </View>
-      <View className="flex-row justify-center">{fixBadge}</View>
+      {stepper}
     </>
   );
 
@@ -106,7 +110,7 @@ export function LiveGuidance({
         </View>
         <View className="max-w-lg flex-1 gap-2">
           <ScrollView contentContainerClassName="grow justify-end gap-2">
-            {stepper}
+            {status}
             {details}
           </ScrollView>
           {actions}
@@ -117,7 +121,7 @@ export function LiveGuidance({
   return (
     <View className="w-full max-w-2xl flex-1 self-center">
       <ScrollView contentContainerClassName="grow gap-2 px-5">
-        {stepper}
+        {status}
         {readout}
         {diagram}
         {details}

@@ -1,5 +1,3 @@
-import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import Ruler from 'lucide-react-native/icons/ruler';
 import {useTranslation} from 'react-i18next';
 
 import {useUnits} from '@/hooks/useUnits';
@@ -14,13 +12,11 @@ export function StationTiles({station}: {station: Station | null}) {
   return (
     <>
       <Tile
-        icon={Ruler}
         label={t('chainage')}
         // Like a height, a chainage keeps its centimetres however large it is.
         value={station && formatHeight(station.chainageM)}
       />
       <Tile
-        icon={MoveHorizontal}
         label={isLeft ? t('leftOfLine') : t('rightOfLine')}
         value={station && formatLength(Math.abs(station.offsetM))}
       />

@@ -1,20 +1,36 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 
 const NO_VALUE = '–';
+const NARROW_WINDOW_WIDTH = 380;
+const VALUE_CLASS_NAMES = [
+  'text-readout',
+  'text-header',
+  'text-button',
+  'text-small',
+];
+/** The length of "0.42 m". */
+const SHORT_VALUE_LENGTH = 6;
 
 interface TileProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   label: string;
   /** Null shows `placeholder`, or a dash. */
   value: string | null;
   placeholder?: string;
   /** Makes the tile a button. */
   action?: {hint: string; onPress: () => void};
+}
+
+/** Each further character, and a narrow window, takes one step off the type size. */
+function getValueClassName(text: string, isNarrow: boolean): string {
+  const stepCount =
+    Math.max(text.length - SHORT_VALUE_LENGTH, 0) + (isNarrow ? 1 : 0);
+  return VALUE_CLASS_NAMES[Math.min(stepCount, VALUE_CLASS_NAMES.length - 1)];
 }
 
 export function Tile({
@@ -24,13 +40,14 @@ export function Tile({
   placeholder,
   action,
 }: TileProps) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const showsPlaceholder = value === null && placeholder !== undefined;
   const text = value ?? placeholder ?? NO_VALUE;
-  const className = 'min-h-[70px] flex-1 rounded-card px-2.5 py-2.5';
+  const className = 'min-h-[70px] flex-1 rounded-card px-2.5 py-2';
   const content = (
     <>
       <View className="flex-row items-center gap-1">
-        <Icon size={16} color={colors.secondary} />
+        {Icon && <Icon size={16} color={colors.secondary} />}
         <Text
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
@@ -43,7 +60,9 @@ export function Tile({
         adjustsFontSizeToFit
         className={mergeClassNames(
           'mt-auto font-bold',
-          showsPlaceholder ? 'text-small text-brand' : 'text-header',
+          showsPlaceholder
+            ? 'text-small text-brand'
+            : getValueClassName(text, isNarrow),
         )}>
         {text}
       </Text>

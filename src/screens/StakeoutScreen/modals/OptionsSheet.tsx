@@ -26,14 +26,9 @@ import {
 
 interface OptionsSheetProps extends SheetProps {
   projectId: string;
-  onSelectNearestFirst: () => void;
 }
 
-export function OptionsSheet({
-  projectId,
-  onSelectNearestFirst,
-  ...sheetProps
-}: OptionsSheetProps) {
+export function OptionsSheet({projectId, ...sheetProps}: OptionsSheetProps) {
   const {t} = useTranslation(['stakeout', 'common']);
   const {formatAccuracy} = useUnits();
   const {formatLengthText, parseLengthText} = useLengthText();
@@ -91,7 +86,7 @@ export function OptionsSheet({
           onChange={order => {
             updatePreferences({order});
             if (order === 'nearest') {
-              onSelectNearestFirst();
+              updateSession({targetKey: null});
             }
           }}
         />

@@ -40,6 +40,15 @@ export function ForecastContent({url}: {url: string}) {
       <ListSkeleton />
     );
   }
+  const refreshButton = (
+    <Button
+      variant="secondary"
+      icon={RotateCw}
+      label={t('refresh')}
+      isBusy={refresh.isPending}
+      onPress={refresh.mutate}
+    />
+  );
   return (
     <ScrollView
       contentContainerClassName={mergeClassNames(
@@ -56,16 +65,11 @@ export function ForecastContent({url}: {url: string}) {
         )}
         <DistantForecastNotice forecast={forecast} />
         <CurrentConditions forecast={forecast} />
+        {isLandscape && refreshButton}
       </View>
       <View className="flex-1 justify-between gap-4">
         <HourlyForecast hours={forecast.hourly} />
-        <Button
-          variant="secondary"
-          icon={RotateCw}
-          label={t('refresh')}
-          isBusy={refresh.isPending}
-          onPress={refresh.mutate}
-        />
+        {!isLandscape && refreshButton}
       </View>
     </ScrollView>
   );

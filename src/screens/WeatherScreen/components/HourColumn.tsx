@@ -11,13 +11,13 @@ import type {Conditions} from '@/weather/forecast';
 import {useWeatherFormat} from '../hooks/useWeatherFormat';
 import {WeatherIcon} from './WeatherIcon';
 
-const CHART_HEIGHT = 100;
-const CURVE_TOP = 28;
-const CURVE_BOTTOM = 88;
+const CURVE_TOP_MARGIN = 30;
+const CURVE_BOTTOM_MARGIN = 12;
 
 interface HourColumnProps {
   hour: Conditions;
   width: number;
+  chartHeight: number;
   /** The temperatures of the previous, this and the next hour, from 0 to 1. */
   levels: [number, number, number];
   rainFraction: number;
@@ -27,6 +27,7 @@ interface HourColumnProps {
 export function HourColumn({
   hour,
   width,
+  chartHeight,
   levels,
   rainFraction,
 }: HourColumnProps) {
@@ -38,9 +39,10 @@ export function HourColumn({
   const rain = format.formatRain(hour.precipitationMm);
   const wind = format.formatWind(hour.windSpeedMps);
 
+  const bottomY = chartHeight - CURVE_BOTTOM_MARGIN;
   const [leftY, y, rightY] = (
     I18nManager.getConstants().isRTL ? [...levels].reverse() : levels
-  ).map(level => CURVE_BOTTOM - level * (CURVE_BOTTOM - CURVE_TOP));
+  ).map(level => bottomY - level * (bottomY - CURVE_TOP_MARGIN));
   const curve = `M0 ${(leftY + y) / 2} L${width / 2} ${y} L${width} ${(y + rightY) / 2}`;
   return (
     <View
@@ -60,8 +62,8 @@ export function HourColumn({
         {time}
       </Text>
       <WeatherIcon conditions={hour} size={26} color={colors.ink} />
-      <Svg width={width} height={CHART_HEIGHT}>
-        <Path d={`${curve} V${CHART_HEIGHT} H0 Z`} fill={colors.brandTint} />
+      <Svg width={width} height={chartHeight}>
+        <Path d={`${curve} V${chartHeight} H0 Z`} fill={colors.brandTint} />
         <Path d={curve} fill="none" stroke={colors.brand} strokeWidth={2.5} />
         <Circle cx={width / 2} cy={y} r={4} fill={colors.brand} />
         <SvgText

@@ -8,6 +8,8 @@ import {useWeatherFormat} from '../hooks/useWeatherFormat';
 import {HourColumn} from './HourColumn';
 
 const COLUMN_WIDTH = 64;
+const MIN_CHART_HEIGHT = 100;
+const CHART_HEIGHT_FRACTION = 0.2;
 
 /** The chart's scales cover at least this much, so that a calm day does not look dramatic. */
 const MIN_TEMPERATURE_SPAN_C = 6;
@@ -16,7 +18,7 @@ const MIN_RAIN_SPAN_MM = 2;
 export function HourlyForecast({hours}: {hours: Conditions[]}) {
   const {t} = useTranslation('weather');
   const {rainUnit, windUnit} = useWeatherFormat();
-  const {fontScale} = useWindowDimensions();
+  const {fontScale, height} = useWindowDimensions();
   const temperaturesC = hours.map(hour => hour.temperatureC);
   const minimumC = Math.min(...temperaturesC);
   const spanC = Math.max(
@@ -45,6 +47,10 @@ export function HourlyForecast({hours}: {hours: Conditions[]}) {
               key={hour.time}
               hour={hour}
               width={COLUMN_WIDTH * Math.max(fontScale, 1)}
+              chartHeight={Math.max(
+                height * CHART_HEIGHT_FRACTION,
+                MIN_CHART_HEIGHT,
+              )}
               levels={[
                 levels[index - 1] ?? levels[index],
                 levels[index],

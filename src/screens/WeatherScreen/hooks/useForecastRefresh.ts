@@ -1,7 +1,7 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useMutation} from '@tanstack/react-query';
 import {atom, useAtomValue} from 'jotai';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {livePositionAtom} from '@/atoms/livePosition';
 import {useRuntime} from '@/hooks/useRuntime';
@@ -29,6 +29,12 @@ export function useForecastRefresh(
     },
   });
   const {mutate} = refresh;
-  useEffect(() => mutate(), [url, hasPosition, mutate]);
+  const requestedUrlRef = useRef<string | null>(null);
+  useEffect(() => {
+    if (requestedUrlRef.current !== url) {
+      requestedUrlRef.current = hasPosition ? url : null;
+      mutate();
+    }
+  }, [url, hasPosition, mutate]);
   return refresh;
 }
