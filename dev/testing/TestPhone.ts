@@ -2,6 +2,7 @@ import {copyFileSync} from 'node:fs';
 import {basename} from 'node:path';
 
 import {createProjectArchive} from '@/archive/createProjectArchive';
+import type {ReceivingContext} from '@/archive/maps/receiveMaps';
 import type {MergeSide} from '@/archive/merge/mergeReplicas';
 import type {MergeConflict, MergePreview} from '@/archive/merge/previewMerge';
 import {mergeArchive, previewArchiveMerge} from '@/archive/receiveProject';
@@ -22,6 +23,7 @@ import {createId} from '@/models/id';
 import {storePhoto} from '@/photos/storePhoto';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getProjectDirectory} from '@/runtime/storagePaths';
+import {TileFiles} from '@/tiles/TileFiles';
 
 import {createTestStorage} from './createTestStorage';
 
@@ -33,13 +35,16 @@ export interface PoleProject {
 }
 
 /** One crew's phone, for tests of sharing, merging and restoring. */
-export class TestPhone implements StorageContext {
+export class TestPhone implements ReceivingContext {
   readonly database: AppDatabase;
   readonly services: StorageContext['services'];
+
+  readonly tiles: ReceivingContext['tiles'];
 
   constructor({database, services}: StorageContext) {
     this.database = database;
     this.services = services;
+    this.tiles = {files: new TileFiles(services)};
   }
 
   static async create(): Promise<TestPhone> {

@@ -12,7 +12,14 @@ import {
   listTreeFiles,
   sumByteCounts,
 } from './fileTrees';
+import {
+  measureMapByteCount,
+  packTiles,
+  selectProjectMaps,
+  storeMapRows,
+} from './maps/packMaps';
 import {packArchive} from './packArchive';
+import {scaleProgress} from './scaleProgress';
 import {withStagedDatabase} from './withStagedDatabase';
 
 export async function measureProjectByteCount(
@@ -33,17 +40,24 @@ export async function measureProjectByteCount(
 export async function createProjectArchive(
   context: StorageContext,
   projectId: string,
-  options: TaskOptions = {},
+  {
+    includesTiles = false,
+    ...options
+  }: TaskOptions & {includesTiles?: boolean} = {},
 ): Promise<string> {
   const {database, services} = context;
   const {files} = services;
   const projectDirectory = getProjectDirectory(files, projectId);
+  const maps = await selectProjectMaps(database, projectId, includesTiles);
   const stageContent = async (directory: string, stepOptions: TaskOptions) => {
     const referencedPaths = await withStagedDatabase(
       services,
       directory,
       async archive => {
         await copyProjectRows(archive, getDatabasePath(files), projectId);
+        await archive.write(transaction =>
+          storeMapRows(transaction, database, projectId, maps),
+        );
         return listReferencedPaths(archive, projectId);
       },
     );
@@ -51,19 +65,28 @@ export async function createProjectArchive(
       await listTreeFiles(files, projectDirectory),
       referencedPaths,
     );
+    const targetDirectory = `${directory}/projects/${projectId}`;
     await copyTreeFiles(
       files,
       treeFiles,
       projectDirectory,
-      `${directory}/projects/${projectId}`,
-      stepOptions,
+      targetDirectory,
+      scaleProgress(stepOptions, 0, 0.7),
+    );
+    await packTiles(
+      context,
+      maps,
+      directory,
+      scaleProgress(stepOptions, 0.7, 1),
     );
   };
   const {name} = await projectTable.get(database, projectId);
-  const byteCount = await measureProjectByteCount(context, projectId);
+  const byteCount =
+    (await measureProjectByteCount(context, projectId)) +
+    (await measureMapByteCount(context, maps));
   return packArchive(
     services,
-    {kind: 'project', name, byteCount, stageContent},
+    {kind: 'project', name, logins: [], byteCount, stageContent},
     options,
   );
 }

@@ -15,6 +15,14 @@ export const manifestHeaderSchema = z.object({
 export const manifestSchema = manifestHeaderSchema.extend({
   kind: z.enum(['project', 'backup']),
   createdAt: z.number(),
+  /** What had a password when the backup was made. */
+  logins: z.array(
+    z.object({
+      type: z.enum(['ntrip', 'tileSource']),
+      id: z.string(),
+      name: z.string(),
+    }),
+  ),
   files: z.array(
     z.object({path: z.string(), byteCount: z.number(), sha256: z.string()}),
   ),

@@ -1,3 +1,5 @@
+import {Buffer} from 'buffer';
+
 import {sanitizeFileName} from '@/formats/sanitizeFileName';
 import type {TaskOptions} from '@/models/task';
 import {throwIfCancelled} from '@/models/task';
@@ -8,15 +10,13 @@ import {
   createTemporaryDirectory,
 } from '@/runtime/storagePaths';
 import type {FileService} from '@/services/FileService';
-import {Buffer} from 'buffer';
 
 import {listTreeFiles} from './fileTrees';
 import type {Manifest} from './manifest';
 import {ARCHIVE_EXTENSION, FORMAT_VERSION, MANIFEST_NAME} from './manifest';
 import {scaleProgress} from './scaleProgress';
 
-interface ArchiveRequest {
-  kind: Manifest['kind'];
+interface ArchiveRequest extends Pick<Manifest, 'kind' | 'logins'> {
   name: string;
   /** About how much `stageContent` writes. */
   byteCount: number;
@@ -26,7 +26,7 @@ interface ArchiveRequest {
 async function writeManifest(
   files: FileService,
   directory: string,
-  kind: Manifest['kind'],
+  {kind, logins}: ArchiveRequest,
   {signal, onProgress}: TaskOptions,
 ): Promise<void> {
   const manifest: Manifest = {
@@ -34,6 +34,7 @@ async function writeManifest(
     formatVersion: FORMAT_VERSION,
     kind,
     createdAt: Date.now(),
+    logins,
     files: [],
   };
   const treeFiles = await listTreeFiles(files, directory);
@@ -54,9 +55,10 @@ async function writeManifest(
 /** Stages the content, adds the manifest and zips both. Returns the path of a file that can be shared. */
 export async function packArchive(
   {files, zip}: StorageContext['services'],
-  {kind, name, byteCount, stageContent}: ArchiveRequest,
+  request: ArchiveRequest,
   options: TaskOptions,
 ): Promise<string> {
+  const {name, byteCount, stageContent} = request;
   // The staged copy and the zip exist at the same time.
   if (2 * byteCount > (await files.getFreeByteCount())) {
     throw new UserError('common:errors.storageFull');
@@ -68,7 +70,7 @@ export async function packArchive(
     await writeManifest(
       files,
       stagingDirectory,
-      kind,
+      request,
       scaleProgress(options, 0.4, 0.7),
     );
     const path = `${shareDirectory}/${sanitizeFileName(name)}.${ARCHIVE_EXTENSION}`;

@@ -5,7 +5,11 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import type {TaskOptions} from '@/models/task';
 import {CancellationError} from '@/models/task';
 
-type Task<Result, Variables> = UseMutationResult<Result, Error, Variables> & {
+export type Task<Result, Variables> = UseMutationResult<
+  Result,
+  Error,
+  Variables
+> & {
   /** From 0 to 1. */
   progress: number;
   cancel: () => void;

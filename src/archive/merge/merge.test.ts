@@ -218,7 +218,7 @@ describe('undo', () => {
     const addedId = await crew.addFeature(project, 'P-4');
     await office.merge(await shareFromCrew());
     await office.editFeature(addedId, {note: 'checked'});
-    await office.write(transaction => undoLastMerge(transaction, projectId));
+    await undoLastMerge(office, projectId);
     expect((await office.getFeature(addedId)).note).toBe('checked');
   });
 
@@ -228,7 +228,7 @@ describe('undo', () => {
     await crew.editFeature(poleId, {note: 'rotten'});
     const archivePath = await shareFromCrew();
     await office.merge(archivePath);
-    await office.write(transaction => undoLastMerge(transaction, projectId));
+    await undoLastMerge(office, projectId);
     await office.merge(archivePath);
     expect((await office.getFeature(poleId)).note).toBe('rotten');
   });

@@ -208,9 +208,7 @@ it('returns to the state before a merge when it is undone', () =>
         );
         const expectedContent = await office.readContent(projectId);
         await office.merge(archivePath, () => 'incoming');
-        await office.write(transaction =>
-          undoLastMerge(transaction, projectId),
-        );
+        await undoLastMerge(office, projectId);
         expect(await office.readContent(projectId)).toEqual(expectedContent);
       },
     ),

@@ -1,16 +1,18 @@
+import {ATTRIBUTE_FIELD_PREFIX} from '@/database/fieldCodecs';
 import type {Replica} from '@/database/replication/replicas';
 import {getDeletedAt, isKnown} from '@/database/replication/replicas';
+import type {AttributeField} from '@/models/attributeSchema';
 import type {SharedEntity} from '@/models/sharedEntity';
 import type {TaskOptions} from '@/models/task';
 
 import type {FieldConflict} from './mergeReplicas';
 import {mergeReplicas} from './mergeReplicas';
+import type {ProjectNames} from './readProjectNames';
+import {readProjectNames} from './readProjectNames';
 import type {MergeSources} from './visitMergePages';
 import {visitMergePages} from './visitMergePages';
 
-export const CHANGE_TYPES = ['added', 'changed', 'deleted'] as const;
-
-export type ChangeType = (typeof CHANGE_TYPES)[number];
+type ChangeType = 'added' | 'changed' | 'deleted';
 
 export interface MergeItem {
   tableName: string;
@@ -20,6 +22,9 @@ export interface MergeItem {
 export interface MergeConflict extends MergeItem, FieldConflict {
   /** Identifies the conflict in `MergeChoices`. */
   key: string;
+  /** Set when the field is an attribute. */
+  attributeField: AttributeField | undefined;
+  names: ProjectNames['names'];
 }
 
 export interface MergePreview {
@@ -57,6 +62,7 @@ export async function previewMerge(
     items: {added: [], changed: [], deleted: []},
     conflicts: [],
   };
+  const {names, fieldsByKey} = await readProjectNames(sources);
   await visitMergePages(sources, options, (table, pairs) => {
     for (const pair of pairs) {
       const {replica, conflicts} = mergeReplicas(
@@ -73,6 +79,10 @@ export async function previewMerge(
           ...item,
           ...conflict,
           key: getConflictKey(pair.id, conflict.field),
+          attributeField: fieldsByKey.get(
+            conflict.field.replace(ATTRIBUTE_FIELD_PREFIX, ''),
+          ),
+          names,
         })),
       );
       const changeType =

@@ -12,7 +12,9 @@ import type {ReplicaChange} from '@/database/replication/replicas';
 import {readReplicas, storeReplicas} from '@/database/replication/replicas';
 import type {ReplicatedTable} from '@/database/replication/ReplicatedTable';
 import {REPLICATED_TABLES} from '@/database/replication/replicatedTables';
+import type {StorageContext} from '@/runtime/AppContext';
 
+import {removeRowsAndFiles} from '../removeRowsAndFiles';
 import {breakFolderCycles} from './breakFolderCycles';
 
 /** Removing a row would take along the rows that were put into it after the merge. */
@@ -35,8 +37,7 @@ async function omitReferencedRemovals(
   return changes.filter(change => !referencedIds.has(change.id));
 }
 
-/** Returns everything that the last merge changed to its earlier state, apart from what was edited since. */
-export async function undoLastMerge(
+async function revertRows(
   transaction: Transaction,
   projectId: string,
 ): Promise<void> {
@@ -72,4 +73,14 @@ export async function undoLastMerge(
   await breakFolderCycles(transaction, projectId);
   await clearUndoLog(transaction, projectId);
   await markProjectEdited(transaction, projectId);
+}
+
+/** Returns everything that the last merge changed to its earlier state, apart from what was edited since. */
+export function undoLastMerge(
+  context: StorageContext,
+  projectId: string,
+): Promise<void> {
+  return removeRowsAndFiles(context, projectId, transaction =>
+    revertRows(transaction, projectId),
+  );
 }

@@ -52,13 +52,13 @@ export async function removeSurveyedRows(archive: SqlExecutor): Promise<void> {
 }
 
 /**
- * Turns the archive's project into an unrelated one named `name`, and returns its ID.
+ * Turns the archive's project into an unrelated one named `name`, and returns the function that gives an old ID's new one.
  * Every ID gets the same new random prefix, so references stay consistent without a lookup table.
  */
 export async function assignNewIds(
   archive: SqlExecutor,
   name: string,
-): Promise<string> {
+): Promise<(oldId: string) => string> {
   const prefix = createId().slice(0, ID_PREFIX_LENGTH);
   const references = await listReferences(archive);
   await archive.execute('DELETE FROM fieldVersions');
@@ -84,9 +84,6 @@ export async function assignNewIds(
     );
   }
   await archive.execute('PRAGMA foreign_keys = ON');
-  const [{id}] = await archive.execute<{id: string}>(
-    'UPDATE projects SET name = ? RETURNING id',
-    [name],
-  );
-  return id;
+  await archive.execute('UPDATE projects SET name = ?', [name]);
+  return oldId => prefix + oldId.slice(ID_PREFIX_LENGTH);
 }

@@ -10,12 +10,14 @@ import {
 } from '../features/storeFeatures';
 import {createPlainFieldCodec, FEATURE_FIELD_CODEC} from '../fieldCodecs';
 import {folderTable} from '../folders';
+import {geoidTable} from '../geoids';
 import {layerTable} from '../layers';
 import {photoTable} from '../photos';
 import {projectTable} from '../projects';
 import {schemaTable} from '../schemas';
 import {removeFromSpatialIndex} from '../spatialIndex/updateSpatialIndex';
 import {stakedPointTable} from '../stakedPoints';
+import {rasterSourceTable} from '../tileSources';
 import type {ReplicatedTable} from './ReplicatedTable';
 import {createReplicatedTable, ID_LIST_CLAUSE} from './ReplicatedTable';
 
@@ -73,6 +75,10 @@ export const REPLICATED_TABLES: ReplicatedTable[] = [
   replicatedProjects,
   createReplicatedTable(schemaTable),
   createReplicatedTable(layerTable),
+  createReplicatedTable(rasterSourceTable, ({filePath}) =>
+    filePath ? [filePath] : [],
+  ),
+  createReplicatedTable(geoidTable, geoid => [geoid.filePath]),
   createReplicatedTable(folderTable),
   replicatedFeatures,
   createReplicatedTable(photoTable, ({filePath, annotatedPath}) =>

@@ -7,11 +7,13 @@ import {ScreenLayout} from '@/components/ScreenLayout';
 import {ProjectList} from './components/ProjectList';
 import {ProjectsFooter} from './components/ProjectsFooter';
 import {ProjectsHeader} from './components/ProjectsHeader';
+import {useIncomingDocuments} from './hooks/useIncomingDocuments';
 import {useProjectSummaries} from './hooks/useProjectSummaries';
 
 export function ProjectsScreen() {
   const projectsQuery = useProjectSummaries();
   const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  useIncomingDocuments();
   const hasProjects = (projectsQuery.data?.length ?? 0) > 0;
   return (
     <ScreenLayout
@@ -25,7 +27,9 @@ export function ProjectsScreen() {
           onSearch={setSearchQuery}
         />
       }
-      footer={searchQuery === null && <ProjectsFooter />}>
+      footer={
+        searchQuery === null && <ProjectsFooter hasProjects={hasProjects} />
+      }>
       <QueryView
         query={projectsQuery}
         skeleton={<ListSkeleton itemClassName="h-44 rounded-card" />}>

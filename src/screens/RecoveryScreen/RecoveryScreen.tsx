@@ -1,18 +1,23 @@
-import {ErrorState} from '@/components/ErrorState';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import type {RestartApp} from '@/hooks/useAppStartUp';
-import type {DeviceServices} from '@/services/DeviceServices';
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {useState} from 'react';
 
-interface RecoveryScreenProps {
-  services: DeviceServices;
-  error: unknown;
-  restart: RestartApp;
-}
+import type {RecoveryOptionsProps} from './components/RecoveryOptions';
+import {RecoveryOptions} from './components/RecoveryOptions';
 
-export function RecoveryScreen({error, restart}: RecoveryScreenProps) {
+/** Shown instead of the app when the database cannot be opened, so it has no runtime and no navigation. */
+export function RecoveryScreen(props: RecoveryOptionsProps) {
+  const [queryClient] = useState(
+    () =>
+      new QueryClient({
+        defaultOptions: {
+          queries: {networkMode: 'always'},
+          mutations: {networkMode: 'always'},
+        },
+      }),
+  );
   return (
-    <ScreenLayout isScrollable={false}>
-      <ErrorState error={error} onRetry={restart} />
-    </ScreenLayout>
+    <QueryClientProvider client={queryClient}>
+      <RecoveryOptions {...props} />
+    </QueryClientProvider>
   );
 }

@@ -1,6 +1,74 @@
-import {ScreenLayout} from '@/components/ScreenLayout';
-import type {ScreenProps} from '@/navigation/routes';
+import {useMutation} from '@tanstack/react-query';
+import Eraser from 'lucide-react-native/icons/eraser';
+import {useTranslation} from 'react-i18next';
 
-export function StorageScreen({route}: ScreenProps<'Storage'>) {
-  return <ScreenLayout title={route.name} />;
+import {sumByteCounts} from '@/archive/fileTrees';
+import {QueryView} from '@/components/QueryView';
+import {Row} from '@/components/Row';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {SectionHeader} from '@/components/SectionHeader';
+import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {useRuntime} from '@/hooks/useRuntime';
+
+import {CacheLimitRow} from './components/CacheLimitRow';
+import {StorageBar} from './components/StorageBar';
+import {useStorageUse} from './hooks/useStorageUse';
+
+export function StorageScreen() {
+  const {t} = useTranslation(['archive', 'common']);
+  const {cache} = useRuntime().tiles;
+  const {formatByteCount} = useLocaleFormat();
+  const query = useStorageUse();
+  const clearing = useMutation({
+    mutationFn: () => cache.clear(),
+    onSuccess: () => query.refetch(),
+  });
+  return (
+    <ScreenLayout title={t('storage.title')}>
+      <QueryView query={query}>
+        {({projects, tileByteCount, cacheByteCount, freeByteCount}) => (
+          <>
+            <StorageBar
+              projectByteCount={sumByteCounts(projects)}
+              tileByteCount={tileByteCount}
+              cacheByteCount={cacheByteCount}
+            />
+            <Row
+              label={t('backup.free')}
+              value={formatByteCount(freeByteCount)}
+            />
+            {projects.length > 0 && (
+              <SectionHeader title={t('storage.projects')} />
+            )}
+            {projects.map(({id, name, featureCount, byteCount}) => (
+              <Row
+                key={id}
+                label={name}
+                description={t('common:featureCount', {count: featureCount})}
+                value={formatByteCount(byteCount)}
+              />
+            ))}
+            <SectionHeader title={t('storage.maps')} />
+            <Row
+              label={t('backup.tiles')}
+              value={formatByteCount(tileByteCount)}
+            />
+            <Row
+              label={t('storage.cache')}
+              description={t('storage.cacheHint')}
+              value={formatByteCount(cacheByteCount)}
+            />
+            <CacheLimitRow onTrimmed={query.refetch} />
+            <Row
+              icon={Eraser}
+              label={t('storage.clearCache')}
+              trailing={null}
+              isDisabled={cacheByteCount === 0 || clearing.isPending}
+              onPress={clearing.mutate}
+            />
+          </>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
 }

@@ -1,26 +1,61 @@
+import {useMutation} from '@tanstack/react-query';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {undoLastMerge} from '@/archive/merge/undoLastMerge';
+import {createProjectFromTemplate} from '@/archive/receiveProject';
 import {IconButton} from '@/components/IconButton';
 import {updateProject} from '@/database/projects';
+import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRuntime} from '@/hooks/useRuntime';
+import {useToast} from '@/hooks/useToast';
 import {ActionSheet} from '@/modals/ActionSheet';
-import {NameSheet} from '@/modals/NameSheet';
+import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import type {Project} from '@/models/project';
-import {PROJECT_NAME_MAX_LENGTH} from '@/models/project';
 
+import {useLastMergeTime} from '../hooks/useLastMergeTime';
 import {DeleteProjectSheet} from '../modals/DeleteProjectSheet';
+import {ProjectNameSheet} from '../modals/ProjectNameSheet';
 
-export function ProjectMenu({project}: {project: Project}) {
-  const {t} = useTranslation(['projects', 'common']);
-  const {database} = useRuntime();
-  const [openSheet, setOpenSheet] = useState<
-    'actions' | 'rename' | 'delete' | null
-  >(null);
-  const closeSheet = () => setOpenSheet(null);
+type SheetName = 'actions' | 'rename' | 'template' | 'undoMerge' | 'delete';
+
+interface ProjectMenuProps {
+  project: Project;
+  onShareWithTiles: () => void;
+}
+
+export function ProjectMenu({project, onShareWithTiles}: ProjectMenuProps) {
+  const {t} = useTranslation(['projects', 'archive', 'common']);
+  const runtime = useRuntime();
+  const {formatDateTime} = useLocaleFormat();
+  const {showToast} = useToast();
+  const lastMergeTime = useLastMergeTime(project.id);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const getSheetProps = (name: SheetName) => ({
+    isVisible: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
+  const undoing = useMutation({
+    mutationFn: () => undoLastMerge(runtime, project.id),
+    onSuccess: () => showToast(t('archive:merge.undone')),
+  });
+  const undoActions =
+    lastMergeTime === null
+      ? []
+      : [
+          {
+            label: t('archive:merge.undo'),
+            description: formatDateTime(lastMergeTime),
+            icon: Undo2,
+            onPress: () => setOpenSheet('undoMerge'),
+          },
+        ];
   return (
     <>
       <IconButton
@@ -29,8 +64,7 @@ export function ProjectMenu({project}: {project: Project}) {
         onPress={() => setOpenSheet('actions')}
       />
       <ActionSheet
-        isVisible={openSheet === 'actions'}
-        onClose={closeSheet}
+        {...getSheetProps('actions')}
         title={project.name}
         actions={[
           {
@@ -39,6 +73,18 @@ export function ProjectMenu({project}: {project: Project}) {
             onPress: () => setOpenSheet('rename'),
           },
           {
+            label: t('archive:share.withTiles'),
+            icon: MapIcon,
+            onPress: onShareWithTiles,
+          },
+          {
+            label: t('archive:template.action'),
+            description: t('archive:template.hint'),
+            icon: CopyPlus,
+            onPress: () => setOpenSheet('template'),
+          },
+          ...undoActions,
+          {
             label: t('common:actions.delete'),
             icon: Trash,
             isDestructive: true,
@@ -46,25 +92,29 @@ export function ProjectMenu({project}: {project: Project}) {
           },
         ]}
       />
-      <NameSheet
-        isVisible={openSheet === 'rename'}
-        onClose={closeSheet}
+      <ProjectNameSheet
+        {...getSheetProps('rename')}
         title={t('renameProject')}
-        label={t('name')}
         initialName={project.name}
-        maxLength={PROJECT_NAME_MAX_LENGTH}
-        submitLabel={t('common:actions.save')}
         onSubmit={name =>
-          database.write(transaction =>
+          runtime.database.write(transaction =>
             updateProject(transaction, project.id, {name}),
           )
         }
       />
-      <DeleteProjectSheet
-        isVisible={openSheet === 'delete'}
-        onClose={closeSheet}
-        project={project}
+      <ProjectNameSheet
+        {...getSheetProps('template')}
+        title={t('archive:template.action')}
+        onSubmit={name => createProjectFromTemplate(runtime, project.id, name)}
       />
+      <ConfirmSheet
+        {...getSheetProps('undoMerge')}
+        title={t('archive:merge.undo')}
+        message={t('archive:merge.undoMessage')}
+        confirmLabel={t('common:actions.undo')}
+        onConfirm={undoing.mutate}
+      />
+      <DeleteProjectSheet {...getSheetProps('delete')} project={project} />
     </>
   );
 }

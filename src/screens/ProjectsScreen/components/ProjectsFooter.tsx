@@ -1,18 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {createProject} from '@/database/projects';
+import {useArchivePicker} from '@/hooks/useArchivePicker';
 import {useRuntime} from '@/hooks/useRuntime';
-import {NameSheet} from '@/modals/NameSheet';
-import {PROJECT_NAME_MAX_LENGTH} from '@/models/project';
 
-export function ProjectsFooter() {
-  const {t} = useTranslation(['projects', 'common']);
+import {ProjectNameSheet} from '../modals/ProjectNameSheet';
+import {BackupStatus} from './BackupStatus';
+
+export function ProjectsFooter({hasProjects}: {hasProjects: boolean}) {
+  const {t} = useTranslation('projects');
   const navigation = useNavigation();
   const {database} = useRuntime();
+  const pickArchive = useArchivePicker();
   const [isNaming, setIsNaming] = useState(false);
   const createAndOpenProject = async (name: string) => {
     const project = await database.write(transaction =>
@@ -20,21 +25,36 @@ export function ProjectsFooter() {
     );
     navigation.navigate('Map', {projectId: project.id});
   };
+  const newProjectProps = {
+    icon: Plus,
+    label: t('newProject'),
+    onPress: () => setIsNaming(true),
+  };
+  const openProps = {
+    icon: FolderInput,
+    variant: 'secondary',
+    onPress: pickArchive,
+  } as const;
   return (
     <>
-      <Button
-        icon={Plus}
-        label={t('newProject')}
-        onPress={() => setIsNaming(true)}
-      />
-      <NameSheet
+      {hasProjects ? (
+        <>
+          <BackupStatus />
+          <ButtonRow>
+            <Button {...openProps} className="grow" label={t('open')} />
+            <Button {...newProjectProps} className="grow-[4]" />
+          </ButtonRow>
+        </>
+      ) : (
+        <>
+          <Button {...newProjectProps} />
+          <Button {...openProps} label={t('openLong')} />
+        </>
+      )}
+      <ProjectNameSheet
         isVisible={isNaming}
         onClose={() => setIsNaming(false)}
         title={t('newProject')}
-        label={t('name')}
-        placeholder={t('namePlaceholder')}
-        maxLength={PROJECT_NAME_MAX_LENGTH}
-        submitLabel={t('common:actions.create')}
         onSubmit={createAndOpenProject}
       />
     </>

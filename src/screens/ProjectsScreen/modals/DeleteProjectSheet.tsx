@@ -24,7 +24,10 @@ export function DeleteProjectSheet({
   const {showToast} = useToast();
   const [typedName, setTypedName] = useState('');
   const deletion = useMutation({
-    mutationFn: () => deleteProject(runtime, project.id),
+    async mutationFn() {
+      await deleteProject(runtime, project.id);
+      await runtime.tiles.removeUnusedTiles();
+    },
     onSuccess: () => showToast(t('delete.done', {name: project.name})),
   });
   return (

@@ -1,0 +1,81 @@
+import {readdirSync, writeFileSync} from 'node:fs';
+
+import type {Page} from '@playwright/test';
+
+import {
+  createProject,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openProject,
+  test,
+} from './support/app';
+import {openArchive, openOtherPhone, shareProject} from './support/archive';
+import {
+  addWaypoint,
+  openMoreItem,
+  saveFeature,
+  showFeature,
+} from './support/map';
+
+async function renameFeature(
+  page: Page,
+  name: string,
+  newName: string,
+): Promise<void> {
+  await showFeature(page, name);
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Name').fill(newName);
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Close').click();
+}
+
+test('merges two crews’ work back into the office’s project', async ({
+  page,
+  browser,
+}) => {
+  test.slow();
+  await createProject(page, 'Plot A');
+  await addWaypoint(page, 'Gate');
+  await getButton(page, 'Back').click();
+  const officePath = await shareProject(page, 'Plot A');
+
+  const crewPaths: string[] = [];
+  for (const crewName of ['East', 'West']) {
+    const crew = await openOtherPhone(browser);
+    await openArchive(crew, officePath);
+    await getButton(crew, 'Add to my projects').click();
+    await addWaypoint(crew, `${crewName} peg`);
+    await renameFeature(crew, 'Gate', `${crewName} gate`);
+    await getButton(crew, 'Back').click();
+    crewPaths.push(await shareProject(crew, 'Plot A'));
+    await crew.context().close();
+  }
+
+  await openArchive(page, crewPaths[0]);
+  await getButton(page, 'Merge').click();
+  await expect(getText(page, 'East peg')).toBeVisible();
+  await getButton(page, 'Merge').click();
+  await getButton(page, 'Tools').waitFor();
+  await getButton(page, 'Back').click();
+
+  await openArchive(page, crewPaths[1]);
+  await getButton(page, 'Merge').click();
+  await page.getByRole('radio', {name: 'West gate'}).click();
+  await page.screenshot({path: '/tmp/shots/lead/merge.png'});
+  await getButton(page, 'Merge').click();
+  await getButton(page, 'Tools').waitFor();
+  await showFeature(page, 'West gate');
+  await getButton(page, 'Back').click();
+  await expect(getText(page, /^3 features/)).toBeVisible();
+});
+
+test('names a file that is not a project or backup', async ({page}) => {
+  const path = test.info().outputPath('notes.txt');
+  writeFileSync(path, 'Pole 41 leans.');
+  await openArchive(page, path);
+  await expect(
+    getText(page, '“notes.txt” is not a Backsight project or backup.'),
+  ).toBeVisible();
+});

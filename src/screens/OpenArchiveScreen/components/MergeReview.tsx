@@ -1,0 +1,145 @@
+import {FlashList} from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {MergeChoices} from '@/archive/merge/applyMerge';
+import type {MergeSide} from '@/archive/merge/mergeReplicas';
+import type {
+  MergeConflict,
+  MergeItem,
+  MergePreview,
+} from '@/archive/merge/previewMerge';
+import {undoLastMerge} from '@/archive/merge/undoLastMerge';
+import {mergeArchive} from '@/archive/receiveProject';
+import type {UnpackedArchive} from '@/archive/unpackArchive';
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {Notice} from '@/components/Notice';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {TaskProgress} from '@/components/TaskProgress';
+import {Text} from '@/components/Text';
+import {useRuntime} from '@/hooks/useRuntime';
+import {useTask} from '@/hooks/useTask';
+import {useToast} from '@/hooks/useToast';
+import {describeError} from '@/locales/translateMessage';
+import type {Project} from '@/models/project';
+
+import {useShowProject} from '../hooks/useShowProject';
+import {countGroupItems, listGroupItems, MERGE_GROUPS} from '../mergeGroups';
+import {ConflictCard} from './ConflictCard';
+import {MergeItemRow} from './MergeItemRow';
+import {MergeSummary} from './MergeSummary';
+
+interface MergeReviewProps {
+  archive: UnpackedArchive;
+  project: Project;
+  preview: MergePreview;
+}
+
+export function MergeReview({archive, project, preview}: MergeReviewProps) {
+  const {t} = useTranslation(['archive', 'common']);
+  const runtime = useRuntime();
+  const showProject = useShowProject();
+  const {showUndoToast} = useToast();
+  const firstGroup = MERGE_GROUPS.find(
+    group => countGroupItems(preview, group) > 0,
+  );
+  const [group, setGroup] = useState(firstGroup ?? 'added');
+  const [choices, setChoices] = useState<MergeChoices>({});
+  const merging = useTask(
+    (_: void, options) => mergeArchive(runtime, archive, choices, options),
+    () => {
+      if (firstGroup) {
+        showUndoToast(t('merge.done', {name: project.name}), () =>
+          undoLastMerge(runtime, project.id),
+        );
+      }
+      showProject(project.id);
+    },
+  );
+
+  const chooseSide = (conflicts: MergeConflict[], side: MergeSide) =>
+    setChoices({
+      ...choices,
+      ...Object.fromEntries(conflicts.map(conflict => [conflict.key, side])),
+    });
+  const renderItem = ({item}: {item: MergeItem | MergeConflict}) =>
+    'key' in item ? (
+      <ConflictCard
+        conflict={item}
+        side={choices[item.key]}
+        onChoose={side => chooseSide([item], side)}
+      />
+    ) : (
+      <MergeItemRow item={item} />
+    );
+  const items = listGroupItems(preview, group);
+  const unlistedCount = countGroupItems(preview, group) - items.length;
+  const unresolvedCount =
+    preview.conflicts.length - Object.keys(choices).length;
+  const footer = merging.isPending ? (
+    <TaskProgress
+      label={t('merge.merging')}
+      fraction={merging.progress}
+      onCancel={merging.cancel}
+    />
+  ) : (
+    <>
+      {merging.failure && (
+        <Notice tone="danger" message={describeError(merging.failure)} />
+      )}
+      {unresolvedCount > 0 && (
+        <Text className="font-semibold text-small text-warning">
+          {t('merge.unresolved', {count: unresolvedCount})}
+        </Text>
+      )}
+      <Button
+        label={t(firstGroup ? 'open.merge' : 'common:actions.done')}
+        isDisabled={unresolvedCount > 0}
+        onPress={merging.mutate}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t('merge.title')}
+      subtitle={project.name}
+      isScrollable={false}
+      footer={footer}>
+      {firstGroup ? (
+        <FlashList
+          data={items}
+          extraData={choices}
+          getItemType={() => group}
+          maintainVisibleContentPosition={{disabled: true}}
+          renderItem={renderItem}
+          ListHeaderComponent={
+            <MergeSummary
+              projectId={project.id}
+              preview={preview}
+              group={group}
+              onSelectGroup={setGroup}
+              onChooseAll={side => chooseSide(preview.conflicts, side)}
+            />
+          }
+          ListFooterComponent={
+            unlistedCount > 0 ? (
+              <Text className="p-5 text-secondary">
+                {t('merge.moreItems', {count: unlistedCount})}
+              </Text>
+            ) : null
+          }
+        />
+      ) : (
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title={t('merge.nothingTitle')}
+          message={t('merge.nothingMessage')}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,44 @@
+import dayjs from 'dayjs';
+import Layers from 'lucide-react-native/icons/layers';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {useTranslation} from 'react-i18next';
+
+import {RETENTION_DAY_COUNT} from '@/archive/purgeExpiredDeletions';
+import {Button} from '@/components/Button';
+import {Row} from '@/components/Row';
+import {updateFeatures} from '@/database/features/editFeatures';
+import {layerTable} from '@/database/layers';
+import type {DeletedItem} from '@/database/recentlyDeleted';
+import {useStoredMutation} from '@/hooks/useStoredMutation';
+import {useToast} from '@/hooks/useToast';
+
+export function DeletedItemRow({item}: {item: DeletedItem}) {
+  const {t} = useTranslation(['archive', 'common']);
+  const {showToast} = useToast();
+  const name = item.name || t('common:unnamedFeature');
+  const restoration = useStoredMutation(
+    transaction =>
+      item.type === 'layer'
+        ? layerTable.restore(transaction, item.id)
+        : updateFeatures(transaction, [item.id], {deletedAt: null}),
+    () => showToast(t('deleted.restored', {name})),
+  );
+  const remainingDayCount = Math.max(
+    0,
+    RETENTION_DAY_COUNT - dayjs().diff(item.deletedAt, 'day'),
+  );
+  return (
+    <Row
+      icon={item.type === 'layer' ? Layers : MapPin}
+      label={name}
+      description={`${item.layerName ?? t('merge.types.layer')} · ${t('deleted.daysLeft', {count: remainingDayCount})}`}
+      accessory={
+        <Button
+          variant="text"
+          label={t('deleted.restore')}
+          onPress={restoration.mutate}
+        />
+      }
+    />
+  );
+}
