@@ -1,0 +1,62 @@
+import {strToU8} from 'fflate';
+
+import {createProject} from '@/database/projects';
+import type {ImportAnswers} from '@/formats/import/importFiles';
+import {importFiles} from '@/formats/import/importFiles';
+import {initializeTranslations} from '@/locales/translations';
+
+import type {TemporaryStorage} from '../node/openTemporaryStorage';
+import type {ReadLayer} from '../node/readImportedLayers';
+import {readImportedLayers} from '../node/readImportedLayers';
+import {createTestStorage} from './createTestStorage';
+
+/** File contents by name. */
+export type TestFiles = Record<string, string | Uint8Array>;
+
+export interface ImportSetUp {
+  context: TemporaryStorage;
+  projectId: string;
+  paths: string[];
+}
+
+/** An empty project, and the files in the cache directory as if they had been picked. */
+export async function prepareImport(
+  testFiles: TestFiles,
+): Promise<ImportSetUp> {
+  await initializeTranslations(['en']);
+  const context = await createTestStorage();
+  const {files} = context.services;
+  const project = await context.database.write(transaction =>
+    createProject(transaction, 'Test'),
+  );
+  const paths: string[] = [];
+  for (const [name, content] of Object.entries(testFiles)) {
+    const path = `${files.cacheDirectory}/${name}`;
+    await files.writeFile(
+      path,
+      typeof content === 'string' ? strToU8(content) : content,
+    );
+    paths.push(path);
+  }
+  return {context, projectId: project.id, paths};
+}
+
+/** Imports the files into an empty project, and reads back what the database holds. */
+export async function importTestFiles(
+  testFiles: TestFiles,
+  answers?: ImportAnswers,
+) {
+  const {context, projectId, paths} = await prepareImport(testFiles);
+  const summary = await importFiles(context, projectId, paths, answers);
+  const layers: ReadLayer[] = await readImportedLayers(
+    context.database,
+    projectId,
+  );
+  return {
+    context,
+    projectId,
+    summary,
+    layers,
+    features: layers.flatMap(layer => layer.features),
+  };
+}

@@ -1,0 +1,148 @@
+import {estimateCoordinate, isCoordinateText} from './cellText';
+import {DELIMITERS} from './CsvLayout';
+import {isBlankRow, parseRows} from './CsvRowReader';
+import {isGeometryText} from './geometryText';
+import {listNamedPairs, proposeColumns} from './proposeColumns';
+
+const SAMPLE_ROW_COUNT = 100;
+const MAX_TITLE_CELL_RATIO = 10;
+
+export interface CsvTable {
+  delimiter: string;
+  headerIndex: number | null;
+  firstDataIndex: number;
+  /** One for each column; empty where it has none. */
+  headings: string[];
+  dataRows: string[][];
+}
+
+function isPositionRow(row: string[]): boolean {
+  let coordinateCount = 0;
+  return row.some(
+    cell =>
+      isGeometryText(cell) ||
+      (isCoordinateText(cell) && ++coordinateCount === 2),
+  );
+}
+
+function readSampleRows(
+  text: string,
+  delimiter: string,
+  isComplete: boolean,
+): string[][] {
+  return parseRows(text, delimiter, isComplete).rows.slice(0, SAMPLE_ROW_COUNT);
+}
+
+/** Takes the first delimiter that finds positions in most of the rows in which any does. */
+function detectDelimiter(text: string, isComplete: boolean): string {
+  // Excel's hint.
+  const declared = /^"?sep=(.)"?\n/i.exec(text)?.[1];
+  if (declared) {
+    return declared;
+  }
+  const counts = DELIMITERS.map(delimiter => {
+    const rows = readSampleRows(text, delimiter, isComplete);
+    const splitRows = rows.filter(row => row.length > 1);
+    return {
+      delimiter,
+      positionCount: splitRows.filter(isPositionRow).length,
+      splitCount: splitRows.length,
+    };
+  }).filter(
+    ({delimiter}) =>
+      delimiter !== ' ' ||
+      !text.split('\n', SAMPLE_ROW_COUNT).some(isGeometryText),
+  );
+  const bestCount = Math.max(...counts.map(count => count.positionCount));
+  const best = counts.find(({positionCount, splitCount}) =>
+    bestCount > 0 ? positionCount * 2 > bestCount : splitCount > 1,
+  );
+  return best?.delimiter ?? ',';
+}
+
+/** Skips title rows that happen to hold two numbers, such as `Job,12,2024`. */
+function findFirstDataIndex(rows: string[][]): number {
+  const positionRows = rows.filter(isPositionRow);
+  const {x, y, geometry} = proposeColumns([], positionRows, false).columns;
+  const isTypicalCell = (row: string[], index: number) => {
+    const value = estimateCoordinate(row[index]);
+    const typical =
+      estimateCoordinate(
+        positionRows[Math.floor(positionRows.length / 2)][index],
+      ) ?? 0;
+    return (
+      value !== null &&
+      (Math.abs(typical) <= 360 ||
+        Math.abs(value) * MAX_TITLE_CELL_RATIO > Math.abs(typical))
+    );
+  };
+  return rows.findIndex(row =>
+    x === null || y === null
+      ? geometry !== null && isGeometryText(row[geometry] ?? '')
+      : isTypicalCell(row, x) && isTypicalCell(row, y),
+  );
+}
+
+function countCells(row: string[]): number {
+  return row.filter(cell => cell !== '').length;
+}
+
+/** Returns the last row above the data that has no numbers and about as many cells as the data. */
+function findUnnamedHeaderIndex(
+  rows: string[][],
+  firstDataIndex: number,
+): number {
+  const minCellCount = Math.min(
+    countCells(rows[firstDataIndex]),
+    Math.max(2, countCells(rows[firstDataIndex]) - 1),
+  );
+  return rows
+    .slice(0, firstDataIndex)
+    .map(row => countCells(row) >= minCellCount && !row.some(isCoordinateText))
+    .lastIndexOf(true);
+}
+
+/** Finds the table in the first part of a file: its delimiter, its header if any, and where its data starts. */
+export function detectTable(
+  text: string,
+  isComplete: boolean,
+  chosenDelimiter?: string,
+): CsvTable {
+  const delimiter = chosenDelimiter ?? detectDelimiter(text, isComplete);
+  const rows = readSampleRows(text, delimiter, isComplete);
+  let firstDataIndex = findFirstDataIndex(rows);
+  const rowsAbove = firstDataIndex < 0 ? rows : rows.slice(0, firstDataIndex);
+  let headerIndex = rowsAbove.findIndex(row => listNamedPairs(row).length > 0);
+  if (headerIndex < 0) {
+    headerIndex =
+      firstDataIndex < 0
+        ? rows.findIndex(row => !isBlankRow(row))
+        : findUnnamedHeaderIndex(rows, firstDataIndex);
+  }
+  if (headerIndex >= 0 || firstDataIndex < 0) {
+    firstDataIndex = headerIndex + 1;
+  }
+  const dataRows = rows.slice(firstDataIndex).filter(row => !isBlankRow(row));
+  const lengths = dataRows.map(row => row.length);
+  // With spaces as the delimiter, the last column takes the rest of the line.
+  const columnCount =
+    delimiter === ' ' ? countSpacedColumns(dataRows) : Math.max(0, ...lengths);
+  return {
+    delimiter,
+    headerIndex: headerIndex < 0 ? null : headerIndex,
+    firstDataIndex,
+    headings: rows[headerIndex] ?? new Array(columnCount).fill(''),
+    dataRows,
+  };
+}
+
+/** The columns up to the last numeric one of the shortest row, and one for a description. */
+function countSpacedColumns(rows: string[][]): number {
+  const lengths = rows.filter(isPositionRow).map(row => {
+    const textIndex = row.findIndex(
+      (cell, index) => index > 1 && !isCoordinateText(cell),
+    );
+    return textIndex < 0 ? row.length : textIndex + 1;
+  });
+  return Math.max(0, ...lengths);
+}

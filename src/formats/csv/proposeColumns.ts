@@ -1,0 +1,124 @@
+import type {HeadingKind} from '../import/columnNames';
+import {findHeading} from '../import/columnNames';
+import {estimateCoordinate, isCoordinateText} from './cellText';
+import type {ColumnMapping} from './CsvLayout';
+import {isGeometryText} from './geometryText';
+
+// Grid coordinates are above this; point numbers and heights are rarely.
+const GRID_MAGNITUDE = 10_000;
+
+export interface ColumnProposal {
+  columns: ColumnMapping;
+  /** What the headings say. Neither X nor Y says which is the northing, since countries differ. */
+  naming: 'geographic' | 'grid' | 'unknown';
+}
+
+type NamedPair = {x: number; y: number; naming: ColumnProposal['naming']};
+
+const PAIR_HEADINGS: [HeadingKind, HeadingKind, ColumnProposal['naming']][] = [
+  ['longitude', 'latitude', 'geographic'],
+  ['easting', 'northing', 'grid'],
+  ['x', 'y', 'unknown'],
+];
+
+export function listNamedPairs(headings: string[]): NamedPair[] {
+  return PAIR_HEADINGS.flatMap(([xKind, yKind, naming]) => {
+    const x = findHeading(headings, xKind);
+    const y = findHeading(headings, yKind);
+    return x === null || y === null ? [] : {x, y, naming};
+  });
+}
+
+function holdsMostly(
+  rows: string[][],
+  index: number,
+  isMatch: (cell: string) => boolean,
+): boolean {
+  const cells = rows.map(row => row[index] ?? '').filter(cell => cell !== '');
+  return cells.filter(isMatch).length * 2 > cells.length;
+}
+
+function listColumnIndexes(rows: string[][]): number[] {
+  const columnCount = Math.max(0, ...rows.map(row => row.length));
+  return Array.from({length: columnCount}, (_, index) => index);
+}
+
+/** Finds the adjacent columns that look most like coordinates, as in PNEZD, PENZD and XYZ files. */
+function findUnnamedPair(rows: string[][]): NamedPair | undefined {
+  const scoreColumn = (index: number) => {
+    if (!holdsMostly(rows, index, isCoordinateText)) {
+      return -Infinity;
+    }
+    const hasFraction = rows.some(
+      row => !Number.isInteger(estimateCoordinate(row[index]) ?? 0),
+    );
+    const isLarge = holdsMostly(
+      rows,
+      index,
+      cell => Math.abs(estimateCoordinate(cell) ?? 0) > GRID_MAGNITUDE,
+    );
+    return (hasFraction ? 2 : 0) + (isLarge ? 3 : 0);
+  };
+  const scores = listColumnIndexes(rows).map(scoreColumn);
+  const pairScores = scores
+    .slice(1)
+    .map((score, index) => Math.min(score, scores[index]));
+  const bestScore = Math.max(...pairScores);
+  const x = pairScores.indexOf(bestScore);
+  return bestScore >= 0 ? {x, y: x + 1, naming: 'unknown'} : undefined;
+}
+
+/** A file with both kinds of coordinates gives its longitude and latitude, unless `prefersGrid`. */
+export function proposeColumns(
+  headings: string[],
+  rows: string[][],
+  prefersGrid: boolean,
+): ColumnProposal {
+  const indexes = listColumnIndexes(rows);
+  const namedPairs = listNamedPairs(headings).filter(
+    ({x, y}) =>
+      holdsMostly(rows, x, isCoordinateText) &&
+      holdsMostly(rows, y, isCoordinateText),
+  );
+  const namedPair =
+    namedPairs.find(({naming}) => !prefersGrid || naming !== 'geographic') ??
+    namedPairs[0];
+  const geometryIndexes = indexes.filter(index =>
+    holdsMostly(rows, index, isGeometryText),
+  );
+  // WKT holds more than a pair of coordinates does; an MGRS reference holds less.
+  const geometry = geometryIndexes.find(
+    index => !namedPair || rows.some(row => row[index]?.includes('(')),
+  );
+  const pair =
+    geometry === undefined ? (namedPair ?? findUnnamedPair(rows)) : undefined;
+
+  let z = pair ? findHeading(headings, 'height') : null;
+  if (
+    pair &&
+    !namedPair &&
+    z === null &&
+    holdsMostly(rows, pair.y + 1, isCoordinateText)
+  ) {
+    z = pair.y + 1;
+  }
+  const firstPositionIndex =
+    geometry ?? Math.min(pair?.x ?? 0, pair?.y ?? 0, z ?? Infinity);
+  const leadingIndex = indexes.find(
+    index => index < firstPositionIndex && rows.some(row => row[index]),
+  );
+  return {
+    columns: {
+      name:
+        findHeading(headings, 'name') ??
+        findHeading(headings, 'pointId') ??
+        leadingIndex ??
+        null,
+      x: pair?.x ?? null,
+      y: pair?.y ?? null,
+      z,
+      geometry: geometry ?? null,
+    },
+    naming: pair?.naming ?? 'unknown',
+  };
+}

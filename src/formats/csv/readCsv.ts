@@ -1,0 +1,247 @@
+import type {Geometry} from '@/models/geometry';
+import {createTimeSlicer} from '@/models/task';
+import type {FileService} from '@/services/FileService';
+
+import type {
+  ReaderOptions,
+  SourceContext,
+  SourceFeature,
+  SourceReader,
+} from '../import/ImportSource';
+import type {InputFile} from '../import/InputFiles';
+import {getFileTitle} from '../import/InputFiles';
+import {checkRecordSize} from '../import/limits';
+import type {ReportProblem} from '../import/ProblemLog';
+import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {LATIN_1, UTF_8} from '../text/encodings';
+import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
+import {parseCellNumber} from './cellText';
+import {CsvAttributes, readCellText} from './CsvAttributes';
+import type {CsvLayout} from './CsvLayout';
+import {hasPositionColumns} from './CsvLayout';
+import {CsvRowReader, isBlankRow, normalizeLineBreaks} from './CsvRowReader';
+import {describeCsv, readCoordinatePair} from './describeCsv';
+import type {CsvTable} from './detectTable';
+import {detectTable} from './detectTable';
+import {parseGeometryText} from './geometryText';
+import {parseHeightHeading} from './parseHeightHeading';
+
+const MIN_SAMPLE_LINE_COUNT = 10;
+const SAMPLE_CHUNK_COUNT = 4;
+
+async function readTable(
+  chunks: TextChunkReader,
+  delimiter?: string,
+): Promise<CsvTable> {
+  let text = '';
+  // One row of WKT can be longer than a chunk.
+  while (
+    !chunks.isAtEnd &&
+    text.split('\n', MIN_SAMPLE_LINE_COUNT).length < MIN_SAMPLE_LINE_COUNT
+  ) {
+    text += (await chunks.readChunk()).replace(/\r(?!\n|$)/g, '\n');
+    checkRecordSize(text.length);
+  }
+  return detectTable(normalizeLineBreaks(text), chunks.isAtEnd, delimiter);
+}
+
+/** Tells a point list from the read-me beside it in an archive. */
+export async function hasPositionTable(
+  files: FileService,
+  file: InputFile,
+): Promise<boolean> {
+  const encoding = (await readFileHead(files, file)).unicodeEncoding ?? LATIN_1;
+  const table = await readTable(new TextChunkReader(files, file, encoding));
+  const {columns} = describeCsv(table, {}).layout;
+  return (
+    hasPositionColumns(columns) &&
+    (table.delimiter !== ' ' || isMostlyPositions(table))
+  );
+}
+
+function isMostlyPositions(table: CsvTable): boolean {
+  const {layout} = describeCsv(table, {});
+  const {x, y} = layout.columns;
+  const positionRows = table.dataRows.filter(
+    row =>
+      x !== null &&
+      y !== null &&
+      readCoordinatePair(row, x, y, layout.numberFormat),
+  );
+  return (
+    positionRows.length >= 2 && positionRows.length * 2 > table.dataRows.length
+  );
+}
+
+/** Returns null for a row with more cells than columns, whose values may have shifted. */
+function fitRowToColumns(
+  row: string[],
+  {headings, delimiter}: CsvLayout,
+): string[] | null {
+  if (row.length <= headings.length || isBlankRow(row.slice(headings.length))) {
+    return row;
+  }
+  const lastIndex = headings.length - 1;
+  return delimiter === ' '
+    ? [...row.slice(0, lastIndex), row.slice(lastIndex).join(' ')]
+    : null;
+}
+
+function readPoint(
+  row: string[],
+  number: number,
+  layout: CsvLayout,
+  reportProblem: ReportProblem,
+): Geometry | null {
+  const {x, y, z} = layout.columns;
+  const coordinates =
+    x === null || y === null
+      ? null
+      : readCoordinatePair(row, x, y, layout.numberFormat);
+  if (coordinates && z !== null && row[z]) {
+    const height = parseCellNumber(row[z], layout.numberFormat);
+    if (height === null) {
+      reportProblem('unreadableHeight', number);
+    } else {
+      coordinates.push(height);
+    }
+  }
+  return coordinates && {type: 'Point', coordinates};
+}
+
+/** A column's type depends on all its cells: one `0012` at the end makes the numbers before it text. */
+async function inspectRows(
+  rowReader: CsvRowReader,
+  layout: CsvLayout,
+  attributes: CsvAttributes,
+  {isSample, signal}: ReaderOptions,
+): Promise<void> {
+  const slicer = createTimeSlicer(signal);
+  const maxChunkCount = isSample ? SAMPLE_CHUNK_COUNT : Infinity;
+  for (
+    let count = 0;
+    count < maxChunkCount && !rowReader.chunks.isAtEnd;
+    count++
+  ) {
+    const skippedCount = Math.max(
+      0,
+      layout.firstDataIndex - rowReader.rowIndex,
+    );
+    for (const cells of (await rowReader.readRows()).slice(skippedCount)) {
+      const row = fitRowToColumns(cells, layout);
+      if (row && holdsPosition(row, layout)) {
+        attributes.inspectRow(row);
+      }
+    }
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
+    }
+  }
+}
+
+// A row of units or totals is not imported, so it must not turn a column of numbers into text.
+function holdsPosition(
+  row: string[],
+  {columns: {x, y, geometry}, numberFormat}: CsvLayout,
+): boolean {
+  return (
+    geometry !== null ||
+    (x !== null &&
+      y !== null &&
+      readCoordinatePair(row, x, y, numberFormat) !== null)
+  );
+}
+
+export async function openCsvReader(
+  {storage, file}: SourceContext,
+  options: ReaderOptions,
+): Promise<SourceReader> {
+  const {files} = storage.services;
+  const {choices, reportProblem} = options;
+  const encoding =
+    choices.encoding ??
+    (await readFileHead(files, file)).unicodeEncoding ??
+    UTF_8;
+  const openChunks = () => new TextChunkReader(files, file, encoding);
+  const {layout, system, isSystemFixed} = describeCsv(
+    await readTable(openChunks(), choices.delimiter),
+    choices,
+  );
+  const {columns} = layout;
+  const attributes = new CsvAttributes(layout);
+  await inspectRows(
+    new CsvRowReader(openChunks(), layout.delimiter),
+    layout,
+    attributes,
+    options,
+  );
+  const rowReader = new CsvRowReader(openChunks(), layout.delimiter);
+
+  function readRow(
+    cells: string[],
+    number: number,
+    features: SourceFeature[],
+  ): void {
+    const row = fitRowToColumns(cells, layout);
+    if (!row) {
+      reportProblem('extraCells', number);
+      return;
+    }
+    const addFeature = (geometry: Geometry | null) => {
+      const name = columns.name === null ? '' : readCellText(row[columns.name]);
+      features.push({
+        layerIndex: 0,
+        number,
+        geometry,
+        name,
+        values: attributes.readValues(row),
+      });
+    };
+    if (columns.geometry !== null) {
+      const cell = row[columns.geometry] ?? '';
+      skipDamagedGeometry(reportProblem, number, () =>
+        addFeature(parseGeometryText(cell)),
+      );
+      return;
+    }
+    const point = readPoint(row, number, layout, reportProblem);
+    if (point) {
+      addFeature(point);
+    } else {
+      reportProblem('badRow', number);
+    }
+  }
+
+  const heightHeading =
+    columns.z === null ? '' : (layout.headings[columns.z] ?? '');
+  return {
+    layers: [
+      {name: getFileTitle(file), fieldList: attributes.createFieldList()},
+    ],
+    system,
+    isSystemFixed,
+    encoding,
+    csvLayout: layout,
+    ...parseHeightHeading(heightHeading),
+    async readBatch() {
+      const features: SourceFeature[] = [];
+      const firstIndex = rowReader.rowIndex;
+      (await rowReader.readRows()).forEach((row, offset) => {
+        const index = firstIndex + offset;
+        if (isBlankRow(row) || index === layout.headerIndex) {
+          return;
+        }
+        if (index < layout.firstDataIndex) {
+          reportProblem('titleRow', index + 1);
+        } else {
+          readRow(row, index + 1, features);
+        }
+      });
+      return {
+        features,
+        fraction: rowReader.chunks.fraction,
+        isLast: rowReader.chunks.isAtEnd,
+      };
+    },
+  };
+}

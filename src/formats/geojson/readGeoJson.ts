@@ -1,0 +1,176 @@
+import {findSystemByCode} from '@/geodesy/catalogue';
+import {WGS84} from '@/geodesy/systemProperties';
+import type {AttributeValue} from '@/models/attributeSchema';
+import type {CoordinateSystem} from '@/models/coordinateSystem';
+import type {Geometry} from '@/models/geometry';
+import {colorSchema} from '@/models/layerStyle';
+import {UserError} from '@/models/UserError';
+import type {FileService} from '@/services/FileService';
+
+import type {FieldValues} from '../import/FieldList';
+import {FieldList} from '../import/FieldList';
+import type {
+  ReaderOptions,
+  SourceContext,
+  SourceFeature,
+  SourceReader,
+} from '../import/ImportSource';
+import type {InputFile} from '../import/InputFiles';
+import {getFileTitle} from '../import/InputFiles';
+import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {decodeText, UTF_8} from '../text/encodings';
+import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
+import {FeatureSplitter} from './FeatureSplitter';
+
+const TAIL_BYTE_COUNT = 2048;
+const MAX_COLLECTION_DEPTH = 16;
+const CRS_MEMBER =
+  /"crs"\s*:\s*\{[^{}]*\{[^{}]*"(?:name|code|href)"\s*:\s*"?([^",}]+)/;
+/** How deeply each type nests arrays around its positions. */
+const NESTING_DEPTHS = new Map<unknown, number>([
+  ['Point', 0],
+  ['MultiPoint', 1],
+  ['LineString', 1],
+  ['MultiLineString', 2],
+  ['Polygon', 2],
+  ['MultiPolygon', 3],
+]);
+
+type JsonObject = Record<string, unknown>;
+
+function isObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function isCoordinates(value: unknown, depth: number): boolean {
+  if (!Array.isArray(value)) {
+    return false;
+  }
+  return depth === 0
+    ? typeof value[0] === 'number' &&
+        typeof value[1] === 'number' &&
+        typeof (value[2] ?? 0) === 'number'
+    : value.every(member => isCoordinates(member, depth - 1));
+}
+
+// Checked by hand: zod takes longer per position than the rest of the import.
+function isGeometry(value: unknown, collectionDepth = 0): value is Geometry {
+  if (!isObject(value)) {
+    return false;
+  }
+  const {type, coordinates, geometries} = value;
+  if (type === 'GeometryCollection') {
+    return (
+      collectionDepth < MAX_COLLECTION_DEPTH &&
+      Array.isArray(geometries) &&
+      geometries.every(member => isGeometry(member, collectionDepth + 1))
+    );
+  }
+  const depth = NESTING_DEPTHS.get(type);
+  const isEmpty = Array.isArray(coordinates) && coordinates.length === 0;
+  return depth !== undefined && (isEmpty || isCoordinates(coordinates, depth));
+}
+
+/** An array or object is kept as its JSON text. */
+function toAttributeValue(value: unknown): AttributeValue | undefined {
+  if (value === null || value === undefined) {
+    return undefined;
+  }
+  return typeof value === 'object'
+    ? JSON.stringify(value)
+    : (value as AttributeValue);
+}
+
+/** The 2008 format's `crs` member, which GDAL writes before the features and GeoServer after them. */
+async function readDeclaredSystem(
+  files: FileService,
+  file: InputFile,
+  headText: string,
+  encoding: string,
+): Promise<CoordinateSystem | null> {
+  const tail = await files.readRange(
+    file.path,
+    Math.max(0, file.byteCount - TAIL_BYTE_COUNT),
+    TAIL_BYTE_COUNT,
+  );
+  const name = (CRS_MEMBER.exec(headText) ??
+    CRS_MEMBER.exec(decodeText(tail, encoding)))?.[1];
+  if (name === undefined || /CRS:?84/.test(name)) {
+    return WGS84;
+  }
+  return findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`);
+}
+
+export async function openGeoJsonReader(
+  {storage, file}: SourceContext,
+  {choices, reportProblem}: ReaderOptions,
+): Promise<SourceReader> {
+  const {files} = storage.services;
+  const head = await readFileHead(files, file);
+  const encoding = choices.encoding ?? head.unicodeEncoding ?? UTF_8;
+  const chunks = new TextChunkReader(files, file, encoding);
+  const splitter = new FeatureSplitter();
+  const fieldList = new FieldList();
+  let featureCount = 0;
+
+  function readFeature(item: JsonObject, number: number): SourceFeature {
+    const geometry = item.type === 'Feature' ? (item.geometry ?? null) : item;
+    if (geometry !== null && !isGeometry(geometry)) {
+      throw new RangeError(`Feature ${number} has an invalid geometry`);
+    }
+    const properties = isObject(item.properties) ? item.properties : {};
+    const values: FieldValues = [];
+    if (item.id !== undefined && item.id !== properties.id) {
+      fieldList.setValue(
+        values,
+        'id' in properties ? 'feature_id' : 'id',
+        toAttributeValue(item.id),
+      );
+    }
+    for (const name of Object.keys(properties)) {
+      fieldList.setValue(values, name, toAttributeValue(properties[name]));
+    }
+    // The simplestyle convention.
+    const color = properties['marker-color'] ?? properties.stroke;
+    return {
+      layerIndex: 0,
+      number,
+      geometry,
+      values,
+      color:
+        color === undefined ? undefined : colorSchema.safeParse(color).data,
+    };
+  }
+
+  return {
+    layers: [{name: getFileTitle(file), fieldList}],
+    system: await readDeclaredSystem(files, file, head.text, encoding),
+    encoding,
+    async readBatch() {
+      const features: SourceFeature[] = [];
+      for (const item of splitter.write(await chunks.readChunk())) {
+        if (
+          !isObject(item) ||
+          (item.type !== 'Feature' &&
+            !(
+              'features' in item ||
+              'coordinates' in item ||
+              'geometries' in item
+            ))
+        ) {
+          throw new UserError('importing:errors.notGeoJson');
+        }
+        if (!Array.isArray(item.features)) {
+          const number = ++featureCount;
+          skipDamagedGeometry(reportProblem, number, () =>
+            features.push(readFeature(item, number)),
+          );
+        }
+      }
+      if (chunks.isAtEnd) {
+        splitter.close();
+      }
+      return {features, fraction: chunks.fraction, isLast: chunks.isAtEnd};
+    },
+  };
+}

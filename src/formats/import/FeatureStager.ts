@@ -1,0 +1,126 @@
+import type {Transaction} from '@/database/AppDatabase';
+import {insertStoredFeatures} from '@/database/features/storeFeatures';
+import {createLayer} from '@/database/layers';
+import type {Feature} from '@/models/feature';
+
+import {cleanGeometry} from './cleanGeometry';
+import type {ConvertGeometry} from './createGeometryConverter';
+import {createGeometryConverter} from './createGeometryConverter';
+import type {SourceFeature, SourceReader} from './ImportSource';
+import type {SourcePreview} from './previewSource';
+import type {ReportProblem} from './ProblemLog';
+import type {StagedFolders} from './StagedFolders';
+import {StagedLayer} from './StagedLayer';
+
+export interface PendingPhoto {
+  featureId: string;
+  sourcePath: string;
+}
+
+/** Everything that one import has added so far, and has to publish or discard together. */
+export interface Staging {
+  projectId: string;
+  layers: StagedLayer[];
+  folders: StagedFolders;
+  photos: PendingPhoto[];
+}
+
+/** Stores the features of one source in staged layers. */
+export class FeatureStager {
+  private readonly layersByIndex = new Map<number, StagedLayer>();
+  private readonly convertGeometry: ConvertGeometry;
+
+  constructor(
+    private readonly staging: Staging,
+    private readonly preview: SourcePreview,
+    private readonly reader: SourceReader,
+    private readonly reportProblem: ReportProblem,
+  ) {
+    if (!preview.system) {
+      throw new Error(
+        `The preview of ${preview.source.name} has no coordinate system`,
+      );
+    }
+    this.convertGeometry = createGeometryConverter(
+      preview.system,
+      preview.heightUnit,
+    );
+  }
+
+  async addLayer(
+    transaction: Transaction,
+    layerIndex: number,
+  ): Promise<StagedLayer> {
+    const {staging, preview} = this;
+    const sourceLayer = this.reader.layers[layerIndex];
+    const layer = await createLayer(transaction, staging.projectId, {
+      name: sourceLayer.name,
+      kind: 'mixed',
+      sourceSystem: preview.system,
+      heightReference: preview.hasHeights
+        ? preview.heightReference
+        : 'seaLevel',
+      sourceHeightUnit: preview.heightUnit,
+      isStaged: true,
+    });
+    const stagedLayer = new StagedLayer(
+      layer,
+      sourceLayer,
+      staging.folders,
+      reference => this.findPhoto(reference) !== undefined,
+    );
+    this.layersByIndex.set(layerIndex, stagedLayer);
+    staging.layers.push(stagedLayer);
+    return stagedLayer;
+  }
+
+  async addFeatures(
+    transaction: Transaction,
+    sourceFeatures: SourceFeature[],
+    yieldIfDue: () => Promise<void> | undefined,
+  ): Promise<void> {
+    const features: Feature[] = [];
+    for (const source of sourceFeatures) {
+      const geometry = source.geometry && cleanGeometry(source.geometry);
+      source.geometry = geometry && this.convertGeometry(geometry);
+      if (geometry && !source.geometry) {
+        this.reportProblem('outOfRange', source.number);
+        continue;
+      }
+      const layer =
+        this.layersByIndex.get(source.layerIndex) ??
+        (await this.addLayer(transaction, source.layerIndex));
+      const feature = layer.createFeature(source);
+      features.push(feature);
+      if (source.photoReferences?.length) {
+        this.addPhotos(feature.id, source.photoReferences);
+      }
+    }
+    await yieldIfDue();
+    await this.staging.folders.save(transaction);
+    if (features.length > 0) {
+      await insertStoredFeatures(transaction, features);
+    }
+  }
+
+  private findPhoto(reference: string): string | undefined {
+    const {siblings, file} = this.preview.source;
+    const photo = siblings.resolvePhoto(file, reference);
+    return photo && photo.byteCount > 0 ? photo.path : undefined;
+  }
+
+  private addPhotos(featureId: string, references: string[]): void {
+    const paths = new Set<string>();
+    for (const reference of references) {
+      const path = this.findPhoto(reference);
+      if (path) {
+        paths.add(path);
+      } else {
+        this.reportProblem('missingPhoto', reference);
+      }
+    }
+    paths.forEach(sourcePath =>
+      this.staging.photos.push({featureId, sourcePath}),
+    );
+  }
+}

@@ -1,0 +1,70 @@
+const QUALIFIERS = new Set([
+  'm',
+  'ft',
+  'usft',
+  'ftus',
+  'feet',
+  'deg',
+  'degrees',
+  'dd',
+  'dms',
+  'decimal',
+  'wgs',
+  'wgs84',
+  '84',
+  'utm',
+  'gps',
+  'coord',
+  'coordinate',
+  'grid',
+  'local',
+]);
+
+/** Headings by meaning, in the spelling that `normalizeHeading` gives and in order of preference. */
+const HEADINGS = {
+  name: 'name nom nombre nome naam navn namn nimi nazev nazov nazwa nev nume isim название имя назва име ονομα 名称 名前 이름 title label',
+  pointId:
+    'point pointname pointid pointnumber pointno ptid ptno pt p id punktnummer punktnr punkt punto ponto nokta bod nr no number numer numero cislo station номер 点名 点号',
+  longitude:
+    'longitude lon long lng longitud longitudine lange langengrad lengtegraad dlugosc boylam долгота довгота 经度 経度 경도',
+  latitude:
+    'latitude lat latitud latitudine breite breitengrad breedtegraad szerokosc enlem широта 纬度 緯度 위도',
+  easting:
+    'easting westing eastings east e rechtswert rechts rw ostwert ost este est oost ita 东坐标',
+  northing:
+    'northing southing northings north n hochwert hoch hw nordwert nord norte noord pohjoinen 北坐标',
+  x: 'x pointx xcoord xkoord coordx xcoordinate coordenadax',
+  y: 'y pointy ycoord ykoord coordy ycoordinate coordenaday',
+  height:
+    'heightsealevel heightunknowndatum heightellipsoidal elevation elev ele z pointz altitude alt orthometricheight height h hohe hoehe hoogte hojd hoyde korkeus cota quota altitud altura elevacion kot vyska wysokosc level rl высота отметка 高程 標高 ellipsoidalheight ellipsoidheight',
+  code: 'code kod codigo description desc',
+};
+
+export type HeadingKind = keyof typeof HEADINGS;
+
+/** Drops case, accents, punctuation and units: `Höhe [m]` becomes `hohe`. */
+function normalizeHeading(heading: string): string {
+  return heading
+    .replace(/\(.*\)|\[.*\]/g, '')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replaceAll('ł', 'l')
+    .replaceAll('ø', 'o')
+    .split(/[^a-z0-9\u00c0-\uffff]+/)
+    .filter(word => !QUALIFIERS.has(word))
+    .join('');
+}
+
+/** Returns the index of the heading that best names `kind`, or null. */
+export function findHeading(
+  headings: string[],
+  kind: HeadingKind,
+): number | null {
+  const normalized = headings.map(normalizeHeading);
+  const match = HEADINGS[kind]
+    .split(' ')
+    .find(name => normalized.includes(name));
+  return match === undefined ? null : normalized.indexOf(match);
+}

@@ -1,0 +1,267 @@
+import {WGS84} from '@/geodesy/systemProperties';
+import type {HeightReference} from '@/models/coordinateSystem';
+
+import type {
+  ReaderOptions,
+  SourceBatch,
+  SourceContext,
+  SourceFeature,
+  SourceLayer,
+  SourceRaster,
+  SourceReader,
+} from '../import/ImportSource';
+import type {InputFile} from '../import/InputFiles';
+import {getExtension} from '../import/InputFiles';
+import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import type {XmlElement} from '../xml/XmlElement';
+import {findChild, getChildText} from '../xml/XmlElement';
+import {readXmlEncoding, XmlFileReader} from '../xml/XmlFileReader';
+import type {KmlSchemas} from './kmlAttributes';
+import {addSchema, readPlacemarkValues} from './kmlAttributes';
+import {readPlacemarkShape} from './kmlGeometry';
+import {KmlLayers, OVERLAY_LAYER_INDEX} from './KmlLayers';
+import {findMinLodPixels, readGroundOverlay} from './kmlOverlays';
+import type {StyleReference} from './KmlStyles';
+import {KmlStyles, readStyleReference} from './KmlStyles';
+import {inlineMarkup, parseDescription} from './parseDescription';
+
+// Some writers put styles after the placemarks, so this many placemarks wait for theirs.
+const MAX_WAITING_PLACEMARK_COUNT = 2000;
+const MAX_BATCH_FEATURE_COUNT = 400;
+
+interface KmlDocument {
+  file: InputFile;
+  /** The NetworkLink that led to it, whose folders and Region it inherits. */
+  link?: {folderPath: string[]; minLodPixels: number | null};
+}
+
+interface WaitingPlacemark {
+  feature: SourceFeature;
+  style: StyleReference;
+  parent: XmlElement | null;
+  document: KmlDocument;
+}
+
+function listFolderNames(
+  container: XmlElement | null,
+  {link}: KmlDocument,
+): string[] {
+  const names: string[] = [];
+  for (let element = container; element; element = element.parent) {
+    const name = getChildText(element, 'name');
+    if (name !== '' && element.name === 'Folder') {
+      names.unshift(name);
+    }
+  }
+  return link ? [...link.folderPath, ...names] : names;
+}
+
+/** Reads `context.file`, then the `otherDocuments` of the same KMZ, each once. No link is ever fetched. */
+export class KmlReader implements SourceReader {
+  readonly system = WGS84;
+  readonly isSystemFixed = true;
+  readonly layers: SourceLayer[];
+  encoding: string | null = null;
+  heightReference: HeightReference = 'seaLevel';
+
+  private readonly styles = new KmlStyles();
+  private readonly schemas: KmlSchemas = new Map();
+  private readonly kmlLayers: KmlLayers;
+  private readonly queue: KmlDocument[];
+  /** Documents of the same KMZ that no link has reached yet. They are read last. */
+  private readonly unlinkedFiles: Set<InputFile>;
+  private readonly placemarks: WaitingPlacemark[] = [];
+  private readonly rasters: SourceRaster[] = [];
+  private readonly documentCount: number;
+  private xml: XmlFileReader | null = null;
+  private placemarkCount = 0;
+
+  constructor(
+    private readonly context: SourceContext,
+    private readonly options: ReaderOptions,
+    name: string,
+    otherDocuments: InputFile[],
+  ) {
+    this.kmlLayers = new KmlLayers(name);
+    this.layers = this.kmlLayers.list;
+    this.queue = [{file: context.file}];
+    this.unlinkedFiles = new Set(otherDocuments);
+    this.documentCount = otherDocuments.length + 1;
+  }
+
+  async readBatch(): Promise<SourceBatch> {
+    if (this.countReadyPlacemarks() === 0) {
+      const xml =
+        this.xml && !this.xml.isAtEnd
+          ? this.xml
+          : await this.openNextDocument();
+      await xml.parseChunk();
+    }
+    const features = this.placemarks
+      .splice(0, this.countReadyPlacemarks())
+      .map(placemark => this.completeFeature(placemark));
+    const unreadCount =
+      this.queue.length +
+      this.unlinkedFiles.size +
+      1 -
+      (this.xml?.fraction ?? 0);
+    return {
+      features,
+      rasters: this.rasters.splice(0),
+      fraction: 1 - unreadCount / this.documentCount,
+      isLast: unreadCount === 0 && this.placemarks.length === 0,
+    };
+  }
+
+  private countReadyPlacemarks(): number {
+    const {placemarks, styles} = this;
+    const canWait =
+      !this.xml?.isAtEnd && placemarks.length < MAX_WAITING_PLACEMARK_COUNT;
+    const waitingIndex = canWait
+      ? placemarks.findIndex(({style}) => !styles.isDefined(style))
+      : -1;
+    return Math.min(
+      waitingIndex < 0 ? placemarks.length : waitingIndex,
+      MAX_BATCH_FEATURE_COUNT,
+    );
+  }
+
+  private completeFeature({
+    feature,
+    style,
+    parent,
+    document,
+  }: WaitingPlacemark): SourceFeature {
+    feature.folderPath = listFolderNames(parent, document);
+    return Object.assign(
+      feature,
+      feature.geometry && this.styles.resolve(style, feature.geometry),
+    );
+  }
+
+  private async openNextDocument(): Promise<XmlFileReader> {
+    const {files} = this.context.storage.services;
+    const document = this.queue.shift() ?? {file: [...this.unlinkedFiles][0]};
+    this.unlinkedFiles.delete(document.file);
+    const encoding =
+      this.options.choices.encoding ??
+      (await readXmlEncoding(files, document.file));
+    this.encoding ??= encoding;
+    this.xml = new XmlFileReader(files, document.file, encoding, element =>
+      this.consumeElement(element, document),
+    );
+    return this.xml;
+  }
+
+  private consumeElement(element: XmlElement, document: KmlDocument): boolean {
+    const parentName = element.parent?.name;
+    if (inlineMarkup(element)) {
+      return true;
+    }
+    switch (element.name) {
+      case 'Placemark':
+        if (parentName !== 'MultiGeometry') {
+          this.addPlacemark(element, document);
+        }
+        return true;
+      case 'Style':
+      case 'StyleMap':
+        if (element.attributes.id || parentName === 'CascadingStyle') {
+          this.styles.add(element);
+        }
+        return parentName === 'Document' || parentName === 'Folder';
+      case 'Schema':
+        addSchema(
+          element,
+          this.schemas,
+          this.layers[this.kmlLayers.getLayerIndex(element)].fieldList,
+        );
+        return true;
+      case 'GroundOverlay':
+        this.addOverlay(element, document);
+        return true;
+      case 'NetworkLink':
+        this.followLink(element, document);
+        return true;
+      case 'altitudeMode':
+        if (element.text.includes('relative')) {
+          this.heightReference = 'unknown';
+        }
+        return true;
+      case 'ScreenOverlay':
+      case 'PhotoOverlay':
+      case 'Tour':
+        this.options.reportProblem(
+          'unsupportedItem',
+          getChildText(element, 'name') || element.name,
+        );
+        return true;
+      default:
+        return element.name === 'Folder' || element.name === 'Document';
+    }
+  }
+
+  private addPlacemark(element: XmlElement, document: KmlDocument): void {
+    const number = ++this.placemarkCount;
+    const name = getChildText(element, 'name');
+    const layerIndex = this.kmlLayers.getLayerIndex(element);
+    skipDamagedGeometry(this.options.reportProblem, name || number, () => {
+      const feature: SourceFeature = {
+        layerIndex,
+        number,
+        name,
+        values: readPlacemarkValues(
+          element,
+          this.schemas,
+          this.layers[layerIndex].fieldList,
+        ),
+        ...parseDescription(getChildText(element, 'description')),
+        ...readPlacemarkShape(element),
+      };
+      this.placemarks.push({
+        feature,
+        style: readStyleReference(element),
+        parent: element.parent,
+        document,
+      });
+    });
+  }
+
+  private addOverlay(element: XmlElement, {file, link}: KmlDocument): void {
+    const href = getChildText(findChild(element, 'Icon'), 'href');
+    const image = this.context.siblings.resolve(file, href);
+    if (!image) {
+      this.options.reportProblem('missingOverlay', href);
+      return;
+    }
+    skipDamagedGeometry(this.options.reportProblem, href, () => {
+      const overlay = readGroundOverlay(
+        element,
+        image.path,
+        link?.minLodPixels ?? null,
+      );
+      this.rasters.push({
+        layerIndex: OVERLAY_LAYER_INDEX,
+        type: 'overlay',
+        ...overlay,
+      });
+    });
+  }
+
+  private followLink(element: XmlElement, document: KmlDocument): void {
+    const href = getChildText(
+      findChild(element, 'Link') ?? findChild(element, 'Url'),
+      'href',
+    );
+    const file = this.context.siblings.resolve(document.file, href);
+    if (!file || !['kml', 'kmz'].includes(getExtension(file.name))) {
+      this.options.reportProblem('missingLink', href);
+    } else if (this.unlinkedFiles.delete(file)) {
+      const folderPath = listFolderNames(element, document);
+      this.queue.push({
+        file,
+        link: {folderPath, minLodPixels: findMinLodPixels(element)},
+      });
+    }
+  }
+}

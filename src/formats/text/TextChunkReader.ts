@@ -1,0 +1,81 @@
+import {Buffer} from 'buffer';
+import iconv from 'iconv-lite';
+
+import type {FileService} from '@/services/FileService';
+
+import type {InputFile} from '../import/InputFiles';
+import {
+  decodeText,
+  detectUnicodeEncoding,
+  hasDecodingErrors,
+  UTF_8,
+  wrapInBuffer,
+} from './encodings';
+import {UndecodableTextError} from './UndecodableTextError';
+
+const CHUNK_BYTE_COUNT = 32_768;
+const HEAD_BYTE_COUNT = 8192;
+const MAX_CHARACTER_BYTE_COUNT = 4;
+
+export interface FileHead {
+  /** Decoded leniently: only its ASCII characters are reliable. */
+  text: string;
+  bytes: Uint8Array;
+  unicodeEncoding: string | null;
+}
+
+export async function readFileHead(
+  files: FileService,
+  file: InputFile,
+): Promise<FileHead> {
+  const bytes = await files.readRange(file.path, 0, HEAD_BYTE_COUNT);
+  const unicodeEncoding = detectUnicodeEncoding(bytes);
+  const text = decodeText(bytes, unicodeEncoding ?? UTF_8);
+  return {text, bytes, unicodeEncoding};
+}
+
+/** Reads a text file in pieces that are each small enough to parse within one time slice. */
+export class TextChunkReader {
+  private readonly decoder;
+  private offset = 0;
+  private previousTail: Uint8Array = new Uint8Array(0);
+
+  constructor(
+    private readonly files: FileService,
+    private readonly file: InputFile,
+    private readonly encoding: string,
+  ) {
+    this.decoder = iconv.getDecoder(encoding as iconv.Encoding);
+  }
+
+  get isAtEnd(): boolean {
+    return this.offset >= this.file.byteCount;
+  }
+
+  get fraction(): number {
+    return this.isAtEnd ? 1 : this.offset / this.file.byteCount;
+  }
+
+  /** Throws `UndecodableTextError` rather than return garbled text. */
+  async readChunk(): Promise<string> {
+    const {files, file, encoding, decoder} = this;
+    const bytes = await files.readRange(
+      file.path,
+      this.offset,
+      CHUNK_BYTE_COUNT,
+    );
+    this.offset += CHUNK_BYTE_COUNT;
+    let text = decoder.write(wrapInBuffer(bytes));
+    if (this.isAtEnd) {
+      text += decoder.end() ?? '';
+    }
+    const sourceBytes = Buffer.concat(
+      [this.previousTail, bytes].map(wrapInBuffer),
+    );
+    if (hasDecodingErrors(text, sourceBytes, encoding)) {
+      throw new UndecodableTextError(file.path, encoding, bytes);
+    }
+    this.previousTail = bytes.slice(-MAX_CHARACTER_BYTE_COUNT);
+    return text;
+  }
+}

@@ -1,0 +1,133 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
+import {Notice} from '@/components/Notice';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {TaskProgress} from '@/components/TaskProgress';
+import {describeError} from '@/locales/translateMessage';
+
+import {useImportRun} from '../hooks/useImportRun';
+import {countIncludedLayers, useImportPlans} from '../hooks/useImportPlans';
+import type {OpenedImport} from '../hooks/useImportSession';
+import {ImportFailure} from './ImportFailure';
+import {ImportResult} from './ImportResult';
+import {LayerChecklist} from './LayerChecklist';
+import {PreviewMap} from './PreviewMap';
+import {ProblemList} from './ProblemList';
+import {QuestionCard} from './QuestionCard';
+import {SourceDetails} from './SourceDetails';
+
+interface ImportReviewProps {
+  projectId: string;
+  opened: OpenedImport;
+  fileNames?: string;
+  onPickFiles: () => void;
+}
+
+/** The preview, the running import, and then its result. */
+export function ImportReview({
+  projectId,
+  opened,
+  fileNames,
+  onPickFiles,
+}: ImportReviewProps) {
+  const {t} = useTranslation('importing');
+  const {plans, isUpdating, changeChoices, toggleLayer, askForEncoding} =
+    useImportPlans(opened);
+  const {run, failure, problems} = useImportRun(
+    projectId,
+    opened.session,
+    plans,
+    askForEncoding,
+  );
+  const layerCount = plans.reduce(
+    (total, plan) => total + countIncludedLayers(plan),
+    0,
+  );
+  const askingIndex = plans.findIndex(
+    plan => plan.preview.question && countIncludedLayers(plan) > 0,
+  );
+  const onlyFailure = plans.length === 1 ? plans[0].preview.failure : null;
+
+  if (run.data) {
+    return (
+      <ImportResult
+        projectId={projectId}
+        summary={run.data}
+        fileNames={fileNames}
+      />
+    );
+  }
+  if (onlyFailure) {
+    return (
+      <ImportFailure
+        error={onlyFailure}
+        fileNames={fileNames}
+        onPickFiles={onPickFiles}
+      />
+    );
+  }
+  const footer = run.isPending ? (
+    <View>
+      <TaskProgress
+        label={t('importing')}
+        fraction={run.progress}
+        onCancel={run.cancel}
+      />
+    </View>
+  ) : (
+    <>
+      {failure && (
+        <Notice
+          tone="danger"
+          title={t('notImported')}
+          message={describeError(failure)}
+        />
+      )}
+      <Button
+        label={t('importLayers', {count: layerCount})}
+        isDisabled={layerCount === 0 || askingIndex >= 0}
+        isBusy={isUpdating}
+        onPress={() => run.mutate()}
+      />
+    </>
+  );
+  return (
+    <ScreenLayout
+      title={t('title')}
+      subtitle={fileNames}
+      actions={
+        !run.isPending && (
+          <IconButton
+            icon={FolderOpen}
+            label={t('chooseOtherFiles')}
+            onPress={onPickFiles}
+          />
+        )
+      }
+      footer={footer}>
+      <View
+        pointerEvents={run.isPending || isUpdating ? 'none' : 'auto'}
+        className={run.isPending ? 'opacity-50' : 'opacity-100'}>
+        {askingIndex >= 0 ? (
+          <QuestionCard
+            preview={plans[askingIndex].preview}
+            onChange={changes => changeChoices(askingIndex, changes)}
+          />
+        ) : (
+          <PreviewMap projectId={projectId} plans={plans} />
+        )}
+        <LayerChecklist plans={plans} onToggle={toggleLayer} />
+        <SourceDetails
+          plans={plans}
+          askingIndex={askingIndex}
+          onChange={changeChoices}
+        />
+        <ProblemList title={t('willBeSkipped')} problems={problems} />
+      </View>
+    </ScreenLayout>
+  );
+}

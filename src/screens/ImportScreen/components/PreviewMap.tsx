@@ -1,0 +1,84 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Text} from '@/components/Text';
+import type {ImportPlan} from '@/formats/import/stageSource';
+import {MapThumbnail} from '@/map/MapThumbnail';
+import type {MapShape} from '@/map/types';
+import type {Bounds, Geometry} from '@/models/geometry';
+
+import {listPreviewRows} from '../listPreviewRows';
+
+const MAX_SHAPE_GEOMETRY_COUNT = 1500;
+
+function createRectangle([west, south, east, north]: Bounds): Geometry {
+  return {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    ],
+  };
+}
+
+function createShapes(plans: ImportPlan[]): MapShape[] {
+  const rows = listPreviewRows(plans).filter(row => row.isIncluded);
+  const geometriesPerLayer = Math.ceil(MAX_SHAPE_GEOMETRY_COUNT / rows.length);
+  return rows.flatMap(({key, layer, color}): MapShape | [] => {
+    const geometries = layer?.rasterBounds
+      ? [createRectangle(layer.rasterBounds)]
+      : (layer?.geometries ?? []);
+    if (geometries.length === 0) {
+      return [];
+    }
+    return {
+      id: key,
+      geometry: {
+        type: 'GeometryCollection',
+        geometries: geometries.slice(0, geometriesPerLayer),
+      },
+      style: {
+        color,
+        width: 2,
+        fillOpacity: 0.2,
+        isDashed: layer?.kind === 'raster',
+      },
+    };
+  });
+}
+
+export function PreviewMap({
+  projectId,
+  plans,
+}: {
+  projectId: string;
+  plans: ImportPlan[];
+}) {
+  const {t} = useTranslation('importing');
+  const shapes = useMemo(() => createShapes(plans), [plans]);
+  if (shapes.length === 0) {
+    return null;
+  }
+  const isPartial = plans.some(
+    ({preview}) => preview.layers.length > 0 && !preview.isComplete,
+  );
+  return (
+    <View className="gap-2 px-5 pt-2">
+      <MapThumbnail
+        projectId={projectId}
+        shapes={shapes}
+        showsFeatures={false}
+        className="h-48 rounded-card border border-divider"
+      />
+      {isPartial && (
+        <Text className="text-small text-secondary">{t('partialPreview')}</Text>
+      )}
+    </View>
+  );
+}
