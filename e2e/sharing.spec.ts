@@ -1,4 +1,4 @@
-import {readdirSync, writeFileSync} from 'node:fs';
+import {writeFileSync} from 'node:fs';
 
 import type {Page} from '@playwright/test';
 
@@ -8,16 +8,10 @@ import {
   getButton,
   getField,
   getText,
-  openProject,
   test,
 } from './support/app';
 import {openArchive, openOtherPhone, shareProject} from './support/archive';
-import {
-  addWaypoint,
-  openMoreItem,
-  saveFeature,
-  showFeature,
-} from './support/map';
+import {addWaypoint, showFeature} from './support/map';
 
 async function renameFeature(
   page: Page,
@@ -63,7 +57,6 @@ test('merges two crews’ work back into the office’s project', async ({
   await openArchive(page, crewPaths[1]);
   await getButton(page, 'Merge').click();
   await page.getByRole('radio', {name: 'West gate'}).click();
-  await page.screenshot({path: '/tmp/shots/lead/merge.png'});
   await getButton(page, 'Merge').click();
   await getButton(page, 'Tools').waitFor();
   await showFeature(page, 'West gate');
