@@ -31,6 +31,12 @@ module.exports = {
       {test: /\.m?js$/, resolve: {fullySpecified: false}},
       {test: /\.tsx?$/, exclude: /node_modules/, loader: 'babel-loader'},
       {
+        // This library leaves compiling its worklets to the app, as Metro does on a phone.
+        test: /react-native-sortables.*\.js$/,
+        loader: 'babel-loader',
+        options: {configFile: false, plugins: ['react-native-worklets/plugin']},
+      },
+      {
         // This library is published with untranspiled JSX.
         test: /react-native-css-interop.*doctor\.js$/,
         loader: 'babel-loader',

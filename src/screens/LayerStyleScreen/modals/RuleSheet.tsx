@@ -88,7 +88,7 @@ export function RuleSheet({
               <AttributeInput
                 field={attributeField}
                 label={attributeField.name}
-                value={field.value}
+                text={field.value}
                 error={fieldState.error?.message}
                 onChange={field.onChange}
               />
