@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
@@ -27,6 +28,8 @@ export function AttributeInput({
   ...frameProps
 }: AttributeInputProps) {
   const {t} = useTranslation();
+  // A single-line input would drop the line breaks of imported text.
+  const [isMultiline] = useState(text.includes('\n'));
   const textProps = {
     ...frameProps,
     value: text,
@@ -34,7 +37,7 @@ export function AttributeInput({
     onBlur,
   };
   return match(field.type)
-    .with('text', () => <TextField {...textProps} />)
+    .with('text', () => <TextField {...textProps} multiline={isMultiline} />)
     .with('integer', () => (
       <NumberField {...textProps} isSigned inputMode="numeric" />
     ))

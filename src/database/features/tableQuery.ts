@@ -197,3 +197,16 @@ export async function listFeatureIds(
   );
   return JSON.parse(ids);
 }
+
+/** Returns those of the features that have a GNSS observation. */
+export async function listMeasuredFeatureIds(
+  sql: SqlExecutor,
+  featureIds: string[],
+): Promise<string[]> {
+  const rows = await sql.execute<{id: string}>(
+    `SELECT id FROM features JOIN featureGeometries USING (rowId)
+     WHERE id IN (SELECT value FROM json_each(?)) AND observations IS NOT NULL`,
+    [JSON.stringify(featureIds)],
+  );
+  return rows.map(row => row.id);
+}

@@ -15,11 +15,13 @@ export interface FeatureEditorScreenParams {
   subject: EditorSubject;
   /** What had been entered when the app was killed. */
   restoredEdits?: FormEdits;
+  /** The feature that "Save and next" has just saved. */
+  previousName?: string;
 }
 
 export function FeatureEditorScreen({route}: ScreenProps<'FeatureEditor'>) {
   const {t} = useTranslation('editor');
-  const {subject, restoredEdits} = route.params;
+  const {subject, restoredEdits, previousName} = route.params;
   const query = useEditorData(subject);
   if (!query.data) {
     return (
@@ -36,6 +38,7 @@ export function FeatureEditorScreen({route}: ScreenProps<'FeatureEditor'>) {
       key={query.data.feature.id}
       data={query.data}
       restoredEdits={restoredEdits}
+      previousName={previousName}
     />
   );
 }

@@ -92,7 +92,8 @@ export async function findInterruptedForm(
   const feature =
     storedFeature?.deletedAt === null ? storedFeature : newFeature;
   const layers = await listLayers(sql, projectId);
-  if (!feature || !layers.some(layer => layer.id === feature.layerId)) {
+  const layer = layers.find(({id}) => id === feature?.layerId);
+  if (!feature || !layer || (layer.isLocked && !newFeature)) {
     return null;
   }
   const hasUnsavedWork =

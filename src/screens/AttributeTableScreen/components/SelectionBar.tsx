@@ -12,8 +12,10 @@ import {mergeClassNames} from '@/components/mergeClassNames';
 import {TaskProgress} from '@/components/TaskProgress';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
+import {listMeasuredFeatureIds} from '@/database/features/tableQuery';
 import {useDeleteFeatures} from '@/hooks/useDeleteFeatures';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useRuntime} from '@/hooks/useRuntime';
 import {PoleHeightCorrectionSheet} from '@/modals/PoleHeightCorrectionSheet';
 import type {Layer} from '@/models/layer';
 
@@ -31,6 +33,7 @@ interface SelectionBarProps {
 export function SelectionBar({layer, layers, selection}: SelectionBarProps) {
   const {t} = useTranslation(['table', 'common']);
   const navigation = useNavigation();
+  const {database} = useRuntime();
   const isLandscape = useIsLandscape();
   const deleteFeatures = useDeleteFeatures();
   const task = useSelectionTask(selection.selectedRowIds);
@@ -57,8 +60,8 @@ export function SelectionBar({layer, layers, selection}: SelectionBarProps) {
       layerId: layer.id,
       featureIds,
     });
-  const correctPoleHeight = (featureIds: string[]) => {
-    setCorrectedIds(featureIds);
+  const correctPoleHeight = async (featureIds: string[]) => {
+    setCorrectedIds(await listMeasuredFeatureIds(database, featureIds));
     setOpenSheet('pole');
   };
   return (

@@ -1,7 +1,7 @@
 import type {RefObject} from 'react';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {Controller, useFormState} from 'react-hook-form';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {AttributeInput} from '@/components/AttributeInput';
 import {translateMessage} from '@/locales/translateMessage';
@@ -9,7 +9,8 @@ import type {AttributeField, Attributes} from '@/models/attributeSchema';
 import {findInputError, toInputText} from '@/survey/forms/attributeText';
 import type {FormEdits} from '@/survey/forms/formEdits';
 
-const SHORT_TYPES = ['integer', 'decimal', 'date'];
+const SHORT_TYPES = ['integer', 'decimal', 'date', 'boolean'];
+const MAX_FONT_SCALE_FOR_PAIRS = 1.2;
 
 interface AttributeFieldsProps {
   fields: AttributeField[];
@@ -27,6 +28,8 @@ export function AttributeFields({
   onInvalidField,
 }: AttributeFieldsProps) {
   const {errors, submitCount} = useFormState<FormEdits>();
+  const allowsPairs =
+    useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_PAIRS;
   const viewsRef = useRef<Record<string, View | null>>({});
 
   const reportInvalidField = useEffectEvent(() => {
@@ -56,7 +59,9 @@ export function AttributeFields({
             }}
             collapsable={false}
             className={
-              SHORT_TYPES.includes(field.type) ? 'grow basis-40' : 'w-full'
+              allowsPairs && SHORT_TYPES.includes(field.type)
+                ? 'grow basis-40'
+                : 'w-full'
             }>
             <Controller<FormEdits, `attributes.${string}`>
               name={`attributes.${field.key}`}

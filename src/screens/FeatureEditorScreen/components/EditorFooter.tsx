@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
-import {useToast} from '@/hooks/useToast';
+
 import type {Feature} from '@/models/feature';
 
 import type {EditorData} from '../hooks/useEditorData';
@@ -18,15 +18,19 @@ interface EditorFooterProps {
 export function EditorFooter({data: {isNew, layer}, state}: EditorFooterProps) {
   const {t} = useTranslation(['editor', 'common']);
   const navigation = useNavigation();
-  const {showToast} = useToast();
+
   const {projectId} = layer;
 
   // The next form has no position yet: the surveyor is still standing at the saved one.
   const openNextForm = ({name, layerId, kind, icon, color}: Feature) => {
     const draft = {layerId, kind, icon, color, geometry: null};
-    showToast(t('saved', {name: name || t('common:unnamedFeature')}));
+
     navigation.dispatch(
-      StackActions.replace('FeatureEditor', {projectId, subject: {draft}}),
+      StackActions.replace('FeatureEditor', {
+        projectId,
+        subject: {draft},
+        previousName: name,
+      }),
     );
   };
 

@@ -22,9 +22,14 @@ import {SymbolRow} from './SymbolRow';
 interface FeatureFormProps {
   data: EditorData;
   restoredEdits?: FormEdits;
+  previousName?: string;
 }
 
-export function FeatureForm({data, restoredEdits}: FeatureFormProps) {
+export function FeatureForm({
+  data,
+  restoredEdits,
+  previousName,
+}: FeatureFormProps) {
   const {t} = useTranslation();
   const state = useFeatureForm(data, restoredEdits);
   const {feature, form} = state;
@@ -42,7 +47,10 @@ export function FeatureForm({data, restoredEdits}: FeatureFormProps) {
         actions={<EditorMenu data={data} state={state} />}
         isScrollable={false}
         footer={<EditorFooter data={data} state={state} />}>
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive">
           <View
             ref={contentRef}
             collapsable={false}
@@ -50,6 +58,7 @@ export function FeatureForm({data, restoredEdits}: FeatureFormProps) {
             <GeometryCard
               feature={shownFeature}
               layer={layer}
+              previousName={previousName}
               renderActions={closeThenRun => (
                 <GeometryActions
                   data={data}

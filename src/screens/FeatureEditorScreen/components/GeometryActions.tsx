@@ -40,7 +40,11 @@ export function GeometryActions({
     const request = {type: 'editGeometry', featureId};
     const openMap = () =>
       navigation.dispatch(StackActions.popTo('Map', {projectId, request}));
-    (state.hasChanges ? state.save : state.discard)(openMap);
+    if (state.hasChanges) {
+      state.save(openMap);
+    } else {
+      openMap();
+    }
   };
   return (
     <View className="flex-row flex-wrap gap-2 px-5 pb-1">

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +23,9 @@ import {ObservationRows} from './ObservationRows';
 interface GeometryCardProps {
   feature: FeatureFields;
   layer: Layer;
-  /** Buttons under the details. `closeThenRun` closes the details first. */
+  /** Confirmed as saved while this feature waits for its position. */
+  previousName?: string;
+  /** Buttons above the details. `closeThenRun` closes the details first. */
   renderActions?: (closeThenRun: (action: () => void) => void) => ReactNode;
 }
 
@@ -30,6 +33,7 @@ interface GeometryCardProps {
 export function GeometryCard({
   feature,
   layer,
+  previousName,
   renderActions,
 }: GeometryCardProps) {
   const {t} = useTranslation('editor');
@@ -52,7 +56,14 @@ export function GeometryCard({
           {observation && (
             <ObservationBadge observation={observation} className="mb-1" />
           )}
-          {!geometry && <Badge tone="warning" label={t('geometry.missing')} />}
+          {!geometry && previousName && (
+            <Badge
+              className="mb-1"
+              tone="success"
+              icon={CircleCheck}
+              label={t('saved', {name: previousName})}
+            />
+          )}
           {summaryLines.map((line, index) => (
             <Text
               key={index}

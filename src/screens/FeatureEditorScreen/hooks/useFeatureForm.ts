@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useMemo, useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
@@ -84,15 +85,17 @@ export function useFeatureForm(
   const {mutate: storeEdits} = useStoredMutation(transaction =>
     storeFormEdits(transaction, owner, form.getValues()),
   );
+  // A second form opened above this one replaces the stored form until this one has the focus again.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isOpen) {
+    if (isOpen && isFocused) {
       storeForm();
       return form.subscribe({
         formState: {values: true},
         callback: () => storeEdits(),
       });
     }
-  }, [form, isOpen, newFeature, storeEdits, storeForm]);
+  }, [form, isFocused, isOpen, newFeature, storeEdits, storeForm]);
 
   // Leaving waits for a render without changes, which releases the discard guard.
   useEffect(() => {

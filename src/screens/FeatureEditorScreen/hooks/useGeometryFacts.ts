@@ -63,7 +63,11 @@ export function useGeometryFacts(
   }, [geometry, observations]);
 
   if (!geometry || !measured.sizes) {
-    return {...measured, summaryLines: [], measurements: []};
+    return {
+      ...measured,
+      summaryLines: [t('geometry.missing')],
+      measurements: [],
+    };
   }
   if (geometry.type === 'Point') {
     const {label, text} = describePosition(geometry.coordinates);

@@ -1,11 +1,9 @@
-import {Skia, useTypeface} from '@shopify/react-native-skia';
+import {Skia} from '@shopify/react-native-skia';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useQuery} from '@tanstack/react-query';
 
-import boldFont from '@/assets/fonts/Pretendard-Bold.otf';
-import {fonts} from '@/constants/theme';
 import {useRuntime} from '@/hooks/useRuntime';
-
+import {usePainter} from '@/map/hooks/usePainter';
 import {UserError} from '@/models/UserError';
 import {resolvePhotoPath} from '@/photos/storePhoto';
 
@@ -20,10 +18,10 @@ export function useAnnotationContext(
   relativePath: string,
 ): UseQueryResult<AnnotationContext> {
   const {files} = useRuntime().services;
-  const typeface = useTypeface(boldFont);
+  const fontProvider = usePainter()?.fontProvider;
   return useQuery({
     queryKey: ['annotationContext', projectId, relativePath],
-    enabled: typeface !== null,
+    enabled: fontProvider !== undefined,
     gcTime: 0,
     structuralSharing: false,
     async queryFn() {
@@ -41,9 +39,7 @@ export function useAnnotationContext(
           megapixels: MAX_MEGAPIXEL_COUNT,
         });
       }
-      const fontProvider = Skia.TypefaceFontProvider.Make();
-      fontProvider.registerFont(typeface!, fonts.bold);
-      return {skia: Skia, fontProvider, image};
+      return {skia: Skia, fontProvider: fontProvider!, image};
     },
   });
 }

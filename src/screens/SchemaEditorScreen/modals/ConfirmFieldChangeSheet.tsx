@@ -37,14 +37,16 @@ export function ConfirmFieldChangeSheet({
     <ConfirmSheet
       {...sheetProps}
       title={t('changeType.title', {name, type: t(`types.${definition.type}`)})}
-      message={t('changeType.converted', {count: answeredCount - lostCount})}
+      message={t('changeType.affected', {count: answeredCount})}
       confirmLabel={t('changeType.confirm')}
       isDestructive={lostCount > 0}>
-      {lostCount > 0 && (
+      {lostCount > 0 ? (
         <Notice
           tone="warning"
           message={t('changeType.lost', {count: lostCount})}
         />
+      ) : (
+        <Notice tone="success" message={t('changeType.noneLost')} />
       )}
     </ConfirmSheet>
   );

@@ -80,8 +80,13 @@ export function FieldSheet({
   });
 
   const requestClose = () => {
-    if (!task.isPending) {
-      (isDirty ? () => setIsDiscarding(true) : onClose)();
+    if (task.isPending) {
+      return;
+    }
+    if (isDirty) {
+      setIsDiscarding(true);
+    } else {
+      onClose();
     }
   };
   return (
