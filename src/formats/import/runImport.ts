@@ -232,6 +232,7 @@ export async function runImport(
   try {
     throwIfCancelled(options.signal);
     await run.stage(plans, options);
+    throwIfCancelled(options.signal);
     return await run.publish();
   } catch (error) {
     // On a full disk even deleting can fail. The layers then stay hidden until start-up purges them.

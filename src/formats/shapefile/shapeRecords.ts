@@ -86,11 +86,7 @@ export async function readShapeRecords(
     }
     const start = offset + RECORD_HEADER_BYTE_COUNT;
     const end = start + byteCount;
-    // Some writers count the record header in the length, so the last record seems to overrun.
-    if (
-      offset < SHP_HEADER_BYTE_COUNT ||
-      end > shp.byteCount + RECORD_HEADER_BYTE_COUNT
-    ) {
+    if (offset < SHP_HEADER_BYTE_COUNT || end > shp.byteCount) {
       throw new UserError('importing:errors.truncated', {fileName: shp.name});
     }
     checkRecordSize(byteCount);
