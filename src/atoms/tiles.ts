@@ -1,11 +1,11 @@
 import {atom} from 'jotai/vanilla';
 
-import type {RegionProgress} from '@/models/offlineRegion';
+import type {OfflineRegion} from '@/models/offlineRegion';
 
 /** By source ID, the error of the latest tile request, while it is failing. */
 export const tileErrorsAtom = atom<Record<string, unknown>>({});
 
-/** The running download. The database holds its progress only as of its last change of state. */
-export const activeDownloadAtom = atom<
-  (RegionProgress & {regionId: string}) | null
->(null);
+/** By region ID, what the database does not have: a running download's progress, or a failure on a full disk. */
+export const regionUpdatesAtom = atom<Record<string, Partial<OfflineRegion>>>(
+  {},
+);

@@ -21,7 +21,7 @@ const credentialsSchema = z.object({
 
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export function getSecretKey(sourceId: string): string {
+function getSecretKey(sourceId: string): string {
   return `tileSource.${sourceId}`;
 }
 

@@ -1,24 +1,34 @@
 import type {IncomingMessage, ServerResponse} from 'node:http';
 
 import {createNodeGraphics} from '../../node/nodeGraphics';
+import {answerServiceRequest} from './answerServiceRequest';
 import type {MapStyleName} from './mapStyles';
 import {renderMapTile} from './renderMapTile';
 
+const MOUNT_PATH = '/maps';
 const TILE_PATH = /^\/(topographic|satellite)\/(\d\d?)\/(\d+)\/(\d+)\.jpg$/;
 
+/** Serves the generated base maps, a WMS and a WMTS under `/maps`. */
 export async function handleMapRequest(
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
-  const url = new URL(request.url ?? '/', `http://${request.headers.host}`);
-  const match = TILE_PATH.exec(url.pathname);
-  if (!match) {
-    response.writeHead(404).end();
+  const origin = `http://${request.headers.host}`;
+  // The dev server has removed the mount path already; a test's server has not.
+  const url = new URL((request.url ?? '/').replace(MOUNT_PATH, ''), origin);
+  const skia = await createNodeGraphics().loadSkia();
+  const tileMatch = TILE_PATH.exec(url.pathname);
+  if (tileMatch) {
+    const [z, x, y] = tileMatch.slice(2).map(Number);
+    const bytes = renderMapTile(skia, tileMatch[1] as MapStyleName, {z, x, y});
+    response.writeHead(200, {'Content-Type': 'image/jpeg'}).end(bytes);
     return;
   }
-  const [z, x, y] = match.slice(2).map(Number);
-  const skia = await createNodeGraphics().loadSkia();
-  response
-    .writeHead(200, {'Content-Type': 'image/jpeg'})
-    .end(renderMapTile(skia, match[1] as MapStyleName, {z, x, y}));
+  const reply = answerServiceRequest(skia, origin + MOUNT_PATH, url);
+  if (reply === null) {
+    response.writeHead(404).end();
+  } else {
+    const type = typeof reply === 'string' ? 'text/xml' : 'image/png';
+    response.writeHead(200, {'Content-Type': type}).end(reply);
+  }
 }

@@ -1,12 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
 import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
 
-import {CacheButton} from './components/CacheButton';
 import {RegionList} from './components/RegionList';
 import {useListedRegions} from './hooks/useListedRegions';
 
@@ -24,7 +25,13 @@ export function OfflineDownloadsScreen({
   return (
     <ScreenLayout
       title={t('title')}
-      actions={<CacheButton />}
+      actions={
+        <IconButton
+          icon={HardDrive}
+          label={t('storage')}
+          onPress={() => navigation.navigate('Storage')}
+        />
+      }
       isScrollable={false}
       footer={
         <Button

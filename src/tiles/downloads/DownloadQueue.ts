@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import {isOnlineAtom} from '@/atoms/network';
-import {activeDownloadAtom} from '@/atoms/tiles';
+import {regionUpdatesAtom} from '@/atoms/tiles';
 import {
   listOfflineRegions,
   offlineRegionTable,
@@ -17,6 +17,7 @@ import type {AppContext} from '@/runtime/AppContext';
 
 import {readCredentials} from '../credentials';
 import type {TileFiles} from '../TileFiles';
+import {describeFailure} from './describeFailure';
 import {RegionDownload} from './RegionDownload';
 import {countTilesByLevel, MAX_DOWNLOAD_TILE_COUNT} from './tileCoverage';
 
@@ -31,17 +32,6 @@ interface ActiveJob {
   regionId: string;
   download: RegionDownload;
   completion: Promise<void>;
-}
-
-function describeFailure(error: unknown): OfflineRegion['failure'] {
-  if (error instanceof UserError) {
-    return {messageKey: error.messageKey, parameters: error.parameters};
-  }
-  if (isStorageFullError(error)) {
-    return {messageKey: 'common:errors.storageFull', parameters: {}};
-  }
-  console.warn(error);
-  return {messageKey: 'common:errors.unexpected', parameters: {}};
 }
 
 /** Downloads the queued regions one after another, oldest first, while the phone is online. */
@@ -176,7 +166,10 @@ export class DownloadQueue {
       return;
     }
     const regions = await listOfflineRegions(database);
-    const region = regions.find(({state}) => state === 'queued');
+    const updates = store.get(regionUpdatesAtom);
+    const region = regions.find(
+      ({id, state}) => (updates[id]?.state ?? state) === 'queued',
+    );
     if (!region) {
       return;
     }
@@ -192,13 +185,13 @@ export class DownloadQueue {
   }
 
   private async createDownload(region: OfflineRegion): Promise<RegionDownload> {
-    const {services, store} = this.context;
+    const {services} = this.context;
     const source = await this.getSource(region);
     let reportTime = 0;
     const onProgress = (progress: RegionProgress) => {
       if (Date.now() - reportTime >= PROGRESS_INTERVAL_MS) {
         reportTime = Date.now();
-        store.set(activeDownloadAtom, {...progress, regionId: region.id});
+        this.setUnsavedChanges(region.id, progress);
       }
     };
     return new RegionDownload({
@@ -223,7 +216,6 @@ export class DownloadQueue {
       await this.finishRun(region, outcome);
     } finally {
       this.activeJob = null;
-      this.context.store.set(activeDownloadAtom, null);
       this.scheduleNextJob();
     }
   }
@@ -254,12 +246,35 @@ export class DownloadQueue {
     return source;
   }
 
-  private updateRegion(
+  /** A full disk cannot even store that the region has failed, so that is kept in memory. */
+  private async updateRegion(
     regionId: string,
     changes: Partial<OfflineRegion>,
   ): Promise<void> {
-    return this.context.database.write(transaction =>
-      updateOfflineRegion(transaction, regionId, changes),
-    );
+    try {
+      await this.context.database.write(transaction =>
+        updateOfflineRegion(transaction, regionId, changes),
+      );
+      this.setUnsavedChanges(regionId, {});
+    } catch (error) {
+      if (!isStorageFullError(error)) {
+        throw error;
+      }
+      this.setUnsavedChanges(regionId, {
+        ...changes,
+        state: 'failed',
+        failure: describeFailure(error),
+      });
+    }
+  }
+
+  private setUnsavedChanges(
+    regionId: string,
+    changes: Partial<OfflineRegion>,
+  ): void {
+    this.context.store.set(regionUpdatesAtom, updates => ({
+      ...updates,
+      [regionId]: changes,
+    }));
   }
 }

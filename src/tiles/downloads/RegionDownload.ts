@@ -18,7 +18,9 @@ const REQUEST_LIMIT = 4;
 const WORKER_COUNT = 2 * REQUEST_LIMIT;
 const RETRY_DELAYS_MS = [250, 1000];
 const MAX_RETRY_AFTER_MS = 5 * 60_000;
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
+/** Left free, so that a download never keeps survey data from being saved. */
+const RESERVED_BYTE_COUNT = 150e6;
 const MAX_CONSECUTIVE_NOT_FOUND_COUNT = 50;
 
 interface DownloadJob {
@@ -26,7 +28,7 @@ interface DownloadJob {
   source: TileSource;
   store: TileStore;
   credentials: Credentials | null;
-  services: Pick<DeviceServices, 'http' | 'graphics'>;
+  services: Pick<DeviceServices, 'http' | 'graphics' | 'files'>;
   onProgress: (progress: RegionProgress) => void;
 }
 
@@ -52,7 +54,7 @@ export class RegionDownload {
   }
 
   async run(): Promise<void> {
-    const {region, source, store} = this.job;
+    const {region, source, store, services} = this.job;
     const area = projectArea(region.geometry);
     for (let z = source.minZoom; z <= region.maxZoom; z++) {
       throwIfCancelled(this.abortController.signal);
@@ -61,6 +63,9 @@ export class RegionDownload {
     this.reportProgress(await store.readRegionProgress(region.id));
     let tiles = await store.listMissingTiles(region.id, undefined, PAGE_SIZE);
     while (tiles.length > 0) {
+      if ((await services.files.getFreeByteCount()) < RESERVED_BYTE_COUNT) {
+        throw new UserError('common:errors.storageFull');
+      }
       await this.downloadPage(tiles);
       tiles = await store.listMissingTiles(region.id, tiles.at(-1), PAGE_SIZE);
     }

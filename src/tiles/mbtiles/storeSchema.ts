@@ -32,12 +32,6 @@ const SCHEMA_STATEMENTS = [
   'PRAGMA user_version = 1',
 ];
 
-export async function createStoreTables(sql: SqlExecutor): Promise<void> {
-  for (const statement of SCHEMA_STATEMENTS) {
-    await sql.execute(statement);
-  }
-}
-
 /** Writes nothing to a complete file, so tiles stay readable on a full disk. */
 export async function prepareTileStore(
   sql: SqlExecutor,
@@ -47,7 +41,9 @@ export async function prepareTileStore(
     'PRAGMA user_version',
   );
   if (version === 0) {
-    await createStoreTables(sql);
+    for (const statement of SCHEMA_STATEMENTS) {
+      await sql.execute(statement);
+    }
     await sql.execute(
       "INSERT OR IGNORE INTO metadata (name, value) VALUES ('name', ?)",
       [name],

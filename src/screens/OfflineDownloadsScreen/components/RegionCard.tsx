@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {activeDownloadAtom} from '@/atoms/tiles';
+import {regionUpdatesAtom} from '@/atoms/tiles';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
@@ -20,14 +20,16 @@ const OUTLINE_STYLE = {color: colors.brand, width: 2, fillOpacity: 0.2};
 
 export function RegionCard({
   projectId,
-  region,
+  region: storedRegion,
   sourceName,
 }: ListedRegion & {projectId: string}) {
   const {t} = useTranslation('downloads');
   const {formatByteCount} = useLocaleFormat();
-  const activeDownload = useAtomValue(activeDownloadAtom);
+  const region = {
+    ...storedRegion,
+    ...useAtomValue(regionUpdatesAtom)[storedRegion.id],
+  };
   const {id, geometry, failure} = region;
-  const progress = activeDownload?.regionId === id ? activeDownload : region;
   const shapes = useMemo(
     () => [{id, geometry, style: OUTLINE_STYLE}],
     [id, geometry],
@@ -35,7 +37,7 @@ export function RegionCard({
   const details = [
     sourceName,
     t('level', {level: region.maxZoom}),
-    formatByteCount(progress.byteCount),
+    formatByteCount(region.byteCount),
   ];
   return (
     <View
@@ -59,7 +61,7 @@ export function RegionCard({
           <RegionStateBadge state={region.state} />
         </View>
         <View className="-me-2 -ms-3 -mt-2">
-          <RegionMenu region={region} />
+          <RegionMenu projectId={projectId} region={region} />
         </View>
       </View>
       {failure && (
@@ -68,9 +70,7 @@ export function RegionCard({
           message={translateMessage(failure.messageKey, failure.parameters)}
         />
       )}
-      {region.state !== 'done' && (
-        <RegionProgressRow region={region} tilesDone={progress.tilesDone} />
-      )}
+      {region.state !== 'done' && <RegionProgressRow region={region} />}
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -12,9 +14,18 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {ActionSheet} from '@/modals/ActionSheet';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {NameSheet} from '@/modals/NameSheet';
+import {computeBounds} from '@/models/geometry';
 import type {OfflineRegion} from '@/models/offlineRegion';
+import type {ScreenProps} from '@/navigation/routes';
 
-export function RegionMenu({region}: {region: OfflineRegion}) {
+interface RegionMenuProps {
+  projectId: string;
+  region: OfflineRegion;
+}
+
+export function RegionMenu({projectId, region}: RegionMenuProps) {
+  const navigation =
+    useNavigation<ScreenProps<'OfflineDownloads'>['navigation']>();
   const {t} = useTranslation(['downloads', 'baseMaps', 'common']);
   const {database, tiles} = useRuntime();
   const [sheet, setSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
@@ -22,6 +33,11 @@ export function RegionMenu({region}: {region: OfflineRegion}) {
     mutationFn: () => tiles.downloads.delete(region),
   });
   const closeSheet = () => setSheet(null);
+  const showOnMap = () =>
+    navigation.popTo('Map', {
+      projectId,
+      request: {type: 'showBounds', bounds: computeBounds(region.geometry)!},
+    });
   const renameRegion = (name: string) =>
     database.write(transaction =>
       updateOfflineRegion(transaction, region.id, {name}),
@@ -39,6 +55,7 @@ export function RegionMenu({region}: {region: OfflineRegion}) {
         onClose={closeSheet}
         title={region.name}
         actions={[
+          {label: t('showOnMap'), icon: MapIcon, onPress: showOnMap},
           {
             label: t('common:actions.rename'),
             icon: Pencil,

@@ -11,12 +11,8 @@ import {Text} from '@/components/Text';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {OfflineRegion} from '@/models/offlineRegion';
 
-interface RegionProgressRowProps {
-  region: OfflineRegion;
-  tilesDone: number;
-}
-
-export function RegionProgressRow({region, tilesDone}: RegionProgressRowProps) {
+export function RegionProgressRow({region}: {region: OfflineRegion}) {
+  const {tilesDone} = region;
   const {t} = useTranslation(['downloads', 'common']);
   const {downloads} = useRuntime().tiles;
   const isStopped = region.state === 'paused' || region.state === 'failed';
