@@ -4,20 +4,19 @@ import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
-import {convertFromGrid, convertToGrid} from './coordinateText';
+import {convertToGrid} from './coordinateText';
 import {findGrid} from './ntv2';
 import type {ProjParameters} from './projString';
 import {
   formatProjString,
-  getMetresPerUnit,
   parseProjString,
+  readDefinitionValues,
 } from './projString';
+import {DEGREES_PER_RADIAN} from './units';
 
 // proj4 ignores a parameter or a name that it does not know, and then returns plausible wrong positions.
 
-const UTM_SAMPLE_COORDINATES_M = [500_000, 5_000_000];
-/** Some projections are singular at their very origin. */
-const SAMPLE_OFFSET = 10;
+const UTM_SAMPLE_LATITUDE_DEG = 40;
 const NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e-?\d+)?$/i;
 const NUMERIC_PARAMETERS =
   'a b rf R k k_0 x_0 y_0 h_0 lon_0 lon_1 lon_2 lonc alpha gamma to_meter'.split(
@@ -128,21 +127,28 @@ function findMissingParameter({
   return requirements.find(([, isMet]) => !isMet)?.[0] ?? null;
 }
 
-/** Returns `near` if the system can express it, or else a position at the grid's origin. */
+/** Returns `near` if the system can express it, or else the projection's origin. */
 export function findSamplePosition(
   system: CoordinateSystem,
   near: Position | null,
 ): Position {
-  const {proj, x_0 = 0, y_0 = 0} = parseProjString(system.definition);
-  const originM =
-    proj === 'utm' ? UTM_SAMPLE_COORDINATES_M : [Number(x_0), Number(y_0)];
-  const origin = originM.map(
-    valueM => valueM / getMetresPerUnit(system.definition) + SAMPLE_OFFSET,
+  const {zone, south, lon_0, lonc, lat_0, lat_1} = parseProjString(
+    system.definition,
   );
-  const position =
-    near && convertToGrid(near, system)
-      ? near
-      : convertFromGrid(origin, system);
+  const meridianDeg =
+    (readDefinitionValues(system.definition).from_greenwich ?? 0) *
+    DEGREES_PER_RADIAN;
+  const origin = zone
+    ? [
+        Number(zone) * 6 - 183,
+        south === undefined
+          ? UTM_SAMPLE_LATITUDE_DEG
+          : -UTM_SAMPLE_LATITUDE_DEG,
+      ]
+    : [meridianDeg + Number(lon_0 ?? lonc ?? 0), Number(lat_1 ?? lat_0 ?? 0)];
+  const position = [near, origin].find(
+    candidate => candidate && convertToGrid(candidate, system),
+  );
   if (!position) {
     throw new UserError('coordinates:errors.unsupportedSystem', {
       name: system.name,

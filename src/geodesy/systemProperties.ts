@@ -30,10 +30,13 @@ export function isSameGrid(
   first: CoordinateSystem,
   second: CoordinateSystem,
 ): boolean {
-  const getIdentity = ({code, definition}: CoordinateSystem) =>
-    code ??
+  const getProjection = ({definition}: CoordinateSystem) =>
     updateProjString(definition, {towgs84: undefined, nadgrids: undefined});
-  return getIdentity(first) === getIdentity(second);
+  return (
+    (first.code !== null && first.code === second.code) ||
+    (first.datumCode === second.datumCode &&
+      getProjection(first) === getProjection(second))
+  );
 }
 
 /** Null for a geographic system, and for a unit such as the link or Clarke's foot. */

@@ -11,7 +11,7 @@ import type {Bounds, Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
 const TOLERANCE_M = 0.02;
-const MAX_AREA_NAME_LENGTH = 110;
+const MAX_AREA_NAME_LENGTH = 70;
 const OUTPUT_PATH = join(__dirname, '../../../src/assets/epsg/catalogue.json');
 
 interface ProjSystem {
@@ -66,7 +66,11 @@ function createInterner<Value>(values: Value[]): (value: Value) => number {
   };
 }
 
-function shortenAreaName(name: string): string {
+function shortenAreaName(fullName: string): string {
+  const name = fullName.replace(
+    /( -)? (onshore and offshore|offshore and onshore)|\.$/g,
+    '',
+  );
   return name.length > MAX_AREA_NAME_LENGTH
     ? `${name.slice(0, name.lastIndexOf(' ', MAX_AREA_NAME_LENGTH))}…`
     : name;

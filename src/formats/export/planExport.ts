@@ -15,16 +15,10 @@ import type {StorageContext} from '@/runtime/AppContext';
 import {getProjectDirectory} from '@/runtime/storagePaths';
 import {listFolderTree} from '@/survey/forms/folderTree';
 
-import type {
-  ExportLayer,
-  ExportLoss,
-  ExportPhoto,
-  ExportPlan,
-} from './ExportFormat';
+import type {ExportLayer, ExportPhoto, ExportPlan} from './ExportFormat';
 import type {ExportFormatName} from './exportFormats';
 import {EXPORT_FORMATS} from './exportFormats';
 import {listColumns} from './listColumns';
-import {reportCount, reportIf} from './losses';
 
 export const PHOTO_DIRECTORY_NAME = 'photos';
 
@@ -149,30 +143,4 @@ export function listPhotos(
   layer: Pick<ExportLayer, 'photosByFeatureId'>,
 ): ExportPhoto[] {
   return [...layer.photosByFeatureId.values()].flat();
-}
-
-/** Returns what the format cannot hold of one layer. */
-export function listExportLosses(
-  layer: ExportLayer,
-  plan: ExportPlan,
-  formatName: ExportFormatName,
-): ExportLoss[] {
-  const format = EXPORT_FORMATS[formatName];
-  const isEllipsoidal =
-    layer.heightFeatureCount > 0 &&
-    layer.layer.heightReference === 'ellipsoidal';
-  return [
-    ...format.listLosses(layer, plan),
-    ...(format.zipExtension
-      ? reportCount(layer.missingPhotoCount, 'exporting:losses.missingPhotos')
-      : reportCount(listPhotos(layer).length, 'exporting:losses.photos')),
-    ...reportIf(
-      layer.timedCount > 0 && !format.keepsVertexTimes,
-      'exporting:losses.vertexTimes',
-    ),
-    ...reportIf(
-      isEllipsoidal && format.hasSeaLevelHeights === true,
-      'exporting:losses.seaLevelHeights',
-    ),
-  ];
 }

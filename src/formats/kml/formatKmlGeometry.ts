@@ -2,11 +2,9 @@ import type {ExportFeature} from '@/database/features/exportQuery';
 import type {Geometry, Position} from '@/models/geometry';
 import {listGeometryParts} from '@/models/geometry';
 
-import {orientRings} from '../export/orientRings';
-
 function formatCoordinates(positions: Position[]): string {
-  // JSON.stringify prints numbers natively, about twice as fast as joining arrays in the interpreter.
-  return `<coordinates>${JSON.stringify(positions).slice(2, -2).split('],[').join(' ')}</coordinates>`;
+  // JSON.stringify prints numbers natively, without a call per vertex.
+  return `<coordinates>${JSON.stringify(positions).slice(2, -2).replaceAll('],[', ' ')}</coordinates>`;
 }
 
 function formatPoint(position: Position): string {
@@ -18,12 +16,10 @@ function formatLine(positions: Position[]): string {
 }
 
 function formatPolygon(rings: Position[][]): string {
-  const boundaries = orientRings(rings, 'counterClockwise').map(
-    (ring, index) => {
-      const tag = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
-      return `<${tag}><LinearRing>${formatCoordinates(ring)}</LinearRing></${tag}>`;
-    },
-  );
+  const boundaries = rings.map((ring, index) => {
+    const tag = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
+    return `<${tag}><LinearRing>${formatCoordinates(ring)}</LinearRing></${tag}>`;
+  });
   return `<Polygon>${boundaries.join('')}</Polygon>`;
 }
 

@@ -92,9 +92,7 @@ function chooseLayout({type, maxByteCount}: ExportColumn): DbfLayout {
 /** Cuts names to 10 bytes on a character boundary. A name that fits is never displaced by a cut one. */
 export function listDbfNames(columns: ExportColumn[]): string[] {
   const uniqueNames = new UniqueNames({maxByteCount: MAX_NAME_BYTE_COUNT});
-  const names = columns.map(
-    ({name}) => name.replace(/[\p{Cc}\s]/gu, '_') || '_',
-  );
+  const names = columns.map(({name}) => name.replace(/\p{Cc}/gu, '_') || '_');
   const fittingNames = names.map(name =>
     Buffer.byteLength(name) <= MAX_NAME_BYTE_COUNT
       ? uniqueNames.claim(name)

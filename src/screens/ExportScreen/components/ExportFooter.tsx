@@ -1,5 +1,6 @@
 import {hashKey, useMutation} from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
@@ -18,12 +19,15 @@ interface ExportFooterProps {
   request: ExportRequest;
   featureCount: number;
   isCounting: boolean;
+  /** Shown above the button until there is a result. */
+  report: ReactNode;
 }
 
 export function ExportFooter({
   request,
   featureCount,
   isCounting,
+  report,
 }: ExportFooterProps) {
   const {t} = useTranslation('exporting');
   const runtime = useRuntime();
@@ -63,8 +67,10 @@ export function ExportFooter({
   }
   return (
     <>
-      {isResultCurrent && task.failure && (
+      {isResultCurrent && task.failure ? (
         <Notice tone="danger" message={describeError(task.failure)} />
+      ) : (
+        report
       )}
       <Button
         icon={Share2}

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {QueryView} from '@/components/QueryView';
+import {Notice} from '@/components/Notice';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {planExport} from '@/formats/export/planExport';
+import {describeError} from '@/locales/translateMessage';
 
 import {useExportContents} from '../hooks/useExportContents';
 import type {ExportSources} from '../hooks/useExportSources';
@@ -13,6 +13,7 @@ import {ExportFooter} from './ExportFooter';
 import {ExportReport} from './ExportReport';
 import {FeatureSection} from './FeatureSection';
 import {FileSection} from './FileSection';
+import {HeightsRow} from './HeightsRow';
 
 interface ExportFormProps {
   sources: ExportSources;
@@ -25,41 +26,45 @@ export function ExportForm({
   initialLayerId,
   featureIds,
 }: ExportFormProps) {
-  const {t} = useTranslation('exporting');
+  const {t} = useTranslation(['exporting', 'common']);
   const featureChoice = useFeatureChoice(sources, initialLayerId, featureIds);
   const fileChoice = useFileChoice(sources);
-  const contentsQuery = useExportContents(featureChoice.selection);
-  const exportedLayers = contentsQuery.data?.layers ?? [];
-  const options = {
-    format: fileChoice.format,
-    system: fileChoice.system,
-    name:
-      exportedLayers.length === 1
-        ? `${sources.project.name} - ${exportedLayers[0].layer.name}`
-        : sources.project.name,
-  };
+  const {
+    data: contents,
+    error,
+    isPending,
+    isPlaceholderData,
+    refetch,
+  } = useExportContents(featureChoice.selection);
+  const {format, system} = fileChoice;
+  const projectName = sources.project.name;
+  const name =
+    contents?.layers.length === 1
+      ? `${projectName} - ${contents.layers[0].layer.name}`
+      : projectName;
+  const plan = contents && planExport(contents, {format, system, name});
   return (
     <ScreenLayout
       title={t('title')}
-      subtitle={sources.project.name}
+      subtitle={projectName}
       footer={
-        <ExportFooter
-          request={{...featureChoice.selection, ...options}}
-          featureCount={contentsQuery.data?.featureCount ?? 0}
-          isCounting={
-            contentsQuery.isPending || contentsQuery.isPlaceholderData
-          }
-        />
+        error ? (
+          <Notice
+            tone="danger"
+            message={describeError(error)}
+            action={{label: t('common:actions.retry'), onPress: refetch}}
+          />
+        ) : (
+          <ExportFooter
+            request={{...featureChoice.selection, format, system, name}}
+            featureCount={plan?.featureCount ?? 0}
+            isCounting={isPending || isPlaceholderData}
+            report={plan && <ExportReport plan={plan} format={format} />}
+          />
+        )
       }>
       <FileSection choice={fileChoice} />
-      <QueryView query={contentsQuery} skeleton={<ListSkeleton />}>
-        {contents => (
-          <ExportReport
-            plan={planExport(contents, options)}
-            format={options.format}
-          />
-        )}
-      </QueryView>
+      <HeightsRow layers={plan?.layers ?? []} format={format} />
       <FeatureSection sources={sources} choice={featureChoice} />
     </ScreenLayout>
   );

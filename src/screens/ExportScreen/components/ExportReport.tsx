@@ -1,86 +1,66 @@
-import Mountain from 'lucide-react-native/icons/mountain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Notice} from '@/components/Notice';
 import {Row} from '@/components/Row';
+import {colors} from '@/constants/theme';
 import type {ExportPlan} from '@/formats/export/ExportFormat';
 import type {ExportFormatName} from '@/formats/export/exportFormats';
 import {EXPORT_FORMATS} from '@/formats/export/exportFormats';
-import {listExportLosses} from '@/formats/export/planExport';
-import {LENGTH_LABELS} from '@/geodesy/createUnitFormat';
-import {describeDatumShift} from '@/geodesy/describeDatumShift';
-import {WGS84} from '@/geodesy/systemProperties';
-import {translateMessage} from '@/locales/translateMessage';
+import {describeExportLosses} from '@/formats/export/describeExportLosses';
+import {BottomSheet} from '@/modals/BottomSheet';
 
 interface ExportReportProps {
   plan: ExportPlan;
   format: ExportFormatName;
 }
 
-/** The heights that the file will have, and what the format cannot hold. */
+/** Says beside the Export button whether the format holds everything, and opens the list of what it does not. */
 export function ExportReport({plan, format}: ExportReportProps) {
   const {t} = useTranslation('exporting');
-  const {title, hasSeaLevelHeights, omitsSystem} = EXPORT_FORMATS[format];
-  const heightTexts = plan.layers
-    .filter(layer => layer.heightFeatureCount > 0)
-    .map(({layer: {heightReference}, heightUnit}) => {
-      const reference =
-        hasSeaLevelHeights && heightReference === 'ellipsoidal'
-          ? 'seaLevel'
-          : heightReference;
-      return t(`heightReferences.${reference}`, {
-        unit: LENGTH_LABELS[heightUnit],
-      });
-    });
-  const layerNamesByMessage = new Map<string, string[]>();
-  for (const layer of plan.layers) {
-    for (const {messageKey, parameters} of listExportLosses(
-      layer,
-      plan,
-      format,
-    )) {
-      const message = translateMessage(messageKey, parameters);
-      layerNamesByMessage.set(message, [
-        ...(layerNamesByMessage.get(message) ?? []),
-        layer.layer.name,
-      ]);
-    }
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const {title} = EXPORT_FORMATS[format];
+  const losses = describeExportLosses(plan, format);
+  if (plan.featureCount === 0) {
+    return <Notice tone="info" message={t('nothingSelected')} />;
   }
-  const lossLines = [...layerNamesByMessage].map(([message, names]) =>
-    plan.layers.length > 1
-      ? t('layerLoss', {layers: names.join(', '), message})
-      : message,
-  );
-  const shift = describeDatumShift(plan.system);
+  if (losses.length === 0) {
+    return (
+      <Row
+        className="rounded-input bg-success-tint px-3"
+        hasDivider={false}
+        leading={<CircleCheck size={22} color={colors.success} />}
+        label={t('noLosses', {format: title})}
+      />
+    );
+  }
   return (
     <>
-      {heightTexts.length > 0 && (
-        <Row
-          icon={Mountain}
-          label={t('heights')}
-          value={[...new Set(heightTexts)].join('\n')}
-        />
-      )}
-      <View className="gap-2 px-5 pt-4">
-        {plan.featureCount === 0 && (
-          <Notice tone="info" message={t('nothingSelected')} />
-        )}
-        {plan.featureCount > 0 && lossLines.length === 0 && (
-          <Notice tone="success" message={t('noLosses')} />
-        )}
-        {lossLines.length > 0 && (
-          <Notice
-            tone="warning"
-            title={t('report', {format: title})}
-            message={lossLines.map(line => `• ${line}`).join('\n')}
-          />
-        )}
-        {!shift.isKnown && <Notice tone="warning" message={shift.accuracy} />}
-        {omitsSystem && plan.system.code !== WGS84.code && (
-          <Notice tone="info" message={t('noSystemInFile', {format: title})} />
-        )}
-      </View>
+      <Row
+        className="rounded-input bg-warning-tint px-3"
+        hasDivider={false}
+        leading={<TriangleAlert size={22} color={colors.warning} />}
+        label={t('lossCount', {format: title, count: losses.length})}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('report', {format: title})}>
+        <View className="gap-2 px-5 pb-2">
+          {losses.map(({message, layerNames}) => (
+            <Notice
+              key={message}
+              tone="warning"
+              title={layerNames?.join(', ')}
+              message={message}
+            />
+          ))}
+        </View>
+      </BottomSheet>
     </>
   );
 }
