@@ -8,6 +8,8 @@ import {solveOffset} from '@/survey/offsets/solveOffset';
 import {computeGuidance} from '@/survey/stakeout/guidance';
 import {createCoordinatesTarget} from '@/survey/stakeout/target';
 
+import type {CorpusCheck} from '../checkCorpus';
+
 const TOLERANCE_M = 0.001;
 
 interface GeodesicVector {
@@ -58,7 +60,9 @@ function checkOffset(vector: GeodesicVector): void {
   );
 }
 
-export default function listStakeoutChecks(corpusDirectory: string) {
+export default function listStakeoutChecks(
+  corpusDirectory: string,
+): CorpusCheck[] {
   const expected: Record<string, GeodesicVector[]> = JSON.parse(
     readFileSync(join(corpusDirectory, 'geodesy/expected.json'), 'utf8'),
   );

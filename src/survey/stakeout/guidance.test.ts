@@ -80,6 +80,19 @@ describe('projectOntoLine', () => {
     expect(station.offsetM).toBeCloseTo(offset, 3);
   });
 
+  it('keeps the outside of a hairpin bend on one side', () => {
+    const hairpin = {
+      positions: [start, bend, solveDirect(bend, 160, 50)],
+      chainagesM: [0, 100, 150],
+    };
+    for (const position of [locate(-4, 103), locate(4, 103)]) {
+      expect(projectOntoLine(hairpin, position).station.offsetM).toBeCloseTo(
+        -5,
+        3,
+      );
+    }
+  });
+
   it('interpolates the design height', () => {
     expect(projectOntoLine(line, locate(3, 25)).designPosition[2]).toBeCloseTo(
       10.5,

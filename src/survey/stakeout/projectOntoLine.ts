@@ -5,7 +5,7 @@ import {
 } from '@/geodesy/measurement';
 import type {Position} from '@/models/geometry';
 
-import {toRadians} from '../compass/angles';
+import {computeTurnDeg, toRadians} from '../compass/angles';
 import type {LineTarget} from './target';
 
 export interface Station {
@@ -16,21 +16,35 @@ export interface Station {
   lineBearingDeg: number;
 }
 
+function findNearestSegmentIndex(
+  positions: Position[],
+  position: Position,
+): number {
+  // The third coordinate is interpolated along the line, so the vertex index there identifies the segment.
+  const coordinates = positions.map(([lon, lat], index) => [lon, lat, index]);
+  const nearest = findNearestPoint({type: 'LineString', coordinates}, position);
+  return Math.min(Math.floor(nearest.position[2]), positions.length - 2);
+}
+
+/** The outside of a bend is on the left (-1) where the line turns right, and on the right (1) otherwise. */
+function computeOuterSide(positions: Position[], vertexIndex: number): number {
+  const [previous, vertex, next] = positions.slice(
+    vertexIndex - 1,
+    vertexIndex + 2,
+  );
+  const turnDeg = computeTurnDeg(
+    solveInverse(vertex, previous).bearingDeg + 180,
+    solveInverse(vertex, next).bearingDeg,
+  );
+  return turnDeg > 0 ? -1 : 1;
+}
+
 /** Returns the nearest point of the line, with an interpolated height where both ends of its segment have one. */
 export function projectOntoLine(
   {positions, chainagesM}: Pick<LineTarget, 'positions' | 'chainagesM'>,
   position: Position,
 ): {designPosition: Position; station: Station} {
-  const distancesM = positions
-    .slice(1)
-    .map(
-      (vertex, index) =>
-        findNearestPoint(
-          {type: 'LineString', coordinates: [positions[index], vertex]},
-          position,
-        ).distanceM,
-    );
-  const segmentIndex = distancesM.indexOf(Math.min(...distancesM));
+  const segmentIndex = findNearestSegmentIndex(positions, position);
   const [start, end] = positions.slice(segmentIndex, segmentIndex + 2);
   const segment = solveInverse(start, end);
 
@@ -52,12 +66,16 @@ export function projectOntoLine(
     (segmentIndex === 0 && alongM < 0) ||
     (segmentIndex === positions.length - 2 && alongM > segment.distanceM);
   // Outside a bend the nearest point is the vertex, and the offset is the distance to it.
-  const bendOffsetM = Math.sign(acrossM) * Math.hypot(alongM - footM, acrossM);
+  const offsetM =
+    isBeyondLine || alongM === footM
+      ? acrossM
+      : computeOuterSide(positions, segmentIndex + (alongM < 0 ? 0 : 1)) *
+        Math.hypot(alongM - footM, acrossM);
   return {
     designPosition,
     station: {
       chainageM: chainagesM[segmentIndex] + (isBeyondLine ? alongM : footM),
-      offsetM: isBeyondLine ? acrossM : bendOffsetM,
+      offsetM,
       lineBearingDeg: segment.bearingDeg,
     },
   };

@@ -100,6 +100,7 @@ export function OffsetPreview({
         className="flex-1"
         projectId={projectId}
         shapes={shapes}
+        showsFeatures={shapes.length === 0}
         bounds={bounds}
       />
       {error ? (
