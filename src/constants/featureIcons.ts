@@ -55,6 +55,7 @@ import treeDeciduous from '@lucide/icons/icons/tree-deciduous';
 import treePine from '@lucide/icons/icons/tree-pine';
 import trees from '@lucide/icons/icons/trees';
 import triangle from '@lucide/icons/icons/triangle';
+import triangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import truck from '@lucide/icons/icons/truck';
 import utilityPole from '@lucide/icons/icons/utility-pole';
 import warehouse from '@lucide/icons/icons/warehouse';
@@ -75,6 +76,7 @@ export const FEATURE_ICONS = {
   square,
   diamond,
   x,
+  hazard: triangleExclamationPoint,
   ban,
   check,
   info,

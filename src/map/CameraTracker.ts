@@ -1,6 +1,7 @@
 import type {Camera} from './camera';
 
 const NOTIFY_INTERVAL_MS = 50;
+const SETTLE_DELAY_MS = 150;
 
 type CameraListener = (camera: Camera, isSettled: boolean) => void;
 
@@ -8,14 +9,21 @@ type CameraListener = (camera: Camera, isSettled: boolean) => void;
 export class CameraTracker {
   camera: Camera | null = null;
   private readonly listeners = new Set<CameraListener>();
-  private timer: ReturnType<typeof setTimeout> | null = null;
-  private hasChanged = false;
+  private settleTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastNotifyTime = 0;
 
   readonly update = (camera: Camera): void => {
+    if (JSON.stringify(camera) === JSON.stringify(this.camera)) {
+      return;
+    }
     this.camera = camera;
-    this.hasChanged = true;
-    if (this.timer === null) {
-      this.notify();
+    clearTimeout(this.settleTimer);
+    this.settleTimer = setTimeout(() => {
+      this.settleTimer = undefined;
+      this.notify(camera, true);
+    }, SETTLE_DELAY_MS);
+    if (Date.now() - this.lastNotifyTime >= NOTIFY_INTERVAL_MS) {
+      this.notify(camera, false);
     }
   };
 
@@ -23,20 +31,13 @@ export class CameraTracker {
   subscribe(listener: CameraListener): () => void {
     this.listeners.add(listener);
     if (this.camera) {
-      listener(this.camera, this.timer === null);
+      listener(this.camera, this.settleTimer === undefined);
     }
     return () => this.listeners.delete(listener);
   }
 
-  /** The camera has settled once a whole interval has passed without a change. */
-  private notify(): void {
-    const {camera, hasChanged} = this;
-    this.hasChanged = false;
-    this.timer = hasChanged
-      ? setTimeout(() => this.notify(), NOTIFY_INTERVAL_MS)
-      : null;
-    if (camera) {
-      this.listeners.forEach(listener => listener(camera, !hasChanged));
-    }
+  private notify(camera: Camera, isSettled: boolean): void {
+    this.lastNotifyTime = Date.now();
+    this.listeners.forEach(listener => listener(camera, isSettled));
   }
 }

@@ -48,6 +48,7 @@ interface MapViewProps
   onHandleTap?: (id: string) => void;
   onHandleDrag?: (id: string, position: Position) => void;
   onHandleDragEnd?: (id: string, position: Position) => void;
+  showsScaleBar?: boolean;
   isFollowing?: boolean;
   /** Called with false when the user drags the map away. */
   onFollowingChange?: (isFollowing: boolean) => void;
@@ -120,7 +121,12 @@ export function MapView({
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
-      <MapFooter map={map} content={content} insets={insets} />
+      <MapFooter
+        map={map}
+        content={content}
+        insets={insets}
+        showsScaleBar={props.showsScaleBar}
+      />
       {children}
     </View>
   );

@@ -183,6 +183,7 @@ export function fitCamera(
   [minX, minY, maxX, maxY]: Box,
   size: Size,
   insets: MapInsets = {},
+  maxZoom = MAX_FIT_ZOOM,
 ): Camera {
   const {top = 0, bottom = 0, left = 0, right = 0} = insets;
   const usableFraction = 1 - 2 * FIT_PADDING_FRACTION;
@@ -190,7 +191,7 @@ export function fitCamera(
     (Math.max(size.width - left - right, 1) * usableFraction) / (maxX - minX),
     (Math.max(size.height - top - bottom, 1) * usableFraction) / (maxY - minY),
   );
-  const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, Math.log2(scale / TILE_SIZE)));
+  const zoom = clampZoom(Math.min(maxZoom, Math.log2(scale / TILE_SIZE)));
   const centered = {
     x: (minX + maxX) / 2,
     y: (minY + maxY) / 2,

@@ -122,3 +122,31 @@ export function simplifyPartRecord(
   }
   return simplified.subarray(0, target);
 }
+
+/** A blob need not be aligned to four bytes, so it is copied. */
+export function decodeRecordWords(bytes: Uint8Array | null): Int32Array {
+  return new Int32Array(new Uint8Array(bytes ?? []).buffer);
+}
+
+/** Returns true for a line of which no segment's box intersects `box`, which is in grid units. */
+export function isLineOutsideBox(
+  words: Int32Array,
+  [minX, minY, maxX, maxY]: Box,
+): boolean {
+  if (PART_CLASSES[words[1]] !== 'line') {
+    return false;
+  }
+  let previousCode = -1;
+  for (let offset = HEADER_WORD_COUNT + 2; offset < words.length; offset += 2) {
+    const x = words[offset];
+    const y = words[offset + 1];
+    // The Cohen-Sutherland code: the sides of the box that the vertex is beyond.
+    const code =
+      (x < minX ? 1 : x > maxX ? 2 : 0) | (y < minY ? 4 : y > maxY ? 8 : 0);
+    if ((code & previousCode) === 0) {
+      return false;
+    }
+    previousCode = code;
+  }
+  return true;
+}

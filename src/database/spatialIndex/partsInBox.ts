@@ -18,19 +18,23 @@ export const PARTS_IN_BOX = `
     AND maxX >= ?3 AND maxY >= ?4 AND minX <= ?5 AND minY <= ?6
     AND (parts.folderId IS NULL OR parts.folderId NOT IN (SELECT value FROM json_each(?7)))`;
 
+/** The complete record of a row of `parts` that has a tolerance. */
+export const DETAILED_RECORD =
+  '(SELECT record FROM featurePartDetails WHERE rowId = parts.rowId AND partIndex = parts.partIndex)';
+
+/** Returns the box of whole grid units that holds `box`, which is in world coordinates. */
+export function convertToGridBox(box: Box): Box {
+  const [minX, minY, maxX, maxY] = box.map(convertWorldToGrid);
+  return [Math.floor(minX), Math.floor(minY), Math.ceil(maxX), Math.ceil(maxY)];
+}
+
 /** `box` is in world coordinates. */
 export function listPartsInBoxParameters(
   layerIds: string[],
   box: Box,
   hiddenFolderIds: string[],
 ): SqlValue[] {
-  const [minX, minY, maxX, maxY] = box.map(convertWorldToGrid);
-  const gridBox: Box = [
-    Math.floor(minX),
-    Math.floor(minY),
-    Math.ceil(maxX),
-    Math.ceil(maxY),
-  ];
+  const gridBox = convertToGridBox(box);
   return [
     JSON.stringify(layerIds),
     JSON.stringify(listCellRanges(gridBox)),

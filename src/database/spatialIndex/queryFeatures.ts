@@ -1,12 +1,24 @@
 import type {Bounds} from '@/models/geometry';
-import {convertGridToWorld} from '@/models/partRecord';
+import {
+  convertGridToWorld,
+  decodeRecordWords,
+  isLineOutsideBox,
+} from '@/models/partRecord';
 import type {Box} from '@/models/webMercator';
 import {projectBounds, unprojectBox} from '@/models/webMercator';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {StoredFeature} from '../features/readFeatures';
 import {selectFeatures} from '../features/readFeatures';
-import {listPartsInBoxParameters, PARTS_IN_BOX} from './partsInBox';
+import {
+  convertToGridBox,
+  DETAILED_RECORD,
+  listPartsInBoxParameters,
+  PARTS_IN_BOX,
+} from './partsInBox';
+
+/** Nested contours have boxes that cover a point which the lines themselves only pass by. */
+const MAX_PASSING_LINE_COUNT = 500;
 
 const LISTED_LAYERS =
   'SELECT id FROM layers WHERE projectId = ? AND deletedAt IS NULL AND NOT isStaged';
@@ -27,7 +39,7 @@ export async function listHiddenFolderIds(
 }
 
 /**
- * Returns the features of visible layers and folders whose boxes intersect `bounds`, top layer first.
+ * Returns the features of visible layers and folders that may reach into `bounds`, top layer first.
  * Above `limit`, those nearest to the centre of `bounds` are kept.
  */
 export async function listVisibleFeaturesInBounds(
@@ -40,19 +52,34 @@ export async function listVisibleFeaturesInBounds(
     `${LISTED_LAYERS} AND isVisible`,
     [projectId],
   );
-  const parameters = listPartsInBoxParameters(
-    layers.map(layer => layer.id),
-    projectBounds(bounds),
-    await listHiddenFolderIds(sql, projectId),
+  const box = projectBounds(bounds);
+  const layerIds = layers.map(layer => layer.id);
+  const parts = await sql.execute<{rowId: number; record: Uint8Array}>(
+    `SELECT parts.rowId, iif(tolerance IS NULL, record, ${DETAILED_RECORD}) AS record ${PARTS_IN_BOX}
+     ORDER BY max(0, minX - (?3 + ?5) / 2, (?3 + ?5) / 2 - maxX, minY - (?4 + ?6) / 2, (?4 + ?6) / 2 - maxY),
+       maxX - minX + maxY - minY
+     LIMIT ?8`,
+    [
+      ...listPartsInBoxParameters(
+        layerIds,
+        box,
+        await listHiddenFolderIds(sql, projectId),
+      ),
+      limit + MAX_PASSING_LINE_COUNT,
+    ],
+  );
+  const gridBox = convertToGridBox(box);
+  const rowIds = new Set(
+    parts
+      .filter(
+        part => !isLineOutsideBox(decodeRecordWords(part.record), gridBox),
+      )
+      .map(part => part.rowId),
   );
   return selectFeatures(
     sql,
-    `WHERE features.rowId IN (
-       SELECT parts.rowId ${PARTS_IN_BOX}
-       ORDER BY max(0, minX - (?3 + ?5) / 2, (?3 + ?5) / 2 - maxX, minY - (?4 + ?6) / 2, (?4 + ?6) / 2 - maxY)
-       LIMIT ?8
-     ) ORDER BY layers.sortOrder DESC, features.rowId DESC`,
-    [...parameters, limit],
+    'WHERE features.rowId IN (SELECT value FROM json_each(?)) ORDER BY layers.sortOrder DESC, features.rowId DESC',
+    [JSON.stringify([...rowIds].slice(0, limit))],
   );
 }
 

@@ -1,12 +1,16 @@
 import type {AttributeValue} from '@/models/attributeSchema';
 import type {StyleOverride} from '@/models/layerStyle';
 import {NAME_LABEL_FIELD} from '@/models/layerStyle';
-import {HEADER_WORD_COUNT} from '@/models/partRecord';
+import {decodeRecordWords, HEADER_WORD_COUNT} from '@/models/partRecord';
 import type {Box} from '@/models/webMercator';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import {toJsonPath} from '../features/fieldValues';
-import {listPartsInBoxParameters, PARTS_IN_BOX} from './partsInBox';
+import {
+  DETAILED_RECORD,
+  listPartsInBoxParameters,
+  PARTS_IN_BOX,
+} from './partsInBox';
 
 interface LayerPartsRequest {
   layerId: string;
@@ -47,9 +51,7 @@ export async function readLayerParts(
        count(*) AS partCount,
        CAST(group_concat(CASE
          WHEN max(maxX - minX, maxY - minY) < ?8 THEN substr(record, 1, ${HEADER_WORD_COUNT * Int32Array.BYTES_PER_ELEMENT})
-         WHEN tolerance > ?9 THEN (
-           SELECT record FROM featurePartDetails WHERE rowId = parts.rowId AND partIndex = parts.partIndex
-         )
+         WHEN tolerance > ?9 THEN ${DETAILED_RECORD}
          ELSE record END, '') AS BLOB) AS records,
        json_group_array(json((SELECT attributes -> ?10 FROM features WHERE rowId = parts.rowId)))
          FILTER (WHERE ?10 IS NOT NULL) AS ruleValues,
@@ -69,8 +71,7 @@ export async function readLayerParts(
   );
   return {
     partCount: row.partCount,
-    // The copy aligns the bytes, which a blob need not be.
-    words: new Int32Array(new Uint8Array(row.records ?? []).buffer),
+    words: decodeRecordWords(row.records),
     ruleValues: JSON.parse(row.ruleValues),
     overridesByRowId: JSON.parse(row.overrides),
   };

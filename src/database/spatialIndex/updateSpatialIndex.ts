@@ -32,7 +32,7 @@ const PART_COLUMNS = [
 /** A longer record (about 60 vertices) also gets a simplified copy. */
 const MAX_INLINE_WORD_COUNT = 128;
 /** The simplified copy's tolerance, as a fraction of the part's size. */
-const RELATIVE_TOLERANCE = 1 / 64;
+const RELATIVE_TOLERANCE = 1 / 128;
 
 function listParts({geometry, deletedAt, rowId}: StoredFeature): PartRecord[] {
   return geometry && deletedAt === null
@@ -133,21 +133,23 @@ export async function removeFromSpatialIndex(
   features: StoredFeature[],
 ): Promise<void> {
   const changedAreas = new ChangedAreas();
-  for (const feature of features) {
+  const keys = features.flatMap(feature => {
     const parts = listParts(feature);
     changedAreas.add(feature.layerId, parts);
-    await transaction.execute(
-      'DELETE FROM featureParts WHERE layerId = ? AND cell IN (SELECT value FROM json_each(?)) AND rowId = ?',
-      [
-        feature.layerId,
-        JSON.stringify(parts.map(part => computeCellKey(part.box))),
-        feature.rowId,
-      ],
-    );
-    await transaction.execute(
-      'DELETE FROM featurePartDetails WHERE rowId = ?',
-      [feature.rowId],
-    );
-  }
+    return parts.map(part => [
+      feature.layerId,
+      computeCellKey(part.box),
+      feature.rowId,
+    ]);
+  });
+  await transaction.execute(
+    `DELETE FROM featureParts
+     WHERE (layerId, cell, rowId) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
+    [JSON.stringify(keys)],
+  );
+  await transaction.execute(
+    'DELETE FROM featurePartDetails WHERE rowId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(features.map(feature => feature.rowId))],
+  );
   changedAreas.report(transaction);
 }

@@ -11,12 +11,14 @@ interface MapFooterProps {
   map: MapViewRef;
   content: SceneContent | null;
   insets?: MapInsets;
+  showsScaleBar?: boolean;
 }
 
 /** The scale bar and the sources' attributions. The end margin leaves room for the map's buttons. */
 export function MapFooter({
   map,
   content,
+  showsScaleBar = true,
   insets: {bottom = 0, left = 0, right = 0} = {},
 }: MapFooterProps) {
   const attributions = content
@@ -28,7 +30,7 @@ export function MapFooter({
       pointerEvents="none"
       className="absolute items-start gap-1 pb-2 pe-20 ps-3"
       style={{bottom, left, right}}>
-      <ScaleBar map={map} />
+      {showsScaleBar && <ScaleBar map={map} />}
       {attribution !== '' && (
         <Text
           numberOfLines={2}

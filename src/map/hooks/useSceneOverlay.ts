@@ -5,6 +5,7 @@ import {useFeature} from '@/hooks/useFeature';
 
 import {projectPosition} from '../camera';
 import type {SceneOverlay} from '../rendering/drawScene';
+import type {MapSymbol} from '../rendering/SymbolPlacer';
 import type {MapHandle, MapShape} from '../types';
 
 export interface SceneOverlayProps {
@@ -22,18 +23,19 @@ export function useSceneOverlay({
   const {data: selectedFeature} = useFeature(selectedFeatureId);
   const selection =
     selectedFeature?.deletedAt === null ? selectedFeature.geometry : null;
-  return useMemo(
-    () => ({
-      shapes: shapes ?? [],
-      selection,
-      symbols: handles?.map(({position, kind, isSelected}) => ({
+  const symbols = useMemo(
+    () =>
+      handles?.map(({position, kind, isSelected}): MapSymbol => ({
         ...projectPosition(position),
         marker: {
           kind: isSelected ? 'selectedVertex' : kind,
           color: colors.accent,
         },
       })),
-    }),
-    [shapes, selection, handles],
+    [handles],
+  );
+  return useMemo(
+    () => ({shapes: shapes ?? [], selection, symbols}),
+    [shapes, selection, symbols],
   );
 }

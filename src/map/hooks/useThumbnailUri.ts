@@ -2,10 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData} from '@tanstack/react-query';
 import {PixelRatio} from 'react-native';
 
+import {getSettingTable, readSetting} from '@/database/settings';
 import {getProjectBounds} from '@/database/spatialIndex/queryFeatures';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
-import {readSetting} from '@/database/settings';
+
 import type {Bounds} from '@/models/geometry';
 import {computeBounds, mergeBounds} from '@/models/geometry';
 import {projectBounds} from '@/models/webMercator';
@@ -35,12 +36,14 @@ export interface ThumbnailProps {
   bounds?: Bounds | null;
   shapes?: MapShape[];
   showsFeatures?: boolean;
+  /** How far small bounds are enlarged; 18 by default. */
+  maxZoom?: number;
 }
 
 async function chooseCamera(
   sql: SqlExecutor,
   size: Size,
-  {projectId = '', bounds, shapes = []}: ThumbnailProps,
+  {projectId = '', bounds, shapes = [], maxZoom}: ThumbnailProps,
 ): Promise<Camera> {
   const shownBounds =
     bounds ??
@@ -49,7 +52,7 @@ async function chooseCamera(
       .reduce(mergeBounds, null) ??
     (await getProjectBounds(sql, projectId));
   if (shownBounds) {
-    return fitCamera(projectBounds(shownBounds), size, FIT_INSETS);
+    return fitCamera(projectBounds(shownBounds), size, FIT_INSETS, maxZoom);
   }
   const view = await readSetting(sql, getMapViewSetting(projectId));
   return view ? convertViewToCamera(view) : {...WORLD_CAMERA, zoom: 1};
@@ -69,8 +72,16 @@ export function useThumbnailUri(
     showsLabels: false,
   });
   return useStoredQuery({
-    queryKey: ['mapThumbnail', projectId, size, bounds, shapes, content],
-    tables: ['features'],
+    queryKey: [
+      'mapThumbnail',
+      projectId,
+      size,
+      bounds,
+      shapes,
+      props.maxZoom,
+      content,
+    ],
+    tables: ['features', getSettingTable(getMapViewSetting(projectId))],
     enabled: painter !== null && content !== null && size !== null,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,

@@ -24,24 +24,37 @@ export function useViewChanges(
 ): void {
   const {database} = useRuntime();
   const {showErrorToast} = useToast();
-  const handleSettled = useEffectEvent((camera: Camera, hasMoved: boolean) => {
-    const view = convertCameraToView(camera);
-    onViewChange?.(view);
-    if (remembersView && hasMoved) {
-      database
-        .write(transaction =>
-          writeSetting(transaction, getMapViewSetting(projectId), view),
-        )
-        .catch(showErrorToast);
-    }
-  });
+  const reportView = useEffectEvent((camera: Camera) =>
+    onViewChange?.(convertCameraToView(camera)),
+  );
   useEffect(() => {
-    let firstCamera: Camera | null = null;
-    return tracker.subscribe((camera, isSettled) => {
-      firstCamera ??= camera;
+    // The first view is not stored, so a map that was never moved keeps fitting its features.
+    let storedCamera: Camera | null = null;
+    const storeView = () => {
+      const {camera} = tracker;
+      if (remembersView && camera && camera !== storedCamera) {
+        storedCamera = camera;
+        database
+          .write(transaction =>
+            writeSetting(
+              transaction,
+              getMapViewSetting(projectId),
+              convertCameraToView(camera),
+            ),
+          )
+          .catch(showErrorToast);
+      }
+    };
+    const unsubscribe = tracker.subscribe((camera, isSettled) => {
+      storedCamera ??= camera;
       if (isSettled) {
-        handleSettled(camera, camera !== firstCamera);
+        reportView(camera);
+        storeView();
       }
     });
-  }, [tracker]);
+    return () => {
+      unsubscribe();
+      storeView();
+    };
+  }, [tracker, database, projectId, remembersView, showErrorToast]);
 }

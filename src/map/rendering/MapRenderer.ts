@@ -21,6 +21,8 @@ import type {MapSymbol} from './SymbolPlacer';
 const SCENE_MARGIN_PT = 112;
 /** Changes within this time are drawn together. */
 const DRAW_DELAY_MS = 16;
+/** Tiles and layers arrive in bursts, so they wait longer. */
+const LOAD_DRAW_DELAY_MS = 60;
 const RETRY_TAP_RADIUS_PT = 26;
 
 export interface MapRendererOptions extends RenderContext {
@@ -43,16 +45,15 @@ export class MapRenderer {
   private drawTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: MapRendererOptions) {
-    const scheduleDraw = () => this.scheduleDraw();
     this.layerCache = new LayerPictureCache(
       options,
-      scheduleDraw,
+      () => this.scheduleDraw(LOAD_DRAW_DELAY_MS),
       options.onError,
     );
     this.tileCache = new RasterTileCache(
       options.painter.skia,
       options.tiles,
-      scheduleDraw,
+      () => this.scheduleDraw(LOAD_DRAW_DELAY_MS),
     );
   }
 
@@ -70,9 +71,20 @@ export class MapRenderer {
     this.scheduleDraw();
   }
 
+  /** Callers rebuild their arrays at each render, which must not cause a redraw. */
   setOverlay(overlay: SceneOverlay): void {
+    const previous = this.overlay;
     this.overlay = overlay;
-    this.scheduleDraw();
+    const hasSameShapes =
+      overlay.shapes.length === previous.shapes.length &&
+      overlay.shapes.every((shape, index) => shape === previous.shapes[index]);
+    if (
+      !hasSameShapes ||
+      overlay.selection !== previous.selection ||
+      overlay.symbols !== previous.symbols
+    ) {
+      this.scheduleDraw();
+    }
   }
 
   /** The freehand line under the finger. */
@@ -116,13 +128,13 @@ export class MapRenderer {
     this.scheduleDraw();
   }
 
-  private scheduleDraw(): void {
+  private scheduleDraw(delayMs = DRAW_DELAY_MS): void {
     this.drawTimer ??= setTimeout(() => {
       this.drawTimer = undefined;
       if (this.viewport) {
         this.draw(this.viewport);
       }
-    }, DRAW_DELAY_MS);
+    }, delayMs);
   }
 
   private listRetrySymbols(tiles: RasterTile[]): MapSymbol[] {

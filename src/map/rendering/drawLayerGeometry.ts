@@ -12,6 +12,9 @@ import {MODE_POINTS} from './skiaConstants';
 /** A full stroke and its halo would hide a smaller outline, so it gets a thin stroke. */
 const MIN_FULL_STROKE_SIZE_PT = 20;
 const THIN_STROKE_WIDTH_PT = 1;
+/** In a dense layer, a smaller polygon gets a hairline: one pixel wide, and far faster to draw. */
+const MIN_THIN_STROKE_SIZE_PT = 12;
+const HAIRLINE_WIDTH = 0;
 const DOT_RADIUS_PT = 3;
 const MAX_RINGS_PER_PATH = 24;
 const MAX_VERTICES_PER_PATH = 400;
@@ -26,9 +29,14 @@ export interface LayerDrawing {
   isDense: boolean;
 }
 
+function needsHairline({isPolygon, sizePt}: Outline): boolean {
+  return isPolygon && sizePt < MIN_THIN_STROKE_SIZE_PT;
+}
+
 function hasSameStyle(first: Outline, second: Outline): boolean {
   return (
     first.isPolygon === second.isPolygon &&
+    needsHairline(first) === needsHairline(second) &&
     first.fillColor === second.fillColor &&
     first.strokeColor === second.strokeColor &&
     first.strokeWidth === second.strokeWidth
@@ -64,6 +72,14 @@ function listPasses({
 }: LayerDrawing): ((outline: Outline) => PaintOptions | null)[] {
   const isThin = (outline: Outline) =>
     isDense || (outline.isPolygon && outline.sizePt < MIN_FULL_STROKE_SIZE_PT);
+  const getStrokeWidth = (outline: Outline) => {
+    if (isDense && needsHairline(outline)) {
+      return HAIRLINE_WIDTH;
+    }
+    return isThin(outline)
+      ? Math.min(outline.strokeWidth, THIN_STROKE_WIDTH_PT)
+      : outline.strokeWidth;
+  };
   return [
     outline =>
       outline.isPolygon && fillOpacity > 0
@@ -72,9 +88,7 @@ function listPasses({
     outline => (isThin(outline) ? null : getHaloOptions(outline.strokeWidth)),
     outline => ({
       color: outline.strokeColor,
-      width: isThin(outline)
-        ? Math.min(outline.strokeWidth, THIN_STROKE_WIDTH_PT)
-        : outline.strokeWidth,
+      width: getStrokeWidth(outline),
       isAliased: isDense,
     }),
   ];

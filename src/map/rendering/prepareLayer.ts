@@ -13,6 +13,7 @@ import type {MapSymbol} from './SymbolPlacer';
 
 const MIN_OUTLINE_SIZE_PT = 3;
 const MIN_LABELLED_SIZE_PT = 36;
+const STORED_TOLERANCE_PT = 0.5;
 const FINE_TOLERANCE_PT = 1;
 const CROWDED_TOLERANCE_PT = 2;
 /** A feature just outside the frame can reach into it with its stroke or marker. */
@@ -61,7 +62,7 @@ export async function prepareLayer(
       box: expandBox(worldCopy.box, READ_MARGIN_PT / frame.scale),
       hiddenFolderIds,
       minimumBodySize,
-      tolerance: FINE_TOLERANCE_PT * unitsPerPoint,
+      tolerance: STORED_TOLERANCE_PT * unitsPerPoint,
       ruleFieldKey: style.colorRules?.fieldKey ?? null,
     });
     const isCrowded = parts.partCount > CROWDED_PART_COUNT * screenCount;

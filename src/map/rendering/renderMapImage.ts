@@ -12,7 +12,7 @@ import type {LayerPicture, RenderContext} from './recordLayer';
 import {recordLayer} from './recordLayer';
 
 /** After this long, stored ancestors stand in for the tiles that have not arrived. */
-const TILE_TIMEOUT_MS = 2000;
+const TILE_TIMEOUT_MS = 6000;
 /** Enough for a marker whose centre is just outside the image. */
 const MARGIN_PT = 16;
 

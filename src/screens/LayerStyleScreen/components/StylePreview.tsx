@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 
+import {ErrorState} from '@/components/ErrorState';
 import {LayerSymbol} from '@/components/LayerSymbol';
-import {shadows} from '@/constants/theme';
 import {listLayerFeatures} from '@/database/features/readFeatures';
 import {expandBounds} from '@/geodesy/measurement';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
@@ -14,7 +14,7 @@ import type {LayerStyle} from '@/models/layerStyle';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 const MAX_SHOWN_FEATURE_COUNT = 12;
-const SURROUNDINGS_M = 100;
+const SURROUNDINGS_M = 60;
 
 /** A small layer is shown whole. Of a large one, the first feature is shown close enough to judge its symbol. */
 async function readPreviewBounds(
@@ -34,7 +34,7 @@ async function readPreviewBounds(
     : allBounds.reduce(mergeBounds, null);
 }
 
-/** The project's map with the unsaved style. The symbol in the corner also shows it for an empty layer. */
+/** The project's map with the unsaved style. A layer without features shows its symbol instead. */
 export function StylePreview({
   layer,
   style,
@@ -50,19 +50,22 @@ export function StylePreview({
   });
   return (
     <View className="flex-1 overflow-hidden rounded-card border border-divider bg-page">
-      {!bounds.isPending && (
+      {bounds.data && (
         <MapView
           projectId={layer.projectId}
           initialBounds={bounds.data}
           previewLayer={previewLayer}
+          showsScaleBar={false}
         />
       )}
-      <View
-        pointerEvents="none"
-        className="absolute end-2 top-2 rounded-input bg-white p-1.5"
-        style={shadows.floating}>
-        <LayerSymbol layer={previewLayer} size={36} />
-      </View>
+      {bounds.data === null && (
+        <View className="flex-1 items-center justify-center">
+          <LayerSymbol layer={previewLayer} size={88} />
+        </View>
+      )}
+      {bounds.isError && (
+        <ErrorState error={bounds.error} onRetry={bounds.refetch} />
+      )}
     </View>
   );
 }

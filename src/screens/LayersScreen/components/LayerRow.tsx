@@ -75,7 +75,7 @@ export function LayerRow({layer, featureCount, onPress}: LayerRowProps) {
             {isLocked && <Lock size={15} color={colors.secondary} />}
           </View>
           <Text className="text-small text-secondary">{summary}</Text>
-          <RuleLegend colorRules={layer.style.colorRules} />
+          {layer.style.colorRules && <RuleLegend layer={layer} />}
         </View>
       </Pressable>
       <Pressable

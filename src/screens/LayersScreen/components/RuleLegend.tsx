@@ -2,19 +2,24 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Text} from '@/components/Text';
+import {useLayerWithFields} from '@/hooks/useLayers';
 import {useRuleLabels} from '@/hooks/useRuleLabels';
-import type {ColorRules} from '@/models/layerStyle';
+import type {Layer} from '@/models/layer';
 
 const MAX_ENTRY_COUNT = 6;
 
-export function RuleLegend({colorRules}: {colorRules: ColorRules | null}) {
+export function RuleLegend({layer}: {layer: Layer}) {
+  const {colorRules} = layer.style;
   const {t} = useTranslation('layers');
   const entries = useRuleLabels(colorRules);
-  if (entries.length === 0) {
-    return null;
-  }
+  const field = useLayerWithFields(layer.id).data?.fields.find(
+    ({key}) => key === colorRules?.fieldKey,
+  );
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-0.5 pt-1">
+      <Text numberOfLines={1} className="text-caption text-secondary">
+        {field?.name}
+      </Text>
       {entries.slice(0, MAX_ENTRY_COUNT).map(({label, color}, index) => (
         <View key={index} className="max-w-full flex-row items-center gap-1">
           <View

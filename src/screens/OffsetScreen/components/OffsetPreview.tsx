@@ -97,6 +97,7 @@ export function OffsetPreview({
         className,
       )}>
       <MapThumbnail
+        maxZoom={21}
         className="flex-1"
         projectId={projectId}
         shapes={shapes}

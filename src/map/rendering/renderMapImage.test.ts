@@ -1,0 +1,274 @@
+import type {Geometry, Position} from '@/models/geometry';
+import type {LayerStyle} from '@/models/layerStyle';
+import {encodeImage, renderImage} from '@/tiles/warpImages';
+
+import {createNodePainter} from '../../../dev/node/createNodePainter';
+import type {TestFeature} from '../../../dev/testing/createLayerWithFeatures';
+import {createLayerWithFeatures} from '../../../dev/testing/createLayerWithFeatures';
+import {
+  createTestViewport,
+  getPositionAt,
+  readColors,
+  TEST_TILE_SOURCE,
+} from '../../../dev/testing/mapImages';
+import type {Viewport} from '../camera';
+import {convertWorldToScreen, projectPosition} from '../camera';
+import {getHaloOptions} from './drawRings';
+import type {Painter} from './Painter';
+import type {TileReader} from './RasterTileCache';
+import {renderMapImage} from './renderMapImage';
+
+const BLUE = '#0000FF';
+const RED = '#FF0000';
+const NO_TILES: TileReader = {
+  getTile: async () => null,
+  getCachedTile: async () => null,
+};
+
+let painter: Painter;
+
+beforeAll(async () => {
+  painter = await createNodePainter();
+});
+
+async function renderFeatures(
+  viewport: Viewport,
+  features: TestFeature[],
+  style?: Partial<LayerStyle>,
+): Promise<string[][]> {
+  const {database, layer} = await createLayerWithFeatures(features, style);
+  const layers = [
+    {opacity: 1, request: {layer, hiddenFolderIds: [], hiddenRowId: null}},
+  ];
+  const context = {sql: database, painter, pixelRatio: 1, tiles: NO_TILES};
+  return readColors(
+    await renderMapImage(context, viewport, {
+      baseMap: null,
+      layers,
+      shapes: [],
+    }),
+  );
+}
+
+/** Takes screen coordinates. */
+function createRing(
+  viewport: Viewport,
+  left: number,
+  top: number,
+  right: number,
+  bottom: number,
+): Position[] {
+  const corners = [
+    [left, top],
+    [right, top],
+    [right, bottom],
+    [left, bottom],
+    [left, top],
+  ];
+  return corners.map(([x, y]) => getPositionAt(viewport, x, y));
+}
+
+function createPoint(viewport: Viewport, x: number, y: number): Geometry {
+  return {type: 'Point', coordinates: getPositionAt(viewport, x, y)};
+}
+
+function countColor(colors: string[][], color: string): number {
+  return colors.flat().filter(candidate => candidate === color).length;
+}
+
+function countDarkPixels(colors: string[][]): number {
+  return colors.flat().filter(color => /^#([0-5].){3}$/.test(color)).length;
+}
+
+it('leaves a hole empty, even one that winds like its outer ring', async () => {
+  const viewport = createTestViewport(16);
+  const coordinates = [
+    createRing(viewport, 20, 20, 180, 180),
+    createRing(viewport, 70, 70, 130, 130),
+  ];
+  const colors = await renderFeatures(viewport, [
+    {geometry: {type: 'Polygon', coordinates}},
+  ]);
+  expect(colors[40][40]).toBe(BLUE);
+  expect(colors[100][100]).not.toBe(BLUE);
+});
+
+it('draws the edge of a polygon 200 km wide within a point of its position at zoom 22', async () => {
+  const viewport = createTestViewport(22);
+  const coordinates = [createRing(viewport, 120, -4e6, 8e6, 4e6)];
+  const colors = await renderFeatures(viewport, [
+    {geometry: {type: 'Polygon', coordinates}},
+  ]);
+  // The stroke is 2 points wide, so it starts 1 point before the edge.
+  expect(Math.abs(colors[100].indexOf(BLUE) - 119)).toBeLessThanOrEqual(1);
+});
+
+it('draws a simplified outline with 98% of the pixels of the unsimplified one', async () => {
+  const viewport = createTestViewport(12);
+  const vertexCount = 5000;
+  const ring = Array.from({length: vertexCount + 1}, (_, index) => {
+    const angle = (2 * Math.PI * index) / vertexCount;
+    const radius = 26 + 5 * Math.sin(7 * angle);
+    return getPositionAt(
+      viewport,
+      100 + radius * Math.cos(angle),
+      100 + radius * Math.sin(angle),
+    );
+  });
+  const actual = (
+    await renderFeatures(viewport, [
+      {geometry: {type: 'Polygon', coordinates: [ring]}},
+    ])
+  ).flat();
+  const vertices = ring.map(position =>
+    convertWorldToScreen(viewport, projectPosition(position)),
+  );
+  const path = painter.skia.Path.Polygon(vertices, true);
+  const expected = readColors(
+    renderImage(painter.skia, 200, 200, canvas => {
+      canvas.clear(painter.skia.Color('white'));
+      canvas.drawPath(path, painter.getPaint({color: BLUE}));
+      canvas.drawPath(path, painter.getPaint(getHaloOptions(2)));
+      canvas.drawPath(path, painter.getPaint({color: BLUE, width: 2}));
+    }),
+  ).flat();
+  const isBlue = (color: string) => parseInt(color.slice(1, 3), 16) < 128;
+  const differingCount = actual.filter(
+    (color, index) => isBlue(color) !== isBlue(expected[index]),
+  ).length;
+  expect(differingCount / expected.filter(isBlue).length).toBeLessThan(0.02);
+});
+
+it('covers the area of features that are each smaller than a pixel', async () => {
+  const viewport = createTestViewport(11);
+  const features = Array.from({length: 1600}, (_, index): TestFeature => {
+    const x = 80 + (index % 40);
+    const y = 80 + Math.floor(index / 40);
+    return {
+      geometry: {
+        type: 'Polygon',
+        coordinates: [createRing(viewport, x + 0.1, y + 0.1, x + 0.9, y + 0.9)],
+      },
+    };
+  });
+  expect(countColor(await renderFeatures(viewport, features), BLUE)).toBe(
+    40 * 40,
+  );
+});
+
+it('fills the overlap of two polygons in a dense layer', async () => {
+  const viewport = createTestViewport(16);
+  const zigzag = Array.from({length: 5000}, (_, index) =>
+    getPositionAt(viewport, index / 25, 190 + (index % 2) * 5),
+  );
+  const colors = await renderFeatures(viewport, [
+    {geometry: {type: 'LineString', coordinates: zigzag}},
+    {
+      geometry: {
+        type: 'Polygon',
+        coordinates: [createRing(viewport, 20, 20, 120, 120)],
+      },
+    },
+    {
+      geometry: {
+        type: 'Polygon',
+        coordinates: [createRing(viewport, 80, 80, 180, 180).reverse()],
+      },
+    },
+  ]);
+  expect(colors[100][100]).toBe(BLUE);
+});
+
+it('colours a feature by the rule that matches its attribute', async () => {
+  const viewport = createTestViewport(16);
+  const colors = await renderFeatures(
+    viewport,
+    [
+      {geometry: createPoint(viewport, 50, 100), attributes: {repair: true}},
+      {geometry: createPoint(viewport, 100, 100), attributes: {repair: false}},
+      {geometry: createPoint(viewport, 150, 100)},
+    ],
+    {
+      colorRules: {
+        type: 'value',
+        fieldKey: 'repair',
+        rules: [{value: true, color: RED}],
+      },
+    },
+  );
+  expect([colors[100][50], colors[100][100], colors[100][150]]).toEqual([
+    RED,
+    BLUE,
+    BLUE,
+  ]);
+});
+
+it("prefers a feature's own colour to the layer's", async () => {
+  const viewport = createTestViewport(16);
+  const colors = await renderFeatures(viewport, [
+    {geometry: createPoint(viewport, 100, 100), color: RED},
+  ]);
+  expect(colors[100][100]).toBe(RED);
+});
+
+it('draws a feature from the far side of the antimeridian', async () => {
+  const viewport = createTestViewport(16, [179.9995, -16.8]);
+  const colors = await renderFeatures(viewport, [
+    {geometry: {type: 'Point', coordinates: [-179.9995, -16.8]}},
+  ]);
+  // 0.001° is 46.6 points at zoom 16.
+  expect(colors[100][146]).toBe(BLUE);
+});
+
+it('shows what lies to the east at the top when the bearing is 90°', async () => {
+  const eastPoint = createPoint(createTestViewport(16), 160, 100);
+  const colors = await renderFeatures(createTestViewport(16, undefined, 90), [
+    {geometry: eastPoint},
+  ]);
+  expect(colors[40][100]).toBe(BLUE);
+});
+
+it('draws the label of only one of two features at the same position', async () => {
+  const viewport = createTestViewport(16);
+  const geometry = createPoint(viewport, 100, 100);
+  const oneLabel = await renderFeatures(viewport, [{geometry, name: 'Żółw'}]);
+  const twoLabels = await renderFeatures(viewport, [
+    {geometry, name: 'Иванов'},
+    {geometry, name: 'Żółw'},
+  ]);
+  expect(countDarkPixels(oneLabel)).toBeGreaterThan(30);
+  expect(countDarkPixels(twoLabels)).toBe(countDarkPixels(oneLabel));
+});
+
+it('draws land in the Sahara and sea in the Atlantic without a base map', async () => {
+  const isBluish = (color: string) => color.slice(5) > color.slice(1, 3);
+  const sahara = await renderFeatures(createTestViewport(4, [3, 27]), []);
+  const atlantic = await renderFeatures(createTestViewport(4, [-43, 27]), []);
+  expect([isBluish(sahara[100][100]), isBluish(atlantic[100][100])]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+it('scales a stored ancestor when a tile fails', async () => {
+  const {database} = await createLayerWithFeatures([]);
+  const redTile = encodeImage(
+    renderImage(painter.skia, 256, 256, canvas =>
+      canvas.clear(painter.skia.Color(RED)),
+    ),
+  );
+  const tiles: TileReader = {
+    getTile: () => Promise.reject(new Error('HTTP 503')),
+    getCachedTile: async (_source, z) => (z === 13 ? redTile : null),
+  };
+  const image = await renderMapImage(
+    {sql: database, painter, pixelRatio: 1, tiles},
+    createTestViewport(17),
+    {
+      baseMap: {source: TEST_TILE_SOURCE, opacity: 1},
+      layers: [],
+      shapes: [],
+    },
+  );
+  expect(countColor(readColors(image), RED)).toBe(200 * 200);
+});
