@@ -4,7 +4,7 @@ import {createContext, createRef, useContext} from 'react';
 import {FEATURE_COLORS} from '@/constants/theme';
 import type {StoredFeature} from '@/database/features/readFeatures';
 import type {MapViewRef, MapViewState} from '@/map/types';
-import type {Position} from '@/models/geometry';
+import type {Bounds, Position} from '@/models/geometry';
 import type {TrackInterval} from '@/models/track';
 import type {AppContext} from '@/runtime/AppContext';
 import {DrawingSession} from '@/survey/drawing/DrawingSession';
@@ -37,6 +37,8 @@ export function createMapState(context: AppContext, projectId: string) {
     panelAtom: atom<Panel>(TOOLBAR_PANEL),
     /** The view when the map last came to rest. */
     settledViewAtom: atom<MapViewState | null>(null),
+    /** The bounds that the map is moving to, until it comes to rest. */
+    targetBoundsAtom: atom<Bounds | null>(null),
     isFollowingAtom: atom(false),
     readsMapCenterAtom: atom(false),
     /** Set while a line or area is recorded by walking it. */

@@ -84,7 +84,7 @@ export class TrackRecorder implements Controller {
   }
 
   async setPaused(isPaused: boolean): Promise<void> {
-    this.addPoints(this.sampler.endSegment());
+    this.unsavedPoints.push(...this.sampler.endSegment());
     this.updateRecording({isPaused});
     await this.updateSubscriptions();
     await this.storeProgress();
@@ -141,20 +141,13 @@ export class TrackRecorder implements Controller {
     }
     const points = this.sampler.addEpoch(epoch, recording.interval);
     if (points.length > 0) {
-      this.addPoints(points);
+      this.unsavedPoints.push(...points);
       this.updateRecording({});
       this.storeProgress().catch(error => this.reportError(error));
     }
   }
 
-  private addPoints(points: TrackPoint[]): void {
-    this.unsavedPoints.push(...points);
-    this.context.store.set(
-      trackProgressAtom,
-      progress => progress && points.reduce(addTrackPoint, progress),
-    );
-  }
-
+  /** The progress that the user sees counts only stored points. */
   private storeProgress(): Promise<void> {
     return this.enqueue(async () => {
       const recording = this.getRecording();
@@ -165,6 +158,10 @@ export class TrackRecorder implements Controller {
           await trackRecordingTable.update(transaction, recording);
         });
         this.unsavedPoints.splice(0, points.length);
+        this.context.store.set(
+          trackProgressAtom,
+          progress => progress && points.reduce(addTrackPoint, progress),
+        );
       }
     });
   }

@@ -1,3 +1,4 @@
+import {useStore} from 'jotai';
 import {View} from 'react-native';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
@@ -18,7 +19,8 @@ import {MapOverlay} from './MapOverlay';
 import {ProjectMap} from './ProjectMap';
 
 export function MapLayout({request}: {request?: MapRequest}) {
-  const {projectId} = useMapState();
+  const {projectId, mapRef, targetBoundsAtom} = useMapState();
+  const store = useStore();
   const isLandscape = useIsLandscape();
   usePositioning(projectId);
   useWatchHeading();
@@ -27,11 +29,20 @@ export function MapLayout({request}: {request?: MapRequest}) {
   useWalkRecording();
   useFollowInEmptyProject();
   useMapRequest(request);
+  // A panel that opens during a move resizes the map. MapView knows its new size in the next frame.
+  const refitTargetBounds = () =>
+    requestAnimationFrame(() => {
+      const bounds = store.get(targetBoundsAtom);
+      if (bounds) {
+        mapRef.current?.fitBounds(bounds);
+      }
+    });
   return (
     <View
       className={mergeClassNames('flex-1 bg-page', isLandscape && 'flex-row')}>
       {/* The map continues behind the panel's rounded corners. */}
       <View
+        onLayout={refitTargetBounds}
         className={mergeClassNames(
           'flex-1',
           isLandscape ? '-me-[20px]' : '-mb-[20px]',

@@ -1,6 +1,7 @@
 import {useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useMemo} from 'react';
 
+import {useAlertShapes} from '@/hooks/useAlertShapes';
 import {useRegionOutlines} from '@/hooks/useRegionOutlines';
 import {useRuntime} from '@/hooks/useRuntime';
 import {Crosshair} from '@/map/Crosshair';
@@ -27,6 +28,7 @@ export function ProjectMap() {
   const panel = useAtomValue(state.panelAtom);
   const readsMapCenter = useAtomValue(state.readsMapCenterAtom);
   const setSettledView = useSetAtom(state.settledViewAtom);
+  const setTargetBounds = useSetAtom(state.targetBoundsAtom);
   const [isFollowing, setIsFollowing] = useAtom(state.isFollowingAtom);
   const insets = useMapInsets();
   const {selectFeaturesAt} = useMapActions();
@@ -35,10 +37,11 @@ export function ProjectMap() {
   const sketchProps = useSketchStrokes();
   const {shapes: drawingShapes, ...drawingProps} = useDrawingOverlay();
   const regionShapes = useRegionOutlines();
+  const alertShapes = useAlertShapes(projectId);
   const markerShapes = useMarkerShapes();
   const shapes = useMemo(
-    () => [...regionShapes, ...markerShapes, ...drawingShapes],
-    [regionShapes, markerShapes, drawingShapes],
+    () => [...regionShapes, ...alertShapes, ...markerShapes, ...drawingShapes],
+    [regionShapes, alertShapes, markerShapes, drawingShapes],
   );
   const addWaypointAt = (position: Position) => {
     feedback.vibrate('record');
@@ -63,7 +66,10 @@ export function ProjectMap() {
       }
       isFollowing={isFollowing}
       onFollowingChange={setIsFollowing}
-      onViewChange={setSettledView}
+      onViewChange={view => {
+        setSettledView(view);
+        setTargetBounds(null);
+      }}
       onTap={drawing ? placeSnappedVertex : selectFeaturesAt}
       onLongPress={drawing ? undefined : addWaypointAt}>
       {hasCrosshair && <Crosshair />}

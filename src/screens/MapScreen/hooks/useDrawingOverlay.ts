@@ -11,8 +11,8 @@ import type {Shape} from '@/survey/drawing/shape';
 import {computeSlopePercent} from '@/survey/drawing/slopeProfile';
 import {circleTool} from '@/survey/drawing/tools/circleTool';
 
-import type {DrawingHandle, DrawingOverlay} from '../drawingOverlay';
-import {buildDrawingOverlay} from '../drawingOverlay';
+import type {DrawingHandle, DrawingOverlay} from '../overlay/DrawingOverlay';
+import {buildDrawingOverlay} from '../overlay/buildDrawingOverlay';
 import {useMapState} from '../mapState';
 import {useMapActions} from './useMapActions';
 import {useSnap} from './useSnap';
@@ -82,7 +82,12 @@ export function useDrawingOverlay(): DrawingMapProps {
     const shape = drag ? applyDrag(drawing.shape, drag) : drawing.shape;
     const built = buildDrawingOverlay(
       {...drawing, shape},
-      {bounds, metersPerPoint, describeSegment},
+      {
+        bounds,
+        metersPerPoint,
+        bearingDeg: map.getView().bearingDeg,
+        describeSegment,
+      },
     );
     return drag ? {...built, guidePositions: []} : built;
   }, [mapRef, drawing, settledView, drag, formatLength, formatSlope]);

@@ -17,6 +17,7 @@ import {getVertex, listVertexAddresses} from '@/survey/drawing/shape';
 import {TOOLBAR_PANEL, useMapState} from '../mapState';
 
 const TAP_RADIUS_PT = 24;
+const POINT_ZOOM = 18;
 
 interface MapActions {
   showBounds(bounds: Bounds): void;
@@ -36,8 +37,15 @@ export function useMapActions(): MapActions {
   return useMemo(() => {
     const {projectId, mapRef, session, panelAtom, isFollowingAtom} = state;
     const showBounds = (bounds: Bounds) => {
+      const [west, south, east, north] = bounds;
+      const map = mapRef.current;
       store.set(isFollowingAtom, false);
-      mapRef.current?.fitBounds(bounds);
+      if (west === east && south === north) {
+        map?.flyTo([west, south], Math.max(map.getView().zoom, POINT_ZOOM));
+      } else {
+        store.set(state.targetBoundsAtom, bounds);
+        map?.fitBounds(bounds);
+      }
     };
     const centerOn = (position: Position) => {
       store.set(isFollowingAtom, false);

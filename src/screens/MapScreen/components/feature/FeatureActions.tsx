@@ -4,10 +4,12 @@ import Compass from 'lucide-react-native/icons/compass';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {colors} from '@/constants/theme';
+import {AlertSheet} from '@/modals/AlertSheet';
 import type {Feature} from '@/models/feature';
 
 import {ToolbarButton} from '../ToolbarButton';
@@ -20,6 +22,7 @@ export interface FeatureActionProps {
 export function FeatureActions({feature, isLocked}: FeatureActionProps) {
   const {t} = useTranslation(['map', 'common']);
   const navigation = useNavigation();
+  const [isSettingAlert, setIsSettingAlert] = useState(false);
   const {projectId, id: featureId} = feature;
   return (
     <View className="mt-2 flex-row border-t border-divider px-2 pb-2">
@@ -65,10 +68,16 @@ export function FeatureActions({feature, isLocked}: FeatureActionProps) {
           <ToolbarButton
             label={t('feature.alert')}
             icon={BellRing}
-            onPress={() => navigation.navigate('Alerts', {projectId})}
+            onPress={() => setIsSettingAlert(true)}
           />
         </>
       )}
+      <AlertSheet
+        projectId={projectId}
+        featureId={featureId}
+        isVisible={isSettingAlert}
+        onClose={() => setIsSettingAlert(false)}
+      />
     </View>
   );
 }

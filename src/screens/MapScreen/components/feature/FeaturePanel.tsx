@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {AttributeList} from '@/components/AttributeList';
 import {Chip} from '@/components/Chip';
 import {PhotoStrip} from '@/components/PhotoStrip';
+import {Skeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {getFeature} from '@/database/features/readFeatures';
 import {layerTable} from '@/database/layers';
@@ -46,7 +47,7 @@ export function FeaturePanel({selection}: {selection: FeatureSelection}) {
     }
   }, [isDeleted, setPanel]);
   if (!data) {
-    return null;
+    return <MapPanel footer={<Skeleton className="mx-5 mb-5 mt-2 h-28" />} />;
   }
 
   const {feature, layer, fields} = data;
