@@ -43,7 +43,7 @@ export function Tile({
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const showsPlaceholder = value === null && placeholder !== undefined;
   const text = value ?? placeholder ?? NO_VALUE;
-  const className = 'min-h-[70px] flex-1 rounded-card px-2.5 py-2';
+  const className = 'min-h-[70px] flex-1 rounded-card p-2';
   const content = (
     <>
       <View className="flex-row items-center gap-1">
