@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@lucide',
   '@shopify',
+  'exifreader',
   'nativewind',
   'lineclip',
   'lucide-react-native',

@@ -29,6 +29,8 @@ module.exports = {
     noParse: /canvaskit\.js$/,
     rules: [
       {test: /\.m?js$/, resolve: {fullySpecified: false}},
+      // A UMD file inside a package that declares ES modules.
+      {test: /shpjs[\\/]dist/, type: 'javascript/auto'},
       {test: /\.tsx?$/, exclude: /node_modules/, loader: 'babel-loader'},
       {
         // This library leaves compiling its worklets to the app, as Metro does on a phone.

@@ -60,6 +60,7 @@ test('merges two crews’ work back into the office’s project', async ({
   await getButton(page, 'Merge').click();
   await getButton(page, 'Tools').waitFor();
   await showFeature(page, 'West gate');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await expect(getText(page, /^3 features/)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {join} from 'node:path';
 
 import {isDatabaseIntact} from '@/database/maintenance';
 import {listProjectSummaries} from '@/database/projects';
+import {importFiles} from '@/formats/import/importFiles';
 import {openStorage} from '@/runtime/openStorage';
 
 import {createStorageServices} from '../../dev/node/createStorageServices';
@@ -34,6 +35,14 @@ const SCENARIOS: Record<string, Scenario> = {
     async phone =>
     () =>
       phone.addPhoto(projectId, featureIds[1], 'east side'),
+  import: async project => async phone => {
+    const path = `${phone.services.files.cacheDirectory}/pegs.csv`;
+    await phone.services.files.writeFile(
+      path,
+      Buffer.from('name,lat,lon\nPeg 1,50.5,14.1\nPeg 2,50.6,14.2\n'),
+    );
+    return () => importFiles(phone, project.projectId, [path]);
+  },
   async merge(project, original) {
     const crew = await original.handOver(project.projectId);
     await crew.addPhoto(

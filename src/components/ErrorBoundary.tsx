@@ -1,15 +1,15 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Component} from 'react';
-import {View} from 'react-native';
 
 import {ErrorState} from './ErrorState';
+import {ScreenLayout} from './ScreenLayout';
 
 interface ErrorBoundaryState {
   error: Error | null;
 }
 
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  PropsWithChildren<{header?: ReactNode}>,
   ErrorBoundaryState
 > {
   state: ErrorBoundaryState = {error: null};
@@ -23,12 +23,12 @@ export class ErrorBoundary extends Component<
       return this.props.children;
     }
     return (
-      <View className="flex-1 bg-white">
+      <ScreenLayout header={this.props.header} isScrollable={false}>
         <ErrorState
           error={this.state.error}
           onRetry={() => this.setState({error: null})}
         />
-      </View>
+      </ScreenLayout>
     );
   }
 }

@@ -66,7 +66,9 @@ export function Row({
         )}
       </View>
       {value !== undefined && (
-        <Text className="max-w-[58%] text-right font-semibold">{value}</Text>
+        <Text className="max-w-[58%] shrink text-right font-semibold">
+          {value}
+        </Text>
       )}
       {trailing === undefined && onPress && !accessory ? (
         <ChevronForward size={20} color={colors.secondary} />

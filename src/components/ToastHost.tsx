@@ -31,18 +31,20 @@ export function ToastHost() {
     return () => setHostIds(ids => ids.filter(id => id !== hostId));
   }, [hostId, setHostIds]);
 
+  // The oldest host times the toast, so that a sheet opening or closing does not restart the timer.
+  const timedToast = hostIds[0] === hostId ? toast : null;
   useEffect(() => {
-    if (!visibleToast) {
+    if (!timedToast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(visibleToast.message);
-    const isLong = visibleToast.action || visibleToast.tone === 'error';
+    AccessibilityInfo.announceForAccessibility(timedToast.message);
+    const isLong = timedToast.action || timedToast.tone === 'error';
     const timer = setTimeout(
       () => setToast(null),
       isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [visibleToast, setToast]);
+  }, [timedToast, setToast]);
 
   if (!visibleToast) {
     return null;

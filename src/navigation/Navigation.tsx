@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 
+import {AppBar} from '@/components/AppBar';
 import {ErrorBoundary} from '@/components/ErrorBoundary';
 import {ProximityAlertBanner} from '@/components/ProximityAlertBanner';
 import {colors} from '@/constants/theme';
@@ -23,7 +24,7 @@ const NAVIGATION_THEME = {
 };
 
 function renderScreenLayout({children}: {children: ReactElement}) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+  return <ErrorBoundary header={<AppBar title="" />}>{children}</ErrorBoundary>;
 }
 
 export function Navigation() {

@@ -15,6 +15,7 @@ import {layerTable} from '../layers';
 import {photoTable} from '../photos';
 import {projectTable} from '../projects';
 import {schemaTable} from '../schemas';
+import {shiftGridTable} from '../shiftGrids';
 import {removeFromSpatialIndex} from '../spatialIndex/updateSpatialIndex';
 import {stakedPointTable} from '../stakedPoints';
 import {rasterSourceTable} from '../tileSources';
@@ -79,6 +80,7 @@ export const REPLICATED_TABLES: ReplicatedTable[] = [
     filePath ? [filePath] : [],
   ),
   createReplicatedTable(geoidTable, geoid => [geoid.filePath]),
+  createReplicatedTable(shiftGridTable, grid => [grid.filePath]),
   createReplicatedTable(folderTable),
   replicatedFeatures,
   createReplicatedTable(photoTable, ({filePath, annotatedPath}) =>
