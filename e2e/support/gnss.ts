@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 import type {GnssState} from '../../dev/standIns/gnss/createGnssSimulator';
 import type {GroundPosition} from '../../dev/standIns/gnss/simulatedNmea';
+import {formatSentence} from '../../src/gnss/nmea/framing';
 import {getButton, getField} from './app';
 
 /** `heightM` is the ground's, above sea level. The selected receiver sends an epoch at once. */
@@ -22,6 +23,17 @@ export async function updateGnss(
   await page.evaluate(
     state => window.simulator.gnss.state.update(state),
     changes,
+  );
+}
+
+/** Makes the connected external receiver send these sentence bodies, each with its checksum. */
+export async function sendSentences(
+  page: Page,
+  bodies: string[],
+): Promise<void> {
+  await page.evaluate(
+    text => window.simulator.gnss.sendBytes(new TextEncoder().encode(text)),
+    bodies.map(body => `${formatSentence(body)}\r\n`).join(''),
   );
 }
 

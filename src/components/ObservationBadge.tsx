@@ -1,23 +1,33 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useUnits} from '@/hooks/useUnits';
 import type {Observation} from '@/models/observation';
 
 import {Badge} from './Badge';
 import {FIX_STATE_STYLES} from './fixStateStyles';
+import {mergeClassNames} from './mergeClassNames';
+import {Text} from './Text';
 
 interface ObservationBadgeProps {
   observation: Observation;
   className?: string;
 }
 
-/** How a stored position was measured: "Fixed ±0.9 cm · 30 samples". */
+/** How a stored position was measured: "Fixed ±0.9 cm · 30 samples", with the deviations of an average. */
 export function ObservationBadge({
-  observation: {quality, horizontalAccuracyM, sampleCount},
-  className = 'self-start',
+  observation,
+  className,
 }: ObservationBadgeProps) {
   const {t} = useTranslation('gnss');
   const {formatAccuracy} = useUnits();
+  const {
+    quality,
+    horizontalAccuracyM,
+    sampleCount,
+    horizontalStdDevM,
+    verticalStdDevM,
+  } = observation;
   const {icon, tone} = FIX_STATE_STYLES[quality];
   const label = [
     t(`states.${quality}`),
@@ -26,5 +36,18 @@ export function ObservationBadge({
   ]
     .filter(Boolean)
     .join(' ');
-  return <Badge label={label} tone={tone} icon={icon} className={className} />;
+  return (
+    <View className={mergeClassNames('shrink items-start gap-1', className)}>
+      <Badge label={label} tone={tone} icon={icon} />
+      {horizontalStdDevM !== null && (
+        <Text className="text-small text-secondary">
+          {t('averaging.stdDevs', {
+            horizontal: formatAccuracy(horizontalStdDevM),
+            vertical:
+              verticalStdDevM === null ? '–' : formatAccuracy(verticalStdDevM),
+          })}
+        </Text>
+      )}
+    </View>
+  );
 }

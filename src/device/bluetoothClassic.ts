@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {DeviceEventEmitter} from 'react-native';
 import BluetoothClassic from 'react-native-bluetooth-classic';
 
 import type {BluetoothDevice} from '@/services/BluetoothService';
@@ -47,11 +48,16 @@ export async function connectSpp(
   const device = await BluetoothClassic.connectToDevice(address, {
     connectionType: 'binary',
   });
-  // The library attaches a read listener only to an open connection, and its 1 kB buffer overflows without one.
+  // The library attaches a read listener only to an open connection.
   const subscriptions = [
     device.onDataReceived(({data}) =>
       // The decoder skips the newlines that Android puts in base64.
       listener.onData(Buffer.from(data, 'base64')),
+    ),
+    // A failed read is reported under this name only; onDeviceDisconnected hears the radio link drop.
+    DeviceEventEmitter.addListener(
+      `DEVICE_DISCONNECTED@${address}`,
+      listener.onClose,
     ),
     BluetoothClassic.onDeviceDisconnected(event => {
       if (event.device.address === address) {

@@ -121,10 +121,24 @@ function watch(listener: LocationListener): () => void {
   };
 }
 
+/** iOS keeps sockets and timers alive in the background only while location updates run. Android has its foreground service. */
+function preventSuspension(): () => void {
+  if (IS_ANDROID) {
+    return () => {};
+  }
+  const watchId = Geolocation.watchPosition(() => {}, undefined, {
+    accuracy: {ios: 'hundredMeters'},
+    distanceFilter: 0,
+    showsBackgroundLocationIndicator: true,
+  });
+  return () => Geolocation.clearWatch(watchId);
+}
+
 export function createLocationService(): LocationService {
   return {
     altitudeReference: IS_ANDROID ? 'ellipsoidal' : 'seaLevel',
     reportsSatellites: IS_ANDROID,
     watch,
+    preventSuspension,
   };
 }

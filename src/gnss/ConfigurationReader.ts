@@ -10,7 +10,8 @@ import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geoid} from '@/models/geoid';
 import type {NtripProfile} from '@/models/ntripProfile';
 import type {Antenna, Receiver} from '@/models/receiver';
-import type {AppContext} from '@/runtime/AppContext';
+
+import type {GnssContext} from './GnssContext';
 
 export const CONFIGURATION_TABLES = [
   ...RECEIVER_SETUP_TABLES,
@@ -34,7 +35,7 @@ export class ConfigurationReader {
   private loadedGeoidId: string | null = null;
   private geoidGrid: GeoidGrid | null = null;
 
-  constructor(private readonly context: AppContext) {}
+  constructor(private readonly context: GnssContext) {}
 
   async read(projectId: string): Promise<GnssConfiguration> {
     const {database} = this.context;

@@ -7,13 +7,14 @@ import {describeError} from '@/locales/translateMessage';
 import type {Fix} from '@/models/fix';
 import type {MeasuredPosition} from '@/models/observation';
 import type {Receiver} from '@/models/receiver';
-import type {AppContext, Controller} from '@/runtime/AppContext';
+import type {Controller} from '@/runtime/AppContext';
 import type {BackgroundWork} from '@/runtime/BackgroundWork';
 
 import type {Clock} from './Clock';
 import {systemClock} from './Clock';
 import type {GnssConfiguration} from './ConfigurationReader';
 import {CONFIGURATION_TABLES, ConfigurationReader} from './ConfigurationReader';
+import type {GnssContext} from './GnssContext';
 import type {Measurement} from './measureFix';
 import {measureFix} from './measureFix';
 import {NmeaLog} from './nmea/NmeaLog';
@@ -40,7 +41,7 @@ export class GnssController implements Controller {
   private unsubscribeFromDatabase: (() => void) | null = null;
 
   constructor(
-    private readonly context: AppContext,
+    private readonly context: GnssContext,
     private readonly backgroundWork: BackgroundWork,
     private readonly clock: Clock = systemClock,
   ) {

@@ -29,4 +29,6 @@ export interface LocationService {
   readonly reportsSatellites: boolean;
   /** Needs the location permission. Returns the function that stops the receiver. */
   watch(listener: LocationListener): () => void;
+  /** Keeps iOS from suspending the app while an external receiver is in use. Never overlaps `watch`. */
+  preventSuspension(): () => void;
 }

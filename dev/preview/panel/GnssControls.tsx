@@ -132,8 +132,8 @@ export function GnssControls({simulator: {gnss}}: {simulator: Simulator}) {
         <p>
           Rovers stand on a 2 m pole. Wi-Fi rover: 127.0.0.1:
           {info.wifiReceiverPort}. Caster: 127.0.0.1:{info.casterPort},{' '}
-          {info.user} / {info.password}. {info.ggaCount} GGA received,{' '}
-          {state.correctionByteCount} RTCM bytes written to the rover.
+          {info.user} / {info.password}. {info.ggaTimestamps.length} GGA
+          received, {state.correctionByteCount} RTCM bytes written to the rover.
         </p>
       )}
     </fieldset>

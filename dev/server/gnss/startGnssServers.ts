@@ -11,7 +11,7 @@ export interface GnssServerInfo {
   casterPort: number;
   user: string;
   password: string;
-  ggaCount: number;
+  ggaTimestamps: number[];
   wifiReceiverPort: number;
 }
 
@@ -32,7 +32,7 @@ export async function startGnssServers() {
       const info: GnssServerInfo = {
         ...CASTER_LOGIN,
         casterPort: caster.port,
-        ggaCount: caster.receivedGgas.length,
+        ggaTimestamps: caster.receivedGgas.map(({timestamp}) => timestamp),
         wifiReceiverPort: wifiReceiver.port,
       };
       response

@@ -47,6 +47,7 @@ export function createLocationStandIn(gnss: GnssSimulator): LocationService {
     get reportsSatellites() {
       return isAndroid();
     },
+    preventSuspension: () => () => {},
     watch: listener =>
       gnss.listen({
         onEpoch(epoch) {

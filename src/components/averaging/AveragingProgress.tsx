@@ -6,10 +6,12 @@ import type {Averaging} from '@/hooks/useAveraging';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 
-import {ObservationBadge} from '../ObservationBadge';
+import {Badge} from '../Badge';
+import {FIX_STATE_STYLES} from '../fixStateStyles';
 import {ProgressBar} from '../ProgressBar';
 import {Readout} from '../Readout';
 import {Text} from '../Text';
+import {MeanPosition} from './MeanPosition';
 import {ScatterPlot} from './ScatterPlot';
 
 function formatTimer(elapsedMs: number): string {
@@ -23,6 +25,7 @@ export function AveragingProgress({averaging}: {averaging: Averaging}) {
   const {formatAccuracy} = useUnits();
   const {mean, stopRule, elapsedMs, excludedCount, phase} = averaging;
   const sampleCount = mean?.observation.sampleCount ?? 0;
+  const quality = mean?.observation.quality;
   const fraction = {
     count: sampleCount / stopRule.sampleCount,
     time: elapsedMs / 1000 / stopRule.durationS,
@@ -62,13 +65,25 @@ export function AveragingProgress({averaging}: {averaging: Averaging}) {
         </View>
       </View>
       <View className="min-h-7 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        {mean && <ObservationBadge observation={mean.observation} />}
+        {quality && (
+          <Badge
+            label={t(`states.${quality}`)}
+            icon={FIX_STATE_STYLES[quality].icon}
+            tone={FIX_STATE_STYLES[quality].tone}
+          />
+        )}
         {excludedCount > 0 && (
           <Text className="font-medium text-small text-secondary">
             {t('averaging.excluded', {count: excludedCount})}
           </Text>
         )}
       </View>
+      {mean && (
+        <MeanPosition
+          projectId={averaging.projectId}
+          position={mean.position}
+        />
+      )}
     </View>
   );
 }

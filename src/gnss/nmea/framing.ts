@@ -4,6 +4,7 @@ const FIRST_PRINTABLE = 0x20;
 const LAST_PRINTABLE = 0x7e;
 /** The standard allows 82 characters, which high-precision and proprietary sentences exceed. */
 const MAX_SENTENCE_LENGTH = 1024;
+const ADDRESS_PATTERN = /^\$[A-Z][A-Z0-9]{2}/;
 const CHECKSUM_PATTERN = /^[0-9A-F]{2}$/i;
 
 /** Adds `$` and the checksum to a sentence body such as `GPGGA,...`. */
@@ -66,7 +67,10 @@ export class SentenceFramer {
     const sentence = String.fromCharCode(...this.codes);
     const checksumText = sentence.slice(-2);
     this.codes = [];
-    if (!CHECKSUM_PATTERN.test(checksumText)) {
+    if (
+      !ADDRESS_PATTERN.test(sentence) ||
+      !CHECKSUM_PATTERN.test(checksumText)
+    ) {
       return;
     }
     if (parseInt(checksumText, 16) === this.checksum) {

@@ -1,8 +1,8 @@
 import {ntripStatusAtom} from '@/atoms/gnss';
 import type {NtripProfile} from '@/models/ntripProfile';
-import type {AppContext} from '@/runtime/AppContext';
 
 import type {Clock} from '../Clock';
+import type {GnssContext} from '../GnssContext';
 import type {CorrectionSegment} from '../rtcm/RtcmSplitter';
 import type {CorrectionTraffic} from './NtripClient';
 import {NtripClient} from './NtripClient';
@@ -20,7 +20,7 @@ export class CorrectionService {
     null;
 
   constructor(
-    private readonly context: AppContext,
+    private readonly context: GnssContext,
     private readonly clock: Clock,
     private readonly onCorrections: (segments: CorrectionSegment[]) => void,
   ) {}

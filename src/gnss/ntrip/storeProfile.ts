@@ -5,8 +5,9 @@ import {
 import {writeSetting} from '@/database/settings';
 import {createId} from '@/models/id';
 import type {NtripProfile} from '@/models/ntripProfile';
-import type {AppContext} from '@/runtime/AppContext';
 import type {SecretService} from '@/services/SecretService';
+
+import type {GnssContext} from '../GnssContext';
 
 export interface NtripProfileFields extends Omit<
   NtripProfile,
@@ -29,7 +30,7 @@ export async function readNtripPassword(
 
 /** Creates the profile, and makes it the active one, when `profileId` is undefined. */
 export async function saveNtripProfile(
-  {database, services: {secrets}}: AppContext,
+  {database, services: {secrets}}: GnssContext,
   {password, ...fields}: NtripProfileFields,
   profileId?: string,
 ): Promise<NtripProfile> {
@@ -55,7 +56,7 @@ export async function saveNtripProfile(
 }
 
 export function deleteNtripProfile(
-  {database, services: {secrets}}: AppContext,
+  {database, services: {secrets}}: GnssContext,
   profileId: string,
 ): Promise<void> {
   return database.write(async transaction => {

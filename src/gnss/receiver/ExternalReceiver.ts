@@ -1,6 +1,7 @@
 import type {Receiver} from '@/models/receiver';
 
 import type {Clock} from '../Clock';
+import type {GnssContext} from '../GnssContext';
 import type {LinkStatus} from '../link/ReconnectingLink';
 import {ReconnectingLink} from '../link/ReconnectingLink';
 import type {NmeaListener} from '../nmea/NmeaDecoder';
@@ -8,7 +9,6 @@ import {NmeaDecoder} from '../nmea/NmeaDecoder';
 import {CorrectionQueue} from '../rtcm/CorrectionQueue';
 import type {CorrectionSegment} from '../rtcm/RtcmSplitter';
 import {Watchdog} from '../Watchdog';
-import type {LinkServices} from './openReceiverLink';
 import {openReceiverLink} from './openReceiverLink';
 
 /** A pause this long ends an epoch. It exceeds the gaps that BLE leaves inside one. */
@@ -25,9 +25,10 @@ export class ExternalReceiver {
   private readonly link: ReconnectingLink;
   private readonly pauseWatchdog: Watchdog;
   private readonly corrections: CorrectionQueue;
+  private allowSuspension: (() => void) | null = null;
 
   constructor(
-    services: LinkServices,
+    private readonly services: GnssContext['services'],
     clock: Clock,
     receiver: Receiver,
     listener: ExternalReceiverListener,
@@ -56,6 +57,7 @@ export class ExternalReceiver {
   }
 
   start(): void {
+    this.allowSuspension = this.services.location.preventSuspension();
     this.link.start();
   }
 
@@ -66,6 +68,7 @@ export class ExternalReceiver {
   stop(): void {
     this.pauseWatchdog.stop();
     this.link.stop();
+    this.allowSuspension?.();
   }
 
   sendCorrections(segments: CorrectionSegment[]): void {

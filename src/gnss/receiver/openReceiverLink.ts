@@ -1,20 +1,15 @@
 import type {Receiver} from '@/models/receiver';
 import type {ByteLink, LinkListener} from '@/services/ByteLink';
-import type {DeviceServices} from '@/services/DeviceServices';
 
 import type {Clock} from '../Clock';
+import type {GnssContext} from '../GnssContext';
 import {LinkError} from '../link/LinkError';
 import {openBleSerial} from './bleSerial';
-
-export type LinkServices = Pick<
-  DeviceServices,
-  'bluetooth' | 'permissions' | 'tcp'
->;
 
 export async function assertBluetoothReady({
   bluetooth,
   permissions,
-}: LinkServices): Promise<void> {
+}: GnssContext['services']): Promise<void> {
   if ((await permissions.check('bluetooth')) !== 'granted') {
     throw new LinkError('bluetoothDenied');
   }
@@ -24,7 +19,7 @@ export async function assertBluetoothReady({
 }
 
 export async function openReceiverLink(
-  services: LinkServices,
+  services: GnssContext['services'],
   clock: Clock,
   {transport, address, port}: Receiver,
   listener: LinkListener,

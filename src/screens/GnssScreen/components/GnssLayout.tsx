@@ -6,6 +6,8 @@ import {useIsLandscape} from '@/hooks/useIsLandscape';
 interface GnssLayoutProps {
   status: ReactNode;
   tabBar: ReactNode;
+  /** Rows under the content in portrait, and under the status in landscape. */
+  summary: ReactNode;
   actions: ReactNode;
 }
 
@@ -13,6 +15,7 @@ interface GnssLayoutProps {
 export function GnssLayout({
   status,
   tabBar,
+  summary,
   actions,
   children,
 }: PropsWithChildren<GnssLayoutProps>) {
@@ -28,9 +31,15 @@ export function GnssLayout({
         <View>{!isLandscape && statusPanel}</View>
         <View className="bg-white">{tabBar}</View>
         {children}
+        {!isLandscape && summary}
       </ScrollView>
       <View className={isLandscape ? 'w-[44%] max-w-md' : undefined}>
-        {isLandscape && <ScrollView>{statusPanel}</ScrollView>}
+        {isLandscape && (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {statusPanel}
+            {summary}
+          </ScrollView>
+        )}
         {actions ? (
           <View
             className={

@@ -14,7 +14,8 @@ import {LogButtons} from './LogButtons';
 import {LogTab} from './LogTab';
 import {NtripTab} from './NtripTab';
 import {ReceiverTab} from './ReceiverTab';
-import {SkyTab} from './SkyTab';
+import {SatelliteOverview} from './SatelliteOverview';
+import {SetupSummaryRows} from './SetupSummaryRows';
 import {StatusCard} from './StatusCard';
 import {StatusNotices} from './StatusNotices';
 import type {TabName} from './TabBar';
@@ -34,7 +35,7 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
   const {receiver} = setup;
   const tab = {
     sky: {
-      content: <SkyTab setup={setup} onOpenNtrip={() => setTabName('ntrip')} />,
+      content: <SatelliteOverview receiver={receiver} />,
       actions: null,
     },
     receiver: {
@@ -70,6 +71,14 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
         </>
       }
       tabBar={<TabBar value={tabName} onChange={setTabName} />}
+      summary={
+        tabName === 'sky' && (
+          <SetupSummaryRows
+            setup={setup}
+            onOpenNtrip={() => setTabName('ntrip')}
+          />
+        )
+      }
       actions={tab.actions}>
       {tab.content}
     </GnssLayout>

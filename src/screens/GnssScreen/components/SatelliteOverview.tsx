@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {satellitesAtom} from '@/atoms/gnss';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {CONSTELLATIONS} from '@/models/fix';
 import type {Receiver} from '@/models/receiver';
 
@@ -15,6 +17,7 @@ import {SkyPlot} from './SkyPlot';
 export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
   const {t} = useTranslation('gnss');
   const satellites = useAtomValue(satellitesAtom);
+  const isLandscape = useIsLandscape();
   if (satellites.length === 0) {
     return (
       <NoDetailsState
@@ -30,16 +33,26 @@ export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
     satellites: satellites.filter(item => item.constellation === constellation),
   })).filter(group => group.satellites.length > 0);
   return (
-    <View className="items-center gap-2 px-5 pb-1 pt-2">
-      <SkyPlot satellites={satellites} />
-      <View className="w-full flex-row flex-wrap gap-2">
-        {groups.map(group => (
-          <SignalBars key={group.constellation} {...group} />
-        ))}
+    <View
+      className={mergeClassNames(
+        'items-center gap-2 px-5 pb-1 pt-2',
+        isLandscape && 'flex-row',
+      )}>
+      <SkyPlot
+        satellites={satellites}
+        className={isLandscape ? 'w-[58%]' : 'w-full max-w-[300px]'}
+      />
+      <View
+        className={mergeClassNames('gap-2', isLandscape ? 'flex-1' : 'w-full')}>
+        <View className="flex-row flex-wrap justify-around gap-x-1 gap-y-2">
+          {groups.map(group => (
+            <SignalBars key={group.constellation} {...group} />
+          ))}
+        </View>
+        <Text className="text-center text-caption text-secondary">
+          {t('sky.legend')}
+        </Text>
       </View>
-      <Text className="text-center text-caption text-secondary">
-        {t('sky.legend')}
-      </Text>
     </View>
   );
 }

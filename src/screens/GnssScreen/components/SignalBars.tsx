@@ -7,7 +7,6 @@ import type {Constellation, Satellite} from '@/models/fix';
 import {CONSTELLATION_STYLES} from './constellationStyles';
 
 const FULL_SCALE_DB_HZ = 52;
-const MIN_BAR_PITCH = 10;
 
 interface SignalBarsProps {
   constellation: Constellation;
@@ -24,15 +23,14 @@ export function SignalBars({constellation, satellites}: SignalBarsProps) {
       accessible
       role="img"
       aria-label={label}
-      className="grow items-center gap-1"
-      style={{minWidth: satellites.length * MIN_BAR_PITCH}}>
-      <View className="h-20 w-full flex-row items-end justify-center gap-0.5">
+      className="max-w-full items-center gap-1">
+      <View className="h-20 max-w-full flex-row items-end gap-0.5">
         {[...satellites]
           .sort((first, second) => first.prn - second.prn)
           .map(({prn, snr, used}) => (
             <View
               key={prn}
-              className="min-h-1 max-w-4 flex-1 rounded border-[1.5px]"
+              className="min-h-1 w-2.5 shrink rounded-[3px] border-[1.5px]"
               style={{
                 height: `${Math.min((snr ?? 0) / FULL_SCALE_DB_HZ, 1) * 100}%`,
                 borderColor: color,

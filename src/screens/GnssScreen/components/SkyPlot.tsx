@@ -26,8 +26,13 @@ function projectToSky({elevationDeg, azimuthDeg}: Satellite) {
   return {x: radius * Math.sin(azimuthRad), y: -radius * Math.cos(azimuthRad)};
 }
 
+interface SkyPlotProps {
+  satellites: Satellite[];
+  className: string;
+}
+
 /** The zenith is at the centre and the rings mark 60°, 30° and the horizon. */
-export function SkyPlot({satellites}: {satellites: Satellite[]}) {
+export function SkyPlot({satellites, className}: SkyPlotProps) {
   const {t} = useTranslation('gnss');
   const usedSatellites = satellites.filter(({used}) => used);
   const drawingOrder = [
@@ -42,7 +47,7 @@ export function SkyPlot({satellites}: {satellites: Satellite[]}) {
         used: usedSatellites.length,
         total: satellites.length,
       })}
-      className="aspect-square w-full max-w-[300px]">
+      className={`aspect-square ${className}`}>
       <Svg
         width="100%"
         height="100%"

@@ -67,7 +67,7 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
             {t(`states.${state}`)}
           </Text>
         </View>
-        <View className="shrink grow basis-28 items-end">
+        <View className="shrink grow items-end">
           <Text numberOfLines={1} className="font-medium text-small text-white">
             {receiver
               ? `${receiver.name} · ${t(`receiver.transports.${receiver.transport}`)}`

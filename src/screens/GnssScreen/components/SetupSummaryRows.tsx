@@ -7,19 +7,17 @@ import {useNtripSetup} from '@/hooks/useNtripSetup';
 
 import {AntennaRow} from './AntennaRow';
 import {CorrectionBadge} from './CorrectionBadge';
-import {SatelliteOverview} from './SatelliteOverview';
 
-interface SkyTabProps {
+interface SetupSummaryRowsProps {
   setup: ReceiverSetup;
   onOpenNtrip: () => void;
 }
 
-export function SkyTab({setup, onOpenNtrip}: SkyTabProps) {
+export function SetupSummaryRows({setup, onOpenNtrip}: SetupSummaryRowsProps) {
   const {t} = useTranslation('gnss');
   const profile = useNtripSetup().data?.activeProfile;
   return (
     <>
-      <SatelliteOverview receiver={setup.receiver} />
       <AntennaRow setup={setup} />
       <Row
         icon={RadioTower}

@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
+import {useUnits} from '@/hooks/useUnits';
+import type {Position} from '@/models/geometry';
+
+import {Text} from '../Text';
+
+interface MeanPositionProps {
+  projectId: string;
+  position: Position;
+}
+
+export function MeanPosition({projectId, position}: MeanPositionProps) {
+  const {t} = useTranslation('gnss');
+  const {formatHeight} = useUnits();
+  const coordinates = useCoordinateFormat(projectId).describePosition(position);
+  const height = {
+    label: t('heights.groundSeaLevel'),
+    text: position.length > 2 ? formatHeight(position[2], 3) : '–',
+  };
+  return (
+    <View className="gap-2 rounded-card bg-page p-4">
+      {[coordinates, height].map(({label, text}) => (
+        <View key={label}>
+          <Text className="text-small text-secondary">{label}</Text>
+          <Text className="font-bold">{text}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,292 @@
+import {fixStateAtom, ntripStatusAtom, receiverStatusAtom} from '@/atoms/gnss';
+import {livePositionAtom} from '@/atoms/livePosition';
+import {ACTIVE_NTRIP_PROFILE_ID} from '@/database/ntripProfiles';
+import {createProject} from '@/database/projects';
+import {addReceiver, saveAntenna} from '@/database/receivers';
+import {writeSetting} from '@/database/settings';
+import {importProjectGeoid} from '@/geodesy/geoid/projectGeoid';
+import type {Antenna} from '@/models/receiver';
+import {DEFAULT_ANTENNA} from '@/models/receiver';
+import {BackgroundWork} from '@/runtime/BackgroundWork';
+
+import {
+  CASTER_LOGIN,
+  CORRECTION_BYTES,
+  startMockCaster,
+} from '../../dev/server/gnss/mockCaster';
+import {addCleanup} from '../../dev/testing/cleanup';
+import {createGtx} from '../../dev/testing/createGtx';
+import {createTestContext} from '../../dev/testing/createTestContext';
+import {ManualClock} from '../../dev/testing/ManualClock';
+import {createProfileFields} from '../../dev/testing/startNtripClient';
+import {waitUntil} from '../../dev/testing/waitUntil';
+import {GnssController} from './GnssController';
+import {readNtripPassword, saveNtripProfile} from './ntrip/storeProfile';
+
+const GROUND = {lon: 14.5, lat: 50.5, heightM: 400};
+
+async function startGnss() {
+  const context = await createTestContext();
+  const {database, services, simulator, store} = context;
+  const clock = new ManualClock();
+  const backgroundWork = new BackgroundWork(services.background);
+  const gnss = new GnssController(context, backgroundWork, clock);
+  const project = await database.write(transaction =>
+    createProject(transaction, 'Plot A'),
+  );
+  simulator.gnss.state.update({rateHz: 0});
+  await gnss.start();
+  addCleanup(() => gnss.stop());
+  return {
+    ...context,
+    gnss,
+    clock,
+    projectId: project.id,
+    async openMap() {
+      await gnss.setActiveProject(project.id);
+      await gnss.setMapVisible(true);
+    },
+    /** Returns the position that the app would record. */
+    sendEpoch() {
+      simulator.gnss.setPosition(GROUND);
+      clock.advance(200);
+      return gnss.getCurrentPosition();
+    },
+    waitForReceiver: () =>
+      waitUntil(() => store.get(receiverStatusAtom)?.phase === 'connected'),
+  };
+}
+
+async function startPhone() {
+  const app = await startGnss();
+  await app.openMap();
+  return app;
+}
+
+/** The simulated rover stands on a 2 m pole. */
+async function startRover(antenna: Partial<Antenna> = {poleHeightM: 2}) {
+  const app = await startPhone();
+  const receiver = await app.database.write(async transaction => {
+    const added = await addReceiver(transaction, {
+      name: 'Rover',
+      transport: 'spp',
+      address: 'address',
+      port: null,
+    });
+    await saveAntenna(transaction, added.id, {...DEFAULT_ANTENNA, ...antenna});
+    return added;
+  });
+  await app.gnss.refresh();
+  await app.waitForReceiver();
+  return {...app, receiver};
+}
+
+async function startCorrectedRover() {
+  const app = await startRover();
+  const caster = await startMockCaster();
+  addCleanup(caster.close);
+  const profile = await saveNtripProfile(
+    app,
+    createProfileFields({port: caster.port, referenceFrame: 'ETRS89'}),
+  );
+  await waitUntil(
+    () =>
+      app.simulator.gnss.state.get().correctionByteCount >=
+      CORRECTION_BYTES.length,
+  );
+  return {...app, caster, profile};
+}
+
+describe('the phone’s receiver', () => {
+  it('does not run before a map is opened', async () => {
+    const {gnss, sendEpoch} = await startGnss();
+    gnss.subscribe(() => {});
+    await gnss.refresh();
+    expect(sendEpoch()).toBeNull();
+  });
+
+  it('stops when the map is hidden', async () => {
+    const {gnss, sendEpoch} = await startPhone();
+    await gnss.setMapVisible(false);
+    expect(sendEpoch()).toBeNull();
+  });
+
+  it('keeps delivering to a subscriber while the map is hidden', async () => {
+    const {gnss, sendEpoch} = await startPhone();
+    const listener = jest.fn();
+    gnss.subscribe(listener);
+    await gnss.setMapVisible(false);
+    sendEpoch();
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['android', 'ios'] as const)(
+    'gives the height above sea level on %s',
+    async platform => {
+      const {simulator, sendEpoch} = await startPhone();
+      simulator.gnss.state.update({platform});
+      expect(sendEpoch()?.position[2]).toBeCloseTo(400, 6);
+    },
+  );
+
+  it('reports a missing permission', async () => {
+    const {simulator, store, openMap} = await startGnss();
+    const {permissions} = simulator.phone.get();
+    simulator.phone.update({
+      permissions: {...permissions, location: 'blocked'},
+    });
+    await openMap();
+    expect(store.get(fixStateAtom)).toBe('locationDenied');
+  });
+
+  it('resumes when location is turned on again', async () => {
+    const {simulator, clock, sendEpoch} = await startPhone();
+    simulator.gnss.state.update({isLocationOn: false});
+    sendEpoch();
+    simulator.gnss.state.update({isLocationOn: true});
+    clock.advance(5000);
+    expect(sendEpoch()?.observation.quality).toBe('single');
+  });
+});
+
+describe('after 5 s of silence', () => {
+  it('the state is no data and the marker is stale', async () => {
+    const {store, clock, sendEpoch} = await startRover();
+    sendEpoch();
+    clock.advance(5000);
+    expect(store.get(fixStateAtom)).toBe('noData');
+    expect(store.get(livePositionAtom)?.isStale).toBe(true);
+  });
+
+  it('the position cannot be recorded, even if timers were paused', async () => {
+    const {gnss, clock, sendEpoch} = await startRover();
+    sendEpoch();
+    clock.advanceWithoutTimers(5000);
+    expect(gnss.getCurrentPosition()).toBeNull();
+  });
+});
+
+describe('an external receiver', () => {
+  it('subtracts the pole height and phase-centre offset, and stores both', async () => {
+    const antenna = {poleHeightM: 1.875, phaseCenterOffsetM: 0.125};
+    const {sendEpoch} = await startRover(antenna);
+    expect(sendEpoch()).toMatchObject({
+      position: [14.5, 50.5, expect.closeTo(400, 6)],
+      observation: {...antenna, quality: 'fixed', receiverName: 'Rover'},
+    });
+  });
+
+  it('subtracts nothing when it reports the pole tip', async () => {
+    const {sendEpoch} = await startRover({
+      poleHeightM: 2,
+      reportsPoleTip: true,
+    });
+    expect(sendEpoch()?.position[2]).toBeCloseTo(402, 6);
+  });
+
+  it('applies a new pole height before the next epoch', async () => {
+    const {database, gnss, receiver, sendEpoch} = await startRover();
+    sendEpoch();
+    await database.write(transaction =>
+      saveAntenna(transaction, receiver.id, {
+        ...DEFAULT_ANTENNA,
+        poleHeightM: 3,
+      }),
+    );
+    await gnss.refresh();
+    expect(gnss.getCurrentPosition()?.position[2]).toBeCloseTo(399, 6);
+  });
+
+  it('withdraws the position as soon as the fix is lost', async () => {
+    const {simulator, sendEpoch} = await startRover();
+    sendEpoch();
+    simulator.gnss.state.update({quality: 'none'});
+    expect(sendEpoch()).toBeNull();
+  });
+
+  it('keeps the background service running', async () => {
+    const {simulator} = await startRover();
+    expect(simulator.phone.get().isBackgroundRunning).toBe(true);
+  });
+
+  it('reconnects by itself', async () => {
+    const {simulator, clock, sendEpoch, waitForReceiver} = await startRover();
+    simulator.gnss.state.update({isReceiverInRange: false});
+    simulator.gnss.state.update({isReceiverInRange: true});
+    clock.advance(2000);
+    await waitForReceiver();
+    expect(sendEpoch()?.observation.quality).toBe('fixed');
+  });
+
+  it('is not replaced by the phone while its link is down', async () => {
+    const {simulator, gnss, clock, sendEpoch} = await startRover();
+    simulator.gnss.state.update({isReceiverInRange: false});
+    clock.advance(60_000);
+    await gnss.refresh();
+    expect(sendEpoch()).toBeNull();
+  });
+});
+
+describe('an imported geoid', () => {
+  async function importGeoid(bytes: Uint8Array) {
+    const app = await startRover();
+    const {files} = app.services;
+    const path = `${files.documentsDirectory}/grid.gtx`;
+    await files.writeFile(path, bytes);
+    await importProjectGeoid(app, app.projectId, {name: 'grid.gtx', path});
+    await app.gnss.refresh();
+    return app;
+  }
+
+  it('is applied once to the ellipsoidal height', async () => {
+    const {sendEpoch} = await importGeoid(
+      createGtx([
+        [50, 50],
+        [50, 50],
+      ]),
+    );
+    const {position, observation} = sendEpoch()!;
+    expect(observation.ellipsoidalHeightM! - position[2]).toBeCloseTo(50, 6);
+  });
+
+  it('is refused when the file is not GTX', async () => {
+    await expect(importGeoid(Buffer.alloc(100, 'text'))).rejects.toThrow(
+      'geoid.invalid',
+    );
+  });
+});
+
+describe('corrections', () => {
+  it('are named in each observation, with the caster’s frame', async () => {
+    const {sendEpoch} = await startCorrectedRover();
+    expect(sendEpoch()?.observation).toMatchObject({
+      correctionSource: 'VRS_MSM',
+      referenceFrame: 'ETRS89',
+    });
+  });
+
+  it('leave a single fix in WGS84', async () => {
+    const {simulator, sendEpoch} = await startCorrectedRover();
+    simulator.gnss.state.update({quality: 'single'});
+    expect(sendEpoch()?.observation.referenceFrame).toBeNull();
+  });
+
+  it('keep their frame while the receiver holds its fix after the stream ends', async () => {
+    const {database, gnss, store, sendEpoch} = await startCorrectedRover();
+    await database.write(transaction =>
+      writeSetting(transaction, ACTIVE_NTRIP_PROFILE_ID, null),
+    );
+    await gnss.refresh();
+    expect(store.get(ntripStatusAtom)).toBeNull();
+    expect(sendEpoch()?.observation.referenceFrame).toBe('ETRS89');
+  });
+
+  it('keep the password in the keychain and out of the database', async () => {
+    const {database, services, profile} = await startCorrectedRover();
+    const rows = await database.execute('SELECT * FROM ntripProfiles');
+    expect(JSON.stringify(rows)).not.toContain(CASTER_LOGIN.password);
+    expect(await readNtripPassword(services.secrets, profile.id)).toBe(
+      CASTER_LOGIN.password,
+    );
+  });
+});
