@@ -93,3 +93,16 @@ it('requires the search and every filter to match', async () => {
     }),
   ).toEqual(['P-10']);
 });
+
+it('sorts by the number itself when text imitates its key', async () => {
+  const {database, layer} = await createFormLayer(
+    [],
+    [
+      {name: 'large', attributes: {owner: '"height":-5', height: 1e21}},
+      {name: 'small', attributes: {oldheight: 9e30, height: 1e-7}},
+    ],
+  );
+  const sort = {column: HEIGHT, isDescending: false};
+  const rows = await readFirstTablePage(database, {layerId: layer.id, sort});
+  expect(rows.map(row => row.name)).toEqual(['small', 'large']);
+});

@@ -21,7 +21,3 @@ export interface TableView {
 // These outlive the screen, so a user who jumps to the map comes back to the same rows.
 export const lastLayerIdAtom = atom<string | null>(null);
 export const tableViewsAtom = atom<Record<string, TableView | undefined>>({});
-
-export function isNumericColumn({type}: TableColumn): boolean {
-  return type === 'integer' || type === 'decimal';
-}

@@ -6,6 +6,7 @@ import {Text} from '@/components/Text';
 import type {TableRow} from '@/database/features/tableQuery';
 import {
   CREATED_COLUMN_KEY,
+  isNumericColumn,
   NOTE_COLUMN_KEY,
 } from '@/database/features/tableQuery';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
@@ -16,7 +17,7 @@ import {formatAttributeValue} from '@/survey/forms/formatAttributeValue';
 import type {TableRows} from '../hooks/useTableRows';
 import {useTableRow} from '../hooks/useTableRows';
 import type {Column} from '../tableView';
-import {isNumericColumn} from '../tableView';
+
 import {PinnedCells} from './PinnedCells';
 
 function getCellValue(row: TableRow, key: string): AttributeValue | undefined {

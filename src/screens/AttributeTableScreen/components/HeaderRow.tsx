@@ -8,10 +8,11 @@ import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {TableSort} from '@/database/features/tableQuery';
+import {isNumericColumn} from '@/database/features/tableQuery';
 
 import type {RowSelection} from '../hooks/useRowSelection';
 import type {Column} from '../tableView';
-import {isNumericColumn} from '../tableView';
+
 import {PinnedCells} from './PinnedCells';
 
 interface HeaderRowProps {

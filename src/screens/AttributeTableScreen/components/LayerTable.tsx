@@ -64,7 +64,7 @@ export function LayerTable({
       }
       actions={
         <>
-          {isLandscape && <View className="w-1/2">{search}</View>}
+          {isLandscape && <View className="w-1/2 py-1">{search}</View>}
           <IconButton
             icon={Layers}
             label={t('chooseLayer')}
