@@ -142,9 +142,12 @@ export async function removeFromSpatialIndex(
       feature.rowId,
     ]);
   });
+  // Without the casts, SQLite uses only the first column of the primary key.
   await transaction.execute(
-    `DELETE FROM featureParts
-     WHERE (layerId, cell, rowId) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
+    `DELETE FROM featureParts WHERE (layerId, cell, rowId) IN (
+       SELECT CAST(value ->> 0 AS TEXT), CAST(value ->> 1 AS INTEGER), CAST(value ->> 2 AS INTEGER)
+       FROM json_each(?)
+     )`,
     [JSON.stringify(keys)],
   );
   await transaction.execute(

@@ -14,7 +14,7 @@ import type {LayerStyle} from '@/models/layerStyle';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 const MAX_SHOWN_FEATURE_COUNT = 12;
-const SURROUNDINGS_M = 60;
+const SURROUNDINGS_M = 40;
 
 /** A small layer is shown whole. Of a large one, the first feature is shown close enough to judge its symbol. */
 async function readPreviewBounds(
@@ -28,10 +28,11 @@ async function readPreviewBounds(
   const allBounds = features.flatMap(({geometry}) =>
     geometry ? [computeBounds(geometry)] : [],
   );
-  const [firstBounds] = allBounds;
-  return features.length > MAX_SHOWN_FEATURE_COUNT && firstBounds
-    ? expandBounds(firstBounds, SURROUNDINGS_M)
-    : allBounds.reduce(mergeBounds, null);
+  const shownBounds =
+    features.length > MAX_SHOWN_FEATURE_COUNT
+      ? allBounds[0]
+      : allBounds.reduce(mergeBounds, null);
+  return shownBounds ? expandBounds(shownBounds, SURROUNDINGS_M) : null;
 }
 
 /** The project's map with the unsaved style. A layer without features shows its symbol instead. */
