@@ -34,7 +34,7 @@ export function MapPanel({
       <View
         className={mergeClassNames(
           'shrink pt-3',
-          isLandscape ? 'w-[340px] grow' : 'w-full max-w-xl self-center',
+          isLandscape ? 'w-[360px] grow' : 'w-full max-w-xl self-center',
         )}>
         {header}
         <ScrollView

@@ -61,7 +61,7 @@ export function SlopeProfile({positions}: {positions: Position[]}) {
       aria-label={t('slope.profile', {
         slopes: segments.map(segment => segment.label).join(', '),
       })}
-      className="flex-row gap-2 rounded-input bg-page px-3 pt-1">
+      className="flex-row gap-2 overflow-hidden rounded-input bg-page px-3 pt-1">
       <View className="justify-between pb-0.5 pt-3">
         <Text className="text-caption text-secondary">
           {formatHeight(highestM)}

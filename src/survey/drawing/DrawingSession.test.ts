@@ -72,3 +72,15 @@ it('does not restore a shape whose form was saved', async () => {
   );
   expect((await restartSession()).getState()).toBeNull();
 });
+
+it('moves a stored waypoint instead of adding a second point', async () => {
+  const {session} = await drawRoute();
+  session.begin({
+    ...createDrawing('waypoint'),
+    shape: {paths: [{vertices: [{position: [1, 0]}]}]},
+  });
+  session.placeVertex({position: [9, 0]});
+  expect(session.getState()?.shape.paths).toEqual([
+    {vertices: [{position: [9, 0]}]},
+  ]);
+});

@@ -11,7 +11,7 @@ import type {Drawing} from './drawing';
 import {getDrawingSetting} from './drawing';
 import {moveVertex} from './editShape';
 import type {Shape, Vertex, VertexAddress} from './shape';
-import {countVertices, MAX_VERTEX_COUNT} from './shape';
+import {countVertices, listVertexAddresses, MAX_VERTEX_COUNT} from './shape';
 import {DRAWING_TOOLS} from './tools';
 
 const MAX_UNDO_COUNT = 200;
@@ -57,12 +57,17 @@ export class DrawingSession {
     }
   }
 
+  /** A stored waypoint starts selected, so that placing moves it instead of adding a second point. */
   begin(drawing: Drawing): void {
+    const selectedVertex =
+      drawing.toolName === 'waypoint'
+        ? (listVertexAddresses(drawing.shape).at(0) ?? null)
+        : null;
     this.setState({
       ...drawing,
       undoShapes: [],
       redoShapes: [],
-      selectedVertex: null,
+      selectedVertex,
     });
   }
 

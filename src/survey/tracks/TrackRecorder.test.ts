@@ -16,6 +16,7 @@ async function startRecording() {
   );
   let listener = (_epoch: MeasuredPosition) => {};
   const gnss = {
+    setActiveProject: async () => {},
     subscribe(nextListener: typeof listener) {
       listener = nextListener;
       return () => {};

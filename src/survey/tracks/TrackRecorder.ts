@@ -40,7 +40,10 @@ export class TrackRecorder implements Controller {
 
   constructor(
     private readonly context: AppContext,
-    private readonly gnss: Pick<GnssController, 'subscribe'>,
+    private readonly gnss: Pick<
+      GnssController,
+      'subscribe' | 'setActiveProject'
+    >,
     private readonly backgroundWork: BackgroundWork,
   ) {}
 
@@ -179,6 +182,10 @@ export class TrackRecorder implements Controller {
     const now = Date.now();
     const isPaused =
       recording.isPaused || now - recording.updatedAt > MAX_AUTO_RESUME_AGE_MS;
+    if (!isPaused) {
+      // The project's coordinate system decides how corrected positions are converted.
+      await this.gnss.setActiveProject(recording.projectId);
+    }
     store.set(trackProgressAtom, progress);
     store.set(trackRecordingAtom, {...recording, isPaused, updatedAt: now});
     await this.updateSubscriptions();

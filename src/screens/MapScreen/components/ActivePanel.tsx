@@ -4,9 +4,7 @@ import {match} from 'ts-pattern';
 import {useMapState} from '../mapState';
 import {CoordinatesPanel} from './CoordinatesPanel';
 import {FeaturePanel} from './feature/FeaturePanel';
-import {MapPanel} from '@/components/MapPanel';
-import {PositionReadout} from './PositionReadout';
-import {Toolbar} from './Toolbar';
+import {ToolbarPanel} from './ToolbarPanel';
 import {ToolPanel} from './tools/ToolPanel';
 import {TrackPanel} from './track/TrackPanel';
 
@@ -18,11 +16,7 @@ export function ActivePanel() {
     return <ToolPanel drawing={drawing} />;
   }
   return match(panel)
-    .with({type: 'toolbar'}, () => (
-      <MapPanel footer={<Toolbar />}>
-        <PositionReadout />
-      </MapPanel>
-    ))
+    .with({type: 'toolbar'}, () => <ToolbarPanel />)
     .with({type: 'track'}, () => <TrackPanel />)
     .with({type: 'coordinates'}, ({position}) => (
       <CoordinatesPanel position={position} />

@@ -7,6 +7,7 @@ import {useUnits} from '@/hooks/useUnits';
 import type {HeightReference} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {useMapState} from '../mapState';
 
 interface CoordinateReadoutProps {
@@ -27,6 +28,7 @@ export function CoordinateReadout({
   const {formatHeight} = useUnits();
   const {label, text} = describePosition(position);
   const hasHeight = position.length > 2;
+  const valueClassName = useIsNarrow() ? 'font-bold text-small' : 'font-bold';
   return (
     <View className="px-5">
       <View className="flex-row justify-between gap-3">
@@ -37,10 +39,10 @@ export function CoordinateReadout({
           {note ?? (hasHeight ? t(`heightReferences.${heightReference}`) : '')}
         </Text>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text className="shrink font-bold">{text}</Text>
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text className={`shrink ${valueClassName}`}>{text}</Text>
         {hasHeight && (
-          <Text className="grow text-right font-bold">
+          <Text className={`grow text-right ${valueClassName}`}>
             {formatHeight(position[2])}
           </Text>
         )}

@@ -8,10 +8,13 @@ import {ArrowBack} from '@/components/directionalIcons';
 import {FixBadge} from '@/components/FixBadge';
 import {IconButton} from '@/components/IconButton';
 import {MapStatusChips} from '@/components/MapStatusChips';
+import {shadows} from '@/constants/theme';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {MapControls} from '@/map/MapControls';
 
 import {useMapInsets} from '../hooks/useMapInsets';
 import {useMapState} from '../mapState';
+import {PositionReadout} from './PositionReadout';
 import {SearchPill} from './SearchPill';
 import {ToolHint} from './tools/ToolHint';
 import {ToolPill} from './tools/ToolPill';
@@ -28,6 +31,7 @@ export function MapOverlay() {
   const showsToolbar = useAtomValue(panelAtom).type === 'toolbar' && !drawing;
   const [isFollowing, setIsFollowing] = useAtom(isFollowingAtom);
   const recording = useAtomValue(trackRecordingAtom);
+  const isLandscape = useIsLandscape();
   const insets = useMapInsets();
   return (
     <>
@@ -58,6 +62,13 @@ export function MapOverlay() {
           {showsToolbar && <MapStatusChips projectId={projectId} />}
           {drawing && <ToolHint drawing={drawing} />}
         </View>
+        {showsToolbar && isLandscape && (
+          <View
+            className="absolute bottom-3 end-[76px] w-[360px] max-w-[62%] rounded-card bg-white pt-2"
+            style={shadows.floating}>
+            <PositionReadout />
+          </View>
+        )}
         <MapControls
           className="absolute bottom-3 end-3"
           mapRef={mapRef}

@@ -7,6 +7,7 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {Crosshair} from '@/map/Crosshair';
 import {MapView} from '@/map/MapView';
 import type {Position} from '@/models/geometry';
+import {getVertex} from '@/survey/drawing/shape';
 
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
 import {useDrawingOverlay} from '../hooks/useDrawingOverlay';
@@ -47,7 +48,9 @@ export function ProjectMap() {
     feedback.vibrate('record');
     createWaypoint({position});
   };
-  const [guideOrigin] = drawingProps.guidePositions;
+  const guideOrigin = drawing?.selectedVertex
+    ? getVertex(drawing.shape, drawing.selectedVertex).position
+    : drawingProps.guidePositions.at(0);
   const hasCrosshair = drawing ? drawing.toolName !== 'sketch' : readsMapCenter;
   return (
     <MapView

@@ -9,7 +9,7 @@ interface ReadoutRowProps {
 /** A null value is not known yet, and shows as a dash. */
 export function ReadoutRow({readouts}: ReadoutRowProps) {
   return (
-    <View className="flex-row justify-between gap-4 px-5">
+    <View className="flex-row flex-wrap justify-between gap-x-3 px-5">
       {readouts.map(({label, value}) => (
         <Readout
           key={label}

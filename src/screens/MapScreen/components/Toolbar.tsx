@@ -9,36 +9,34 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {usePositionCapture} from '@/hooks/usePositionCapture';
-import {useToast} from '@/hooks/useToast';
 import {createDrawing} from '@/survey/drawing/drawing';
 
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
+import {useRecordPosition} from '../hooks/useRecordPosition';
 import {useMapState} from '../mapState';
 import {MoreSheet} from '../modals/MoreSheet';
 import {ToolsSheet} from '../modals/ToolsSheet';
 import {ToolbarButton} from './ToolbarButton';
 
-export function Toolbar() {
+export function Toolbar({className}: {className: string}) {
   const {t} = useTranslation(['map', 'tools', 'common']);
   const navigation = useNavigation();
   const {projectId, session, panelAtom} = useMapState();
   const setPanel = useSetAtom(panelAtom);
-  const {showToast} = useToast();
-  const {blockedReason, capturePosition} = usePositionCapture(projectId);
+  const recordPosition = useRecordPosition();
   const createWaypoint = useCreateWaypoint();
   const [openSheet, setOpenSheet] = useState<'tools' | 'more' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const addWaypoint = () => {
-    if (blockedReason === null) {
-      createWaypoint(capturePosition());
+    const measured = recordPosition();
+    if (measured) {
+      createWaypoint(measured);
     } else {
-      showToast(blockedReason);
       session.begin(createDrawing('waypoint'));
     }
   };
   return (
-    <View className="flex-row items-end px-2 pb-2">
+    <View className={className}>
       <ToolbarButton
         label={t('actions.layers')}
         icon={Layers}

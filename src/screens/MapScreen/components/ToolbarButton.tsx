@@ -27,8 +27,8 @@ export function ToolbarButton({
       aria-label={label}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'min-h-16 flex-1 items-center justify-end gap-1 rounded-input pb-1 active:opacity-60',
-        isCapture && 'min-w-[72px]',
+        'min-h-14 flex-1 items-center justify-end gap-1 rounded-input py-1 active:opacity-60',
+        isCapture && 'min-h-[92px] min-w-[72px]',
       )}>
       <View
         className={mergeClassNames(

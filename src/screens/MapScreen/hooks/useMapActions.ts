@@ -12,7 +12,7 @@ import {UserError} from '@/models/UserError';
 import {createDrawingFromFeature} from '@/survey/drawing/drawing';
 import {getUnlockedLayer} from '@/survey/drawing/saveDrawing';
 import type {VertexAddress} from '@/survey/drawing/shape';
-import {getVertex, listVertexAddresses} from '@/survey/drawing/shape';
+import {getVertex} from '@/survey/drawing/shape';
 
 import {TOOLBAR_PANEL, useMapState} from '../mapState';
 
@@ -86,13 +86,8 @@ export function useMapActions(): MapActions {
       }
       const feature = await getFeature(database, featureId);
       const layer = await getUnlockedLayer(database, feature.layerId);
-      const drawing = createDrawingFromFeature(feature, layer.heightReference);
-      session.begin(drawing);
+      session.begin(createDrawingFromFeature(feature, layer.heightReference));
       showFeature(feature);
-      const [firstVertex] = listVertexAddresses(drawing.shape);
-      if (drawing.toolName === 'waypoint' && firstVertex) {
-        focusVertex(firstVertex);
-      }
     };
     return {
       showBounds,

@@ -3,10 +3,15 @@ import {useAtomValue} from 'jotai';
 import {colors} from '@/constants/theme';
 import type {Position} from '@/models/geometry';
 import type {Pen} from '@/survey/drawing/shape';
-import {addStroke, eraseStrokes} from '@/survey/drawing/tools/sketchTool';
+import {
+  addStroke,
+  eraseStrokes,
+  simplifyStroke,
+} from '@/survey/drawing/tools/sketchTool';
 
 import {useMapState} from '../mapState';
 
+const STROKE_TOLERANCE_PT = 0.5;
 const ERASER: Pen = {color: colors.outline, width: 28};
 
 interface SketchMapProps {
@@ -30,7 +35,11 @@ export function useSketchStrokes(): SketchMapProps {
       session.edit(shape =>
         isErasing
           ? eraseStrokes(shape, positions, (ERASER.width / 2) * metersPerPoint)
-          : addStroke(shape, positions, pen),
+          : addStroke(
+              shape,
+              simplifyStroke(positions, STROKE_TOLERANCE_PT * metersPerPoint),
+              pen,
+            ),
       );
     },
   };

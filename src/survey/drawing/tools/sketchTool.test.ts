@@ -1,5 +1,10 @@
 import {EMPTY_SHAPE} from '../shape';
-import {addStroke, eraseStrokes, sketchTool} from './sketchTool';
+import {
+  addStroke,
+  eraseStrokes,
+  simplifyStroke,
+  sketchTool,
+} from './sketchTool';
 
 const RED_PEN = {color: '#C22A1E', width: 4};
 const BLUE_PEN = {color: '#1668E3', width: 8};
@@ -29,4 +34,14 @@ it('builds one feature for each pen', () => {
 it('erases only the stroke under the eraser', () => {
   const {paths} = eraseStrokes(createSketch(), [[0.0005, 0.00101]], 5);
   expect(paths.map(path => path.pen)).toEqual([RED_PEN, RED_PEN]);
+});
+
+it('keeps only the corners of a stroke', () => {
+  const stroke = [
+    [0, 0],
+    [0.001, 0],
+    [0.002, 0],
+    [0.002, 0.001],
+  ];
+  expect(simplifyStroke(stroke, 1)).toEqual([stroke[0], stroke[2], stroke[3]]);
 });

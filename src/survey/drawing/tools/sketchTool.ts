@@ -1,10 +1,34 @@
-import {findNearestPoint} from '@/geodesy/measurement';
+import simplify from 'simplify-js';
+
+import {
+  computeDegreeLengths,
+  expandBounds,
+  findNearestPoint,
+} from '@/geodesy/measurement';
 import type {Geometry, Position} from '@/models/geometry';
+import {computeBounds} from '@/models/geometry';
 
 import type {DrawingTool} from '../DrawingTool';
 import type {Path, Pen, Shape} from '../shape';
 import {EMPTY_SHAPE, listDrawnPaths, listPathPositions} from '../shape';
 import {buildLineFields} from './routeTool';
+
+/** Drops the touch samples that lie within `toleranceM` of the line through the others. */
+export function simplifyStroke(
+  positions: Position[],
+  toleranceM: number,
+): Position[] {
+  const {eastM, northM} = computeDegreeLengths(positions[0]?.[1] ?? 0);
+  const points = positions.map(position => ({
+    x: position[0] * eastM,
+    y: position[1] * northM,
+    position,
+  }));
+  const keptPoints = new Set(simplify(points, toleranceM, true));
+  return points
+    .filter(point => keptPoints.has(point))
+    .map(point => point.position);
+}
 
 export function addStroke(
   shape: Shape,
@@ -23,9 +47,19 @@ function touchesPositions(
   toleranceM: number,
 ): boolean {
   const geometry: Geometry = {type: 'LineString', coordinates: line};
-  return positions.some(
-    position => findNearestPoint(geometry, position).distanceM <= toleranceM,
-  );
+  const bounds = computeBounds(geometry);
+  if (!bounds) {
+    return false;
+  }
+  const [west, south, east, north] = expandBounds(bounds, toleranceM);
+  return positions
+    .filter(
+      ([lon, lat]) =>
+        lon >= west && lon <= east && lat >= south && lat <= north,
+    )
+    .some(
+      position => findNearestPoint(geometry, position).distanceM <= toleranceM,
+    );
 }
 
 /** Removes each stroke that comes within `toleranceM` of the eraser's path. */

@@ -1,16 +1,14 @@
 import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {useRuntime} from '@/hooks/useRuntime';
 
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {usePlaceVertex} from '../../hooks/usePlaceVertex';
 import {useMapState} from '../../mapState';
 import type {DrawingProps} from './ToolPanel';
-
-const MIN_WIDTH_WITH_ICON_PT = 360;
 
 /** Adds a vertex at the crosshair, or moves the selected vertex there. */
 export function PlaceButton({drawing, label}: DrawingProps & {label?: string}) {
@@ -18,14 +16,14 @@ export function PlaceButton({drawing, label}: DrawingProps & {label?: string}) {
   const {feedback} = useRuntime().services;
   const {mapRef} = useMapState();
   const {placeSnappedVertex} = usePlaceVertex();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isMoving = drawing.selectedVertex !== null;
   const icon = isMoving ? Move : Plus;
   return (
     <Button
       variant="capture"
       className="flex-1 gap-1 px-1"
-      icon={width >= MIN_WIDTH_WITH_ICON_PT ? icon : undefined}
+      icon={isNarrow ? undefined : icon}
       label={label ?? (isMoving ? t('moveHere') : t('addPoint'))}
       onPress={() => {
         if (mapRef.current) {

@@ -1,7 +1,7 @@
 import {useAtom} from 'jotai';
 import Eraser from 'lucide-react-native/icons/eraser';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Chip} from '@/components/Chip';
 import {ColorGrid} from '@/components/ColorGrid';
@@ -12,6 +12,7 @@ import {countVertices} from '@/survey/drawing/shape';
 import {useFinishDrawing} from '../../hooks/useFinishDrawing';
 import {useMapState} from '../../mapState';
 import {MapPanel} from '@/components/MapPanel';
+import {ChipRow} from '../ChipRow';
 import {ToolFooter} from './ToolFooter';
 import type {DrawingProps} from './ToolPanel';
 
@@ -40,15 +41,14 @@ export function SketchPanel({drawing}: DrawingProps) {
           onFinish={finishDrawing}
         />
       }>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-4">
-        <ColorGrid
-          value={isErasing ? null : pen.color}
-          onChange={color => changePen({color})}
-        />
-      </ScrollView>
+      <ChipRow>
+        <View className="shrink">
+          <ColorGrid
+            value={isErasing ? null : pen.color}
+            onChange={color => changePen({color})}
+          />
+        </View>
+      </ChipRow>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-4">
         <View role="radiogroup" className="flex-row gap-2">
           {PEN_WIDTHS.map(({name, width}) => (

@@ -18,10 +18,6 @@ export function SlopeRoutePanel({drawing}: DrawingProps) {
   const positions = listPathPositions(getLastPath(drawing.shape));
   const profile = computeProfile(positions);
   const lastSlopePercent = profile.at(-1)?.slopePercent ?? null;
-  const steepestPercent = profile
-    .flatMap(point => point.slopePercent ?? [])
-    .sort((first, second) => Math.abs(second) - Math.abs(first))
-    .at(0);
   return (
     <PathPanel drawing={drawing}>
       <ReadoutRow
@@ -34,13 +30,6 @@ export function SlopeRoutePanel({drawing}: DrawingProps) {
             label: t('readouts.lastSegment'),
             value:
               lastSlopePercent === null ? null : formatSlope(lastSlopePercent),
-          },
-          {
-            label: t('readouts.steepest'),
-            value:
-              steepestPercent === undefined
-                ? null
-                : formatSlope(steepestPercent),
           },
         ]}
       />

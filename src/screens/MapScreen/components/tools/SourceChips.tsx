@@ -6,9 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Chip} from '@/components/Chip';
-import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {useSetting} from '@/hooks/useSetting';
-import {useToast} from '@/hooks/useToast';
 import {AveragingSheet} from '@/modals/AveragingSheet';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';
 import type {Position} from '@/models/geometry';
@@ -18,6 +16,7 @@ import {SNAPPING_SETTING} from '@/survey/snapping/snapToFeatures';
 
 import {useMapActions} from '../../hooks/useMapActions';
 import {usePlaceVertex} from '../../hooks/usePlaceVertex';
+import {useRecordPosition} from '../../hooks/useRecordPosition';
 import {useMapState} from '../../mapState';
 import type {DrawingProps} from './ToolPanel';
 
@@ -26,8 +25,7 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
   const {t} = useTranslation('tools');
   const {projectId, mapRef} = useMapState();
   const snapping = useSetting(SNAPPING_SETTING);
-  const {blockedReason, capturePosition} = usePositionCapture(projectId);
-  const {showToast} = useToast();
+  const recordPosition = useRecordPosition();
   const {centerOn} = useMapActions();
   const {placeVertex} = usePlaceVertex();
   const [openSheet, setOpenSheet] = useState<'type' | 'average' | null>(null);
@@ -49,11 +47,12 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
       <Chip
         icon={LocateFixed}
         label={t('sources.position')}
-        onPress={() =>
-          blockedReason === null
-            ? placeAndShow(capturePosition())
-            : showToast(blockedReason)
-        }
+        onPress={() => {
+          const measured = recordPosition();
+          if (measured) {
+            placeAndShow(measured);
+          }
+        }}
       />
       <Chip
         icon={Keyboard}

@@ -15,7 +15,7 @@ import {useMapState} from '../../mapState';
 import {HeightChip} from './HeightChip';
 import type {DrawingProps} from './ToolPanel';
 
-/** The actions on the selected vertex of a line or area. */
+/** The actions on the selected vertex. */
 export function VertexChips({
   drawing,
   address,
@@ -48,7 +48,7 @@ export function VertexChips({
         }}
       />
       <HeightChip drawing={drawing} />
-      {paths.length > 1 && (
+      {paths.length > 1 && vertices.length > 1 && (
         <Chip
           icon={Trash}
           label={isHole ? t('deleteHole') : t('deletePart')}

@@ -11,12 +11,14 @@ import {PlaceButton} from './PlaceButton';
 import {SourceChips} from './SourceChips';
 import {ToolFooter} from './ToolFooter';
 import type {DrawingProps} from './ToolPanel';
+import {VertexChips} from './VertexChips';
 import {VertexStepper} from './VertexStepper';
 
 /** Placing a new waypoint opens its form at once. A stored one is moved, then saved. */
 export function WaypointPanel({drawing}: DrawingProps) {
   const finishDrawing = useFinishDrawing();
   const {shape, selectedVertex, isNewFeature} = drawing;
+  const multipointVertex = countVertices(shape) > 1 ? selectedVertex : null;
   const placeButton = <PlaceButton drawing={drawing} />;
   return (
     <MapPanel
@@ -33,12 +35,15 @@ export function WaypointPanel({drawing}: DrawingProps) {
         )
       }>
       <CenterReadout />
-      {selectedVertex && countVertices(shape) > 1 && (
-        <VertexStepper shape={shape} address={selectedVertex} />
+      {multipointVertex && (
+        <VertexStepper shape={shape} address={multipointVertex} />
       )}
       <ChipRow>
         <SourceChips drawing={drawing} />
-        {!isNewFeature && <HeightChip drawing={drawing} />}
+        {multipointVertex && (
+          <VertexChips drawing={drawing} address={multipointVertex} />
+        )}
+        {!isNewFeature && !multipointVertex && <HeightChip drawing={drawing} />}
       </ChipRow>
     </MapPanel>
   );

@@ -1,0 +1,32 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {MapPanel} from '@/components/MapPanel';
+import {shadows} from '@/constants/theme';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+
+import {PositionReadout} from './PositionReadout';
+import {Toolbar} from './Toolbar';
+
+/** In landscape the toolbar is a narrow rail, and `MapOverlay` shows the readout over the map. */
+export function ToolbarPanel() {
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  return useIsLandscape() ? (
+    <View
+      className="justify-center rounded-s-sheet bg-white"
+      style={[
+        shadows.floating,
+        {
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingEnd: Math.max(left, right),
+        },
+      ]}>
+      <Toolbar className="max-h-[480px] w-24 grow px-1 py-1" />
+    </View>
+  ) : (
+    <MapPanel footer={<Toolbar className="flex-row px-2 pb-2" />}>
+      <PositionReadout />
+    </MapPanel>
+  );
+}
