@@ -49,7 +49,7 @@ export function parseCellNumber(
   if (!cell.includes(otherMark) && PLAIN_NUMBER.test(usualText)) {
     return Number(usualText);
   }
-  let text = normalizeDigits(cell).replace(/\s*m$/, '');
+  let text = normalizeDigits(cell.normalize('NFKC')).replace(/\s*m$/, '');
   if (SPACED_GROUPS.test(text)) {
     text = text.replace(/[\s'’]/g, '');
   } else if (MARKED_GROUPS.exec(text)?.[1] === otherMark) {
@@ -98,7 +98,7 @@ export function parseAttributeNumber(
   cell: string,
   format: NumberFormat,
 ): number | null {
-  const isLossless = /^-?(0|[1-9][\d\s.,']*|0[.,]\d+)$/.test(cell);
+  const isLossless = /^[-−]?(0|[1-9][\d\s.,']*|0[.,]\d+)$/.test(cell);
   const hasForeignMark =
     !format.hasGrouping &&
     /[\s']/.test(cell) === false &&

@@ -115,7 +115,9 @@ describe('questions', () => {
   });
 
   it('asks for the columns when none holds coordinates', async () => {
-    await expect(importCsv('a,b\nx,y')).rejects.toThrow('questions.columns');
+    await expect(importCsv('tree,age\noak,old')).rejects.toThrow(
+      'questions.columns',
+    );
   });
 
   it('applies the answered encoding to text that fails only after the preview', async () => {
@@ -166,6 +168,23 @@ describe('cells', () => {
     const {summary} = await importCsv('lon,lat\n1,2\n\nx,2\n3,4\n5,\n6,7');
     expect(summary.problems).toMatchObject([
       {reason: 'badRow', items: ['4', '6']},
+    ]);
+  });
+
+  it('skips a row of totals', async () => {
+    const {summary} = await importCsv(
+      'id,lon,lat\na,1.5,2.5\nb,1.5,2.5\nTotal,3,5',
+    );
+    expect(summary.problems).toMatchObject([{reason: 'badRow', items: ['4']}]);
+  });
+
+  it("skips a row far outside the grid's area", async () => {
+    const {summary} = await importCsv(
+      'E,N\n501234,5812345\n501234,5812345\n5012340,5812345',
+      {system: UTM_33N},
+    );
+    expect(summary.problems).toMatchObject([
+      {reason: 'outOfRange', items: ['4']},
     ]);
   });
 

@@ -28,6 +28,7 @@ import {parseHeightHeading} from './parseHeightHeading';
 
 const MIN_SAMPLE_LINE_COUNT = 10;
 const SAMPLE_CHUNK_COUNT = 4;
+const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|suma|average|mean):?$/i;
 
 async function readTable(
   chunks: TextChunkReader,
@@ -204,7 +205,10 @@ export async function openCsvReader(
       );
       return;
     }
-    const point = readPoint(row, number, layout, reportProblem);
+    const isTotal = TOTAL_LABEL.test(row[0]);
+    const point = isTotal
+      ? null
+      : readPoint(row, number, layout, reportProblem);
     if (point) {
       addFeature(point);
     } else {

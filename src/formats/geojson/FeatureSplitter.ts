@@ -2,20 +2,24 @@ import {UserError} from '@/models/UserError';
 
 import {checkRecordSize} from '../import/limits';
 
-const LONG_INTEGER_VALUE = /"\s*:\s*-?\d{16,}\s*[,}]/;
-const STRING_OR_LONG_INTEGER =
-  /"(?:[^"\\]|\\.)*"|(:\s*)(-?\d{16,})(?=\s*[,}])/g;
+const UNSAFE_NUMBER_HINT = /"\s*:\s*-?(\d{16,}\s*[,}]|NaN|Inf)/;
+const STRING_OR_UNSAFE_NUMBER =
+  /"(?:[^"\\]|\\.)*"|:\s*(-?(?:\d{16,}|NaN|Infinity))(?=\s*[,}])/g;
 
-/** `JSON.parse` would round an ID of 16 digits or more, so such an integer becomes text. */
+function replaceUnsafeNumber(match: string, numberText?: string): string {
+  if (numberText === undefined || Number.isSafeInteger(Number(numberText))) {
+    return match;
+  }
+  return Number.isFinite(Number(numberText)) ? `:"${numberText}"` : ':null';
+}
+
+/** An integer that `JSON.parse` would round becomes text, and the `NaN` that Python writes becomes null. */
 function parseJson(text: string): unknown {
-  const exactText = LONG_INTEGER_VALUE.test(text)
-    ? text.replace(STRING_OR_LONG_INTEGER, (match, colon, digits) =>
-        digits && !Number.isSafeInteger(Number(digits))
-          ? `${colon}"${digits}"`
-          : match,
-      )
-    : text;
-  return JSON.parse(exactText);
+  return JSON.parse(
+    UNSAFE_NUMBER_HINT.test(text)
+      ? text.replace(STRING_OR_UNSAFE_NUMBER, replaceUnsafeNumber)
+      : text,
+  );
 }
 
 function findStringEnd(text: string, start: number): number {

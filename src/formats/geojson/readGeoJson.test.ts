@@ -111,6 +111,14 @@ describe('GeoJSON import', () => {
     expect(features[0].values.osm).toBe('9007199254740993');
   });
 
+  it("reads Python's NaN as an unanswered value", async () => {
+    const {features} = await importTestFiles({
+      'a.json':
+        '{"type":"Feature","geometry":null,"properties":{"a": NaN,"b":": NaN,"}}',
+    });
+    expect(features[0].values).toEqual({a: null, b: ': NaN,'});
+  });
+
   it('reports a feature whose coordinates do not match its type', async () => {
     const {summary} = await importCollection([
       createFeature({}),

@@ -23,6 +23,7 @@ import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
 import {FeatureSplitter} from './FeatureSplitter';
 
 const TAIL_BYTE_COUNT = 2048;
+const GEOJSON_MEMBERS = ['features', 'coordinates', 'geometries'];
 const MAX_COLLECTION_DEPTH = 16;
 const CRS_MEMBER =
   /"crs"\s*:\s*\{[^{}]*\{[^{}]*"(?:name|code|href)"\s*:\s*"?([^",}]+)/;
@@ -40,6 +41,12 @@ type JsonObject = Record<string, unknown>;
 
 function isObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function isFeature(item: JsonObject): boolean {
+  return (
+    item.type === 'Feature' || ('geometry' in item && 'properties' in item)
+  );
 }
 
 function isCoordinates(value: unknown, depth: number): boolean {
@@ -114,7 +121,7 @@ export async function openGeoJsonReader(
   let featureCount = 0;
 
   function readFeature(item: JsonObject, number: number): SourceFeature {
-    const geometry = item.type === 'Feature' ? (item.geometry ?? null) : item;
+    const geometry = isFeature(item) ? (item.geometry ?? null) : item;
     if (geometry !== null && !isGeometry(geometry)) {
       throw new RangeError(`Feature ${number} has an invalid geometry`);
     }
@@ -151,12 +158,7 @@ export async function openGeoJsonReader(
       for (const item of splitter.write(await chunks.readChunk())) {
         if (
           !isObject(item) ||
-          (item.type !== 'Feature' &&
-            !(
-              'features' in item ||
-              'coordinates' in item ||
-              'geometries' in item
-            ))
+          !(isFeature(item) || GEOJSON_MEMBERS.some(name => name in item))
         ) {
           throw new UserError('importing:errors.notGeoJson');
         }

@@ -2,7 +2,6 @@ import {findSystemByCode} from '@/geodesy/catalogue';
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry, GeometryClass} from '@/models/geometry';
-import {decodeWkb} from '@/models/wkb';
 import type {SqlExecutor, SqlRow, SqlValue} from '@/services/SqliteService';
 
 import {FieldList} from '../import/FieldList';
@@ -14,12 +13,13 @@ import type {
 } from '../import/ImportSource';
 import {checkFeatureCount} from '../import/limits';
 import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {decodeCurvedWkb} from './decodeCurvedWkb';
 
 const BLOB_HEADER_BYTE_COUNT = 8;
 const ENVELOPE_BYTE_COUNTS = [0, 32, 48, 48, 64];
 const EMPTY_GEOMETRY_FLAG = 0x10;
 const FIRST_BATCH_ROW_COUNT = 8;
-const MAX_BATCH_ROW_COUNT = 400;
+const MAX_BATCH_ROW_COUNT = 250;
 const BATCH_BYTE_COUNT = 65_536;
 
 export interface GeoPackageTable {
@@ -125,7 +125,9 @@ function decodeGeometryBlob(blob: SqlValue): Geometry | null {
   }
   return blob[3] & EMPTY_GEOMETRY_FLAG
     ? null
-    : decodeWkb(blob.subarray(BLOB_HEADER_BYTE_COUNT + envelopeByteCount));
+    : decodeCurvedWkb(
+        blob.subarray(BLOB_HEADER_BYTE_COUNT + envelopeByteCount),
+      );
 }
 
 /** Integers arrive in JavaScript as doubles, so one that a double cannot hold is read as text. */

@@ -1,7 +1,9 @@
 import type {Transaction} from '@/database/AppDatabase';
 import {insertStoredFeatures} from '@/database/features/storeFeatures';
 import {createLayer} from '@/database/layers';
+import {isInAreaOfUse} from '@/geodesy/systemProperties';
 import type {Feature} from '@/models/feature';
+import type {Geometry} from '@/models/geometry';
 
 import {cleanGeometry} from './cleanGeometry';
 import type {ConvertGeometry} from './createGeometryConverter';
@@ -11,6 +13,9 @@ import type {SourcePreview} from './previewSource';
 import type {ReportProblem} from './ProblemLog';
 import type {StagedFolders} from './StagedFolders';
 import {StagedLayer} from './StagedLayer';
+
+// Norway uses UTM zone 33 as far as 13° beyond it.
+const STRAY_MARGIN_DEG = 15;
 
 export interface PendingPhoto {
   featureId: string;
@@ -83,7 +88,10 @@ export class FeatureStager {
     for (const source of sourceFeatures) {
       const geometry = source.geometry && cleanGeometry(source.geometry);
       source.geometry = geometry && this.convertGeometry(geometry);
-      if (geometry && !source.geometry) {
+      if (
+        geometry &&
+        (!source.geometry || this.isStrayPoint(source.geometry))
+      ) {
         this.reportProblem('outOfRange', source.number);
         continue;
       }
@@ -101,6 +109,18 @@ export class FeatureStager {
     if (features.length > 0) {
       await insertStoredFeatures(transaction, features);
     }
+  }
+
+  /** In a typed table, a point far outside the grid's area is a row of totals or a typing error. */
+  private isStrayPoint(geometry: Geometry): boolean {
+    const {csvLayout, system, isOutsideAreaOfUse} = this.preview;
+    return (
+      csvLayout !== null &&
+      system !== null &&
+      !isOutsideAreaOfUse &&
+      geometry.type === 'Point' &&
+      !isInAreaOfUse(system, geometry.coordinates, STRAY_MARGIN_DEG)
+    );
   }
 
   private findPhoto(reference: string): string | undefined {

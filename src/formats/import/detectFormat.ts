@@ -10,6 +10,7 @@ export type FileKind =
   Exclude<SourceFormat, 'geopackage' | 'mbtiles'> | 'zip' | 'sqlite';
 
 const SHAPEFILE_CODE = [0x00, 0x00, 0x27, 0x0a];
+const MAX_CONTROL_FRACTION = 0.01;
 const XML_ROOT = /<(?:[\w.-]+:)?([a-z][\w.-]*)[\s/>]/i;
 const KML_ROOTS = ['kml', 'Document', 'Folder', 'Placemark', 'GroundOverlay'];
 const JSON_START = /^\W{0,64}?\{\s*["}]/;
@@ -22,6 +23,15 @@ function detectXmlFormat(text: string, file: InputFile): FileKind | null {
     return 'kml';
   }
   return name === 'gpx' ? 'gpx' : null;
+}
+
+/** Text from a data logger can hold a stray zero byte, but not a stream of control characters. */
+function isBinary(bytes: Uint8Array, text: string): boolean {
+  const controlCount = [...text].filter(character => character < '\t').length;
+  return (
+    text.startsWith('%PDF') ||
+    controlCount > bytes.length * MAX_CONTROL_FRACTION
+  );
 }
 
 /** Decides by content. Any text that is neither XML nor JSON counts as CSV. */
@@ -39,13 +49,18 @@ export async function detectFileKind(
   if (text.startsWith('SQLite format 3')) {
     return 'sqlite';
   }
+  const extension = getExtension(file.name);
   if (/^\s*<[?!a-z]/i.test(text)) {
-    return detectXmlFormat(text, file);
+    return (
+      detectXmlFormat(text, file) ??
+      (extension === 'csv' || extension === 'txt' ? 'csv' : null)
+    );
   }
-  if (JSON_START.test(text)) {
+  if (
+    JSON_START.test(text) ||
+    (extension.endsWith('json') && text.includes('{'))
+  ) {
     return 'geojson';
   }
-  return text.trim() === '' || text.includes('\0') || text.startsWith('%PDF')
-    ? null
-    : 'csv';
+  return text.trim() === '' || isBinary(bytes, text) ? null : 'csv';
 }

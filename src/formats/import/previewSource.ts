@@ -163,6 +163,9 @@ function findQuestion(
   system: CoordinateSystem | null,
   fitsSystem: boolean,
 ): Question | null {
+  if (csvLayout?.firstRow.length === 0) {
+    return null;
+  }
   if (csvLayout && !hasPositionColumns(csvLayout.columns)) {
     return {type: 'columns'};
   }
@@ -193,7 +196,9 @@ async function readPreview(
   const positions = listFirstPositions(sample);
 
   const hasNoGeometry =
-    sample.isComplete && positions.length === 0 && !reader.csvLayout;
+    sample.isComplete &&
+    positions.length === 0 &&
+    !reader.csvLayout?.firstRow.length;
   const canChooseSystem = !reader.isSystemFixed && !hasNoGeometry;
   const statedSystem = canChooseSystem
     ? (choices.system ?? reader.system)

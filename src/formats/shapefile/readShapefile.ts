@@ -26,7 +26,7 @@ import {
   SHP_HEADER_BYTE_COUNT,
 } from './shapeRecords';
 
-const MAX_BATCH_RECORD_COUNT = 400;
+const MAX_BATCH_RECORD_COUNT = 250;
 
 async function readSidecarText(
   {storage, file, siblings}: SourceContext,

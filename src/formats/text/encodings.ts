@@ -6,7 +6,7 @@ export const LATIN_1 = 'iso-8859-1';
 export const REPLACEMENT_CHARACTER = '\ufffd';
 
 const BYTES_PER_CALL = 8192;
-const SAMPLE_BYTE_COUNT = 40;
+const SAMPLE_BYTE_COUNT = 48;
 
 /** The encodings that the preview offers, with the key of the script or region that uses each. */
 export const ENCODING_SCRIPTS = {
@@ -129,22 +129,13 @@ export function hasDecodingErrors(
   );
 }
 
-/** Returns the words around the first byte that is not ASCII. */
+/** Returns the first few cells or words that are not ASCII, separated by spaces. */
 function cutSample(bytes: Uint8Array): Uint8Array {
-  const isBoundary = (byte: number) =>
-    byte < 0x20 || byte === 0x2c || byte === 0x3b;
-  const firstIndex = Math.max(
-    0,
-    bytes.findIndex(byte => byte > 0x7f),
-  );
-  let start = firstIndex;
-  while (
-    start > Math.max(0, firstIndex - SAMPLE_BYTE_COUNT / 2) &&
-    !isBoundary(bytes[start - 1])
-  ) {
-    start--;
-  }
-  return bytes.subarray(start, start + SAMPLE_BYTE_COUNT);
+  const words = decodeBinaryString(bytes)
+    .split(/[\t\r\n,;"<>]/)
+    .filter(word => /[\x80-\xff]/.test(word));
+  const sample = [...new Set(words)].join('  ').slice(0, SAMPLE_BYTE_COUNT);
+  return Buffer.from(sample, 'latin1');
 }
 
 type OfferedEncoding = keyof typeof ENCODING_SCRIPTS;

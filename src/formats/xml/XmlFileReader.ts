@@ -8,19 +8,20 @@ import type {XmlElement} from './XmlElement';
 
 const ENCODING_DECLARATION = /^\s*<\?xml[^>]*encoding\s*=\s*["']([^"']+)/;
 
+/** For a document that is not UTF-16, which shows in the bytes: .NET declares it in files that it saves as UTF-8. */
+export function getDeclaredXmlEncoding(headText: string): string {
+  const declared = parseEncodingName(
+    ENCODING_DECLARATION.exec(headText)?.[1] ?? UTF_8,
+  );
+  return !declared || declared.startsWith('utf') ? UTF_8 : declared;
+}
+
 export async function readXmlEncoding(
   files: FileService,
   file: InputFile,
 ): Promise<string> {
   const {text, unicodeEncoding} = await readFileHead(files, file);
-  const declared = parseEncodingName(
-    ENCODING_DECLARATION.exec(text)?.[1] ?? UTF_8,
-  );
-  // .NET declares UTF-16 in files that it saves as UTF-8. Real UTF-16 shows in the bytes.
-  return (
-    unicodeEncoding ??
-    (!declared || declared.startsWith('utf') ? UTF_8 : declared)
-  );
+  return unicodeEncoding ?? getDeclaredXmlEncoding(text);
 }
 
 /** Parses an XML file piece by piece; see `createXmlParser` for `consumeElement`. */

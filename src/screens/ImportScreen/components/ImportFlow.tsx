@@ -22,7 +22,10 @@ interface ImportFlowProps {
 /** The steps up to the preview: choosing files and reading them. */
 export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
   const {t} = useTranslation('importing');
-  const {opening, pickFiles} = useImportSession(projectId, initialDocuments);
+  const {opening, isPicking, pickFiles} = useImportSession(
+    projectId,
+    initialDocuments,
+  );
   const fileNames = opening.variables
     ?.map(document => document.name)
     .join(', ');
@@ -73,6 +76,7 @@ export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
         <Button
           icon={FolderOpen}
           label={t('chooseFiles')}
+          isBusy={isPicking}
           onPress={pickFiles}
         />
       }>

@@ -7,6 +7,7 @@ import {IconButton} from '@/components/IconButton';
 import {Notice} from '@/components/Notice';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {TaskProgress} from '@/components/TaskProgress';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {describeError} from '@/locales/translateMessage';
 
 import {useImportRun} from '../hooks/useImportRun';
@@ -43,6 +44,7 @@ export function ImportReview({
     plans,
     askForEncoding,
   );
+  const isLandscape = useIsLandscape();
   const layerCount = plans.reduce(
     (total, plan) => total + countIncludedLayers(plan),
     0,
@@ -70,7 +72,7 @@ export function ImportReview({
       />
     );
   }
-  const footer = run.isPending ? (
+  const actionArea = run.isPending ? (
     <View>
       <TaskProgress
         label={t('importing')}
@@ -108,7 +110,18 @@ export function ImportReview({
           />
         )
       }
-      footer={footer}>
+      footer={
+        <>
+          {isLandscape && askingIndex < 0 && (
+            <PreviewMap
+              projectId={projectId}
+              plans={plans}
+              className="flex-1"
+            />
+          )}
+          {actionArea}
+        </>
+      }>
       <View
         pointerEvents={run.isPending || isUpdating ? 'none' : 'auto'}
         className={run.isPending ? 'opacity-50' : 'opacity-100'}>
@@ -118,7 +131,13 @@ export function ImportReview({
             onChange={changes => changeChoices(askingIndex, changes)}
           />
         ) : (
-          <PreviewMap projectId={projectId} plans={plans} />
+          !isLandscape && (
+            <PreviewMap
+              projectId={projectId}
+              plans={plans}
+              className="mx-5 mt-2 h-48"
+            />
+          )
         )}
         <LayerChecklist plans={plans} onToggle={toggleLayer} />
         <SourceDetails

@@ -7,7 +7,9 @@ import {CheckRow} from '@/components/CheckRow';
 import {LayerSymbol} from '@/components/LayerSymbol';
 import {Row} from '@/components/Row';
 import {SectionHeader} from '@/components/SectionHeader';
+import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
+import {removeExtension} from '@/formats/import/InputFiles';
 import type {ImportPlan} from '@/formats/import/stageSource';
 import {describeError} from '@/locales/translateMessage';
 import {createLayerStyle} from '@/models/layerStyle';
@@ -24,6 +26,10 @@ interface LayerChecklistProps {
 
 export function LayerChecklist({plans, onToggle}: LayerChecklistProps) {
   const {t} = useTranslation(['importing', 'common']);
+
+  const isPartial = plans.some(
+    ({preview}) => preview.layers.length > 0 && !preview.isComplete,
+  );
 
   function describeRow({layer, preview}: PreviewRow): string | undefined {
     if (preview.question) {
@@ -64,7 +70,7 @@ export function LayerChecklist({plans, onToggle}: LayerChecklistProps) {
           <CheckRow
             key={key}
             role="checkbox"
-            label={layer?.name ?? preview.source.name}
+            label={layer?.name ?? removeExtension(preview.source.name)}
             description={describeRow(row)}
             leading={
               layer ? (
@@ -85,6 +91,11 @@ export function LayerChecklist({plans, onToggle}: LayerChecklistProps) {
           />
         );
       })}
+      {isPartial && (
+        <Text className="px-5 pt-2 text-small text-secondary">
+          {t('partialPreview')}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,8 +1,6 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Text} from '@/components/Text';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import type {ImportPlan} from '@/formats/import/stageSource';
 import {MapThumbnail} from '@/map/MapThumbnail';
 import type {MapShape} from '@/map/types';
@@ -53,32 +51,23 @@ function createShapes(plans: ImportPlan[]): MapShape[] {
   });
 }
 
-export function PreviewMap({
-  projectId,
-  plans,
-}: {
+interface PreviewMapProps {
   projectId: string;
   plans: ImportPlan[];
-}) {
-  const {t} = useTranslation('importing');
+  className: string;
+}
+
+export function PreviewMap({projectId, plans, className}: PreviewMapProps) {
   const shapes = useMemo(() => createShapes(plans), [plans]);
-  if (shapes.length === 0) {
-    return null;
-  }
-  const isPartial = plans.some(
-    ({preview}) => preview.layers.length > 0 && !preview.isComplete,
-  );
-  return (
-    <View className="gap-2 px-5 pt-2">
-      <MapThumbnail
-        projectId={projectId}
-        shapes={shapes}
-        showsFeatures={false}
-        className="h-48 rounded-card border border-divider"
-      />
-      {isPartial && (
-        <Text className="text-small text-secondary">{t('partialPreview')}</Text>
+  return shapes.length === 0 ? null : (
+    <MapThumbnail
+      projectId={projectId}
+      shapes={shapes}
+      showsFeatures={false}
+      className={mergeClassNames(
+        'rounded-card border border-divider',
+        className,
       )}
-    </View>
+    />
   );
 }

@@ -17,15 +17,14 @@ export function SystemRows({preview, onChange}: SourceRowProps) {
     <>
       <Row
         label={t('system')}
-        description={system?.code ?? undefined}
-        value={system?.name ?? t('choose')}
+        description={system?.name}
+        value={system ? (system.code ?? undefined) : t('choose')}
         onPress={canChooseSystem ? () => setIsSheetVisible(true) : undefined}
       />
       {shift?.isKnown && (
         <Row
           label={t('datumShift')}
-          description={shift.accuracy}
-          value={shift.name}
+          description={`${shift.name}\n${shift.accuracy}`}
         />
       )}
       {shift && !shift.isKnown && (

@@ -93,5 +93,9 @@ export function useImportSession(
     [session, showErrorToast],
   );
 
-  return {opening, pickFiles: () => picking.mutate()};
+  return {
+    opening,
+    isPicking: picking.isPending,
+    pickFiles: () => picking.mutate(),
+  };
 }
