@@ -27,6 +27,18 @@ describe('measurement', () => {
     });
   });
 
+  it.each([0, 52, -84.9])(
+    'measures a short step at latitude %d as the geodesic does',
+    lat => {
+      const from = [15, lat];
+      const to = [15.00099, lat + 0.00099];
+      expect(computeDistanceM(from, to)).toBeCloseTo(
+        solveInverse(from, to).distanceM,
+        6,
+      );
+    },
+  );
+
   it('subtracts a hole that is wound like its outer ring', () => {
     expect(
       measureGeometry(ANNULUS).areaM2 / (Math.PI * (100 ** 2 - 50 ** 2)),

@@ -11,6 +11,10 @@ const ECCENTRICITY_SQUARED = ELLIPSOID.f * (2 - ELLIPSOID.f);
 /** With this many sides the polygon's area is within 0.03% of the circle's. */
 const CIRCLE_SIDE_COUNT = 180;
 
+/** Within these limits the tangent plane gives a distance to a micrometre, many times faster. Tracks need that. */
+const SHORT_STEP_DEG = 0.001;
+const MAX_PLANAR_LATITUDE_DEG = 85;
+
 export interface GeometryMeasurement {
   /** Of the lines. */
   lengthM: number;
@@ -52,7 +56,16 @@ export function solveDirect(
 
 /** Horizontal distance on the ellipsoid; heights are ignored. */
 export function computeDistanceM(from: Position, to: Position): number {
-  return solveInverse(from, to).distanceM;
+  const lonStepDeg = to[0] - from[0];
+  const latStepDeg = to[1] - from[1];
+  const isShort =
+    Math.abs(lonStepDeg) < SHORT_STEP_DEG &&
+    Math.abs(latStepDeg) < SHORT_STEP_DEG;
+  if (!isShort || Math.abs(from[1]) > MAX_PLANAR_LATITUDE_DEG) {
+    return solveInverse(from, to).distanceM;
+  }
+  const {eastM, northM} = computeDegreeLengths(from[1] + latStepDeg / 2);
+  return Math.hypot(lonStepDeg * eastM, latStepDeg * northM);
 }
 
 export function computeLengthM(positions: Position[]): number {

@@ -8,8 +8,10 @@ import {convertFromUtm, convertToUtm, UPS_ZONE} from './utm';
 const SQUARE_SIZE_M = 100_000;
 const MAX_DIGIT_COUNT = 5;
 const BAND_HEIGHT_DEG = 8;
-/** A square of 100 km may reach this far beyond its band. */
-const BAND_TOLERANCE_DEG = 1;
+/** A grid row is not a parallel, so the edge of a square slopes by up to this much. */
+const BAND_TOLERANCE_DEG = 0.1;
+/** A polar square may reach this far beyond its zone. */
+const POLAR_TOLERANCE_DEG = 1.3;
 export const BAND_LETTERS = 'CDEFGHJKLMNPQRSTUVWX';
 const COLUMN_LETTER_SETS = ['ABCDEFGH', 'JKLMNPQR', 'STUVWXYZ'];
 const ROW_LETTERS = 'ABCDEFGHJKLMNPQRSTUV';
@@ -104,8 +106,8 @@ function locatePolarReference(reference: MgrsReference): Position | null {
     northingM:
       (polarBand.firstRow + rowIndex) * SQUARE_SIZE_M + reference.northingM,
   });
-  return position[1] > 84 - BAND_TOLERANCE_DEG ||
-    position[1] < -80 + BAND_TOLERANCE_DEG
+  return position[1] > 84 - POLAR_TOLERANCE_DEG ||
+    position[1] < -80 + POLAR_TOLERANCE_DEG
     ? position
     : null;
 }
@@ -126,18 +128,21 @@ function locateZoneReference(
   // Row letters repeat every 2,000 km; the latitude band selects the repetition.
   const firstRow =
     (rowIndex + ROW_LETTERS.length - getRowOffset(zone)) % ROW_LETTERS.length;
-  for (let row = firstRow; row < 100; row += ROW_LETTERS.length) {
-    const position = convertFromUtm({
+  const locate = (northingM: number) =>
+    convertFromUtm({
       zone,
       isNorth: south >= 0,
       eastingM: (columnIndex + 1) * SQUARE_SIZE_M + reference.eastingM,
-      northingM: row * SQUARE_SIZE_M + reference.northingM,
+      northingM,
     });
+  for (let row = firstRow; row < 100; row += ROW_LETTERS.length) {
+    const [, squareSouth] = locate(row * SQUARE_SIZE_M);
+    const [, squareNorth] = locate((row + 1) * SQUARE_SIZE_M);
     if (
-      position[1] > south - BAND_TOLERANCE_DEG &&
-      position[1] < north + BAND_TOLERANCE_DEG
+      squareNorth > south - BAND_TOLERANCE_DEG &&
+      squareSouth < north + BAND_TOLERANCE_DEG
     ) {
-      return position;
+      return locate(row * SQUARE_SIZE_M + reference.northingM);
     }
   }
   return null;

@@ -14,6 +14,9 @@ type ParsedWkt = ProjectionDefinition & {
   /** ESRI's parameters, in degrees. */
   XY_Plane_Rotation?: number;
   xy_plane_rotation?: number;
+  /** WKT 2 names from before EPSG version 11, which proj4 does not map. The azimuth is in radians. */
+  azimuth_of_initial_line?: number;
+  scale_factor_on_initial_line?: number;
 };
 
 export interface WktSystem {
@@ -45,7 +48,7 @@ function readObliqueMercator(
   method: string,
   origin: ProjParameters,
 ): ProjParameters {
-  const alpha = formatDegrees(parsed.alpha);
+  const alpha = formatDegrees(parsed.alpha ?? parsed.azimuth_of_initial_line);
   const isNaturalOrigin = !/center|variantb/.test(method);
   if (alpha === '90' && !isNaturalOrigin) {
     return {proj: 'somerc', ...origin};
@@ -82,7 +85,7 @@ function readProjection(
   parsed: ParsedWkt,
   method: string,
 ): ProjParameters | null {
-  const scaleFactor = parsed.k0 ?? 1;
+  const scaleFactor = parsed.k0 ?? parsed.scale_factor_on_initial_line ?? 1;
   const origin = {
     lat_0: formatDegrees(parsed.lat0 ?? 0),
     lon_0: formatDegrees(parsed.long0 ?? 0),
