@@ -146,6 +146,14 @@ module.exports = {
           {object: 'Intl', property: 'Segmenter', message: HERMES_MESSAGE},
         ],
         'react/jsx-no-literals': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXAttribute[name.name=/^(aria-label|description|hint|label|message|placeholder|title)$/] > Literal[value=/[a-z]{2}/]',
+            message: 'Text that users see comes from i18next.',
+          },
+        ],
       },
     },
     {

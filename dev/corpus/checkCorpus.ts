@@ -20,7 +20,7 @@ async function checkCorpus(
     console.error('Usage: npm run test:corpus -- DIRECTORY [TOPIC]');
     return false;
   }
-  await initializeTranslations(['en']);
+  await initializeTranslations();
   const topics = readdirSync(CHECKS_DIRECTORY)
     .map(fileName => basename(fileName, '.ts'))
     .filter(name => topic === undefined || name === topic);

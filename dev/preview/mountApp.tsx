@@ -50,7 +50,14 @@ export async function mountApp(root: HTMLElement): Promise<void> {
     camera: createBrowserCamera(storage.files),
     photoLibrary: createBrowserPhotoLibrary(storage.files),
     documents: createBrowserDocuments(storage.files),
-    locale: {getPreferredLanguageTags: () => [...navigator.languages]},
+    locale: {
+      getPreferredLanguageTags: () =>
+        navigator.languages.map(tag => tag.replace('@posix', '')),
+      isRightToLeft: () => document.dir === 'rtl',
+      setRightToLeft(isRightToLeft) {
+        document.dir = isRightToLeft ? 'rtl' : 'ltr';
+      },
+    },
     secrets: {
       read: async key => localStorage.getItem(`secret/${key}`),
       write: async (key, secret) =>

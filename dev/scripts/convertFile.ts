@@ -78,7 +78,7 @@ function printProblems(problems: ImportProblem[]): void {
 }
 
 async function convertFile(): Promise<void> {
-  await initializeTranslations(['en']);
+  await initializeTranslations();
   const {values, positionals} = parseArgs({
     allowPositionals: true,
     options: {

@@ -11,7 +11,7 @@ const DOCUMENT_URL = 'https://file.invalid/capabilities.xml';
 
 /** Prints the layers of a WMS or WMTS capabilities file as JSON. */
 async function printLayers(path: string | undefined): Promise<void> {
-  await initializeTranslations(['en']);
+  await initializeTranslations();
   if (!path) {
     throw new Error('Usage: npm run -s read-capabilities -- FILE');
   }

@@ -29,7 +29,7 @@ export async function createFormLayer(
   fields: AttributeField[],
   drafts: Partial<FeatureDraft>[] = [],
 ) {
-  await initializeTranslations(['en']);
+  await initializeTranslations();
   const context = await createTestStorage();
   const {database} = context;
   const {layer, features} = await database.write(async transaction => {

@@ -21,7 +21,7 @@ export interface TestContext extends AppContext {
 export async function createTestContext(
   overrides: Partial<DeviceServices> = {},
 ): Promise<TestContext> {
-  await initializeTranslations(['en']);
+  await initializeTranslations();
   const {
     database,
     storage,
@@ -39,7 +39,11 @@ export async function createTestContext(
       share: async () => true,
       watchIncoming: () => () => {},
     },
-    locale: {getPreferredLanguageTags: () => ['en']},
+    locale: {
+      getPreferredLanguageTags: () => ['en'],
+      isRightToLeft: () => false,
+      setRightToLeft: () => {},
+    },
     ...overrides,
   };
   return {database, storage, services, simulator, store: createStore()};

@@ -23,7 +23,7 @@ export interface ImportSetUp {
 export async function prepareImport(
   testFiles: TestFiles,
 ): Promise<ImportSetUp> {
-  await initializeTranslations(['en']);
+  await initializeTranslations();
   const context = await createTestStorage();
   const {files} = context.services;
   const project = await context.database.write(transaction =>

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
+import {applyLanguage} from '@/locales/applyLanguage';
 import {initializeTranslations} from '@/locales/translations';
 import type {AppRuntime} from '@/runtime/AppRuntime';
 import {startAppRuntime} from '@/runtime/AppRuntime';
@@ -16,12 +17,17 @@ export type RestartApp = () => Promise<void>;
 // Android recreates the root component while a track keeps the process alive, so the runtime outlives it.
 const runtimesByServices = new WeakMap<DeviceServices, Promise<AppRuntime>>();
 
+// The chosen language is in the database, so the recovery screen uses the device's.
+async function startApp(services: DeviceServices): Promise<AppRuntime> {
+  await initializeTranslations();
+  return startAppRuntime(services).catch(async error => {
+    await applyLanguage(services.locale, null);
+    throw error;
+  });
+}
+
 function getRuntime(services: DeviceServices): Promise<AppRuntime> {
-  const runtime =
-    runtimesByServices.get(services) ??
-    initializeTranslations(services.locale.getPreferredLanguageTags()).then(
-      () => startAppRuntime(services),
-    );
+  const runtime = runtimesByServices.get(services) ?? startApp(services);
   runtimesByServices.set(services, runtime);
   return runtime;
 }

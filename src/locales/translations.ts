@@ -3,12 +3,10 @@ import {initReactI18next} from 'react-i18next';
 
 import {english} from './en';
 
-/** `languageTags` are the device's preferences, most preferred first. */
-export async function initializeTranslations(
-  languageTags: string[],
-): Promise<void> {
+/** Starts in English; `applyLanguage` then loads the user's language. */
+export async function initializeTranslations(): Promise<void> {
   await i18next.use(initReactI18next).init({
-    lng: languageTags.find(tag => tag.startsWith('en')) ?? 'en',
+    lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',
     resources: {en: english},

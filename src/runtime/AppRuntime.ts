@@ -1,7 +1,9 @@
 import {createStore} from 'jotai/vanilla';
 
 import {isOnlineAtom} from '@/atoms/network';
+import {readSetting} from '@/database/settings';
 import {GnssController} from '@/gnss/GnssController';
+import {applyLanguage, LANGUAGE_SETTING} from '@/locales/applyLanguage';
 import type {DeviceServices} from '@/services/DeviceServices';
 import {ProximityMonitor} from '@/survey/alerts/ProximityMonitor';
 import {TrackRecorder} from '@/survey/tracks/TrackRecorder';
@@ -51,6 +53,10 @@ export async function startAppRuntime(
 ): Promise<AppRuntime> {
   const database = await openStorage(services);
   try {
+    await applyLanguage(
+      services.locale,
+      await readSetting(database, LANGUAGE_SETTING),
+    );
     return await startControllers({services, database, store: createStore()});
   } catch (error) {
     await database.close();

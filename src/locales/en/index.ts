@@ -13,6 +13,7 @@ import importing from './importing.json';
 import layers from './layers.json';
 import map from './map.json';
 import mapView from './mapView.json';
+import permissions from './permissions.json';
 import photos from './photos.json';
 import projects from './projects.json';
 import schema from './schema.json';
@@ -39,6 +40,7 @@ export const english = {
   layers,
   map,
   mapView,
+  permissions,
   photos,
   projects,
   schema,

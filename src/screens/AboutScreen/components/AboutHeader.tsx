@@ -7,6 +7,13 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {Text} from '@/components/Text';
 import {APP_VERSION} from '@/constants/app';
 
+const DATA_CREDITS = [
+  {name: 'Natural Earth', use: 'outline'},
+  {name: 'EPSG Geodetic Parameter Dataset © IOGP', use: 'catalogue'},
+  {name: 'EGM96, NGA', use: 'geoid'},
+  {name: 'WMM2025, NOAA NCEI, BGS', use: 'magnetic'},
+] as const;
+
 export function AboutHeader() {
   const {t} = useTranslation(['about', 'common']);
   return (
@@ -22,16 +29,9 @@ export function AboutHeader() {
         <Text className="mt-2 text-center text-secondary">{t('privacy')}</Text>
       </View>
       <SectionHeader title={t('data')} />
-      <Row label="Natural Earth" description={t('credits.outline')} />
-      <Row
-        label="EPSG Geodetic Parameter Dataset © IOGP"
-        description={t('credits.catalogue')}
-      />
-      <Row label="EGM96, NGA" description={t('credits.geoid')} />
-      <Row
-        label="WMM2025, NOAA NCEI, BGS"
-        description={t('credits.magnetic')}
-      />
+      {DATA_CREDITS.map(({name, use}) => (
+        <Row key={use} label={name} description={t(`credits.${use}`)} />
+      ))}
       <SectionHeader title={t('licences')} />
     </>
   );
