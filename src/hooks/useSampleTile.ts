@@ -1,13 +1,25 @@
+import {readSetting} from '@/database/settings';
+import {getProjectBounds} from '@/database/spatialIndex/queryFeatures';
 import {getMapViewSetting} from '@/map/mapViewSetting';
+import type {MapViewState} from '@/map/types';
+import type {Bounds} from '@/models/geometry';
 import type {TileSource} from '@/models/tileSource';
 import type {TileAddress} from '@/tiles/tileGrid';
 import {getTileAt} from '@/tiles/tileGrid';
 
-import {useSetting} from './useSetting';
+import {useStoredQuery} from './useStoredQuery';
 
 const WORLD_VIEW = {center: [20, 40], zoom: 2};
+const PROJECT_ZOOM = 16;
 
-/** Returns a tile that shows what a source looks like where the project's map was left; null while loading. */
+function getCenterView(
+  [west, south, east, north]: Bounds,
+  zoom: number,
+): MapViewState {
+  return {center: [(west + east) / 2, (south + north) / 2], zoom};
+}
+
+/** Returns a tile that shows what a source looks like where the project is; null while loading. */
 export function useSampleTile(
   projectId: string,
   {
@@ -16,13 +28,25 @@ export function useSampleTile(
     bounds,
   }: Pick<TileSource, 'minZoom' | 'maxZoom' | 'bounds'>,
 ): TileAddress | null {
-  const {value, isLoaded} = useSetting(getMapViewSetting(projectId));
-  const view = bounds
-    ? {
-        center: [(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2],
-        zoom: maxZoom - 1,
-      }
-    : (value ?? WORLD_VIEW);
-  const zoom = Math.max(minZoom, Math.min(maxZoom, Math.floor(view.zoom)));
-  return isLoaded ? getTileAt(view.center, zoom) : null;
+  const {data: projectView} = useStoredQuery({
+    queryKey: ['sampleTileView', projectId],
+    tables: [],
+    async read(sql) {
+      const projectBounds = await getProjectBounds(sql, projectId);
+      return (
+        (await readSetting(sql, getMapViewSetting(projectId))) ??
+        (projectBounds
+          ? getCenterView(projectBounds, PROJECT_ZOOM)
+          : WORLD_VIEW)
+      );
+    },
+  });
+  const view = bounds ? getCenterView(bounds, maxZoom - 1) : projectView;
+  if (!view) {
+    return null;
+  }
+  return getTileAt(
+    view.center,
+    Math.max(minZoom, Math.min(maxZoom, Math.floor(view.zoom))),
+  );
 }

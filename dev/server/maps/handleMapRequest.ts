@@ -2,8 +2,8 @@ import type {IncomingMessage, ServerResponse} from 'node:http';
 
 import {createNodeGraphics} from '../../node/nodeGraphics';
 import {answerServiceRequest} from './answerServiceRequest';
+import {loadMapTile} from './loadMapTile';
 import type {MapStyleName} from './mapStyles';
-import {renderMapTile} from './renderMapTile';
 
 const MOUNT_PATH = '/maps';
 const TILE_PATH = /^\/(topographic|satellite)\/(\d\d?)\/(\d+)\/(\d+)\.jpg$/;
@@ -16,14 +16,15 @@ export async function handleMapRequest(
   const origin = `http://${request.headers.host}`;
   // The dev server has removed the mount path already; a test's server has not.
   const url = new URL((request.url ?? '/').replace(MOUNT_PATH, ''), origin);
-  const skia = await createNodeGraphics().loadSkia();
   const tileMatch = TILE_PATH.exec(url.pathname);
   if (tileMatch) {
     const [z, x, y] = tileMatch.slice(2).map(Number);
-    const bytes = renderMapTile(skia, tileMatch[1] as MapStyleName, {z, x, y});
+    const job = {styleName: tileMatch[1] as MapStyleName, tile: {z, x, y}};
+    const bytes = await loadMapTile(job, () => request.socket.destroyed);
     response.writeHead(200, {'Content-Type': 'image/jpeg'}).end(bytes);
     return;
   }
+  const skia = await createNodeGraphics().loadSkia();
   const reply = answerServiceRequest(skia, origin + MOUNT_PATH, url);
   if (reply === null) {
     response.writeHead(404).end();

@@ -1,5 +1,4 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import {LRUCache} from 'lru-cache';
 
 import {CLIP_INTERSECT, STYLE_STROKE} from '@/map/rendering/skiaConstants';
 import type {SkiaApi} from '@/services/GraphicsService';
@@ -12,8 +11,6 @@ import {createPixelImage} from './createPixelImage';
 import type {MapStyle, MapStyleName} from './mapStyles';
 import {MAP_STYLES} from './mapStyles';
 import {createTerrain} from './terrain';
-
-const renderedTiles = new LRUCache<string, Uint8Array>({max: 4000});
 
 function renderLand(
   skia: SkiaApi,
@@ -68,10 +65,6 @@ export function renderMapTile(
   styleName: MapStyleName,
   tile: TileAddress,
 ): Uint8Array {
-  const key = `${styleName}/${tile.z}/${tile.x}/${tile.y}`;
-  const bytes =
-    renderedTiles.get(key) ??
-    encodeImage(renderTile(skia, MAP_STYLES[styleName], tile), JPEG_FORMAT, 92);
-  renderedTiles.set(key, bytes);
-  return bytes;
+  const image = renderTile(skia, MAP_STYLES[styleName], tile);
+  return encodeImage(image, JPEG_FORMAT, 92);
 }

@@ -7,6 +7,9 @@ import {TILE_SIZE} from '@/tiles/tileGrid';
 const GRID_STEP = 4;
 const GRID_SIZE = TILE_SIZE / GRID_STEP + 1;
 
+/** Chosen so that the sample project has gentle slopes, forest and a stream. */
+const SEEDS = {height: 28, forest: 21, stream: 15, road: 4};
+
 export function hashIntegers(first: number, second: number): number {
   const mixed = Math.imul(first, 0x27d4eb2d) ^ Math.imul(second, 0x165667b1);
   const spread = Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b);
@@ -127,13 +130,13 @@ export interface Terrain {
 export function createTerrain(tile: TileAddress): Terrain {
   const {z} = tile;
   const getHeight = createOctaveSum(
-    1,
+    SEEDS.height,
     z,
     [12, 19],
     n => 2.6 * 0.43 ** (n - 16) * Math.min(1, 0.6 ** (15 - n)),
   );
   const getRelief = createOctaveSum(
-    1,
+    SEEDS.height,
     z,
     [z - 1, Math.min(z + 4, 20)],
     n => 0.44 ** (n - z),
@@ -148,19 +151,19 @@ export function createTerrain(tile: TileAddress): Terrain {
     ),
     forest: new Field(
       tile,
-      createOctaveSum(2, z, [Math.min(z + 1, 13), 23], n =>
+      createOctaveSum(SEEDS.forest, z, [Math.min(z + 1, 13), 23], n =>
         n <= 16 ? 0.85 ** (16 - Math.max(n, 13)) : 0.52 ** (n - 16),
       ),
     ),
     stream: new Field(
       tile,
-      createOctaveSum(3, z, [14, 20], n =>
+      createOctaveSum(SEEDS.stream, z, [14, 20], n =>
         n === 14 ? 1 : 0.5 * 0.46 ** (n - 14),
       ),
     ),
     road: new Field(
       tile,
-      createOctaveSum(4, z, [13, 16], n => 0.3 ** (n - 13)),
+      createOctaveSum(SEEDS.road, z, [13, 16], n => 0.3 ** (n - 13)),
     ),
   };
 }

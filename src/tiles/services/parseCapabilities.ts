@@ -1,8 +1,9 @@
-import {Buffer} from 'buffer';
 import iconv from 'iconv-lite';
 
+import {decodeBinaryString, wrapInBuffer} from '@/formats/text/encodings';
 import {createXmlParser} from '@/formats/xml/parseXml';
 import type {XmlElement} from '@/formats/xml/XmlElement';
+import {getDeclaredXmlEncoding} from '@/formats/xml/XmlFileReader';
 import {createTimeSlicer} from '@/models/task';
 import {UserError} from '@/models/UserError';
 
@@ -28,17 +29,14 @@ async function parseDocument(
   signal?: AbortSignal,
 ): Promise<XmlElement> {
   // Some servers put a byte order mark of another encoding before the declaration.
-  const content = Buffer.from(bytes.subarray(bytes.indexOf(TAG_START_BYTE)));
-  const head = content.toString('latin1', 0, DECLARATION_BYTE_COUNT);
-  const encoding = /encoding\s*=\s*["']([^"']+)/.exec(head)?.[1] ?? '';
-  const decoder = iconv.getDecoder(
-    iconv.encodingExists(encoding) ? encoding : 'utf-8',
-  );
+  const content = bytes.subarray(bytes.indexOf(TAG_START_BYTE));
+  const head = decodeBinaryString(content.subarray(0, DECLARATION_BYTE_COUNT));
+  const decoder = iconv.getDecoder(getDeclaredXmlEncoding(head));
   const parser = createXmlParser(({name}) => UNUSED_ELEMENT_NAMES.has(name));
   const slicer = createTimeSlicer(signal);
   for (let start = 0; start < content.length; start += CHUNK_BYTE_COUNT) {
     const chunk = content.subarray(start, start + CHUNK_BYTE_COUNT);
-    parser.write(decoder.write(Buffer.from(chunk)));
+    parser.write(decoder.write(wrapInBuffer(chunk)));
     if (slicer.isSliceOver()) {
       await slicer.yieldToEventLoop();
     }

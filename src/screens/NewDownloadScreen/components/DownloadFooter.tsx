@@ -50,7 +50,7 @@ export function DownloadFooter({
   if (estimate?.isTooLarge) {
     const level = estimate.highestLevel;
     return (
-      <View className="gap-2 px-5 pb-3">
+      <View className="gap-2 border-t border-divider px-5 pb-3 pt-2">
         <Notice
           tone="danger"
           message={t('errors.tooManyTiles', {
@@ -68,7 +68,7 @@ export function DownloadFooter({
     );
   }
   return (
-    <View className="gap-2 px-5 pb-3">
+    <View className="gap-2 border-t border-divider px-5 pb-3 pt-2">
       <EstimateLine estimate={estimate} freeByteCount={plan.freeByteCount} />
       <Button
         icon={Download}

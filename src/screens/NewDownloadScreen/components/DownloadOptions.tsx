@@ -26,6 +26,7 @@ export function DownloadOptions({sources, area, plan}: DownloadOptionsProps) {
   const {t} = useTranslation(['downloads', 'baseMaps']);
   const {formatLength} = useUnits();
   const {level} = plan;
+  const cornerCount = area.polygon.handles.length;
   const pixelSizeM =
     computeWorldLengthM(area.centerLatitudeDeg) / TILE_SIZE / 2 ** level;
   return (
@@ -43,7 +44,9 @@ export function DownloadOptions({sources, area, plan}: DownloadOptionsProps) {
         <RouteRow corridor={area.corridor} />
       ) : (
         <Text className="pt-2 text-small text-secondary">
-          {t(`hints.${area.mode}`)}
+          {area.mode === 'polygon' && cornerCount > 0
+            ? t('hints.corners', {count: cornerCount})
+            : t(`hints.${area.mode}`)}
         </Text>
       )}
       <View className="-mx-5 mb-3">

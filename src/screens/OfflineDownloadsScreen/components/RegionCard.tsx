@@ -34,11 +34,7 @@ export function RegionCard({
     () => [{id, geometry, style: OUTLINE_STYLE}],
     [id, geometry],
   );
-  const details = [
-    sourceName,
-    t('level', {level: region.maxZoom}),
-    formatByteCount(region.byteCount),
-  ];
+  const details = `${sourceName} · ${t('level', {level: region.maxZoom})}`;
   return (
     <View
       role="group"
@@ -55,10 +51,15 @@ export function RegionCard({
           <Text numberOfLines={2} className="font-semibold text-button">
             {region.name}
           </Text>
-          <Text className="mb-1.5 text-small text-secondary">
-            {details.join(' · ')}
-          </Text>
-          <RegionStateBadge state={region.state} />
+          <Text className="mb-1.5 text-small text-secondary">{details}</Text>
+          <View className="-me-8 flex-row flex-wrap items-center gap-x-2 gap-y-1 self-stretch">
+            <RegionStateBadge state={region.state} />
+            {region.byteCount > 0 && (
+              <Text className="font-semibold text-small text-secondary">
+                {formatByteCount(region.byteCount)}
+              </Text>
+            )}
+          </View>
         </View>
         <View className="-me-2 -ms-3 -mt-2">
           <RegionMenu projectId={projectId} region={region} />

@@ -30,7 +30,7 @@ export function RegionProgressRow({region}: {region: OfflineRegion}) {
   });
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <View className="min-w-32 flex-1 gap-1.5">
+      <View className="min-w-28 flex-1 gap-1.5">
         <Text className="text-small text-secondary">{progressText}</Text>
         <ProgressBar
           label={progressText}
