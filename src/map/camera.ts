@@ -44,7 +44,7 @@ export function getWorldScale(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-export function clampZoom(zoom: number): number {
+function clampZoom(zoom: number): number {
   'worklet';
   return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 }

@@ -6,8 +6,10 @@ import {colors} from '@/constants/theme';
 
 import type {Point, Viewport} from '../camera';
 import {convertWorldToScreen, getNearestCopy} from '../camera';
+import {DASH_INTERVALS_PT} from '../rendering/Painter';
 
-const DASH_INTERVALS_PT = [7, 6];
+/** The line stops at the edge of the vertex marker. */
+const VERTEX_RADIUS_PT = 10;
 
 interface GuideLinesProps {
   viewport: DerivedValue<Viewport>;
@@ -24,10 +26,11 @@ export function GuideLines({viewport, points}: GuideLinesProps) {
     return points.value.flatMap(point => {
       const {x, y} = convertWorldToScreen(view, getNearestCopy(view, point));
       // Skia would compute the dashes of the whole line, however far off the screen it ends.
-      const fraction = Math.min(
-        1,
-        maxLength / Math.hypot(x - center.x, y - center.y),
+      const length = Math.max(
+        VERTEX_RADIUS_PT,
+        Math.hypot(x - center.x, y - center.y),
       );
+      const fraction = Math.min(length - VERTEX_RADIUS_PT, maxLength) / length;
       return [
         center,
         {

@@ -145,7 +145,7 @@ export class MapRenderer {
         return {
           x: (minX + maxX) / 2,
           y: (minY + maxY) / 2,
-          marker: {kind: 'icon', icon: RETRY_ICON, color: colors.secondary},
+          marker: {kind: 'button', icon: RETRY_ICON, color: colors.ink},
         };
       });
   }

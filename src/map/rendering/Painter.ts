@@ -21,7 +21,7 @@ import {
 
 const MAX_PAINT_COUNT = 200;
 const MAX_SPRITE_COUNT = 1000;
-const DASH_INTERVALS_PT = [7, 6];
+export const DASH_INTERVALS_PT = [7, 6];
 const LABEL_STYLE = {fontFamilies: [fonts.bold], fontSize: 13};
 const LABEL_HALO_WIDTH_PT = 3.5;
 const MAX_LABEL_WIDTH_PT = 160;

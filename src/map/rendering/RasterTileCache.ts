@@ -11,7 +11,7 @@ import {getTileKey, listAncestors} from './rasterTiles';
 
 /** A decoded tile takes 256 kB. */
 const MAX_IMAGE_COUNT = 256;
-export const RETRY_DELAY_MS = 15_000;
+const RETRY_DELAY_MS = 15_000;
 
 export type TileReader = Pick<TileManager, 'getTile' | 'getCachedTile'>;
 

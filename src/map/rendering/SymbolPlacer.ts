@@ -26,11 +26,7 @@ function getSpriteBox({x, y}: Point, width: number, height: number) {
   };
 }
 
-export function drawSprite(
-  canvas: SkCanvas,
-  {picture}: Sprite,
-  {x, y}: Point,
-): void {
+function drawSprite(canvas: SkCanvas, {picture}: Sprite, {x, y}: Point): void {
   canvas.save();
   canvas.translate(x, y);
   canvas.drawPicture(picture);

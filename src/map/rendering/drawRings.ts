@@ -1,10 +1,11 @@
-import type {SkCanvas, SkPath} from '@shopify/react-native-skia';
+import type {PathCommand, SkCanvas, SkPath} from '@shopify/react-native-skia';
 
 import {colors} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
 
 import type {Painter, PaintOptions} from './Painter';
 import type {Ring} from './RecordProjector';
+import {VERB_CLOSE, VERB_LINE, VERB_MOVE} from './skiaConstants';
 
 const HALO_WIDTH_PT = 1.25;
 
@@ -18,23 +19,26 @@ export function createPath(
   rings: Ring[],
   isClosed: boolean,
 ): SkPath {
-  const builder = skia.PathBuilder.Make();
+  // One call for the whole path is faster than a call for each vertex.
+  const commands: PathCommand[] = [];
   for (const ring of rings) {
-    builder.moveTo(ring[0][0], ring[0][1]);
+    commands.push([VERB_MOVE, ring[0][0], ring[0][1]]);
     // A closed ring's last vertex repeats its first, unless clipping has removed it.
     const last = ring[ring.length - 1];
     const isRepeated =
       isClosed && last[0] === ring[0][0] && last[1] === ring[0][1];
     const vertexCount = isRepeated ? ring.length - 1 : ring.length;
     for (let index = 1; index < vertexCount; index++) {
-      builder.lineTo(ring[index][0], ring[index][1]);
+      commands.push([VERB_LINE, ring[index][0], ring[index][1]]);
     }
     if (isClosed) {
-      builder.close();
+      commands.push([VERB_CLOSE]);
     }
   }
-  const path = builder.detach();
-  builder.dispose();
+  const path = skia.Path.MakeFromCmds(commands);
+  if (!path) {
+    throw new Error(`Skia rejected a path of ${commands.length} commands`);
+  }
   return path;
 }
 

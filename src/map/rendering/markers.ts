@@ -8,7 +8,14 @@ const ICON_SIZE_PT = 18;
 export interface Marker {
   color: string;
   /** `small` stands in for a marker that another one would overlap. */
-  kind: 'dot' | 'small' | 'icon' | 'vertex' | 'midpoint' | 'selectedVertex';
+  kind:
+    | 'dot'
+    | 'small'
+    | 'icon'
+    | 'button'
+    | 'vertex'
+    | 'midpoint'
+    | 'selectedVertex';
   icon?: string | null;
 }
 
@@ -19,6 +26,11 @@ function listDiscs({kind, color}: Marker): [radius: number, color: string][] {
       return [
         [16, colors.white],
         [14, color],
+      ];
+    case 'button':
+      return [
+        [18, colors.outline],
+        [17, colors.white],
       ];
     case 'dot':
       return [
@@ -74,7 +86,9 @@ export function getMarkerSprite(painter: Painter, marker: Marker): Sprite {
         discs.forEach(([radius, color]) =>
           canvas.drawCircle(0, 0, radius, painter.getPaint({color})),
         );
-        if (marker.kind === 'icon' && marker.icon) {
+        if (marker.icon) {
+          const iconColor =
+            marker.kind === 'button' ? marker.color : colors.white;
           canvas.translate(-ICON_SIZE_PT / 2, -ICON_SIZE_PT / 2);
           canvas.scale(
             ICON_SIZE_PT / ICON_VIEW_SIZE,
@@ -85,7 +99,7 @@ export function getMarkerSprite(painter: Painter, marker: Marker): Sprite {
             if (path) {
               canvas.drawPath(
                 path,
-                painter.getPaint({color: colors.white, width: 2.2}),
+                painter.getPaint({color: iconColor, width: 2.2}),
               );
               path.dispose();
             }

@@ -240,15 +240,23 @@ it('draws the label of only one of two features at the same position', async () 
   expect(countDarkPixels(twoLabels)).toBe(countDarkPixels(oneLabel));
 });
 
-it('draws land in the Sahara and sea in the Atlantic without a base map', async () => {
-  const isBluish = (color: string) => color.slice(5) > color.slice(1, 3);
-  const sahara = await renderFeatures(createTestViewport(4, [3, 27]), []);
-  const atlantic = await renderFeatures(createTestViewport(4, [-43, 27]), []);
-  expect([isBluish(sahara[100][100]), isBluish(atlantic[100][100])]).toEqual([
-    false,
-    true,
-  ]);
-});
+it.each([
+  ['the Sahara', [3, 27], false],
+  ['Siberia', [100, 62], false],
+  ['Chukotka, east of the antimeridian', [-177, 67.3], false],
+  ['Antarctica', [-100, -80], false],
+  ['the Atlantic', [-43, 27], true],
+  ['the Pacific', [-170, 27], true],
+])(
+  'tells land from sea in %s without a base map',
+  async (_name, center, isSea) => {
+    const color = (
+      await renderFeatures(createTestViewport(5, center), [])
+    )[100][100];
+    const isBluish = color.slice(5) > color.slice(1, 3);
+    expect(isBluish).toBe(isSea);
+  },
+);
 
 it('scales a stored ancestor when a tile fails', async () => {
   const {database} = await createLayerWithFeatures([]);

@@ -2,6 +2,7 @@ import type {
   BlendMode,
   ClipOp,
   PaintStyle,
+  PathVerb,
   PointMode,
   StrokeCap,
   StrokeJoin,
@@ -18,3 +19,6 @@ export const CAP_ROUND: StrokeCap.Round = 1;
 export const CAP_SQUARE: StrokeCap.Square = 2;
 export const JOIN_ROUND: StrokeJoin.Round = 1;
 export const JOIN_BEVEL: StrokeJoin.Bevel = 2;
+export const VERB_MOVE: PathVerb.Move = 0;
+export const VERB_LINE: PathVerb.Line = 1;
+export const VERB_CLOSE: PathVerb.Close = 5;

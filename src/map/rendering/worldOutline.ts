@@ -1,3 +1,4 @@
+import {clipPolygon} from 'lineclip';
 import {feature, mesh} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 
@@ -23,17 +24,20 @@ function unwrapRing(ring: Position[]): Position[] {
     : unwrapped;
 }
 
-/** Adds the copy, one world away, of a polygon that extends past ±180°. */
-function listPolygonCopies(rings: Position[][]): Position[][][] {
-  const outside = rings[0].find(([lon]) => Math.abs(lon) > 180);
-  if (!outside) {
-    return [rings];
-  }
-  const shiftDeg = -Math.sign(outside[0]) * 360;
-  return [
-    rings,
-    rings.map(ring => ring.map(([lon, lat]) => [lon + shiftDeg, lat])),
-  ];
+/** Cuts an unwrapped polygon at the antimeridian, and moves each piece to within ±180°. */
+function splitPolygon(rings: Position[][]): Position[][][] {
+  return [-360, 0, 360]
+    .map(shiftDeg =>
+      rings
+        .map(ring =>
+          clipPolygon(
+            ring.map(([lon, lat]) => [lon + shiftDeg, lat]),
+            [-180, -90, 180, 90],
+          ),
+        )
+        .filter(ring => ring.length > 0),
+    )
+    .filter(piece => piece.length > 0);
 }
 
 /** Natural Earth at 1:110 million, loaded on first use. */
@@ -47,7 +51,7 @@ export function getWorldOutline(): {land: Geometry; borders: Geometry} {
       land: {
         type: 'MultiPolygon',
         coordinates: polygons.flatMap(rings =>
-          listPolygonCopies(rings.map(unwrapRing)),
+          splitPolygon(rings.map(unwrapRing)),
         ),
       },
       borders: mesh(
