@@ -8,10 +8,6 @@ import {photoTable} from '../photos';
 const PAGE_FEATURE_COUNT = 5000;
 const MAX_BATCH_FEATURE_COUNT = 400;
 const MAX_BATCH_WKB_BYTE_COUNT = 128_000;
-/** The little-endian NaN that `encodeWkb` writes for a missing height. */
-const MISSING_HEIGHT_BYTES = "x'000000000000F87F'";
-/** WKB type codes from 1001 have heights, so their second byte is not zero. */
-const HAS_HEIGHTS = "substr(wkb, 3, 1) > x'00'";
 
 /** A feature must meet every condition that is present. */
 export interface FeatureFilter {
@@ -27,29 +23,8 @@ export type ExportFeature = Omit<FeatureFields, 'layerId' | 'icon'> & {
   id: string;
 };
 
-export interface FieldStatistics {
-  maxByteCount: number;
-  /** SQLite's JSON types of the stored values: text, integer, real, true or false. */
-  valueTypes: string[];
-}
-
-export interface LayerStatistics {
-  featureCount: number;
-  nullGeometryCount: number;
-  /** WKB type codes without their dimension. */
-  geometryTypeCodes: number[];
-  heightFeatureCount: number;
-  /** Features that have heights for only some vertices. */
-  partialHeightCount: number;
-  observedCount: number;
-  timedCount: number;
-  circleCount: number;
-  maxNameByteCount: number;
-  maxNoteByteCount: number;
-  folderIds: (string | null)[];
-}
-
-function buildCondition({
+/** Returns an SQL condition on `features`, and its parameters. */
+export function buildFeatureCondition({
   layerId,
   folderIds,
   featureIds,
@@ -76,93 +51,11 @@ function buildCondition({
   return [conditions.join(' AND '), parameters];
 }
 
-function parseTypeCode(littleEndianHex: string): number {
-  return (
-    parseInt(littleEndianHex.slice(2) + littleEndianHex.slice(0, 2), 16) % 1000
-  );
-}
-
-export async function readLayerStatistics(
-  sql: SqlExecutor,
-  filter: FeatureFilter,
-): Promise<LayerStatistics> {
-  const [condition, parameters] = buildCondition(filter);
-  const [row] = await sql.execute<
-    Omit<LayerStatistics, 'geometryTypeCodes' | 'folderIds'> & {
-      typeCodes: string;
-      folderIds: string;
-    }
-  >(
-    `SELECT count(*) AS featureCount,
-       count(*) - count(featureGeometries.rowId) AS nullGeometryCount,
-       json_group_array(DISTINCT hex(substr(wkb, 2, 2))) AS typeCodes,
-       total(${HAS_HEIGHTS}) AS heightFeatureCount,
-       total(CASE WHEN ${HAS_HEIGHTS} THEN instr(wkb, ${MISSING_HEIGHT_BYTES}) > 0 END) AS partialHeightCount,
-       count(observations) AS observedCount,
-       count(vertexTimes) AS timedCount,
-       count(radiusM) AS circleCount,
-       coalesce(max(octet_length(name)), 0) AS maxNameByteCount,
-       coalesce(max(octet_length(note)), 0) AS maxNoteByteCount,
-       json_group_array(DISTINCT folderId) AS folderIds
-     FROM features LEFT JOIN featureGeometries USING (rowId) WHERE ${condition}`,
-    parameters,
-  );
-  const {typeCodes, ...counts} = row;
-  const hexCodes: string[] = JSON.parse(typeCodes);
-  return {
-    ...counts,
-    geometryTypeCodes: [
-      ...new Set(hexCodes.filter(Boolean).map(parseTypeCode)),
-    ],
-    folderIds: JSON.parse(row.folderIds),
-  };
-}
-
-/** Returns statistics for each of `fieldKeys`, in order. */
-export async function readFieldStatistics(
-  sql: SqlExecutor,
-  filter: FeatureFilter,
-  fieldKeys: string[],
-): Promise<FieldStatistics[]> {
-  if (fieldKeys.length === 0) {
-    return [];
-  }
-  const [condition, parameters] = buildCondition(filter);
-  // Keys hold only letters and digits (attributeFieldSchema).
-  const columns = fieldKeys.map(
-    key => `json_object(
-      'maxByteCount', coalesce(max(octet_length(attributes ->> '$.${key}')), 0),
-      'valueTypes', json_group_array(DISTINCT json_type(attributes, '$.${key}'))) AS "${key}"`,
-  );
-  const [row] = await sql.execute<Record<string, string>>(
-    `SELECT ${columns.join(',')} FROM features WHERE ${condition}`,
-    parameters,
-  );
-  return fieldKeys.map(key => {
-    const {maxByteCount, valueTypes}: FieldStatistics = JSON.parse(row[key]);
-    return {maxByteCount, valueTypes: valueTypes.filter(Boolean)};
-  });
-}
-
-/** True if the field with `fieldKey` holds each selected feature's name. */
-export async function isNameStoredInField(
-  sql: SqlExecutor,
-  filter: FeatureFilter,
-  fieldKey: string,
-): Promise<boolean> {
-  const [condition, parameters] = buildCondition(filter);
-  const rows = await sql.execute(
-    `SELECT 1 FROM features WHERE ${condition} AND name <> '' AND name IS NOT CAST(attributes ->> ? AS TEXT) LIMIT 1`,
-    [...parameters, `$.${fieldKey}`],
-  );
-  return rows.length === 0;
-}
-
 export function listFilteredPhotos(
   sql: SqlExecutor,
   filter: FeatureFilter,
 ): Promise<Photo[]> {
-  const [condition, parameters] = buildCondition(filter);
+  const [condition, parameters] = buildFeatureCondition(filter);
   return photoTable.rows.select(
     sql,
     `CROSS JOIN features ON features.id = photos.featureId
@@ -231,7 +124,7 @@ export async function forEachFeatureBatch(
   filter: FeatureFilter,
   visitBatch: (features: ExportFeature[]) => Promise<void>,
 ): Promise<void> {
-  const [condition, parameters] = buildCondition(filter);
+  const [condition, parameters] = buildFeatureCondition(filter);
   let page: [rowId: number, wkbByteCount: number][] = [];
   do {
     const [{sizes}] = await sql.execute<{sizes: string}>(

@@ -1,8 +1,8 @@
 import type {
   ExportFeature,
   FeatureFilter,
-  LayerStatistics,
 } from '@/database/features/exportQuery';
+import type {LayerStatistics} from '@/database/features/exportStatistics';
 import type {MessageKey} from '@/locales/MessageKey';
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
 import type {CoordinateSystem, HeightUnit} from '@/models/coordinateSystem';

@@ -1,14 +1,14 @@
 import {Buffer} from 'buffer';
 
+import type {FeatureFilter} from '@/database/features/exportQuery';
 import type {
-  FeatureFilter,
   FieldStatistics,
   LayerStatistics,
-} from '@/database/features/exportQuery';
+} from '@/database/features/exportStatistics';
 import {
   isNameStoredInField,
   readFieldStatistics,
-} from '@/database/features/exportQuery';
+} from '@/database/features/exportStatistics';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {SqlExecutor} from '@/services/SqliteService';
 import type {FolderNode} from '@/survey/forms/folderTree';

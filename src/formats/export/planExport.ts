@@ -1,8 +1,6 @@
 import type {FeatureFilter} from '@/database/features/exportQuery';
-import {
-  listFilteredPhotos,
-  readLayerStatistics,
-} from '@/database/features/exportQuery';
+import {listFilteredPhotos} from '@/database/features/exportQuery';
+import {readLayerStatistics} from '@/database/features/exportStatistics';
 import {folderTable} from '@/database/folders';
 import {listLayers} from '@/database/layers';
 import {listLayerFields} from '@/database/schemas';
