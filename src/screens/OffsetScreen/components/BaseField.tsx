@@ -1,6 +1,7 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Timer from 'lucide-react-native/icons/timer';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,10 +13,12 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {useToast} from '@/hooks/useToast';
 import type {SheetAction} from '@/modals/ActionSheet';
 import {ActionSheet} from '@/modals/ActionSheet';
+import {AveragingSheet} from '@/modals/AveragingSheet';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';
 import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';
 import {OptionSheet} from '@/modals/OptionSheet';
 import type {Feature} from '@/models/feature';
+import type {MeasuredPosition} from '@/models/observation';
 import {listBasePoints} from '@/survey/offsets/listBasePoints';
 import type {BasePoint} from '@/survey/offsets/offsetForm';
 
@@ -46,18 +49,20 @@ export function BaseField({
   const {blockedReason, capturePosition} = usePositionCapture(projectId);
   const [vertices, setVertices] = useState(initialBases);
   const [openSheet, setOpenSheet] = useState<
-    'source' | 'feature' | 'vertex' | 'typed' | null
+    'source' | 'averaging' | 'feature' | 'vertex' | 'typed' | null
   >(null);
   const getSheetProps = (sheet: typeof openSheet) => ({
     isVisible: openSheet === sheet,
     onClose: () => setOpenSheet(null),
   });
 
+  const selectMeasured = ({position}: MeasuredPosition) => {
+    const name = t('offsets.measuredAt', {time: formatTime(Date.now())});
+    onChange({name, position});
+  };
   const measureBase = () => {
     try {
-      const {position} = capturePosition();
-      const name = t('offsets.measuredAt', {time: formatTime(Date.now())});
-      onChange({name, position});
+      selectMeasured(capturePosition());
       feedback.vibrate('record');
     } catch (captureError) {
       showErrorToast(captureError);
@@ -79,6 +84,12 @@ export function BaseField({
       description: blockedReason ?? undefined,
       isDisabled: blockedReason !== null,
       onPress: measureBase,
+    },
+    {
+      icon: Timer,
+      label: t('average'),
+      isDisabled: blockedReason !== null,
+      onPress: () => setOpenSheet('averaging'),
     },
     {
       icon: MapPin,
@@ -113,6 +124,11 @@ export function BaseField({
         {...getSheetProps('source')}
         title={label}
         actions={actions}
+      />
+      <AveragingSheet
+        {...getSheetProps('averaging')}
+        projectId={projectId}
+        onComplete={selectMeasured}
       />
       <FeaturePickerSheet
         {...getSheetProps('feature')}

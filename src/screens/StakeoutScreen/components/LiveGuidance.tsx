@@ -5,6 +5,7 @@ import {ScrollView, View} from 'react-native';
 import {compassStatusAtom} from '@/atoms/compass';
 import {livePositionAtom} from '@/atoms/livePosition';
 import {CompassNotice} from '@/components/CompassNotice';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {SquareFrame} from '@/components/SquareFrame';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {isNearTarget} from '@/survey/stakeout/approach';
@@ -57,9 +58,7 @@ export function LiveGuidance({
   );
 
   // The stepper is under the thumb, clear of the toast whose Undo appears at the top.
-  const status = (
-    <View className="flex-row justify-center pt-1">{fixBadge}</View>
-  );
+  const status = <View className="flex-row justify-center">{fixBadge}</View>;
   const readout = (
     <DistanceReadout
       guidance={guidance}
@@ -101,32 +100,28 @@ export function LiveGuidance({
     </>
   );
 
-  if (isLandscape) {
-    return (
-      <View className="flex-1 flex-row gap-5 px-5 pb-3">
-        <View className="flex-1">
+  // Both layouts keep `actions` at one place in the tree, so that turning the phone does not end an average.
+  return (
+    <View
+      className={mergeClassNames(
+        'flex-1',
+        isLandscape ? 'flex-row' : 'w-full max-w-2xl self-center',
+      )}>
+      {isLandscape && (
+        <View className="flex-1 pb-3 ps-5">
           {readout}
           {diagram}
         </View>
-        <View className="max-w-lg flex-1 gap-2">
-          <ScrollView contentContainerClassName="grow justify-end gap-2">
-            {status}
-            {details}
-          </ScrollView>
-          {actions}
-        </View>
+      )}
+      <View className={mergeClassNames('flex-1', isLandscape && 'max-w-lg')}>
+        <ScrollView contentContainerClassName="grow justify-end gap-1.5 px-5">
+          {status}
+          {!isLandscape && readout}
+          {!isLandscape && diagram}
+          {details}
+        </ScrollView>
+        <View className="px-5 pb-3 pt-2">{actions}</View>
       </View>
-    );
-  }
-  return (
-    <View className="w-full max-w-2xl flex-1 self-center">
-      <ScrollView contentContainerClassName="grow gap-2 px-5">
-        {status}
-        {readout}
-        {diagram}
-        {details}
-      </ScrollView>
-      <View className="px-5 py-3">{actions}</View>
     </View>
   );
 }

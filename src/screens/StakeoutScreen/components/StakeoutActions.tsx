@@ -1,16 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
 import {useToast} from '@/hooks/useToast';
 import {useUnits} from '@/hooks/useUnits';
+import {AveragingSheet} from '@/modals/AveragingSheet';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import type {MeasuredPosition} from '@/models/observation';
 import {formatTargetName} from '@/survey/stakeout/formatTargetName';
 import {computeGuidance} from '@/survey/stakeout/guidance';
 import type {StakeoutPreferences} from '@/survey/stakeout/preferences';
@@ -41,21 +45,24 @@ export function StakeoutActions({
   const saving = useSaveStakedPoint(projectId, job, preferences);
   const [measurement, setMeasurement] = useState<Measurement | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isAveraging, setIsAveraging] = useState(false);
 
-  // The position is taken at the press, so the pole may move while the question is open.
+  // The position is already measured, so the pole may move while the question is open.
+  const saveOrConfirm = (measured: MeasuredPosition) => {
+    const guidance = computeGuidance(
+      target,
+      toGroundPosition(measured.position, measured.observation),
+    );
+    if (guidance.distanceM <= preferences.toleranceM) {
+      saving.mutate({target, measured, guidance});
+    } else {
+      setMeasurement({target, measured, guidance});
+      setIsConfirming(true);
+    }
+  };
   const measurePoint = () => {
     try {
-      const measured = capturePosition();
-      const guidance = computeGuidance(
-        target,
-        toGroundPosition(measured.position, measured.observation),
-      );
-      if (guidance.distanceM <= preferences.toleranceM) {
-        saving.mutate({target, measured, guidance});
-      } else {
-        setMeasurement({target, measured, guidance});
-        setIsConfirming(true);
-      }
+      saveOrConfirm(capturePosition());
     } catch (error) {
       showErrorToast(error);
     }
@@ -71,7 +78,7 @@ export function StakeoutActions({
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
-          className="max-w-[40%]"
+          className="max-w-[30%] px-3"
           label={t('offset')}
           onPress={() =>
             navigation.navigate('Offset', {
@@ -83,9 +90,17 @@ export function StakeoutActions({
             })
           }
         />
+        <IconButton
+          variant="outlined"
+          className="h-auto"
+          icon={Timer}
+          label={t('average')}
+          isDisabled={blockedReason !== null}
+          onPress={() => setIsAveraging(true)}
+        />
         <Button
           variant="capture"
-          className="flex-1"
+          className="flex-1 px-2"
           icon={MapPinCheck}
           label={t('save')}
           isDisabled={blockedReason !== null}
@@ -93,6 +108,12 @@ export function StakeoutActions({
           onPress={measurePoint}
         />
       </View>
+      <AveragingSheet
+        projectId={projectId}
+        isVisible={isAveraging}
+        onClose={() => setIsAveraging(false)}
+        onComplete={saveOrConfirm}
+      />
       {measurement && (
         <ConfirmSheet
           isVisible={isConfirming}
