@@ -21,7 +21,12 @@ import {
   sendSentences,
   updateGnss,
 } from './support/gnss';
-import {getReadout, showFeature} from './support/map';
+import {
+  addWaypoint,
+  getReadout,
+  openMoreItem,
+  showFeature,
+} from './support/map';
 
 async function openGnssScreen(page: Page): Promise<void> {
   await getButton(page, /^GNSS: /).click();
@@ -207,4 +212,17 @@ test('says when Bluetooth is off, and finds receivers once it is on', async ({
   await updateGnss(page, {isBluetoothOn: true});
   await getButton(page, 'Scan again').click();
   await expect(getButton(page, 'Rover 1')).toBeVisible();
+});
+
+test('corrects the pole height of a recorded point', async ({page}) => {
+  await connectSimulatedReceiver(page);
+  await addWaypoint(page, 'Corner 1');
+  await openMoreItem(page, 'Attribute table');
+  await page.getByRole('checkbox', {name: 'Select Corner 1'}).click();
+  await getButton(page, 'Pole height').click();
+  await getField(page, 'Actual pole height').fill('1.8');
+  await getButton(page, 'Correct heights').click();
+  await getButton(page, 'Back').click();
+  await showFeature(page, 'Corner 1');
+  await expect(getText(page, '412.56 m')).toBeVisible();
 });

@@ -176,12 +176,15 @@ describe('an external receiver', () => {
     });
   });
 
-  it('subtracts nothing when it reports the pole tip', async () => {
+  it('stores the pole height but subtracts nothing when it reports the pole tip', async () => {
     const {sendEpoch} = await startRover({
       poleHeightM: 2,
       reportsPoleTip: true,
     });
-    expect(sendEpoch()?.position[2]).toBeCloseTo(402, 6);
+    expect(sendEpoch()).toMatchObject({
+      position: [14.5, 50.5, expect.closeTo(402, 6)],
+      observation: {poleHeightM: 2},
+    });
   });
 
   it('applies a new pole height before the next epoch', async () => {

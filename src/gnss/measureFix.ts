@@ -33,12 +33,11 @@ export function measureFix(
   if (quality === 'none' || lon === null || lat === null) {
     return null;
   }
-  const {poleHeightM, phaseCenterOffsetM} = setup.antenna.reportsPoleTip
-    ? {poleHeightM: 0, phaseCenterOffsetM: 0}
-    : setup.antenna;
+  const {poleHeightM, phaseCenterOffsetM, reportsPoleTip} = setup.antenna;
+  const antennaHeightM = reportsPoleTip ? 0 : poleHeightM + phaseCenterOffsetM;
   const height = reduceHeight(
     {lon, lat, alt: fix.alt, geoidSeparationM: fix.geoidSeparationM},
-    {...setup, antennaHeightM: poleHeightM + phaseCenterOffsetM},
+    {...setup, antennaHeightM},
   );
   const corrections = quality === 'single' ? null : setup.corrections;
   const referenceFrame = corrections?.referenceFrame ?? null;

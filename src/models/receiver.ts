@@ -7,7 +7,7 @@ export const antennaSchema = z.object({
   poleHeightM: z.number().min(0).max(MAX_POLE_HEIGHT_M),
   /** From the top of the pole up to the antenna's phase centre. */
   phaseCenterOffsetM: z.number().min(0).max(MAX_PHASE_CENTER_OFFSET_M),
-  /** The receiver subtracts the antenna height itself, so the app subtracts nothing. */
+  /** The receiver subtracts the antenna height itself, so the app only records it, for a later correction. */
   reportsPoleTip: z.boolean(),
 });
 

@@ -2,31 +2,20 @@ import type {Transaction} from '@/database/AppDatabase';
 import {geoidTable} from '@/database/geoids';
 import type {Geoid} from '@/models/geoid';
 import {createId} from '@/models/id';
-import {UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getProjectDirectory} from '@/runtime/storagePaths';
 import type {LocalDocument} from '@/services/DocumentService';
 import type {FileService} from '@/services/FileService';
 
+import {readGridFile} from '../readGridFile';
 import type {GeoidGrid} from './geoidGrid';
 import {parseGtx} from './gtx';
-
-const MAX_FILE_SIZE_MB = 64;
-const READ_BYTE_COUNT = 256 * 1024;
 
 async function readGtxFile(
   files: FileService,
   path: string,
 ): Promise<GeoidGrid> {
-  const byteCount = await files.getByteCount(path);
-  if (byteCount > MAX_FILE_SIZE_MB * 1e6) {
-    throw new UserError('gnss:geoid.tooLarge', {limit: MAX_FILE_SIZE_MB});
-  }
-  const bytes = new Uint8Array(byteCount);
-  for (let offset = 0; offset < byteCount; offset += READ_BYTE_COUNT) {
-    bytes.set(await files.readRange(path, offset, READ_BYTE_COUNT), offset);
-  }
-  return parseGtx(bytes);
+  return parseGtx(await readGridFile(files, path));
 }
 
 export function loadGeoidGrid(

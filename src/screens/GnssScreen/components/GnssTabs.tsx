@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import {AveragingButtons} from '@/components/averaging/AveragingButtons';
 import {AveragingPanel} from '@/components/averaging/AveragingPanel';
@@ -32,7 +32,12 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
   const averaging = useAveraging(projectId);
   const log = useNmeaLog(tabName === 'log');
   const openWaypointDraft = useOpenWaypointDraft(projectId, averaging.reset);
-  const {receiver} = setup;
+  const {receiver, antenna} = setup;
+
+  // This setting moves every height without showing in the samples' observations.
+  const resetAveraging = useEffectEvent(averaging.reset);
+  useEffect(() => resetAveraging(), [antenna.reportsPoleTip]);
+
   const tab = {
     sky: {
       content: <SatelliteOverview receiver={receiver} />,

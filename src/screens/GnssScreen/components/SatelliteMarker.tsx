@@ -12,8 +12,12 @@ interface SatelliteMarkerProps {
 }
 
 export function SatelliteMarker({satellite, x, y}: SatelliteMarkerProps) {
-  const {constellation, prn, used} = satellite;
+  const {constellation, prn, snr, used} = satellite;
   const {letter, color} = CONSTELLATION_STYLES[constellation];
+  // A real sky has over 40 satellites, so those without a signal take no label.
+  if (snr === null && !used) {
+    return <Circle cx={x} cy={y} r={3.5} fill={color} opacity={0.5} />;
+  }
   return (
     <G>
       <Circle

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {Controller, useForm, useWatch} from 'react-hook-form';
+import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -40,16 +40,13 @@ export function AntennaSheet({
     reportsPoleTip: antenna.reportsPoleTip,
   };
   const {control, handleSubmit, reset} = useForm({defaultValues: storedValues});
-  const reportsPoleTip = useWatch({control, name: 'reportsPoleTip'});
   const saving = useStoredMutation(
     (transaction, values: typeof storedValues) =>
       saveAntenna(transaction, receiverId, {
-        // A hidden field is not validated, so it may hold no length.
-        poleHeightM:
-          inputs.poleHeight.parseText(values.poleHeight) ?? antenna.poleHeightM,
-        phaseCenterOffsetM:
-          inputs.phaseCenterOffset.parseText(values.phaseCenterOffset) ??
-          antenna.phaseCenterOffsetM,
+        poleHeightM: inputs.poleHeight.parseText(values.poleHeight)!,
+        phaseCenterOffsetM: inputs.phaseCenterOffset.parseText(
+          values.phaseCenterOffset,
+        )!,
         reportsPoleTip: values.reportsPoleTip,
       }),
     sheetProps.onClose,
@@ -73,32 +70,27 @@ export function AntennaSheet({
           onPress={handleSubmit(values => saving.mutate(values))}
         />
       }>
-      {!reportsPoleTip && (
-        <View className="gap-4 px-5 pb-2">
-          {LENGTH_FIELDS.map(name => (
-            <Controller
-              key={name}
-              control={control}
-              name={name}
-              rules={{
-                validate: (text, values) =>
-                  values.reportsPoleTip || inputs[name].validate(text),
-              }}
-              render={({field, fieldState}) => (
-                <NumberField
-                  selectTextOnFocus
-                  label={t(`heights.${name}`)}
-                  hint={t(`heights.${name}Hint`)}
-                  unit={inputs[name].unit}
-                  value={field.value}
-                  error={fieldState.error?.message}
-                  onChangeText={field.onChange}
-                />
-              )}
-            />
-          ))}
-        </View>
-      )}
+      <View className="gap-4 px-5 pb-2">
+        {LENGTH_FIELDS.map(name => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            rules={{validate: inputs[name].validate}}
+            render={({field, fieldState}) => (
+              <NumberField
+                selectTextOnFocus
+                label={t(`heights.${name}`)}
+                hint={t(`heights.${name}Hint`)}
+                unit={inputs[name].unit}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChangeText={field.onChange}
+              />
+            )}
+          />
+        ))}
+      </View>
       {receiverId !== null && (
         <Controller
           control={control}
