@@ -11,6 +11,7 @@ import {
   openProject,
   test,
 } from './support/app';
+import {takePhoto} from './support/forms';
 import {setPosition} from './support/gnss';
 import {
   dragOnMap,
@@ -103,7 +104,8 @@ test('brings back a shape after a kill while its form is open', async ({
     [300, 0],
   ]);
   await getButton(page, 'Finish').click();
-  await getField(page, 'Name').waitFor();
+  // The photo appears after its write, which is queued behind the form's.
+  await takePhoto(page);
   await restartApp(page);
   await saveFeature(page, 'Access road');
   await showFeature(page, 'Access road');
