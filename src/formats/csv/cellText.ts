@@ -109,3 +109,13 @@ export function parseAttributeNumber(
     ? value
     : null;
 }
+
+/** True for an angle with minutes or a hemisphere, and for a small number finer than a local grid's millimetres. */
+export function isDegreeText(cell: string): boolean {
+  const value = estimateCoordinate(cell);
+  return (
+    value !== null &&
+    Math.abs(value) <= 180 &&
+    (/[.,]\d{5}/.test(cell) || !/^[+-]?[\d.,]+$/.test(cell))
+  );
+}

@@ -5,40 +5,23 @@ import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 
 import type {SourceChoices} from '../import/ImportSource';
-import {
-  detectNumberFormat,
-  parseCellNumber,
-  parseCoordinateCell,
-} from './cellText';
-import type {NumberFormat} from './cellText';
+import {detectNumberFormat, isDegreeText} from './cellText';
 import type {AxisOrder, ColumnMapping, CsvLayout} from './CsvLayout';
 import type {CsvTable} from './detectTable';
 import {isWktText, readSystemCode} from './geometryText';
 import type {ColumnProposal} from './proposeColumns';
 import {proposeColumns} from './proposeColumns';
+import {readCoordinatePair} from './readCoordinatePair';
 
 // The strict margin settles more files; the wide one allows for grids used beyond their stated area.
 const STRICT_MARGIN_DEG = 0.1;
 const WIDE_MARGIN_DEG = 3;
-// A metre or better in degrees. A local grid in metres stops at millimetres.
-const DEGREE_PRECISION = /[.,]\d{5}/;
 
 export interface CsvDescription {
   layout: CsvLayout;
   /** What the columns imply. */
   system: CoordinateSystem | null;
   isSystemFixed: boolean;
-}
-
-export function readCoordinatePair(
-  row: string[],
-  x: number,
-  y: number,
-  format: NumberFormat,
-): Position | null {
-  const xValue = parseCoordinateCell(row[x] ?? '', format, 'longitude');
-  const yValue = parseCoordinateCell(row[y] ?? '', format, 'latitude');
-  return xValue === null || yValue === null ? null : [xValue, yValue];
 }
 
 function listCells(rows: string[][], indexes: (number | null)[]): string[] {
@@ -52,7 +35,6 @@ function listCells(rows: string[][], indexes: (number | null)[]): string[] {
 function inferSystem(
   {columns, naming}: ColumnProposal,
   rows: string[][],
-  format: NumberFormat,
 ): CoordinateSystem | null {
   if (columns.geometry !== null) {
     const [firstCell = ''] = listCells(rows, [columns.geometry]);
@@ -60,12 +42,7 @@ function inferSystem(
     return code ? findSystemByCode(code) : WGS84;
   }
   const cells = listCells(rows, [columns.x, columns.y]);
-  const degreeCells = cells.filter(cell => {
-    const value = parseCellNumber(cell, format);
-    return value === null
-      ? parseCoordinateCell(cell, format) !== null
-      : Math.abs(value) <= 180 && DEGREE_PRECISION.test(cell);
-  });
+  const degreeCells = cells.filter(isDegreeText);
   return naming === 'geographic' || degreeCells.length * 2 > cells.length
     ? WGS84
     : null;
@@ -142,7 +119,6 @@ export function describeCsv(
   const system = inferSystem(
     {columns, naming: isPairProposed ? proposal.naming : 'unknown'},
     dataRows,
-    numberFormat,
   );
 
   let axisOrder: AxisOrder | null = null;
@@ -150,7 +126,7 @@ export function describeCsv(
     const readPositions = (order: AxisOrder) => {
       const pair = applyAxisOrder({x, y}, order);
       return dataRows.map(row =>
-        readCoordinatePair(row, pair.x, pair.y, numberFormat),
+        readCoordinatePair(row, pair, {numberFormat, headings: table.headings}),
       );
     };
     const isNamed = isPairChosen || proposal.naming !== 'unknown';

@@ -60,6 +60,17 @@ function detectDelimiter(text: string, isComplete: boolean): string {
   return best?.delimiter ?? ',';
 }
 
+/** A quote counts only directly after a delimiter, so in `1, 2, "a, b"` the space belongs to it. */
+function includeSpace(delimiter: string, text: string): string {
+  const isAlwaysSpaced = text
+    .split(delimiter)
+    .slice(1)
+    .every(piece => /^( |\n|$)/.test(piece));
+  return delimiter !== ' ' && isAlwaysSpaced && text.includes(`${delimiter} "`)
+    ? `${delimiter} `
+    : delimiter;
+}
+
 /** Skips title rows that happen to hold two numbers, such as `Job,12,2024`. */
 function findFirstDataIndex(rows: string[][]): number {
   const positionRows = rows.filter(isPositionRow);
@@ -108,7 +119,10 @@ export function detectTable(
   isComplete: boolean,
   chosenDelimiter?: string,
 ): CsvTable {
-  const delimiter = chosenDelimiter ?? detectDelimiter(text, isComplete);
+  const delimiter = includeSpace(
+    chosenDelimiter ?? detectDelimiter(text, isComplete),
+    text,
+  );
   const rows = readSampleRows(text, delimiter, isComplete);
   let firstDataIndex = findFirstDataIndex(rows);
   const rowsAbove = firstDataIndex < 0 ? rows : rows.slice(0, firstDataIndex);

@@ -1,6 +1,6 @@
 import type {HeadingKind} from '../import/columnNames';
 import {findHeading} from '../import/columnNames';
-import {estimateCoordinate, isCoordinateText} from './cellText';
+import {estimateCoordinate, isCoordinateText, isDegreeText} from './cellText';
 import type {ColumnMapping} from './CsvLayout';
 import {isGeometryText} from './geometryText';
 
@@ -80,9 +80,13 @@ export function proposeColumns(
       holdsMostly(rows, x, isCoordinateText) &&
       holdsMostly(rows, y, isCoordinateText),
   );
+  // Beside a grid pair, small numbers under Breite and Länge are a width and a length.
   const namedPair =
-    namedPairs.find(({naming}) => !prefersGrid || naming !== 'geographic') ??
-    namedPairs[0];
+    namedPairs.find(
+      ({naming, x}) =>
+        naming !== 'geographic' ||
+        (!prefersGrid && holdsMostly(rows, x, isDegreeText)),
+    ) ?? namedPairs[0];
   const geometryIndexes = indexes.filter(index =>
     holdsMostly(rows, index, isGeometryText),
   );

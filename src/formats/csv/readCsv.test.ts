@@ -79,6 +79,18 @@ describe('layouts', () => {
     ]);
   });
 
+  it.each([
+    ['columns', 'lat,N/S,lon,E/W\n33.5,S,70.25,W'],
+    ['headings', 'Lat (S),Longitude W\n33.5,70.25'],
+  ])('takes the hemispheres from their %s', async (_description, content) => {
+    expect(await readCoordinates(content)).toEqual([-70.25, -33.5]);
+  });
+
+  it('reads a quoted cell after a comma and a space', async () => {
+    const {features} = await importCsv('lon, lat, code\n1.5, 2.5, "MH, SAN"');
+    expect(features[0].values.code).toBe('MH, SAN');
+  });
+
   it('reads MGRS as the centre of its cell', async () => {
     expect(await readCoordinates('Name,Grid\nA,33U WU 01234 12345')).toEqual([
       expect.closeTo(15.018169726, 7),
@@ -112,6 +124,19 @@ describe('questions', () => {
     await expect(
       importCsv('1,429873.664,433972.283', {system}),
     ).rejects.toThrow('questions.axisOrder');
+  });
+
+  it('does not take a width and a length for degrees beside grid columns', async () => {
+    await expect(
+      importCsv('Breite;Länge;Rechtswert;Hochwert\n2,5;4,5;501234,5;5812345,6'),
+    ).rejects.toThrow('questions.system');
+  });
+
+  it('asks again when the chosen system puts the rows far outside its area', async () => {
+    const system = findSystemByCode('EPSG:5514')!;
+    await expect(
+      importCsv('E;N\n742900,1;1043100,5', {system}),
+    ).rejects.toThrow('systemMismatch');
   });
 
   it('asks for the columns when none holds coordinates', async () => {
@@ -168,6 +193,16 @@ describe('cells', () => {
     const {summary} = await importCsv('lon,lat\n1,2\n\nx,2\n3,4\n5,\n6,7');
     expect(summary.problems).toMatchObject([
       {reason: 'badRow', items: ['4', '6']},
+    ]);
+  });
+
+  it('skips a row in another UTM zone', async () => {
+    const {summary} = await importCsv(
+      'Zone,E,N\n33U,501234,5812345\n34U,501234,5812345',
+      {system: UTM_33N},
+    );
+    expect(summary.problems).toMatchObject([
+      {reason: 'otherZone', items: ['3']},
     ]);
   });
 

@@ -1,78 +1,32 @@
+import {parseProjString} from '@/geodesy/projString';
+import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry} from '@/models/geometry';
 import {createTimeSlicer} from '@/models/task';
-import type {FileService} from '@/services/FileService';
 
+import {findHeading} from '../import/columnNames';
 import type {
   ReaderOptions,
   SourceContext,
   SourceFeature,
   SourceReader,
 } from '../import/ImportSource';
-import type {InputFile} from '../import/InputFiles';
 import {getFileTitle} from '../import/InputFiles';
-import {checkRecordSize} from '../import/limits';
 import type {ReportProblem} from '../import/ProblemLog';
 import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
-import {LATIN_1, UTF_8} from '../text/encodings';
+import {UTF_8} from '../text/encodings';
 import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
 import {parseCellNumber} from './cellText';
 import {CsvAttributes, readCellText} from './CsvAttributes';
 import type {CsvLayout} from './CsvLayout';
-import {hasPositionColumns} from './CsvLayout';
-import {CsvRowReader, isBlankRow, normalizeLineBreaks} from './CsvRowReader';
-import {describeCsv, readCoordinatePair} from './describeCsv';
-import type {CsvTable} from './detectTable';
-import {detectTable} from './detectTable';
+import {CsvRowReader, isBlankRow} from './CsvRowReader';
+import {describeCsv} from './describeCsv';
 import {parseGeometryText} from './geometryText';
 import {parseHeightHeading} from './parseHeightHeading';
+import {readCoordinatePair} from './readCoordinatePair';
+import {readTable} from './readTable';
 
-const MIN_SAMPLE_LINE_COUNT = 10;
 const SAMPLE_CHUNK_COUNT = 4;
 const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|suma|average|mean):?$/i;
-
-async function readTable(
-  chunks: TextChunkReader,
-  delimiter?: string,
-): Promise<CsvTable> {
-  let text = '';
-  // One row of WKT can be longer than a chunk.
-  while (
-    !chunks.isAtEnd &&
-    text.split('\n', MIN_SAMPLE_LINE_COUNT).length < MIN_SAMPLE_LINE_COUNT
-  ) {
-    text += (await chunks.readChunk()).replace(/\r(?!\n|$)/g, '\n');
-    checkRecordSize(text.length);
-  }
-  return detectTable(normalizeLineBreaks(text), chunks.isAtEnd, delimiter);
-}
-
-/** Tells a point list from the read-me beside it in an archive. */
-export async function hasPositionTable(
-  files: FileService,
-  file: InputFile,
-): Promise<boolean> {
-  const encoding = (await readFileHead(files, file)).unicodeEncoding ?? LATIN_1;
-  const table = await readTable(new TextChunkReader(files, file, encoding));
-  const {columns} = describeCsv(table, {}).layout;
-  return (
-    hasPositionColumns(columns) &&
-    (table.delimiter !== ' ' || isMostlyPositions(table))
-  );
-}
-
-function isMostlyPositions(table: CsvTable): boolean {
-  const {layout} = describeCsv(table, {});
-  const {x, y} = layout.columns;
-  const positionRows = table.dataRows.filter(
-    row =>
-      x !== null &&
-      y !== null &&
-      readCoordinatePair(row, x, y, layout.numberFormat),
-  );
-  return (
-    positionRows.length >= 2 && positionRows.length * 2 > table.dataRows.length
-  );
-}
 
 /** Returns null for a row with more cells than columns, whose values may have shifted. */
 function fitRowToColumns(
@@ -94,11 +48,8 @@ function readPoint(
   layout: CsvLayout,
   reportProblem: ReportProblem,
 ): Geometry | null {
-  const {x, y, z} = layout.columns;
-  const coordinates =
-    x === null || y === null
-      ? null
-      : readCoordinatePair(row, x, y, layout.numberFormat);
+  const {z} = layout.columns;
+  const coordinates = readCoordinatePair(row, layout.columns, layout);
   if (coordinates && z !== null && row[z]) {
     const height = parseCellNumber(row[z], layout.numberFormat);
     if (height === null) {
@@ -141,16 +92,29 @@ async function inspectRows(
 }
 
 // A row of units or totals is not imported, so it must not turn a column of numbers into text.
-function holdsPosition(
-  row: string[],
-  {columns: {x, y, geometry}, numberFormat}: CsvLayout,
-): boolean {
+function holdsPosition(row: string[], layout: CsvLayout): boolean {
   return (
-    geometry !== null ||
-    (x !== null &&
-      y !== null &&
-      readCoordinatePair(row, x, y, numberFormat) !== null)
+    layout.columns.geometry !== null ||
+    readCoordinatePair(row, layout.columns, layout) !== null
   );
+}
+
+/** Returns a test for a row whose zone column, such as `34N` or `34U`, contradicts the chosen UTM system. */
+function createOtherZoneTest(
+  {headings}: CsvLayout,
+  system?: CoordinateSystem,
+): (row: string[]) => boolean {
+  const zone = system && parseProjString(system.definition).zone;
+  const index = findHeading(headings, 'zone');
+  if (!zone || index === null) {
+    return () => false;
+  }
+  // Without a letter, a number is a UTM zone only if the heading says so.
+  const pattern = /utm/i.test(headings[index])
+    ? /^(\d\d?) ?[C-X]?$/i
+    : /^(\d\d?) ?[C-X]$/i;
+  return row =>
+    Number(pattern.exec(row[index] ?? '')?.[1] ?? zone) !== Number(zone);
 }
 
 export async function openCsvReader(
@@ -169,6 +133,7 @@ export async function openCsvReader(
     choices,
   );
   const {columns} = layout;
+  const isInOtherZone = createOtherZoneTest(layout, choices.system);
   const attributes = new CsvAttributes(layout);
   await inspectRows(
     new CsvRowReader(openChunks(), layout.delimiter),
@@ -186,6 +151,10 @@ export async function openCsvReader(
     const row = fitRowToColumns(cells, layout);
     if (!row) {
       reportProblem('extraCells', number);
+      return;
+    }
+    if (isInOtherZone(row)) {
+      reportProblem('otherZone', number);
       return;
     }
     const addFeature = (geometry: Geometry | null) => {

@@ -10,12 +10,10 @@ import type {ConvertGeometry} from './createGeometryConverter';
 import {createGeometryConverter} from './createGeometryConverter';
 import type {SourceFeature, SourceReader} from './ImportSource';
 import type {SourcePreview} from './previewSource';
+import {STRAY_MARGIN_DEG} from './previewSource';
 import type {ReportProblem} from './ProblemLog';
 import type {StagedFolders} from './StagedFolders';
 import {StagedLayer} from './StagedLayer';
-
-// Norway uses UTM zone 33 as far as 13° beyond it.
-const STRAY_MARGIN_DEG = 15;
 
 export interface PendingPhoto {
   featureId: string;

@@ -6,7 +6,8 @@ import {createTemporaryDirectory} from '@/runtime/storagePaths';
 import type {LocalDocument} from '@/services/DocumentService';
 import type {SqlConnection} from '@/services/SqliteService';
 
-import {hasPositionTable, openCsvReader} from '../csv/readCsv';
+import {openCsvReader} from '../csv/readCsv';
+import {hasPositionTable} from '../csv/readTable';
 import {extractZip} from '../extractZip';
 import {openGeoJsonReader} from '../geojson/readGeoJson';
 import {openGpxReader} from '../gpx/readGpx';

@@ -12,6 +12,7 @@ export type ProblemReason =
   | 'missingLink'
   | 'missingOverlay'
   | 'missingPhoto'
+  | 'otherZone'
   | 'outOfRange'
   | 'titleRow'
   | 'unreadableFile'

@@ -5,6 +5,7 @@ const QUALIFIERS = new Set([
   'ftus',
   'feet',
   'deg',
+  'degree',
   'degrees',
   'dd',
   'dms',
@@ -37,6 +38,7 @@ const HEADINGS = {
   y: 'y pointy ycoord ykoord coordy ycoordinate coordenaday',
   height:
     'heightsealevel heightunknowndatum heightellipsoidal elevation elev ele z pointz altitude alt orthometricheight height h hohe hoehe hoogte hojd hoyde korkeus cota quota altitud altura elevacion kot vyska wysokosc level rl высота отметка 高程 標高 ellipsoidalheight ellipsoidheight',
+  zone: 'zone zona',
   code: 'code kod codigo description desc',
 };
 
@@ -46,6 +48,7 @@ export type HeadingKind = keyof typeof HEADINGS;
 function normalizeHeading(heading: string): string {
   return heading
     .replace(/\(.*\)|\[.*\]/g, '')
+    .replace(/^(lat|lon)(\w*)[ °]+([nsew]|north|south|east|west)$/i, '$1$2')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')

@@ -7,6 +7,7 @@ import {UserError} from '@/models/UserError';
 
 // Shapefiles write "no data" as a number below -1e38, and some GPS software as 1e25.
 const MAX_HEIGHT = 1e9;
+const NO_DATA_HEIGHT = -9999;
 
 /** Returns WGS84 with heights in metres, or null if `system` cannot express one of the positions. */
 export type ConvertGeometry = (geometry: Geometry) => Geometry | null;
@@ -21,7 +22,12 @@ export function createGeometryConverter(
     const converted = toWgs84(position);
     if (converted.length > 2) {
       const height = converted[2];
-      if (height !== null && height > -MAX_HEIGHT && height < MAX_HEIGHT) {
+      if (
+        height !== null &&
+        height !== NO_DATA_HEIGHT &&
+        height > -MAX_HEIGHT &&
+        height < MAX_HEIGHT
+      ) {
         converted[2] = height * metresPerUnit;
       } else {
         converted.pop();

@@ -10,7 +10,7 @@ import type {TimeSlicer} from '@/models/task';
 
 import type {ConvertGeometry} from './createGeometryConverter';
 import type {SourceFeature, SourceReader} from './ImportSource';
-import type {Sample} from './previewSource';
+import type {Sample} from './readSample';
 
 const PREVIEW_ROW_COUNT = 4;
 const MAX_DRAWN_FEATURE_COUNT = 500;

@@ -10,35 +10,26 @@ import type {
   HeightReference,
   HeightUnit,
 } from '@/models/coordinateSystem';
-import type {Geometry, Position} from '@/models/geometry';
-import {listPositionArrays} from '@/models/geometry';
+import type {Position} from '@/models/geometry';
 import type {Project} from '@/models/project';
-import type {TimeSlicer} from '@/models/task';
 import {createTimeSlicer} from '@/models/task';
 import {UserError} from '@/models/UserError';
 
 import type {CsvLayout} from '../csv/CsvLayout';
 import {hasPositionColumns} from '../csv/CsvLayout';
 import {UndecodableTextError} from '../text/UndecodableTextError';
-import {cleanGeometry} from './cleanGeometry';
 import {createGeometryConverter} from './createGeometryConverter';
-import type {
-  ImportSource,
-  SourceChoices,
-  SourceFeature,
-  SourceRaster,
-  SourceReader,
-} from './ImportSource';
+import type {ImportSource, SourceChoices, SourceReader} from './ImportSource';
 import type {LayerPreview} from './previewLayers';
 import {previewLayers} from './previewLayers';
 import type {ImportProblem} from './ProblemLog';
 import {ProblemLog} from './ProblemLog';
+import {listFirstPositions, readSample} from './readSample';
 
-// About 800 kB of text. A header that states the count makes a long sample pointless.
-const MAX_BATCH_COUNT = 24;
-const MAX_COUNTED_BATCH_COUNT = 4;
-const MAX_CHECKED_POSITION_COUNT = 200;
 const AREA_MARGIN_DEG = 3;
+
+/** Norway uses UTM zone 33 as far as 13° beyond it. Farther out, a position cannot be meant. */
+export const STRAY_MARGIN_DEG = 15;
 
 /** What has to be answered before the source can be imported. */
 export type Question =
@@ -75,45 +66,6 @@ export function getProjectSystem({
   crsDisplay,
 }: Project): CoordinateSystem | undefined {
   return crsDisplay.format === 'grid' ? crsDisplay.system : undefined;
-}
-
-export interface Sample {
-  features: SourceFeature[];
-  rasters: SourceRaster[];
-  isComplete: boolean;
-}
-
-async function readSample(
-  reader: SourceReader,
-  slicer: TimeSlicer,
-): Promise<Sample> {
-  const sample: Sample = {features: [], rasters: [], isComplete: false};
-  const maxBatchCount = reader.layers[0].declared
-    ? MAX_COUNTED_BATCH_COUNT
-    : MAX_BATCH_COUNT;
-  for (let count = 0; count < maxBatchCount && !sample.isComplete; count++) {
-    const {features, rasters = [], isLast} = await reader.readBatch();
-    for (const feature of features) {
-      feature.geometry &&= cleanGeometry(feature.geometry);
-      sample.features.push(feature);
-    }
-    sample.rasters.push(...rasters);
-    sample.isComplete = isLast;
-    if (slicer.isSliceOver()) {
-      await slicer.yieldToEventLoop();
-    }
-  }
-  return sample;
-}
-
-function listFirstPositions({features}: Sample): Position[] {
-  const geometries = features.flatMap(
-    ({geometry}): Geometry | [] => geometry ?? [],
-  );
-  const step = Math.ceil(geometries.length / MAX_CHECKED_POSITION_COUNT);
-  return geometries
-    .filter((_, index) => index % step === 0)
-    .map(geometry => listPositionArrays(geometry)[0][0]);
 }
 
 /** Returns the positions that `system` can express, in WGS84. */
@@ -208,12 +160,20 @@ async function readPreview(
     : [];
   const system =
     statedSystem && chooseDatumShift(statedSystem, converted[0], projectSystem);
-  const fitsSystem =
-    !canChooseSystem || converted.length * 2 >= positions.length;
-  const question = findQuestion(reader, system, fitsSystem);
-  const outsideCount = converted.filter(
-    position => system && !isInAreaOfUse(system, position, AREA_MARGIN_DEG),
-  ).length;
+  const countInside = (marginDeg: number) =>
+    converted.filter(
+      position => system && isInAreaOfUse(system, position, marginDeg),
+    ).length;
+  // A system that the file itself declares is believed wherever it puts the data.
+  const fittingCount =
+    statedSystem === reader.system
+      ? converted.length
+      : countInside(STRAY_MARGIN_DEG);
+  const question = findQuestion(
+    reader,
+    system,
+    !canChooseSystem || fittingCount * 2 >= positions.length,
+  );
 
   const heightUnit =
     choices.heightUnit ??
@@ -232,7 +192,8 @@ async function readPreview(
     problems: question?.type === 'columns' ? [] : problemLog.list(),
     system,
     canChooseSystem,
-    isOutsideAreaOfUse: !question && outsideCount * 2 > converted.length,
+    isOutsideAreaOfUse:
+      !question && countInside(AREA_MARGIN_DEG) * 2 < converted.length,
     encoding: reader.encoding,
     csvLayout: reader.csvLayout ?? null,
     // A long track ends after the sample does, so an incomplete sample may have heights yet to show.

@@ -92,7 +92,7 @@ export function CsvColumnRows({
           value: value as string,
           label: t(`csv.delimiters.${key}`),
         }))}
-        value={layout.delimiter}
+        value={layout.delimiter[0]}
         placeholder={layout.delimiter}
         onChange={delimiter =>
           onChange({delimiter, columns: undefined, axisOrder: undefined})

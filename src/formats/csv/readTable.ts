@@ -1,0 +1,49 @@
+import type {FileService} from '@/services/FileService';
+
+import type {InputFile} from '../import/InputFiles';
+import {checkRecordSize} from '../import/limits';
+import {LATIN_1} from '../text/encodings';
+import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
+import {normalizeLineBreaks} from './CsvRowReader';
+import {describeCsv} from './describeCsv';
+import type {CsvTable} from './detectTable';
+import {detectTable} from './detectTable';
+import {readCoordinatePair} from './readCoordinatePair';
+
+const MIN_SAMPLE_LINE_COUNT = 10;
+
+/** Reads enough of the file to find its table. */
+export async function readTable(
+  chunks: TextChunkReader,
+  delimiter?: string,
+): Promise<CsvTable> {
+  let text = '';
+  // One row of WKT can be longer than a chunk.
+  while (
+    !chunks.isAtEnd &&
+    text.split('\n', MIN_SAMPLE_LINE_COUNT).length < MIN_SAMPLE_LINE_COUNT
+  ) {
+    text += (await chunks.readChunk()).replace(/\r(?!\n|$)/g, '\n');
+    checkRecordSize(text.length);
+  }
+  return detectTable(normalizeLineBreaks(text), chunks.isAtEnd, delimiter);
+}
+
+/** Tells a point list from the read-me beside it in an archive. */
+export async function hasPositionTable(
+  files: FileService,
+  file: InputFile,
+): Promise<boolean> {
+  const encoding = (await readFileHead(files, file)).unicodeEncoding ?? LATIN_1;
+  const table = await readTable(new TextChunkReader(files, file, encoding));
+  const {layout} = describeCsv(table, {});
+  const positionCount = table.dataRows.filter(row =>
+    readCoordinatePair(row, layout.columns, layout),
+  ).length;
+  // One line of prose with two numbers in it also splits into a position.
+  const minCount = table.delimiter === ' ' ? 2 : 1;
+  return (
+    layout.columns.geometry !== null ||
+    (positionCount >= minCount && positionCount * 2 > table.dataRows.length)
+  );
+}
