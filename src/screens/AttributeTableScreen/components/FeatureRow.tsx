@@ -14,7 +14,7 @@ import type {AttributeValue} from '@/models/attributeSchema';
 import {toDateText} from '@/survey/forms/attributeText';
 import {formatAttributeValue} from '@/survey/forms/formatAttributeValue';
 
-import type {TableRows} from '../hooks/useTableRows';
+import type {TablePage} from '../hooks/useTableRows';
 import {useTableRow} from '../hooks/useTableRows';
 import type {Column} from '../tableView';
 
@@ -28,8 +28,8 @@ function getCellValue(row: TableRow, key: string): AttributeValue | undefined {
 }
 
 interface FeatureRowProps {
-  rows: TableRows;
-  index: number;
+  page: TablePage;
+  rowId: number;
   columns: Column[];
   pinnedOffset: SharedValue<number>;
   isSelected: boolean;
@@ -39,8 +39,8 @@ interface FeatureRowProps {
 
 /** Blank until its page has been read. */
 export function FeatureRow({
-  rows,
-  index,
+  page,
+  rowId,
   columns: [nameColumn, ...otherColumns],
   pinnedOffset,
   isSelected,
@@ -49,7 +49,7 @@ export function FeatureRow({
 }: FeatureRowProps) {
   const {t} = useTranslation(['table', 'common']);
   const format = useLocaleFormat();
-  const row = useTableRow(rows, index);
+  const row = useTableRow(page, rowId);
   const name = row ? row.name || t('common:unnamedFeature') : '';
   const background = isSelected ? 'bg-brand-tint' : 'bg-white';
   const openRow = () => row && onOpen(row);

@@ -1,7 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {FlashList} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {I18nManager, StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -12,10 +12,14 @@ import type {TableRow, TableSort} from '@/database/features/tableQuery';
 
 import type {RowSelection} from '../hooks/useRowSelection';
 import type {TableRows} from '../hooks/useTableRows';
+import {getTablePage} from '../hooks/useTableRows';
 import type {Column, TableView} from '../tableView';
 import {FeatureRow} from './FeatureRow';
 import {HeaderRow} from './HeaderRow';
 import {CHECKBOX_WIDTH} from './PinnedCells';
+
+// FlashList lays out every item that it is given, so the list doubles only as its end comes near.
+const INITIAL_LISTED_COUNT = 2000;
 
 const {isRTL} = I18nManager.getConstants();
 
@@ -49,9 +53,21 @@ export function TableGrid({
     },
   );
 
+  const [listedCount, setListedCount] = useState(INITIAL_LISTED_COUNT);
+  const listedRowIds = useMemo(
+    () => rows.rowIds.slice(0, listedCount),
+    [listedCount, rows.rowIds],
+  );
+  const extendList = () => {
+    if (listedCount < rows.rowIds.length) {
+      setListedCount(listedCount * 2);
+    }
+  };
+
   const viewKey = JSON.stringify(view);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
+    setListedCount(INITIAL_LISTED_COUNT);
   }, [viewKey]);
 
   const openRow = ({id: featureId, rowId, hasGeometry}: TableRow) => {
@@ -87,13 +103,15 @@ export function TableGrid({
         />
         <FlashList
           ref={listRef}
-          data={rows.rowIds}
+          data={listedRowIds}
+          onEndReached={extendList}
+          onEndReachedThreshold={10}
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{disabled: true}}
           renderItem={({item: rowId, index}) => (
             <FeatureRow
-              rows={rows}
-              index={index}
+              page={getTablePage(rows, index)}
+              rowId={rowId}
               columns={columns}
               pinnedOffset={pinnedOffset}
               isSelected={selection.isSelected(rowId)}

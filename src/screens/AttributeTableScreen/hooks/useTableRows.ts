@@ -47,20 +47,34 @@ export function useTableRows(query: TableQuery): TableRows {
   };
 }
 
-/** Reads the page that holds the row at `index`. The rows of a page share one query. */
-export function useTableRow(
+/** The page that holds a row. Only the first one comes with its rows. */
+export interface TablePage {
+  rowIds: number[];
+  rows?: TableRow[];
+}
+
+export function getTablePage(
   {rowIds, firstPageQuery}: TableRows,
   index: number,
+): TablePage {
+  const start = index - (index % TABLE_PAGE_SIZE);
+  return {
+    rowIds: rowIds.slice(start, start + TABLE_PAGE_SIZE),
+    rows: start === 0 ? firstPageQuery.data : undefined,
+  };
+}
+
+/** The rows of a page share one query. */
+export function useTableRow(
+  page: TablePage,
+  rowId: number,
 ): TableRow | undefined {
-  const pageStart = index - (index % TABLE_PAGE_SIZE);
-  const pageRowIds = rowIds.slice(pageStart, pageStart + TABLE_PAGE_SIZE);
-  const {data: laterPage} = useStoredQuery({
-    queryKey: ['tablePage', pageRowIds.join()],
+  const {data} = useStoredQuery({
+    queryKey: ['tablePage', page.rowIds.join()],
     tables: ['features'],
-    enabled: pageStart > 0,
+    enabled: page.rows === undefined,
     gcTime: PAGE_CACHE_TIME_MS,
-    read: sql => readTableRows(sql, pageRowIds),
+    read: sql => readTableRows(sql, page.rowIds),
   });
-  const page = pageStart > 0 ? laterPage : firstPageQuery.data;
-  return page?.find(row => row.rowId === rowIds[index]);
+  return (page.rows ?? data)?.find(row => row.rowId === rowId);
 }
