@@ -44,6 +44,7 @@ function createShapes(plans: ImportPlan[]): MapShape[] {
       style: {
         color,
         width: 2,
+        hasHalo: false,
         fillOpacity: 0.2,
         isDashed: layer?.kind === 'raster',
       },
