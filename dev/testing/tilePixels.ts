@@ -13,7 +13,7 @@ const COLOR_NAMES: Record<string, string> = {
 };
 
 /** Returns RGBA at a pixel of an encoded image. */
-export async function readImagePixel(
+async function readImagePixel(
   bytes: Uint8Array,
   x: number,
   y: number,

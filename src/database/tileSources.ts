@@ -31,14 +31,14 @@ export const rasterSourceTable = new SharedTable<RasterSource>({
   jsonFields: ['bounds', 'definition'],
 });
 
-export const baseMapChoiceSchema = z.object({
+const baseMapChoiceSchema = z.object({
   /** Null, or the ID of a deleted base map, stands for the first one. */
   baseMapId: z.string().nullable(),
   isVisible: z.boolean(),
   opacity: z.number().min(0).max(1),
 });
 
-export type BaseMapChoice = z.infer<typeof baseMapChoiceSchema>;
+type BaseMapChoice = z.infer<typeof baseMapChoiceSchema>;
 
 export function getBaseMapSetting(projectId: string): Setting<BaseMapChoice> {
   return {

@@ -22,6 +22,7 @@ export function useRegionOutlines(): MapShape[] {
           color: state === 'done' ? colors.brand : colors.inputBorder,
           width: 2,
           isDashed: true,
+          hasHalo: true,
         },
       })),
     [regions],

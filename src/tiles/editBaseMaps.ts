@@ -12,7 +12,7 @@ import {hasQuadkey, joinUrl, splitUrl} from './urls';
 
 type TileContext = StorageContext & {tiles: TileManager};
 
-export interface BaseMapDraft {
+interface BaseMapDraft {
   name: string;
   urlTemplate: string;
   attribution: string;

@@ -1,4 +1,4 @@
-export type TileImageFormat = 'png' | 'jpg' | 'webp' | 'gif';
+type TileImageFormat = 'png' | 'jpg' | 'webp' | 'gif';
 
 /** Reads the file signature, since servers send error pages with an image's content type. */
 export function detectImageFormat(bytes: Uint8Array): TileImageFormat | null {

@@ -10,7 +10,7 @@ const URL_PATTERN =
 const SUBDOMAIN_PATTERN = /\{(s|(?:switch:)?[\w-]+(?:,[\w-]+)+)\}/;
 const TILE_PLACEHOLDER_PATTERN = /\{(z|zoom|x|y|-y|quadkey|q|r)\}/gi;
 
-export interface UrlParts {
+interface UrlParts {
   /** Scheme, host and port in lowercase. */
   origin: string;
   /** The percent-encoded `username:password`, if the URL has one. */

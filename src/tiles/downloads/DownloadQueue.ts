@@ -23,7 +23,7 @@ import {countTilesByLevel, MAX_DOWNLOAD_TILE_COUNT} from './tileCoverage';
 
 const PROGRESS_INTERVAL_MS = 200;
 
-export type RegionDraft = Pick<
+type RegionDraft = Pick<
   OfflineRegion,
   'name' | 'mode' | 'geometry' | 'maxZoom'
 >;

@@ -27,7 +27,7 @@ interface Row {
 }
 
 /** Polygons of rings, in world units. */
-export type WorldArea = WorldPoint[][][];
+type WorldArea = WorldPoint[][][];
 
 export function projectArea({coordinates}: RegionGeometry): WorldArea {
   return coordinates.map(rings => rings.map(ring => ring.map(projectToWorld)));

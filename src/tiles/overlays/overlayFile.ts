@@ -5,7 +5,7 @@ import type {SqlExecutor} from '@/services/SqliteService';
 import type {Quad} from './overlayPlacement';
 
 /** A small part of an overlay image at one resolution. */
-export interface OverlayPiece {
+interface OverlayPiece {
   quad: Quad;
   minZoom: number;
   maxZoom: number;

@@ -10,7 +10,7 @@ import {getProjectedTileBounds, reprojectImages} from './reprojectImages';
 /** From this zoom, latitude is linear within a tile to 0.2 pixels. */
 const MIN_LINEAR_ZOOM = 10;
 
-export function createGetMapUrl(
+function createGetMapUrl(
   {url, version, layerName, format, crs, projection}: WmsDefinition,
   tile: TileAddress,
 ): string {

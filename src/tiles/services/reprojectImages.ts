@@ -16,7 +16,7 @@ import {drawWarpedImage, encodeImage, renderImage} from '../warpImages';
 /** Strips of 8 pixels follow the Mercator latitude scale to a fraction of a pixel at every zoom. */
 const STRIP_COUNT = 32;
 
-export interface ProjectedImage {
+interface ProjectedImage {
   bytes: Uint8Array;
   /** In the unit of the image's projection. */
   bounds: Bounds;
