@@ -19,7 +19,7 @@ import {convertToUtm, formatUtmZone, getUtmZone, UPS_ZONE} from './utm';
 const RANGE_MARGIN_DEG = 15;
 const AREA_MARGIN_DEG = 0.1;
 
-export interface CoordinateText {
+interface CoordinateText {
   /** Null outside the range of the system. */
   text: string | null;
   /** "UTM 33N" or "UPS N", for the UTM format only. */

@@ -5,7 +5,7 @@ import {findGrid} from './ntv2';
 import {parseProjString} from './projString';
 import {WGS84} from './systemProperties';
 
-export interface DatumShiftDescription {
+interface DatumShiftDescription {
   /** Translated, for example "OSGB36 to WGS 84 (6)". */
   name: string;
   /** Translated, for example "Accurate to about 2 m". */

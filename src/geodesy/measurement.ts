@@ -15,7 +15,7 @@ const CIRCLE_SIDE_COUNT = 180;
 const SHORT_STEP_DEG = 0.001;
 const MAX_PLANAR_LATITUDE_DEG = 85;
 
-export interface GeometryMeasurement {
+interface GeometryMeasurement {
   /** Of the lines. */
   lengthM: number;
   /** Of all rings, holes included. */

@@ -11,7 +11,7 @@ import {
 import {METRES_PER_UNIT} from './units';
 
 /** The direction in which a grid coordinate grows. */
-export type AxisLetter = 'E' | 'N' | 'W' | 'S';
+type AxisLetter = 'E' | 'N' | 'W' | 'S';
 
 export const WGS84: CoordinateSystem = {
   code: 'EPSG:4326',

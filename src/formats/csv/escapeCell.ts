@@ -3,7 +3,7 @@
 const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-@])/;
 
 /** Keeps a text from being run as a formula, by an apostrophe in front. Numbers need no escaping. */
-export function escapeFormula(text: string): string {
+function escapeFormula(text: string): string {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 

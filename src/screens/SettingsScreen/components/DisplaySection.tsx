@@ -6,12 +6,15 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {useSetting} from '@/hooks/useSetting';
 import {ORIENTATION_SETTING} from '@/models/orientation';
 
+import {LanguageRow} from './LanguageRow';
+
 export function DisplaySection() {
   const {t} = useTranslation('settings');
   const orientation = useSetting(ORIENTATION_SETTING);
   return (
     <>
       <SectionHeader title={t('display')} />
+      <LanguageRow />
       <OptionRow
         icon={Smartphone}
         label={t('orientation')}
