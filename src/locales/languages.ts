@@ -17,7 +17,14 @@ export const ENGLISH: Language = {
   loadCatalogue: () => english,
 };
 
-export const LANGUAGES: Language[] = [ENGLISH];
+export const LANGUAGES: Language[] = [
+  ENGLISH,
+  {
+    code: 'de',
+    name: 'Deutsch',
+    loadCatalogue: () => require('./catalogues/de.json'),
+  },
+];
 
 // Codes that Android or iOS report for a language that has another code here.
 const BASE_CODE_ALIASES: Record<string, string> = {
