@@ -62,6 +62,12 @@ describe('shapes', () => {
     expect(features[1].geometry).toEqual({type: 'Point', coordinates: [2, 50]});
   });
 
+  it('reads a last record whose length the .shx overstates', async () => {
+    const files = buildShapefile('layer', {records: [createPoint(1)]});
+    files['layer.shx'][107] += 4;
+    expect((await importTestFiles(files)).features).toHaveLength(1);
+  });
+
   it('reads consecutive records without a .shx', async () => {
     const files = buildShapefile('layer', {
       records: [createPoint(1), createPoint(2)],

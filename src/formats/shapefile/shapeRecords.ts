@@ -57,6 +57,24 @@ export async function rebuildShapeIndex(
   return {name: shp.name, path, byteCount: await files.getByteCount(path)};
 }
 
+/** True if the record's own header gives the length that is left of the file. */
+async function endsWithFile(
+  files: FileService,
+  shp: InputFile,
+  offset: number,
+): Promise<boolean> {
+  const contentByteCount = shp.byteCount - offset - RECORD_HEADER_BYTE_COUNT;
+  if (contentByteCount <= 0) {
+    return false;
+  }
+  const header = await files.readRange(
+    shp.path,
+    offset,
+    RECORD_HEADER_BYTE_COUNT,
+  );
+  return createDataView(header).getUint32(4) * 2 === contentByteCount;
+}
+
 /**
  * Returns the contents, from the shape type on, of between 1 and `maxCount` records. They are
  * located through the .shx, because an edited .shp has gaps and records out of order.
@@ -86,7 +104,10 @@ export async function readShapeRecords(
     }
     const start = offset + RECORD_HEADER_BYTE_COUNT;
     const end = start + byteCount;
-    if (offset < SHP_HEADER_BYTE_COUNT || end > shp.byteCount) {
+    // Some writers count the record header in the index's length, so the last record seems to overrun.
+    const isComplete =
+      end <= shp.byteCount || (await endsWithFile(files, shp, offset));
+    if (offset < SHP_HEADER_BYTE_COUNT || !isComplete) {
       throw new UserError('importing:errors.truncated', {fileName: shp.name});
     }
     checkRecordSize(byteCount);
