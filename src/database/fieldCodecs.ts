@@ -18,7 +18,7 @@ export interface FieldCodec<Entity> {
 }
 
 export const ATTRIBUTE_FIELD_PREFIX = 'attributes.';
-export const DEFINITION_FIELD_PREFIX = 'fields.';
+const DEFINITION_FIELD_PREFIX = 'fields.';
 
 const UNVERSIONED_KEYS = ['rowId', 'id', 'projectId', 'createdAt', 'updatedAt'];
 

@@ -5,7 +5,7 @@ import type {SqlConnection, SqliteService} from '@/services/SqliteService';
 import {AppDatabase, runInTransaction} from './AppDatabase';
 import {MIGRATIONS} from './migrations';
 
-export const DATABASE_VERSION = MIGRATIONS.length;
+const DATABASE_VERSION = MIGRATIONS.length;
 
 async function migrateDatabase(connection: SqlConnection): Promise<void> {
   const [{user_version: storedVersion}] = await connection.execute<{

@@ -13,7 +13,7 @@ export interface Setting<Value> {
   defaultValue: Value;
 }
 
-export function getSettingKey({name, projectId}: Setting<unknown>): string {
+function getSettingKey({name, projectId}: Setting<unknown>): string {
   return projectId ? `${name}/${projectId}` : name;
 }
 

@@ -10,7 +10,7 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 const MAX_RESPONSE_BYTE_COUNT = 500_000;
 
 /** About 1 km: enough for a forecast, and it does not reveal the site. */
-export const COORDINATE_DIGIT_COUNT = 2;
+const COORDINATE_DIGIT_COUNT = 2;
 
 export function isForecastUrl(text: string): boolean {
   return /^https?:\/\/[^\s/?#]+\S*$/i.test(text);

@@ -23,7 +23,7 @@ const REQUEST_PARAMETER_NAMES = [
 ];
 
 /** Keeps the parameters that belong to the server, such as a key or MapServer's `map`. */
-export function getServerUrl(url: string): string {
+function getServerUrl(url: string): string {
   return setQueryParameters(
     url,
     Object.fromEntries(REQUEST_PARAMETER_NAMES.map(name => [name, null])),
