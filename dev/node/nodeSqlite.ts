@@ -10,9 +10,9 @@ import type {
 
 import type {NodeStorage} from './NodeStorage';
 
-// nitro-sqlite is compiled without the math functions and full-text search.
+// nitro-sqlite is compiled without the math functions, full-text search and R*Tree.
 const UNAVAILABLE_FEATURE =
-  /\b(a?(sin|cos|tan)h?|atan2|ceil(ing)?|degrees|exp|floor|ln|log(2|10)?|mod|pi|pow(er)?|radians|sqrt|trunc)\s*\(|\busing\s+fts\d/i;
+  /\b(a?(sin|cos|tan)h?|atan2|ceil(ing)?|degrees|exp|floor|ln|log(2|10)?|mod|pi|pow(er)?|radians|sqrt|trunc)\s*\(|\busing\s+(fts\d|rtree)/i;
 const QUOTED_TEXT = /'[^']*'|"[^"]*"/g;
 const GROWING_STATEMENT = /^\s*(INSERT|UPDATE|REPLACE|CREATE|VACUUM)\b/i;
 

@@ -1,4 +1,5 @@
-import {Platform} from 'react-native';
+import type {NativeEventSubscription} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -27,41 +28,60 @@ async function listPermittedTypes(): Promise<AndroidForegroundServiceType[]> {
   return types;
 }
 
+/** Starts the service or updates its types. Does nothing while the app is hidden, when Android forbids both. */
+async function showServiceNotification(
+  title: string,
+  body: string,
+): Promise<void> {
+  const foregroundServiceTypes = await listPermittedTypes();
+  if (foregroundServiceTypes.length === 0) {
+    throw new UserError('track:errors.backgroundPermission');
+  }
+  const channelId = await notifee.createChannel({
+    id: NOTIFICATION_ID,
+    name: title,
+    importance: AndroidImportance.LOW,
+  });
+  if (AppState.currentState !== 'active') {
+    return;
+  }
+  await notifee.displayNotification({
+    id: NOTIFICATION_ID,
+    title,
+    body,
+    android: {
+      channelId,
+      asForegroundService: true,
+      foregroundServiceTypes,
+      ongoing: true,
+      smallIcon: 'ic_notification',
+      color: colors.brand,
+      pressAction: {id: 'default'},
+    },
+  });
+}
+
 /** The service runs a headless task, and React Native keeps JavaScript timers running while that task is pending. */
 function createAndroidBackgroundService(): BackgroundService {
   let headlessTask = Promise.resolve();
   let finishHeadlessTask = () => {};
+  let appStateSubscription: NativeEventSubscription | undefined;
   notifee.registerForegroundService(() => headlessTask);
   return {
     async start({title, body}) {
-      const foregroundServiceTypes = await listPermittedTypes();
-      if (foregroundServiceTypes.length === 0) {
-        throw new UserError('track:errors.backgroundPermission');
-      }
-      const channelId = await notifee.createChannel({
-        id: NOTIFICATION_ID,
-        name: title,
-        importance: AndroidImportance.LOW,
-      });
       headlessTask = new Promise(resolve => {
         finishHeadlessTask = resolve;
       });
-      await notifee.displayNotification({
-        id: NOTIFICATION_ID,
-        title,
-        body,
-        android: {
-          channelId,
-          asForegroundService: true,
-          foregroundServiceTypes,
-          ongoing: true,
-          smallIcon: 'ic_notification',
-          color: colors.brand,
-          pressAction: {id: 'default'},
-        },
+      await showServiceNotification(title, body);
+      // A permission prompt also ends with this event, so a new permission adds its type.
+      appStateSubscription = AppState.addEventListener('change', state => {
+        if (state === 'active') {
+          showServiceNotification(title, body).catch(console.warn);
+        }
       });
     },
     async stop() {
+      appStateSubscription?.remove();
       await notifee.stopForegroundService();
       finishHeadlessTask();
     },

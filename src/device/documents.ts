@@ -7,38 +7,33 @@ import {
 import {Linking} from 'react-native';
 import Share from 'react-native-share';
 
+import {createId} from '@/models/id';
 import type {DocumentService, LocalDocument} from '@/services/DocumentService';
 import type {FileService} from '@/services/FileService';
 
-function getFileName(uri: string): string {
-  return decodeURIComponent(uri).split(/[/:]/).pop() || 'document';
+import NativeContentUri from '../../specs/NativeContentUri';
+import {convertFileUriToPath} from './fileUri';
+
+const COPY_FILE_NAME = 'document';
+
+interface DocumentSource {
+  uri: string;
+  name?: string | null;
 }
 
-async function copyToCache(uri: string, name: string): Promise<LocalDocument> {
-  // Another app supplies the name, so it must not act as a path.
-  const fileName = name.replace(/[/\\]/g, '_');
-  const [copy] = await keepLocalCopy({
-    files: [{uri, fileName}],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status !== 'success') {
-    throw new Error(`keepLocalCopy failed for ${name}: ${copy.copyError}`);
-  }
-  return {
-    name,
-    path: decodeURIComponent(copy.localUri.replace(/^file:\/\//, '')),
-  };
+async function readFileName(uri: string): Promise<string> {
+  const displayName = await NativeContentUri?.getDisplayName(uri);
+  return (
+    displayName || decodeURIComponent(uri).split(/[/:]/).pop() || COPY_FILE_NAME
+  );
 }
 
-async function pickDocuments(
+async function pickSources(
   allowMultiSelection: boolean,
-): Promise<LocalDocument[]> {
+): Promise<DocumentSource[]> {
   try {
     // GIS formats have no dependable MIME types, so every file can be picked.
-    const results = await pick({allowMultiSelection});
-    return await Promise.all(
-      results.map(({uri, name}) => copyToCache(uri, name ?? getFileName(uri))),
-    );
+    return await pick({allowMultiSelection});
   } catch (error) {
     if (
       isErrorWithCode(error) &&
@@ -50,10 +45,48 @@ async function pickDocuments(
   }
 }
 
+/** Another app supplies the file's name, so `targetPath` does not contain it. */
+async function copyDocument(
+  files: FileService,
+  uri: string,
+  targetPath: string,
+): Promise<void> {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: COPY_FILE_NAME}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  // The library gives each copy a new directory and never removes it.
+  const copyPath = convertFileUriToPath(copy.localUri);
+  await files.move(copyPath, targetPath);
+  await files.remove(copyPath.slice(0, copyPath.lastIndexOf('/')));
+}
+
 export function createDocumentService(files: FileService): DocumentService {
-  let hasReadLaunchUrl = false;
+  const copyDirectory = `${files.cacheDirectory}/documents`;
+  const oldCopyRemoval = files.remove(copyDirectory).catch(console.warn);
+  // Android can start a second activity, with its own launch URL, in a running process.
+  let handledLaunchUrl: string | null | undefined;
+
+  async function copyToCache({
+    uri,
+    name,
+  }: DocumentSource): Promise<LocalDocument> {
+    const document = {
+      name: name ?? (await readFileName(uri)),
+      path: `${copyDirectory}/${createId()}`,
+    };
+    await oldCopyRemoval;
+    await files.makeDirectory(copyDirectory);
+    await copyDocument(files, uri, document.path);
+    return document;
+  }
+
   return {
-    pick: ({allowsMultiple}) => pickDocuments(allowsMultiple),
+    pick: async ({allowsMultiple}) =>
+      Promise.all((await pickSources(allowsMultiple)).map(copyToCache)),
     async share(path, mimeType) {
       const result = await Share.open({
         url: files.getUri(path),
@@ -63,15 +96,14 @@ export function createDocumentService(files: FileService): DocumentService {
       return !result.dismissedAction;
     },
     watchIncoming(onDocument, onError) {
-      const handleUrl = (url: string | null | undefined) => {
-        if (url) {
-          copyToCache(url, getFileName(url)).then(onDocument, onError);
+      const handleUrl = (uri: string) =>
+        copyToCache({uri}).then(onDocument, onError);
+      Linking.getInitialURL().then(url => {
+        if (url && url !== handledLaunchUrl) {
+          handledLaunchUrl = url;
+          void handleUrl(url);
         }
-      };
-      if (!hasReadLaunchUrl) {
-        hasReadLaunchUrl = true;
-        Linking.getInitialURL().then(handleUrl, onError);
-      }
+      }, onError);
       const subscription = Linking.addEventListener('url', ({url}) =>
         handleUrl(url),
       );

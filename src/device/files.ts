@@ -3,6 +3,8 @@ import {Buffer} from 'buffer';
 
 import type {FileService} from '@/services/FileService';
 
+import {convertPathToFileUri} from './fileUri';
+
 function encodeBase64(bytes: Uint8Array): string {
   return Buffer.from(
     bytes.buffer as ArrayBuffer,
@@ -31,8 +33,7 @@ export function createFileService(): FileService {
   return {
     documentsDirectory: fs.DocumentDirectoryPath,
     cacheDirectory: fs.CachesDirectoryPath,
-    getUri: path =>
-      `file://${path.split('/').map(encodeURIComponent).join('/')}`,
+    getUri: convertPathToFileUri,
     exists: fs.exists,
     getByteCount,
     listDirectory: async path =>

@@ -2,6 +2,7 @@ import {escapeText} from 'entities';
 import {AppState, Platform} from 'react-native';
 import notifee, {AndroidImportance} from 'react-native-notify-kit';
 
+import {colors} from '@/constants/theme';
 import type {NotificationService} from '@/services/NotificationService';
 
 const CHANNEL_ID = 'alerts';
@@ -29,7 +30,11 @@ export function createNotificationService(): NotificationService {
         id,
         title: encodeText(title),
         body: encodeText(body),
-        android: {channelId: CHANNEL_ID},
+        android: {
+          channelId: CHANNEL_ID,
+          smallIcon: 'ic_notification',
+          color: colors.brand,
+        },
         ios: {sound: 'default'},
       });
     },

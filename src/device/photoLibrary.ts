@@ -2,6 +2,8 @@ import {launchImageLibrary} from 'react-native-image-picker';
 
 import type {PhotoLibraryService} from '@/services/PhotoLibraryService';
 
+import {convertFileUriToPath} from './fileUri';
+
 const UNLIMITED_SELECTION = 0;
 
 export function createPhotoLibraryService(): PhotoLibraryService {
@@ -19,7 +21,7 @@ export function createPhotoLibraryService(): PhotoLibraryService {
         );
       }
       return (response.assets ?? []).flatMap(({uri}) =>
-        uri ? [decodeURIComponent(uri.replace(/^file:\/\//, ''))] : [],
+        uri ? [convertFileUriToPath(uri)] : [],
       );
     },
   };

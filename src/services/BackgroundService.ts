@@ -1,5 +1,5 @@
 export interface BackgroundService {
-  /** Keeps JavaScript, timers and position updates running with the screen off. Call while the app is visible. */
+  /** Keeps JavaScript, timers and position updates running with the screen off. Takes effect once the app is visible. */
   start(notification: {title: string; body: string}): Promise<void>;
   stop(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-/** A private copy, in the cache directory, of a file that the user chose. */
+/** A private copy, in the cache directory, of a file that the user chose. It lasts until the next launch. */
 export interface LocalDocument {
   name: string;
   path: string;

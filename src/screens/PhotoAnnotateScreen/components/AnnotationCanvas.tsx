@@ -49,7 +49,8 @@ export function AnnotationCanvas({
       {x: (x - left) / scale, y: (y - top) / scale},
     ]);
   const pan = usePanGesture({
-    runOnJS: true,
+    // With `runOnJS` the callbacks would still be copied to the UI thread, which freezes `pointsRef`.
+    disableReanimated: true,
     minDistance: 0,
     maxPointers: 1,
     onBegin: addPoint,
