@@ -44,6 +44,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.placeholder}
           maxFontSizeMultiplier={2}
+          // iOS keeps the caret above the keyboard only in a field that does not scroll by itself.
+          scrollEnabled={false}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={event => {
             setIsFocused(true);

@@ -19,6 +19,8 @@ import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {ToastHost} from '@/components/ToastHost';
 import {colors} from '@/constants/theme';
+import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -46,6 +48,9 @@ export function BottomSheet({
 }: PropsWithChildren<BottomSheetProps>) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // A landscape keyboard leaves about 180 dp, which the focused field and the footer need.
+  const isHeaderHidden = useIsLandscape() && isKeyboardVisible;
 
   // Android's Modal has no onDismiss.
   const wasVisibleRef = useRef(isVisible);
@@ -82,9 +87,14 @@ export function BottomSheet({
               className={mergeClassNames(
                 'w-full max-w-xl shrink self-center rounded-t-sheet bg-white',
                 isTall && 'flex-1',
+                isHeaderHidden && 'pt-2',
               )}
-              style={{paddingBottom: bottom}}>
-              <View className="flex-row items-center pb-1 pe-2 ps-5 pt-3">
+              style={{paddingBottom: isKeyboardVisible ? 0 : bottom}}>
+              <View
+                className={mergeClassNames(
+                  'flex-row items-center pb-1 pe-2 ps-5 pt-3',
+                  isHeaderHidden && 'hidden',
+                )}>
                 <Text
                   role="heading"
                   numberOfLines={3}

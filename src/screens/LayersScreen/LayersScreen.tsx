@@ -25,7 +25,7 @@ export function LayersScreen({route}: ScreenProps<'Layers'>) {
       title={t('title')}
       isScrollable={false}
       footer={<AddLayerButton projectId={projectId} />}>
-      <Animated.ScrollView ref={scrollRef}>
+      <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <SectionHeader title={t('projectLayers')} />
         <QueryView query={query}>
           {layers => (

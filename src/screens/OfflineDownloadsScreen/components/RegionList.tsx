@@ -25,6 +25,7 @@ export function RegionList({projectId, items}: RegionListProps) {
   }
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={items}
       maintainVisibleContentPosition={{disabled: true}}
       keyExtractor={item => item.region.id}
