@@ -252,6 +252,23 @@ describe('an imported geoid', () => {
     expect(observation.ellipsoidalHeightM! - position[2]).toBeCloseTo(50, 6);
   });
 
+  it('stays with its project’s subscriber when another project is opened', async () => {
+    const {database, gnss, projectId, sendEpoch} = await importGeoid(
+      createGtx([
+        [50, 50],
+        [50, 50],
+      ]),
+    );
+    const listener = jest.fn();
+    gnss.subscribe(listener, projectId);
+    const otherProject = await database.write(transaction =>
+      createProject(transaction, 'Plot B'),
+    );
+    await gnss.setActiveProject(otherProject.id);
+    expect(sendEpoch()?.position[2]).toBeCloseTo(400, 6);
+    expect(listener.mock.lastCall[0].observation.geoidSeparationM).toBe(50);
+  });
+
   it('is refused when the file is not GTX', async () => {
     await expect(importGeoid(Buffer.alloc(100, 'text'))).rejects.toThrow(
       'geoid.invalid',

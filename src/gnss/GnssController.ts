@@ -25,13 +25,19 @@ import {PhoneReceiver} from './receiver/PhoneReceiver';
 
 type PositionListener = (measured: MeasuredPosition) => void;
 
+interface Subscription {
+  listener: PositionListener;
+  /** Null follows the active project. */
+  projectId: string | null;
+}
+
 /** Runs the selected receiver and its corrections, following what is stored in the database. */
 export class GnssController implements Controller {
   readonly log = new NmeaLog();
   readonly corrections: CorrectionService;
   private readonly publisher: PositionPublisher;
   private readonly configurationReader: ConfigurationReader;
-  private readonly listeners = new Set<PositionListener>();
+  private readonly subscriptions = new Set<Subscription>();
   private readonly enqueue = pLimit(1);
   private configuration: GnssConfiguration | null = null;
   private source: PhoneReceiver | ExternalReceiver | null = null;
@@ -70,7 +76,7 @@ export class GnssController implements Controller {
     });
   }
 
-  /** No receiver runs before a project is active. Its geoid and coordinate system apply to every position. */
+  /** No receiver runs before a project is active. Its geoid and coordinate system apply to the current position. */
   setActiveProject(projectId: string): Promise<void> {
     this.context.store.set(activeProjectIdAtom, projectId);
     return this.refresh();
@@ -82,12 +88,19 @@ export class GnssController implements Controller {
     return this.refresh();
   }
 
-  /** Calls `listener` once per epoch with a measured position. Subscribe only while positions are needed. */
-  subscribe(listener: PositionListener): () => void {
-    this.listeners.add(listener);
+  /**
+   * Calls `listener` once per epoch with a measured position. Subscribe only while positions are needed.
+   * With `projectId`, that project's geoid and coordinate system apply, whichever project is active.
+   */
+  subscribe(
+    listener: PositionListener,
+    projectId: string | null = null,
+  ): () => void {
+    const subscription = {listener, projectId};
+    this.subscriptions.add(subscription);
     void this.refresh();
     return () => {
-      this.listeners.delete(listener);
+      this.subscriptions.delete(subscription);
       void this.refresh();
     };
   }
@@ -117,7 +130,12 @@ export class GnssController implements Controller {
     if (projectId === null || !this.unsubscribeFromDatabase) {
       return;
     }
-    const configuration = await this.configurationReader.read(projectId);
+    const configuration = await this.configurationReader.read([
+      projectId,
+      ...[...this.subscriptions].flatMap(
+        subscription => subscription.projectId ?? [],
+      ),
+    ]);
     const {receiver, ntripProfile} = configuration;
     const sourceKey = receiver?.id ?? (await this.selectPhoneSourceKey());
     this.configuration = configuration;
@@ -136,7 +154,7 @@ export class GnssController implements Controller {
     if (status !== 'granted') {
       return 'denied';
     }
-    return this.isMapVisible || this.listeners.size > 0 ? 'phone' : 'idle';
+    return this.isMapVisible || this.subscriptions.size > 0 ? 'phone' : 'idle';
   }
 
   private replaceSource(sourceKey: string, receiver: Receiver | null): void {
@@ -186,24 +204,35 @@ export class GnssController implements Controller {
     return this.source instanceof ExternalReceiver ? this.source : null;
   }
 
-  private measure(fix: Fix): Measurement | null {
-    const {receiver, antenna, geoidGrid, projectSystem} = this.configuration!;
+  /** Returns null until the project's setup has been read. */
+  private measure(
+    fix: Fix,
+    projectId = this.context.store.get(activeProjectIdAtom)!,
+  ): Measurement | null {
+    const {receiver, antenna, setupsByProjectId} = this.configuration!;
+    const projectSetup = setupsByProjectId.get(projectId);
+    if (!projectSetup) {
+      return null;
+    }
     return measureFix(fix, {
+      ...projectSetup,
       receiverName: receiver?.name ?? null,
       antenna,
       altitudeReference: (receiver ?? this.context.services.location)
         .altitudeReference,
-      geoidGrid,
-      projectSystem,
       corrections: this.corrections.getEffectiveProfile(),
     });
   }
 
   private handleFix(fix: Fix): void {
-    const measurement = this.measure(fix);
-    this.publisher.publish(fix, measurement);
-    if (measurement) {
-      this.listeners.forEach(listener => listener(measurement.measured));
+    const activeMeasurement = this.measure(fix);
+    this.publisher.publish(fix, activeMeasurement);
+    for (const {listener, projectId} of [...this.subscriptions]) {
+      const measurement =
+        projectId === null ? activeMeasurement : this.measure(fix, projectId);
+      if (measurement) {
+        listener(measurement.measured);
+      }
     }
   }
 }

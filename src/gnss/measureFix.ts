@@ -1,4 +1,3 @@
-import type {GeoidGrid} from '@/geodesy/geoid/geoidGrid';
 import {convertFrameToWgs84} from '@/geodesy/referenceFrames';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Fix} from '@/models/fix';
@@ -6,14 +5,14 @@ import type {NtripProfile} from '@/models/ntripProfile';
 import type {MeasuredPosition} from '@/models/observation';
 import type {AltitudeReference, Antenna} from '@/models/receiver';
 
-import type {HeightSource} from './heights/reduceHeight';
+import type {HeightSource, ProjectGeoidGrid} from './heights/reduceHeight';
 import {reduceHeight} from './heights/reduceHeight';
 
 export interface MeasurementSetup {
   receiverName: string | null;
   antenna: Antenna;
   altitudeReference: AltitudeReference | null;
-  geoidGrid: GeoidGrid | null;
+  geoidGrid: ProjectGeoidGrid | null;
   projectSystem: CoordinateSystem | null;
   /** The stream whose corrections the receiver has. */
   corrections: Pick<NtripProfile, 'mountpoint' | 'referenceFrame'> | null;

@@ -37,11 +37,17 @@ it('replaces the receiver’s geoid with the grid', () => {
   });
 });
 
-it('keeps the receiver’s geoid outside the grid', () => {
-  expect(reduce({lat: 52}, {geoidGrid: GRID})).toMatchObject({
-    seaLevelHeightM: 400,
-    source: 'receiver',
+it('gives only the ellipsoidal height outside the grid', () => {
+  expect(reduce({lat: 52}, {geoidGrid: GRID})).toEqual({
+    seaLevelHeightM: null,
+    ellipsoidalHeightM: 444,
+    geoidSeparationM: null,
+    source: 'gridNotApplied',
   });
+});
+
+it('uses no other geoid in place of an unreadable grid', () => {
+  expect(reduce({}, {geoidGrid: 'unreadable'}).seaLevelHeightM).toBeNull();
 });
 
 it('converts an ellipsoidal altitude with EGM96', () => {
@@ -61,10 +67,21 @@ it('applies the grid instead of EGM96 to an ellipsoidal altitude', () => {
   expect(height.seaLevelHeightM).toBe(355);
 });
 
-it('applies no second geoid to a sea-level altitude without a separation', () => {
+it('gives no height when the grid cannot replace the receiver’s geoid', () => {
   const height = reduce(
     {geoidSeparationM: null},
     {altitudeReference: 'seaLevel', geoidGrid: GRID},
+  );
+  expect(height).toMatchObject({
+    seaLevelHeightM: null,
+    source: 'gridNotApplied',
+  });
+});
+
+it('applies no second geoid to a sea-level altitude without a separation', () => {
+  const height = reduce(
+    {geoidSeparationM: null},
+    {altitudeReference: 'seaLevel'},
   );
   expect(height).toMatchObject({
     seaLevelHeightM: 400,

@@ -3,8 +3,14 @@ import type {GeoidGrid} from '@/geodesy/geoid/geoidGrid';
 import {interpolateUndulationM} from '@/geodesy/geoid/geoidGrid';
 import type {AltitudeReference} from '@/models/receiver';
 
-/** Which geoid gave the height above sea level. `unknown` means that the user must state the receiver's reference. */
-export type HeightSource = 'receiver' | 'egm96' | 'grid' | 'unknown';
+/**
+ * Which geoid gave the height above sea level, or why there is none: `gridNotApplied` when the project's grid gives no
+ * value, and `unknown` when the user must state the receiver's reference.
+ */
+export type HeightSource =
+  'receiver' | 'egm96' | 'grid' | 'gridNotApplied' | 'unknown';
+
+export type ProjectGeoidGrid = GeoidGrid | 'unreadable';
 
 export interface AntennaPosition {
   lon: number;
@@ -17,7 +23,7 @@ export interface HeightSetup {
   antennaHeightM: number;
   /** Applies only when the position has no geoid separation. */
   altitudeReference: AltitudeReference | null;
-  geoidGrid: GeoidGrid | null;
+  geoidGrid: ProjectGeoidGrid | null;
 }
 
 export interface GroundHeight {
@@ -36,18 +42,25 @@ const NO_HEIGHT: GroundHeight = {
 
 function selectGeoid(
   {lon, lat, geoidSeparationM}: AntennaPosition,
-  grid: GeoidGrid | null,
-): {source: HeightSource; separationM: number} {
-  const gridSeparationM = grid && interpolateUndulationM(grid, lon, lat);
-  if (gridSeparationM !== null) {
-    return {source: 'grid', separationM: gridSeparationM};
+  grid: ProjectGeoidGrid | null,
+): {source: HeightSource; separationM: number | null} {
+  if (grid) {
+    const separationM =
+      grid === 'unreadable' ? null : interpolateUndulationM(grid, lon, lat);
+    return {
+      source: separationM === null ? 'gridNotApplied' : 'grid',
+      separationM,
+    };
   }
   return geoidSeparationM
     ? {source: 'receiver', separationM: geoidSeparationM}
     : {source: 'egm96', separationM: getEgm96UndulationM(lon, lat)};
 }
 
-/** Subtracts the antenna height once, and applies exactly one geoid to the ellipsoidal height. */
+/**
+ * Subtracts the antenna height once, and applies exactly one geoid to the ellipsoidal height. No other geoid replaces
+ * `geoidGrid`, so that a project's heights never mix two models.
+ */
 export function reduceHeight(
   position: AntennaPosition,
   {antennaHeightM, altitudeReference, geoidGrid}: HeightSetup,
@@ -57,15 +70,19 @@ export function reduceHeight(
   }
   const groundAltitudeM = position.alt - antennaHeightM;
   if (!position.geoidSeparationM && altitudeReference !== 'ellipsoidal') {
+    if (altitudeReference === null) {
+      return {...NO_HEIGHT, source: 'unknown'};
+    }
     // The receiver's geoid cannot be removed without its separation, so no other can be applied.
-    return altitudeReference === 'seaLevel'
-      ? {...NO_HEIGHT, seaLevelHeightM: groundAltitudeM, source: 'receiver'}
-      : {...NO_HEIGHT, source: 'unknown'};
+    return geoidGrid
+      ? {...NO_HEIGHT, source: 'gridNotApplied'}
+      : {...NO_HEIGHT, seaLevelHeightM: groundAltitudeM, source: 'receiver'};
   }
   const ellipsoidalHeightM = groundAltitudeM + (position.geoidSeparationM ?? 0);
   const {source, separationM} = selectGeoid(position, geoidGrid);
   return {
-    seaLevelHeightM: ellipsoidalHeightM - separationM,
+    seaLevelHeightM:
+      separationM === null ? null : ellipsoidalHeightM - separationM,
     ellipsoidalHeightM,
     geoidSeparationM: separationM,
     source,

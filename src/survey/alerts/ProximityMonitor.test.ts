@@ -1,3 +1,4 @@
+import {deleteProject} from '@/archive/deleteProject';
 import {activeProjectIdAtom} from '@/atoms/activeProject';
 import {firedAlertsAtom} from '@/atoms/firedAlerts';
 import {alertTable, saveAlert} from '@/database/alerts';
@@ -12,6 +13,7 @@ import {BackgroundWork} from '@/runtime/BackgroundWork';
 import {addCleanup} from '../../../dev/testing/cleanup';
 import {createMeasuredPosition} from '../../../dev/testing/createMeasuredPosition';
 import {createTestContext} from '../../../dev/testing/createTestContext';
+import {waitUntil} from '../../../dev/testing/waitUntil';
 import {ProximityMonitor} from './ProximityMonitor';
 
 const SHAFT = [15, 50];
@@ -125,4 +127,15 @@ it('runs the background service from the first fix until it stops', async () => 
   sendFix(500);
   await monitor.stop();
   expect(states).toEqual([true, false]);
+});
+
+it('ends the banner and the background service when the project is deleted', async () => {
+  const app = await startMonitor();
+  const isBackgroundRunning = () =>
+    app.simulator.phone.get().isBackgroundRunning;
+  app.sendFix(40);
+  await waitUntil(isBackgroundRunning);
+  await deleteProject(app, app.alert.projectId);
+  await waitUntil(() => !isBackgroundRunning());
+  expect(app.store.get(firedAlertsAtom)).toEqual([]);
 });

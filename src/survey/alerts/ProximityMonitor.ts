@@ -81,6 +81,10 @@ export class ProximityMonitor implements Controller {
       const geofence = new Geofence(feature.geometry, radiusM, isArmed);
       return {id, radiusM, geofence, featureName: feature.name};
     });
+    const watchedIds = this.watchedAlerts.map(({id}) => id);
+    store.set(firedAlertsAtom, firedAlerts =>
+      firedAlerts.filter(({id}) => watchedIds.includes(id)),
+    );
     if (this.watchedAlerts.length === 0) {
       await this.stopWatching();
     } else {

@@ -1,3 +1,4 @@
+import {toastAtom} from '@/atoms/toast';
 import {trackRecordingAtom} from '@/atoms/track';
 import {selectFeatures} from '@/database/features/readFeatures';
 import {createProject, projectTable} from '@/database/projects';
@@ -79,6 +80,16 @@ it('starts a new segment after a pause', async () => {
   expect((await readTrack()).geometry).toEqual(TWO_SEGMENTS);
 });
 
+it('keeps a segment of one point', async () => {
+  const {recorder, walk, readTrack} = await startRecording();
+  walk(1, 2);
+  await recorder.setPaused(true);
+  await recorder.setPaused(false);
+  walk(4);
+  await recorder.finishTrack('Access road');
+  expect((await readTrack()).vertexTimes).toEqual([1000, 2000, 4000, 4000]);
+});
+
 it('continues in a new segment after a restart', async () => {
   const {recorder, startRecorder, walk, readTrack} = await startRecording();
   walk(1, 2);
@@ -116,4 +127,15 @@ it('ends the recording when its project is deleted', async () => {
   );
   await hasChanged;
   expect(store.get(trackRecordingAtom)).toBeNull();
+});
+
+it('reports no error for a point that arrives while its project is deleted', async () => {
+  const {database, store, project, recorder, walk} = await startRecording();
+  const deletion = database.write(transaction =>
+    projectTable.delete(transaction, project.id),
+  );
+  walk(1);
+  await deletion;
+  await recorder.stop();
+  expect(store.get(toastAtom)).toBeNull();
 });

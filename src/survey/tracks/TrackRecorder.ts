@@ -51,7 +51,9 @@ export class TrackRecorder implements Controller {
     await this.recoverRecording();
     this.unsubscribeFromDatabase = this.context.database.subscribe(changes => {
       if (changes.some(change => change.table === 'projects')) {
-        this.clearIfProjectDeleted().catch(error => this.reportError(error));
+        this.enqueue(() => this.clearIfProjectDeleted()).catch(error =>
+          this.reportError(error),
+        );
       }
     });
   }
@@ -157,8 +159,11 @@ export class TrackRecorder implements Controller {
       const points = [...this.unsavedPoints];
       if (recording) {
         await this.context.database.write(async transaction => {
-          await insertTrackPoints(transaction, recording.id, points);
-          await trackRecordingTable.update(transaction, recording);
+          // The row is gone when the project's deletion was queued before this write.
+          if (await trackRecordingTable.find(transaction, recording.id)) {
+            await insertTrackPoints(transaction, recording.id, points);
+            await trackRecordingTable.update(transaction, recording);
+          }
         });
         this.unsavedPoints.splice(0, points.length);
         this.context.store.set(
@@ -183,7 +188,7 @@ export class TrackRecorder implements Controller {
     const isPaused =
       recording.isPaused || now - recording.updatedAt > MAX_AUTO_RESUME_AGE_MS;
     if (!isPaused) {
-      // The project's coordinate system decides how corrected positions are converted.
+      // No receiver runs before a project is active.
       await this.gnss.setActiveProject(recording.projectId);
     }
     store.set(trackProgressAtom, progress);
@@ -208,10 +213,14 @@ export class TrackRecorder implements Controller {
 
   /** The receiver and the background service run only while recording. Without the service it records while the screen is on. */
   private updateSubscriptions(): Promise<void> {
-    const isRecording = this.getRecording()?.isPaused === false;
+    const recording = this.getRecording();
+    const isRecording = recording?.isPaused === false;
     this.unsubscribeFromGnss?.();
     this.unsubscribeFromGnss = isRecording
-      ? this.gnss.subscribe(epoch => this.handleEpoch(epoch))
+      ? this.gnss.subscribe(
+          epoch => this.handleEpoch(epoch),
+          recording.projectId,
+        )
       : undefined;
     return this.backgroundWork
       .setNeeded('track', isRecording)

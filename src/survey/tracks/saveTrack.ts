@@ -8,7 +8,13 @@ import {ensureCaptureLayer} from '../drawing/ensureCaptureLayer';
 import type {Path} from '../drawing/shape';
 import {buildLineFields, isCompleteLine} from '../drawing/tools/routeTool';
 
-/** Replaces the recording with a feature of the same ID. A segment of one point is no line and is left out. */
+/** A line needs two vertices, so a segment of one point repeats it. This adds no length. */
+function convertToLine(segment: Path): Path {
+  const [vertex] = segment.vertices;
+  return isCompleteLine(segment) ? segment : {vertices: [vertex, vertex]};
+}
+
+/** Replaces the recording with a feature of the same ID. */
 export async function saveTrack(
   transaction: Transaction,
   {id, projectId}: TrackRecording,
@@ -23,10 +29,10 @@ export async function saveTrack(
     const time = observation.timestamp;
     segments[segments.length - 1].vertices.push({position, observation, time});
   });
-  const lines = segments.filter(isCompleteLine);
-  if (lines.length === 0) {
+  if (segments.flatMap(segment => segment.vertices).length < 2) {
     throw new UserError('track:errors.tooShort');
   }
+  const lines = segments.map(convertToLine);
   const layer = await ensureCaptureLayer(transaction, projectId, 'track');
   await createFeatures(transaction, projectId, [
     {...buildLineFields(lines), id, layerId: layer.id, kind: 'track', name},

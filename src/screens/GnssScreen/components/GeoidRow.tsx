@@ -12,11 +12,10 @@ import {
   importProjectGeoid,
   removeProjectGeoid,
 } from '@/geodesy/geoid/projectGeoid';
+import {useProjectGeoid} from '@/hooks/useProjectGeoid';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {ActionSheet} from '@/modals/ActionSheet';
-
-import {useProjectGeoid} from '../hooks/useProjectGeoid';
 
 export function GeoidRow({projectId}: {projectId: string}) {
   const {t} = useTranslation(['gnss', 'common']);

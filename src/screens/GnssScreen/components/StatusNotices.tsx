@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {fixStateAtom, heightSourceAtom, receiverStatusAtom} from '@/atoms/gnss';
 import {Notice} from '@/components/Notice';
+import {useProjectGeoid} from '@/hooks/useProjectGeoid';
 import {useRuntime} from '@/hooks/useRuntime';
 import {OptionSheet} from '@/modals/OptionSheet';
 import type {Receiver} from '@/models/receiver';
 
 import {useAltitudeReferenceChoice} from '../hooks/useAltitudeReferenceChoice';
-import {useProjectGeoid} from '../hooks/useProjectGeoid';
 import {PermissionNotice} from './PermissionNotice';
 import {RetryNotice} from './RetryNotice';
 
@@ -62,7 +62,7 @@ export function StatusNotices({projectId, receiver}: StatusNoticesProps) {
           }}
         />
       )}
-      {geoid && (heightSource === 'receiver' || heightSource === 'egm96') && (
+      {geoid && heightSource === 'gridNotApplied' && (
         <Notice
           tone="warning"
           message={t('geoid.notApplied', {name: geoid.name})}

@@ -1,6 +1,7 @@
 import {findProjectGeoid, geoidTable} from '@/database/geoids';
-import {useStoredQuery} from '@/hooks/useStoredQuery';
 import type {Geoid} from '@/models/geoid';
+
+import {useStoredQuery} from './useStoredQuery';
 
 export function useProjectGeoid(projectId: string): Geoid | null {
   const {data} = useStoredQuery({
