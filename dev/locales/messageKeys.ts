@@ -3,7 +3,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 export const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 const STRING_LITERAL = /'([\w:.]+)'|"([\w:.]+)"/g;
-const TEMPLATE_LITERAL = /`([\w:.]+\$\{[^`]*)`/g;
+const TEMPLATE_LITERAL = /\bt\(\s*`([^`]*)`|`(\w+:[^`]*)`/g;
 
 /** Returns a catalogue's messages by `namespace:path.to.key`. */
 export function flattenCatalogue(catalogue: object): Map<string, string> {
@@ -37,7 +37,7 @@ export function createKeyUsageTest(): (key: string) => boolean {
           ),
         ),
         patterns: [...source.matchAll(TEMPLATE_LITERAL)]
-          .map(([, template]) => template.replace(/\$\{[^}]*\}/g, '#'))
+          .map(match => (match[1] ?? match[2]).replace(/\$\{[^}]*\}/g, '#'))
           .filter(
             template => /^[\w:.#]+$/.test(template) && /[a-z]/i.test(template),
           )

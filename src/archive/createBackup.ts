@@ -7,6 +7,7 @@ import type {Setting} from '@/database/settings';
 import {writeSetting} from '@/database/settings';
 import {baseMapTable} from '@/database/tileSources';
 import type {TaskOptions} from '@/models/task';
+import {scaleProgress} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getDatabasePath, getDataDirectory} from '@/runtime/storagePaths';
 
@@ -21,7 +22,6 @@ import {
   selectAllMaps,
 } from './maps/packMaps';
 import {packArchive} from './packArchive';
-import {scaleProgress} from './scaleProgress';
 import {withStagedDatabase} from './withStagedDatabase';
 
 /** When a backup was last handed to the share sheet. */

@@ -3,6 +3,7 @@ import {projectTable} from '@/database/projects';
 import {copyProjectRows} from '@/database/replication/copyProjectRows';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
 import type {TaskOptions} from '@/models/task';
+import {scaleProgress} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getDatabasePath, getProjectDirectory} from '@/runtime/storagePaths';
 
@@ -19,7 +20,6 @@ import {
   storeMapRows,
 } from './maps/packMaps';
 import {packArchive} from './packArchive';
-import {scaleProgress} from './scaleProgress';
 import {withStagedDatabase} from './withStagedDatabase';
 
 export async function measureProjectByteCount(

@@ -2,7 +2,7 @@ import {Buffer} from 'buffer';
 
 import {sanitizeFileName} from '@/formats/sanitizeFileName';
 import type {TaskOptions} from '@/models/task';
-import {throwIfCancelled} from '@/models/task';
+import {scaleProgress, throwIfCancelled} from '@/models/task';
 import {UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import {
@@ -14,7 +14,6 @@ import type {FileService} from '@/services/FileService';
 import {listTreeFiles} from './fileTrees';
 import type {Manifest} from './manifest';
 import {ARCHIVE_EXTENSION, FORMAT_VERSION, MANIFEST_NAME} from './manifest';
-import {scaleProgress} from './scaleProgress';
 
 interface ArchiveRequest extends Pick<Manifest, 'kind' | 'logins'> {
   name: string;

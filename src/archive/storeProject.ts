@@ -2,6 +2,7 @@ import type {AppDatabase} from '@/database/AppDatabase';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
 import {registerShiftGrids} from '@/geodesy/shiftGrids';
 import type {TaskOptions} from '@/models/task';
+import {scaleProgress} from '@/models/task';
 import {
   createTemporaryDirectory,
   getDatabasePath,
@@ -24,7 +25,6 @@ import {
   markDirectoryPending,
   removePendingDirectories,
 } from './pendingDirectories';
-import {scaleProgress} from './scaleProgress';
 
 interface ProjectSource extends MapSource {
   archive: AppDatabase;

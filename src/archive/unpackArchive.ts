@@ -9,7 +9,11 @@ import {listReferencedPaths} from '@/database/replication/projectFiles';
 import {extractZip, listZipEntries} from '@/formats/extractZip';
 import {hasZipSignature} from '@/formats/isProjectArchive';
 import type {TaskOptions} from '@/models/task';
-import {CancellationError, throwIfCancelled} from '@/models/task';
+import {
+  CancellationError,
+  scaleProgress,
+  throwIfCancelled,
+} from '@/models/task';
 import {isStorageFullError, UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import {createTemporaryDirectory} from '@/runtime/storagePaths';
@@ -24,7 +28,6 @@ import {
   manifestHeaderSchema,
   manifestSchema,
 } from './manifest';
-import {scaleProgress} from './scaleProgress';
 import {withStagedDatabase} from './withStagedDatabase';
 
 type Services = StorageContext['services'];

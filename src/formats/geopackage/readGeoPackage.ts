@@ -27,6 +27,8 @@ export interface GeoPackageTable {
   dataType: string;
   geometryColumn: string | null;
   geometryType: string | null;
+  /** 0 when M values are prohibited. */
+  measureFlag: number | null;
   organization: string | null;
   organizationId: number | null;
   definition: string | null;
@@ -46,10 +48,11 @@ export async function listGeoPackageTables(
   );
   const geometryColumns = hasGeometryColumns
     ? 'gpkg_geometry_columns'
-    : '(SELECT NULL AS table_name, NULL AS column_name, NULL AS geometry_type_name, NULL AS srs_id)';
+    : '(SELECT NULL AS table_name, NULL AS column_name, NULL AS geometry_type_name, NULL AS srs_id, NULL AS m)';
   return sql.execute<GeoPackageTable>(
     `SELECT contents.table_name AS name, data_type AS dataType, column_name AS geometryColumn,
-       geometry_type_name AS geometryType, organization, organization_coordsys_id AS organizationId, definition
+       geometry_type_name AS geometryType, m AS measureFlag,
+       organization, organization_coordsys_id AS organizationId, definition
      FROM gpkg_contents AS contents
      LEFT JOIN ${geometryColumns} AS geometries ON lower(geometries.table_name) = lower(contents.table_name)
      LEFT JOIN gpkg_spatial_ref_sys AS systems ON systems.srs_id = geometries.srs_id
@@ -142,6 +145,9 @@ export async function openGeoPackageReader(
   table: GeoPackageTable,
   {reportProblem}: ReaderOptions,
 ): Promise<SourceReader> {
+  if (table.measureFlag) {
+    reportProblem('unstoredDetail', 'M');
+  }
   const tableName = quoteIdentifier(table.name);
   const allColumns = await sql.execute<TableColumn>(
     'SELECT name, type, pk FROM pragma_table_info(?)',

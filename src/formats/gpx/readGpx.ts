@@ -32,6 +32,7 @@ const NUMERIC_ELEMENTS = new Set([
   'vdop',
 ]);
 const NON_FIELD_ELEMENTS = new Set(['name', 'desc', 'ele']);
+const VERTEX_ELEMENTS = new Set(['ele', 'time']);
 
 function parseCoordinate(text = ''): number {
   return text.trim() === '' ? NaN : Number(text.replace(',', '.'));
@@ -82,6 +83,7 @@ export async function openGpxReader(
     fieldList: new FieldList(),
   }));
   const features: SourceFeature[] = [];
+  const unstoredNames = new Set<string>();
   let featureCount = 0;
   let pointCount = 0;
   let track = new TrackBuilder();
@@ -115,6 +117,20 @@ export async function openGpxReader(
     });
   }
 
+  function reportUnstoredDetails({children}: XmlElement): void {
+    for (const child of children) {
+      if (child.children.length > 0) {
+        reportUnstoredDetails(child);
+      } else if (
+        !VERTEX_ELEMENTS.has(child.name) &&
+        !unstoredNames.has(child.name)
+      ) {
+        unstoredNames.add(child.name);
+        reportProblem('unstoredDetail', child.name);
+      }
+    }
+  }
+
   function addPoint(element: XmlElement): void {
     const position = readPosition(element);
     pointCount++;
@@ -126,6 +142,7 @@ export async function openGpxReader(
       });
     } else {
       track.addVertex(position, parseTrackTime(getChildText(element, 'time')));
+      reportUnstoredDetails(element);
     }
   }
 

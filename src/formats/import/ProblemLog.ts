@@ -17,6 +17,7 @@ export type ProblemReason =
   | 'titleRow'
   | 'unreadableFile'
   | 'unreadableHeight'
+  | 'unstoredDetail'
   | 'unsupportedItem';
 
 /** Everything that one file lost for one reason. */

@@ -6,7 +6,7 @@ import type {Bounds} from '@/models/geometry';
 import {mergeBounds} from '@/models/geometry';
 import type {Layer} from '@/models/layer';
 import type {TaskOptions} from '@/models/task';
-import {throwIfCancelled} from '@/models/task';
+import {scaleProgress, throwIfCancelled} from '@/models/task';
 import {UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import {importMbtiles} from '@/tiles/importMbtiles';
@@ -44,18 +44,6 @@ export class EmptyImportError extends UserError {
   constructor(readonly problems: ImportProblem[]) {
     super('importing:errors.nothingToImport');
   }
-}
-
-/** Maps the progress of one step into the part of the whole from `start` to `end`. */
-function selectProgressRange(
-  {signal, onProgress}: TaskOptions,
-  start: number,
-  end: number,
-): TaskOptions {
-  return {
-    signal,
-    onProgress: fraction => onProgress?.(start + fraction * (end - start)),
-  };
 }
 
 /** Returns null for a base map, which is not a layer and so cannot be staged beside other data. */
@@ -122,13 +110,13 @@ class ImportRun {
         staging,
         plan,
         reportProblem,
-        selectProgressRange(options, start, middle),
+        scaleProgress(options, start, middle),
       );
       if (group) {
         await this.addRasters(
           group,
           plans.length === 1,
-          selectProgressRange(options, middle, end),
+          scaleProgress(options, middle, end),
         );
       }
       start = end;
@@ -136,7 +124,7 @@ class ImportRun {
     await storeImportedPhotos(
       context,
       staging,
-      selectProgressRange(options, start, 1),
+      scaleProgress(options, start, 1),
     );
     for (const {layer} of staging.layers) {
       this.bounds = mergeBounds(

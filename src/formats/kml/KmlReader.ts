@@ -183,6 +183,14 @@ export class KmlReader implements SourceReader {
       case 'NetworkLink':
         this.followLink(element, document);
         return true;
+      case 'Icon':
+        if (
+          parentName === 'IconStyle' &&
+          getChildText(element, 'href') !== ''
+        ) {
+          this.options.reportProblem('unstoredDetail', 'Icon');
+        }
+        return false;
       case 'altitudeMode':
         if (element.text.includes('relative')) {
           this.heightReference = 'unknown';

@@ -26,6 +26,8 @@ import {
   SHP_HEADER_BYTE_COUNT,
 } from './shapeRecords';
 
+const MAX_MEASURE_OFFSET = 92;
+const NO_DATA_LIMIT = -1e38;
 const MAX_BATCH_RECORD_COUNT = 250;
 
 async function readSidecarText(
@@ -56,6 +58,12 @@ async function openRowReader(
   return new DbfRowReader(dbf, encoding, file.path, options.reportProblem);
 }
 
+/** The header's M range is 0 without M values, and below -1e38 when all are "no data". */
+function hasMeasures(header: DataView): boolean {
+  const maximum = header.getFloat64(MAX_MEASURE_OFFSET, true);
+  return maximum !== 0 && maximum > NO_DATA_LIMIT;
+}
+
 export async function openShapefileReader(
   context: SourceContext,
   options: ReaderOptions,
@@ -68,6 +76,9 @@ export async function openShapefileReader(
   const header = createDataView(
     await files.readRange(shp.path, 0, SHP_HEADER_BYTE_COUNT),
   );
+  if (hasMeasures(header)) {
+    options.reportProblem('unstoredDetail', 'M');
+  }
   const shx =
     siblings.findSidecar(shp, 'shx') ??
     (await rebuildShapeIndex(files, shp, `${workDirectory}/${createId()}.shx`));
