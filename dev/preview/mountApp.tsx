@@ -1,5 +1,7 @@
 import {createRoot} from 'react-dom/client';
+import {View} from 'react-native';
 
+import {applyLanguage} from '@/locales/applyLanguage';
 import type {DeviceServices} from '@/services/DeviceServices';
 
 import App from '../../App';
@@ -19,6 +21,8 @@ declare global {
   interface Window {
     /** The end-to-end tests control the simulated hardware through this. */
     simulator: Simulator;
+    /** Changes the language without leaving the current screen, for the screenshots. */
+    switchLanguage(code: string): Promise<void>;
   }
 }
 
@@ -56,6 +60,7 @@ export async function mountApp(root: HTMLElement): Promise<void> {
       isRightToLeft: () => document.dir === 'rtl',
       setRightToLeft(isRightToLeft) {
         document.dir = isRightToLeft ? 'rtl' : 'ltr';
+        renderApp();
       },
     },
     secrets: {
@@ -65,7 +70,19 @@ export async function mountApp(root: HTMLElement): Promise<void> {
       remove: async key => localStorage.removeItem(`secret/${key}`),
     },
   };
-  createRoot(root).render(<App services={services} />);
+  window.switchLanguage = code => applyLanguage(services.locale, code);
+
+  const appRoot = createRoot(root);
+  function renderApp(): void {
+    // react-native-web resolves start and end styles from the nearest `dir` prop.
+    const webProps = {dir: document.dir || 'ltr'};
+    appRoot.render(
+      <View className="flex-1" {...webProps}>
+        <App services={services} />
+      </View>,
+    );
+  }
+  renderApp();
 
   const panelContainer = window.parent.document.getElementById('panel');
   if (panelContainer) {

@@ -31,6 +31,14 @@ textarea:focus,
   outline: none;
 }
 
+/* React Native swaps these alignments in a right-to-left layout. */
+html[dir='rtl'] .text-left {
+  text-align: right;
+}
+html[dir='rtl'] .text-right {
+  text-align: left;
+}
+
 #root.desk {
   align-items: center;
   justify-content: center;

@@ -54,8 +54,8 @@ export function DarkScreenLayout({
       style={{
         paddingTop: top,
         paddingBottom: bottom,
-        paddingLeft: left,
-        paddingRight: right,
+        // The same on both sides, because a right-to-left layout swaps them.
+        paddingHorizontal: Math.max(left, right),
       }}>
       {isFocused && <StatusBar barStyle="light-content" />}
       {!isLandscape && topBar}

@@ -43,8 +43,8 @@ export function ScreenLayout({
       style={{
         paddingTop: top,
         paddingBottom: bottom,
-        paddingLeft: left,
-        paddingRight: right,
+        // The same on both sides, because a right-to-left layout swaps them.
+        paddingHorizontal: Math.max(left, right),
       }}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title === undefined ? (

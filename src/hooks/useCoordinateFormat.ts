@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import i18next from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -19,6 +20,11 @@ interface CoordinateFormat {
   /** One line that `parsePosition` reads back. It includes the UTM zone. */
   formatPosition(position: Position): string;
   parsePosition(text: string): Position | null;
+}
+
+/** Keeps the order of the axes and their letters inside an Arabic or Persian sentence. */
+function isolateLeftToRight(text: string): string {
+  return i18next.dir() === 'rtl' ? `\u2066${text}\u2069` : text;
 }
 
 export function createCoordinateFormat(
@@ -42,14 +48,17 @@ export function createCoordinateFormat(
           text && isOutsideAreaOfUse
             ? t('outsideArea', {name: systemName})
             : (zoneName ?? systemName),
-        text: text ?? t('outsideRange'),
+        text: text ? isolateLeftToRight(text) : t('outsideRange'),
       };
     },
     formatPosition(position) {
       const {text, zoneName} = formatCoordinates(position, display);
-      return zoneName
-        ? `${zoneName.replace('UTM ', '')}  ${text}`
-        : (text ?? t('outsideRange'));
+      if (text === null) {
+        return t('outsideRange');
+      }
+      return isolateLeftToRight(
+        zoneName ? `${zoneName.replace('UTM ', '')}  ${text}` : text,
+      );
     },
     parsePosition: text => parseCoordinates(text, display),
   };

@@ -11,7 +11,7 @@ import {useRuntime} from './useRuntime';
 
 interface StoredQueryOptions<Data> extends Pick<
   UseQueryOptions<Data>,
-  'enabled' | 'subscribed' | 'placeholderData' | 'gcTime'
+  'enabled' | 'subscribed' | 'placeholderData' | 'gcTime' | 'refetchInterval'
 > {
   queryKey: QueryKey;
   /** The query runs again after each commit that changes one of these tables. */

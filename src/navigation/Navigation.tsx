@@ -6,6 +6,7 @@ import {AppBar} from '@/components/AppBar';
 import {ErrorBoundary} from '@/components/ErrorBoundary';
 import {ProximityAlertBanner} from '@/components/ProximityAlertBanner';
 import {colors} from '@/constants/theme';
+import {useRuntime} from '@/hooks/useRuntime';
 import {useSetting} from '@/hooks/useSetting';
 import {ORIENTATION_SETTING} from '@/models/orientation';
 
@@ -29,8 +30,10 @@ function renderScreenLayout({children}: {children: ReactElement}) {
 
 export function Navigation() {
   const {value: orientation} = useSetting(ORIENTATION_SETTING);
+  const {locale} = useRuntime().services;
   return (
     <NavigationContainer
+      direction={locale.isRightToLeft() ? 'rtl' : 'ltr'}
       theme={NAVIGATION_THEME}
       documentTitle={{enabled: false}}>
       <Stack.Navigator

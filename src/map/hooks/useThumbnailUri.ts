@@ -26,6 +26,9 @@ import {useSceneContent} from './useSceneContent';
 const JPEG_QUALITY = 90;
 const MAX_PIXEL_RATIO = 2;
 const CACHE_TIME_MS = 60_000;
+/** On a slow connection the image is drawn again with the tiles that have arrived since. */
+const RETRY_DELAY_MS = 1000;
+const MAX_RENDER_COUNT = 8;
 /** Keeps the markers at the edge of the bounds inside the image. */
 const FIT_INSETS = {top: 10, bottom: 10, left: 10, right: 10};
 
@@ -38,6 +41,11 @@ export interface ThumbnailProps {
   showsFeatures?: boolean;
   /** How far small bounds are enlarged; 18 by default. */
   maxZoom?: number;
+}
+
+interface Thumbnail {
+  uri: string;
+  hasPendingTiles: boolean;
 }
 
 async function chooseCamera(
@@ -71,7 +79,7 @@ export function useThumbnailUri(
     showsFeatures,
     showsLabels: false,
   });
-  return useStoredQuery({
+  return useStoredQuery<Thumbnail>({
     queryKey: [
       'mapThumbnail',
       projectId,
@@ -86,20 +94,24 @@ export function useThumbnailUri(
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
     gcTime: CACHE_TIME_MS,
+    refetchInterval: ({state}) =>
+      state.data?.hasPendingTiles && state.dataUpdateCount < MAX_RENDER_COUNT
+        ? RETRY_DELAY_MS
+        : false,
     async read(sql) {
       if (!painter || !content || !size) {
         throw new Error('A thumbnail needs a painter, content and a size');
       }
       const viewport = {...(await chooseCamera(sql, size, props)), ...size};
       const pixelRatio = Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
-      const image = await renderMapImage(
+      const {image, hasPendingTiles} = await renderMapImage(
         {sql, painter, tiles, pixelRatio},
         viewport,
         {...content, shapes},
       );
       const base64 = image.encodeToBase64(JPEG_FORMAT, JPEG_QUALITY);
       image.dispose();
-      return `data:image/jpeg;base64,${base64}`;
+      return {uri: `data:image/jpeg;base64,${base64}`, hasPendingTiles};
     },
-  }).data;
+  }).data?.uri;
 }

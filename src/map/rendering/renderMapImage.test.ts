@@ -41,13 +41,12 @@ async function renderFeatures(
     {opacity: 1, request: {layer, hiddenFolderIds: [], hiddenRowId: null}},
   ];
   const context = {sql: database, painter, pixelRatio: 1, tiles: NO_TILES};
-  return readColors(
-    await renderMapImage(context, viewport, {
-      baseMap: null,
-      layers,
-      shapes: [],
-    }),
-  );
+  const {image} = await renderMapImage(context, viewport, {
+    baseMap: null,
+    layers,
+    shapes: [],
+  });
+  return readColors(image);
 }
 
 /** Takes screen coordinates. */
@@ -269,7 +268,7 @@ it('scales a stored ancestor when a tile fails', async () => {
     getTile: () => Promise.reject(new Error('HTTP 503')),
     getCachedTile: async (_source, z) => (z === 13 ? redTile : null),
   };
-  const image = await renderMapImage(
+  const {image} = await renderMapImage(
     {sql: database, painter, pixelRatio: 1, tiles},
     createTestViewport(17),
     {

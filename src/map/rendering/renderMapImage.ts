@@ -16,21 +16,26 @@ const TILE_TIMEOUT_MS = 6000;
 /** Enough for a marker whose centre is just outside the image. */
 const MARGIN_PT = 16;
 
-async function waitForTiles(tileCache: RasterTileCache): Promise<void> {
+/** Returns false after a timeout. */
+async function waitForTiles(tileCache: RasterTileCache): Promise<boolean> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<void>(resolve => {
-    timer = setTimeout(resolve, TILE_TIMEOUT_MS);
+  const timeout = new Promise<boolean>(resolve => {
+    timer = setTimeout(() => resolve(false), TILE_TIMEOUT_MS);
   });
-  await Promise.race([tileCache.waitForRequests(), timeout]);
+  const isComplete = await Promise.race([
+    tileCache.waitForRequests().then(() => true),
+    timeout,
+  ]);
   clearTimeout(timer);
+  return isComplete;
 }
 
-/** Draws one complete view on the CPU. The caller disposes of the image. */
+/** Draws one view on the CPU. The caller disposes of the image. */
 export async function renderMapImage(
   context: RenderContext & {tiles: TileReader},
   viewport: Viewport,
   scene: SceneContent & SceneOverlay,
-): Promise<SkImage> {
+): Promise<{image: SkImage; hasPendingTiles: boolean}> {
   const {painter, pixelRatio, tiles} = context;
   const tileCache = new RasterTileCache(painter.skia, tiles, () => {});
   const pictures = new Map<string, LayerPicture>();
@@ -43,7 +48,7 @@ export async function renderMapImage(
         await recordLayer(context, request, createFrame(viewport, 0)),
       );
     }
-    await waitForTiles(tileCache);
+    const hasPendingTiles = !(await waitForTiles(tileCache));
     const canvas = surface.getCanvas();
     canvas.clear(painter.skia.Color(LAND_COLOR));
     drawScene(canvas, painter, {
@@ -53,7 +58,7 @@ export async function renderMapImage(
       tileCache,
       getLayerPicture: layerId => pictures.get(layerId),
     });
-    return surface.makeImageSnapshot();
+    return {image: surface.makeImageSnapshot(), hasPendingTiles};
   } finally {
     surface.dispose();
     tileCache.dispose();

@@ -12,6 +12,7 @@ import type {CatalogueEntry} from '@/geodesy/catalogue';
 import {searchCatalogue} from '@/geodesy/catalogue';
 import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';
 import type {Position} from '@/models/geometry';
+import {normalizeDigits} from '@/models/parseDecimal';
 
 interface CatalogueListProps {
   near?: Position | null;
@@ -29,7 +30,7 @@ export function CatalogueList({near, onSelect}: CatalogueListProps) {
     if (query === null) {
       return null;
     }
-    const {local, other} = searchCatalogue(query, position);
+    const {local, other} = searchCatalogue(normalizeDigits(query), position);
     const otherHeaders =
       local.length > 0 && other.length > 0 ? [t('catalogue.other')] : [];
     return [

@@ -2,13 +2,14 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {I18nManager, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 
 import type {TableRow, TableSort} from '@/database/features/tableQuery';
+import {useIsRightToLeft} from '@/hooks/useIsRightToLeft';
 
 import type {RowSelection} from '../hooks/useRowSelection';
 import type {TableRows} from '../hooks/useTableRows';
@@ -20,8 +21,6 @@ import {CHECKBOX_WIDTH} from './PinnedCells';
 
 // FlashList lays out every item that it is given, so the list doubles only as its end comes near.
 const INITIAL_LISTED_COUNT = 2000;
-
-const {isRTL} = I18nManager.getConstants();
 
 interface TableGridProps {
   projectId: string;
@@ -41,12 +40,13 @@ export function TableGrid({
   onSort,
 }: TableGridProps) {
   const navigation = useNavigation();
+  const isRightToLeft = useIsRightToLeft();
   const listRef = useRef<FlashListRef<number>>(null);
   const pinnedOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(
     ({contentOffset, contentSize, layoutMeasurement}) => {
       // The offset is measured from the left edge in both layout directions.
-      const startOffset = isRTL
+      const startOffset = isRightToLeft
         ? contentSize.width - layoutMeasurement.width
         : 0;
       pinnedOffset.set(contentOffset.x - startOffset);

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {I18nManager, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -15,11 +15,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {useIsRightToLeft} from '@/hooks/useIsRightToLeft';
+
 const MAX_SCALE = 8;
 const DOUBLE_TAP_SCALE = 3;
 const MIN_SWIPE_DISTANCE = 60;
-
-const {isRTL} = I18nManager.getConstants();
 
 interface ZoomableViewProps {
   /** A swipe while not zoomed in: 1 for the next item, -1 for the previous. */
@@ -31,6 +31,7 @@ export function ZoomableView({
   onSwipe,
   children,
 }: PropsWithChildren<ZoomableViewProps>) {
+  const isRightToLeft = useIsRightToLeft();
   const size = useSharedValue({width: 0, height: 0});
   const scale = useSharedValue(1);
   /** From the centre of the view. */
@@ -78,7 +79,7 @@ export function ZoomableView({
       'worklet';
       const isSwipe = Math.abs(translationX) > MIN_SWIPE_DISTANCE;
       if (isSwipe && !canceled && scale.get() === 1) {
-        scheduleOnRN(onSwipe, translationX < 0 === isRTL ? -1 : 1);
+        scheduleOnRN(onSwipe, translationX < 0 === isRightToLeft ? -1 : 1);
       }
     },
   });

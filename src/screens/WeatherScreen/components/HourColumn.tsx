@@ -1,10 +1,11 @@
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import {useTranslation} from 'react-i18next';
-import {I18nManager, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Circle, Path, Text as SvgText} from 'react-native-svg';
 
 import {Text} from '@/components/Text';
 import {colors, fonts} from '@/constants/theme';
+import {useIsRightToLeft} from '@/hooks/useIsRightToLeft';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {Conditions} from '@/weather/forecast';
 
@@ -34,6 +35,7 @@ export function HourColumn({
   const {t} = useTranslation('weather');
   const {formatTime} = useLocaleFormat();
   const format = useWeatherFormat();
+  const isRightToLeft = useIsRightToLeft();
   const time = formatTime(hour.time);
   const temperature = format.formatTemperature(hour.temperatureC);
   const rain = format.formatRain(hour.precipitationMm);
@@ -41,7 +43,7 @@ export function HourColumn({
 
   const bottomY = chartHeight - CURVE_BOTTOM_MARGIN;
   const [leftY, y, rightY] = (
-    I18nManager.getConstants().isRTL ? [...levels].reverse() : levels
+    isRightToLeft ? [...levels].reverse() : levels
   ).map(level => bottomY - level * (bottomY - CURVE_TOP_MARGIN));
   const curve = `M0 ${(leftY + y) / 2} L${width / 2} ${y} L${width} ${(y + rightY) / 2}`;
   return (

@@ -1,0 +1,56 @@
+import {getButton, getField} from '../support/app';
+import {getChoice, openSchemaEditor, takePhoto} from '../support/forms';
+import {openMoreItem, startWaypoint} from '../support/map';
+import {closeSheet, openSampleMap, pressButtons, test} from './support/capture';
+
+test.beforeEach(({page}) => openSampleMap(page));
+
+test('editor', async ({page, capture}) => {
+  await startWaypoint(page);
+  await getChoice(page, 'Wood').click();
+  await getField(page, 'Crossarms').fill('3');
+  await capture('editor');
+  await getField(page, 'Crossarms').fill('3.5');
+  await pressButtons(page, 'Save');
+  await capture('editor-error');
+  for (const [stateName, buttonName] of [
+    ['position', 'Position and measurements'],
+    ['date', 'Inspected'],
+    ['symbol', 'Icon and colour'],
+  ]) {
+    await pressButtons(page, buttonName);
+    await capture(stateName);
+    await closeSheet(page);
+  }
+  await takePhoto(page);
+  await capture('camera');
+  await pressButtons(page, 'Done', 'Photo 1 of 1');
+  await capture('photo');
+  await pressButtons(page, 'Annotate');
+  await capture('annotate');
+  await pressButtons(page, 'Back', 'Back');
+  await openSchemaEditor(page);
+  await capture('schema');
+  await pressButtons(page, 'Material');
+  await capture('field');
+});
+
+test('table and folders', async ({page, capture}) => {
+  await openMoreItem(page, 'Attribute table');
+  await getButton(page, 'Sort by Name').waitFor();
+  await capture('table');
+  await pressButtons(page, 'Add filter', 'Field');
+  await getChoice(page, 'Height').click();
+  await getField(page, 'From').fill('9');
+  await capture('table-filter');
+  await pressButtons(page, 'Apply');
+  await page.getByRole('checkbox', {name: 'Select P-042'}).click();
+  await capture('table-selected');
+  await pressButtons(page, 'Back');
+  await openMoreItem(page, 'Folders');
+  await capture('folders-empty');
+  await pressButtons(page, 'New folder');
+  await getField(page, 'Folder name').fill('Week 2');
+  await pressButtons(page, 'Create');
+  await capture('folders');
+});

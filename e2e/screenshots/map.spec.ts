@@ -1,0 +1,82 @@
+import {getField} from '../support/app';
+import {connectSimulatedReceiver} from '../support/gnss';
+import type {MapOffset} from '../support/map';
+import {
+  dragOnMap,
+  openMoreItem,
+  openTool,
+  showFeature,
+  tapMap,
+} from '../support/map';
+import {movePole} from '../support/stakeout';
+import {closeSheet, openSampleMap, pressButtons, test} from './support/capture';
+
+const CORNERS: MapOffset[] = [
+  [-120, -50],
+  [20, -100],
+  [120, -30],
+  [70, 90],
+];
+/** Two taps within this time would be a double tap, which zooms. */
+const TAP_INTERVAL_MS = 700;
+
+test.beforeEach(async ({page}) => {
+  await openSampleMap(page);
+  await connectSimulatedReceiver(page);
+});
+
+test('browsing', async ({page, capture}) => {
+  await capture('main');
+  await pressButtons(page, 'Tools');
+  await capture('tools');
+  await closeSheet(page);
+  await pressButtons(page, 'More');
+  await capture('more');
+  await closeSheet(page);
+  await pressButtons(page, 'Search the map');
+  await getField(page, 'Name, value or coordinates').fill('wood');
+  await capture('search');
+  await closeSheet(page);
+  await openMoreItem(page, 'Recently deleted');
+  await capture('deleted-empty');
+  await pressButtons(page, 'Back');
+  await showFeature(page, 'P-043');
+  await capture('feature');
+  await pressButtons(page, 'Actions for P-043', 'Delete');
+  await capture('undo');
+  await openMoreItem(page, 'Recently deleted');
+  await capture('deleted');
+});
+
+test('drawing', async ({page, capture}) => {
+  await openTool(page, 'Area');
+  for (const corner of CORNERS) {
+    await page.waitForTimeout(TAP_INTERVAL_MS);
+    await tapMap(page, corner);
+  }
+  await capture('area');
+  await pressButtons(page, 'Type');
+  await capture('type-coordinates');
+  await closeSheet(page);
+  await pressButtons(page, 'Back');
+  await capture('discard');
+  await pressButtons(page, 'Discard');
+  await openTool(page, 'Slope route');
+  for (const [index, heightM] of [412, 418, 416, 424].entries()) {
+    await movePole(page, index * 30 - 60, 60 + index * 20, heightM);
+    await pressButtons(page, 'My position');
+  }
+  await capture('slope');
+  await pressButtons(page, 'Back', 'Discard');
+  await openTool(page, 'Circle');
+  await capture('circle');
+  await pressButtons(page, 'Back');
+  await openTool(page, 'Sketch');
+  await dragOnMap(page, CORNERS);
+  await capture('sketch');
+  await pressButtons(page, 'Back', 'Discard', 'Track');
+  await capture('track-new');
+  await pressButtons(page, 'Start track');
+  await movePole(page, 40, 110);
+  await capture('track');
+});

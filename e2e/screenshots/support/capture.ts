@@ -1,0 +1,113 @@
+import {basename} from 'node:path';
+
+import type {Page, Request} from '@playwright/test';
+
+import {
+  test as appTest,
+  expect,
+  getButton,
+  loadSampleProject,
+  openProject,
+} from '../../support/app';
+import {waitForPosition} from '../../support/map';
+import {scaleText} from './scaleText';
+import type {Variant} from './variants';
+import {listVariants, PORTRAIT} from './variants';
+
+/** Longer than a sheet's fade and the map's redraw. */
+const SETTLE_DELAY_MS = 400;
+const CONTROL_ROLES = [
+  'button',
+  'checkbox',
+  'radio',
+  'switch',
+  'tab',
+  'slider',
+  'textbox',
+];
+
+function trackPendingRequests(page: Page): Set<Request> {
+  const requests = new Set<Request>();
+  page.on('request', request => requests.add(request));
+  page.on('requestfinished', request => requests.delete(request));
+  page.on('requestfailed', request => requests.delete(request));
+  page.on('domcontentloaded', () => requests.clear());
+  return requests;
+}
+
+async function expectLabelledControls(page: Page, stateName: string) {
+  const snapshot = await page.locator('body').ariaSnapshot();
+  const unlabelledControl = new RegExp(
+    `- (${CONTROL_ROLES.join('|')})(?! ").*`,
+    'g',
+  );
+  expect.soft(snapshot.match(unlabelledControl), stateName).toBeNull();
+}
+
+/** `capture(name)` writes the current state in each variant to screenshots/<variant>/<area>-<name>.png. */
+export const test = appTest.extend<{capture: (name: string) => Promise<void>}>({
+  capture: async ({page}, runTest, {file}) => {
+    const areaName = basename(file, '.spec.ts');
+    const session = await page.context().newCDPSession(page);
+    const pendingRequests = trackPendingRequests(page);
+    let currentLanguageCode = PORTRAIT.languageCode;
+
+    async function applyVariant({viewport, insets, languageCode}: Variant) {
+      await scaleText(page, 1);
+      await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+      await page.setViewportSize(viewport);
+      if (languageCode !== currentLanguageCode) {
+        await page.evaluate(code => window.switchLanguage(code), languageCode);
+        currentLanguageCode = languageCode;
+      }
+    }
+
+    async function waitUntilSettled() {
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      while (pendingRequests.size > 0) {
+        await expect
+          .poll(() => pendingRequests.size, {timeout: 60_000})
+          .toBe(0);
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+      }
+    }
+
+    await applyVariant(PORTRAIT);
+    await runTest(async stateName => {
+      for (const [variantName, variant] of listVariants()) {
+        await applyVariant(variant);
+        await waitUntilSettled();
+        await scaleText(page, variant.fontScale);
+        await page.screenshot({
+          path: `screenshots/${variantName}/${areaName}-${stateName}.png`,
+          caret: 'initial',
+        });
+      }
+      await applyVariant(PORTRAIT);
+      await expectLabelledControls(page, stateName);
+    });
+  },
+});
+
+export async function openSampleMap(
+  page: Page,
+  projectName = 'North ridge line',
+): Promise<void> {
+  await loadSampleProject(page);
+  await openProject(page, projectName);
+  await waitForPosition(page);
+}
+
+export async function pressButtons(
+  page: Page,
+  ...names: (string | RegExp)[]
+): Promise<void> {
+  for (const name of names) {
+    await getButton(page, name).last().click();
+  }
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+}
