@@ -9,6 +9,7 @@ import {colors} from '@/constants/theme';
 import {UserError} from '@/models/UserError';
 import type {BackgroundService} from '@/services/BackgroundService';
 
+import NativeWakeLock from '../../specs/NativeWakeLock';
 import {createPermissionService} from './permissions';
 
 const NOTIFICATION_ID = 'background';
@@ -73,6 +74,7 @@ function createAndroidBackgroundService(): BackgroundService {
         finishHeadlessTask = resolve;
       });
       await showServiceNotification(title, body);
+      NativeWakeLock?.acquire();
       // A permission prompt also ends with this event, so a new permission adds its type.
       appStateSubscription = AppState.addEventListener('change', state => {
         if (state === 'active') {
@@ -82,6 +84,7 @@ function createAndroidBackgroundService(): BackgroundService {
     },
     async stop() {
       appStateSubscription?.remove();
+      NativeWakeLock?.release();
       await notifee.stopForegroundService();
       finishHeadlessTask();
     },

@@ -14,9 +14,17 @@ export class UserError extends Error {
   }
 }
 
-/** Recognises ENOSPC and SQLITE_FULL by message: the native modules give them no common code. */
+const STORAGE_FULL_MESSAGE =
+  /ENOSPC|SQLITE_FULL|disk is full|no space left|out of space/i;
+/** NSFileWriteOutOfSpaceError. iOS translates its message. */
+const IOS_STORAGE_FULL_CODE = 'NSCocoaErrorDomain:640';
+
+/** The native modules give a full disk no common code. */
 export function isStorageFullError(error: unknown): boolean {
-  return /ENOSPC|SQLITE_FULL|disk is full|no space left|out of space/i.test(
-    String(error),
+  return (
+    STORAGE_FULL_MESSAGE.test(String(error)) ||
+    (error instanceof Error &&
+      'code' in error &&
+      error.code === IOS_STORAGE_FULL_CODE)
   );
 }

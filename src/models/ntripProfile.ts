@@ -3,7 +3,8 @@ import {z} from 'zod';
 /** A host name, an IPv4 address or an IPv6 address. */
 export const hostSchema = z.union([
   z.string().regex(/^[\w.-]{1,253}$/),
-  z.ipv6(),
+  // z.ipv6() relies on URL, and React Native's URL validates nothing.
+  z.string().regex(z.regexes.ipv6),
 ]);
 
 export const portSchema = z.number().int().min(1).max(65_535);

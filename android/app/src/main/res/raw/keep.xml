@@ -1,2 +1,0 @@
-<!-- JavaScript names this drawable, so resource shrinking cannot see that it is used. -->
-<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification" />
