@@ -91,6 +91,7 @@ export async function showFeature(page: Page, name: string): Promise<void> {
   await getField(page, 'Name, value or coordinates').fill(name);
   await getButton(page.getByRole('dialog'), name).click();
   await getButton(page, `Actions for ${name}`).waitFor();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
 }
 
 export function getReadout(page: Page, label: string, value: string): Locator {
