@@ -20,9 +20,76 @@ export const ENGLISH: Language = {
 export const LANGUAGES: Language[] = [
   ENGLISH,
   {
+    code: 'cs',
+    name: 'Čeština',
+    loadCatalogue: () => require('./catalogues/cs.json'),
+  },
+  {
     code: 'de',
     name: 'Deutsch',
     loadCatalogue: () => require('./catalogues/de.json'),
+  },
+  {
+    code: 'es',
+    name: 'Español',
+    loadCatalogue: () => require('./catalogues/es.json'),
+  },
+  {
+    code: 'fr',
+    name: 'Français',
+    loadCatalogue: () => require('./catalogues/fr.json'),
+  },
+  {
+    code: 'nl',
+    name: 'Nederlands',
+    loadCatalogue: () => require('./catalogues/nl.json'),
+  },
+  {
+    code: 'pl',
+    name: 'Polski',
+    loadCatalogue: () => require('./catalogues/pl.json'),
+  },
+  {
+    code: 'pt-BR',
+    name: 'Português (Brasil)',
+    loadCatalogue: () => require('./catalogues/pt-BR.json'),
+  },
+  {
+    code: 'sk',
+    name: 'Slovenčina',
+    loadCatalogue: () => require('./catalogues/sk.json'),
+  },
+  {
+    code: 'sv',
+    name: 'Svenska',
+    loadCatalogue: () => require('./catalogues/sv.json'),
+  },
+  {
+    code: 'ar',
+    name: 'العربية',
+    isRightToLeft: true,
+    loadCatalogue: () => require('./catalogues/ar.json'),
+  },
+  {
+    code: 'fa',
+    name: 'فارسی',
+    isRightToLeft: true,
+    loadCatalogue: () => require('./catalogues/fa.json'),
+  },
+  {
+    code: 'ko',
+    name: '한국어',
+    loadCatalogue: () => require('./catalogues/ko.json'),
+  },
+  {
+    code: 'zh-Hans',
+    name: '简体中文',
+    loadCatalogue: () => require('./catalogues/zh-Hans.json'),
+  },
+  {
+    code: 'ja',
+    name: '日本語',
+    loadCatalogue: () => require('./catalogues/ja.json'),
   },
 ];
 
