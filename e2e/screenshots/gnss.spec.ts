@@ -1,4 +1,4 @@
-import {createProject, getField} from '../support/app';
+import {createProject, getButton, getField, getText} from '../support/app';
 import {addSimulatedReceiver, openGnssTab, updateGnss} from '../support/gnss';
 import {closeSheet, pressButtons, test} from './support/capture';
 
@@ -29,10 +29,12 @@ test('gnss', async ({page, capture}) => {
   await getField(page, 'Password').fill(password);
   await capture('ntrip-profile');
   await pressButtons(page, 'Browse mountpoints');
+  await getButton(page, 'VRS_MSM').waitFor();
   await capture('mountpoints');
   await pressButtons(page, 'VRS_MSM', 'Connect');
   await capture('ntrip');
   await updateGnss(page, {isReceiverInRange: false});
   await openGnssTab(page, 'Sky');
+  await getText(page, 'No data').waitFor();
   await capture('link-lost');
 });

@@ -76,6 +76,7 @@ test('backup and recovery', async ({page, capture}) => {
     page,
     (await writeInputFiles({'notes.txt': 'Pole 41 leans.'}))[0],
   );
+  await getButton(page, 'Close').waitFor();
   await capture('archive-error');
   await corruptDatabase(page);
   await openApp(page);

@@ -24,7 +24,7 @@ export function AppBar({title, subtitle, actions}: AppBarProps) {
         label={t('actions.back')}
         onPress={navigation.goBack}
       />
-      <View className="flex-1">
+      <View className="flex-1 py-1">
         <Text
           role="heading"
           numberOfLines={1}

@@ -30,6 +30,7 @@ export function CalendarStepper({unit, date, onChange}: CalendarStepperProps) {
       <Text
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
         className="flex-1 text-center font-bold text-button">
         {date.toDate().toLocaleDateString(i18n.language, {
           ...UNIT_FORMATS[unit],

@@ -57,19 +57,24 @@ export function Row({
     <>
       {Icon && <Icon size={22} color={color} />}
       {leading}
-      <View className="min-w-[30%] flex-1">
-        <Text className="font-medium" style={{color}}>
-          {label}
-        </Text>
-        {description !== undefined && (
-          <Text className="text-small text-secondary">{description}</Text>
+      {/* The value moves under the label when both do not fit on one line. */}
+      <View className="min-w-[30%] flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View
+          className={mergeClassNames(
+            'shrink grow',
+            description !== undefined && 'basis-3/5',
+          )}>
+          <Text className="font-medium" style={{color}}>
+            {label}
+          </Text>
+          {description !== undefined && (
+            <Text className="text-small text-secondary">{description}</Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text className="shrink font-semibold">{value}</Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text className="max-w-[58%] shrink text-right font-semibold">
-          {value}
-        </Text>
-      )}
       {trailing === undefined && onPress && !accessory ? (
         <ChevronForward size={20} color={colors.secondary} />
       ) : (

@@ -36,6 +36,7 @@ export function SegmentedControl<Value>({
               isSelected ? 'border-outline bg-white' : 'border-transparent',
             )}>
             <Text
+              maxFontSizeMultiplier={1.5}
               className={mergeClassNames(
                 'text-center font-semibold text-small',
                 !isSelected && 'text-secondary',

@@ -56,7 +56,7 @@ export function TcpAddressFields() {
         render={({field, fieldState}) => (
           <TextField
             ref={field.ref}
-            className="flex-1"
+            className="flex-[2]"
             label={t('ntrip.port')}
             inputMode="numeric"
             value={field.value}

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {toastAtom} from '@/atoms/toast';
 import {colors, shadows} from '@/constants/theme';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 
 import {mergeClassNames} from './mergeClassNames';
 import {Text} from './Text';
@@ -24,6 +25,8 @@ export function ToastHost() {
   const [hostIds, setHostIds] = useAtom(hostIdsAtom);
   const hostId = useId();
   const {top} = useSafeAreaInsets();
+  // In landscape the middle of the top bar is free, and the readouts start right under it.
+  const topOffset = useIsLandscape() ? 4 : 64;
   const visibleToast = hostIds.at(-1) === hostId ? toast : null;
 
   useEffect(() => {
@@ -54,7 +57,7 @@ export function ToastHost() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-4"
-      style={{top: top + 64}}>
+      style={{top: top + topOffset}}>
       <View
         role="status"
         pointerEvents={action ? 'auto' : 'none'}

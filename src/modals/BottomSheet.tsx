@@ -21,6 +21,7 @@ import {ToastHost} from '@/components/ToastHost';
 import {colors} from '@/constants/theme';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -47,10 +48,14 @@ export function BottomSheet({
   children,
 }: PropsWithChildren<BottomSheetProps>) {
   const {t} = useTranslation();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
+  // On a phone in landscape, a footer under the content would leave it no room above the keyboard.
+  const hasSideFooter = Boolean(footer) && isLandscape && isShortWindow;
   const isKeyboardVisible = useIsKeyboardVisible();
   // A landscape keyboard leaves about 180 dp, which the focused field and the footer need.
-  const isHeaderHidden = useIsLandscape() && isKeyboardVisible;
+  const isHeaderHidden = isLandscape && isKeyboardVisible;
 
   // Android's Modal has no onDismiss.
   const wasVisibleRef = useRef(isVisible);
@@ -76,7 +81,10 @@ export function BottomSheet({
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View
             className="flex-1 justify-end bg-scrim"
-            style={{paddingTop: top + 16}}>
+            style={{
+              paddingTop: top + 16,
+              paddingHorizontal: Math.max(left, right),
+            }}>
             <Pressable
               aria-hidden
               focusable={false}
@@ -87,6 +95,7 @@ export function BottomSheet({
               className={mergeClassNames(
                 'w-full max-w-xl shrink self-center rounded-t-sheet bg-white',
                 isTall && 'flex-1',
+                hasSideFooter && 'max-w-3xl',
                 isHeaderHidden && 'pt-2',
               )}
               style={{paddingBottom: isKeyboardVisible ? 0 : bottom}}>
@@ -98,6 +107,7 @@ export function BottomSheet({
                 <Text
                   role="heading"
                   numberOfLines={3}
+                  maxFontSizeMultiplier={1.4}
                   className="flex-1 font-bold text-header">
                   {title}
                 </Text>
@@ -108,18 +118,32 @@ export function BottomSheet({
                   onPress={onClose}
                 />
               </View>
-              {isTall ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="pb-3">
-                  {children}
-                </ScrollView>
-              )}
-              {footer ? (
-                <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>
-              ) : null}
+              <View
+                className={mergeClassNames(
+                  'shrink',
+                  isTall && 'flex-1',
+                  hasSideFooter && 'flex-row',
+                )}>
+                {isTall ? (
+                  <View className="flex-1">{children}</View>
+                ) : (
+                  <ScrollView
+                    style={hasSideFooter && styles.fill}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="pb-3">
+                    {children}
+                  </ScrollView>
+                )}
+                {footer ? (
+                  <View
+                    className={mergeClassNames(
+                      'gap-2 px-5 pb-4 pt-2',
+                      hasSideFooter && 'w-64 justify-end ps-0',
+                    )}>
+                    {footer}
+                  </View>
+                ) : null}
+              </View>
             </View>
           </View>
         </KeyboardAvoidingView>

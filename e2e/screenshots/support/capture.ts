@@ -9,13 +9,14 @@ import {
   loadSampleProject,
   openProject,
 } from '../../support/app';
-import {waitForPosition} from '../../support/map';
+import {getMap, waitForPosition} from '../../support/map';
 import {scaleText} from './scaleText';
 import type {Variant} from './variants';
 import {listVariants, PORTRAIT} from './variants';
 
-/** Longer than a sheet's fade and the map's redraw. */
-const SETTLE_DELAY_MS = 400;
+/** Longer than a sheet's fade. */
+const SETTLE_DELAY_MS = 350;
+const MAP_REDRAW_DELAY_MS = 900;
 const CONTROL_ROLES = [
   'button',
   'checkbox',
@@ -38,7 +39,7 @@ function trackPendingRequests(page: Page): Set<Request> {
 async function expectLabelledControls(page: Page, stateName: string) {
   const snapshot = await page.locator('body').ariaSnapshot();
   const unlabelledControl = new RegExp(
-    `- (${CONTROL_ROLES.join('|')})(?! ").*`,
+    `- (${CONTROL_ROLES.join('|')})\\b(?! ").*`,
     'g',
   );
   expect.soft(snapshot.match(unlabelledControl), stateName).toBeNull();
@@ -63,7 +64,8 @@ export const test = appTest.extend<{capture: (name: string) => Promise<void>}>({
     }
 
     async function waitUntilSettled() {
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      const hasMap = await getMap(page).first().isVisible();
+      await page.waitForTimeout(hasMap ? MAP_REDRAW_DELAY_MS : SETTLE_DELAY_MS);
       while (pendingRequests.size > 0) {
         await expect
           .poll(() => pendingRequests.size, {timeout: 60_000})
@@ -77,7 +79,10 @@ export const test = appTest.extend<{capture: (name: string) => Promise<void>}>({
       for (const [variantName, variant] of listVariants()) {
         await applyVariant(variant);
         await waitUntilSettled();
-        await scaleText(page, variant.fontScale);
+        if (variant.fontScale !== 1) {
+          await scaleText(page, variant.fontScale);
+          await waitUntilSettled();
+        }
         await page.screenshot({
           path: `screenshots/${variantName}/${areaName}-${stateName}.png`,
           caret: 'initial',

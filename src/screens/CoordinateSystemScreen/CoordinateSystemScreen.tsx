@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Columns} from '@/components/Columns';
 import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';
@@ -31,34 +32,40 @@ export function CoordinateSystemScreen({
     <ScreenLayout title={t('title')} subtitle={projectQuery.data?.name}>
       <QueryView query={projectQuery}>
         {({crsDisplay: display}) => (
-          <>
-            {position && (
-              <PositionCard
-                projectId={projectId}
-                title={t(livePosition ? 'yourPosition' : 'projectCenter')}
+          <Columns
+            first={
+              <>
+                {position && (
+                  <PositionCard
+                    projectId={projectId}
+                    title={t(livePosition ? 'yourPosition' : 'projectCenter')}
+                    position={position}
+                  />
+                )}
+                <GridSection
+                  grid={display.format === 'grid' ? display.system : lastGrid}
+                  isSelected={display.format === 'grid'}
+                  position={position}
+                  onSelect={selectGrid}
+                />
+                {display.format === 'grid' && (
+                  <DatumShiftSection
+                    projectId={projectId}
+                    system={display.system}
+                    position={position}
+                    onChange={selectGrid}
+                  />
+                )}
+              </>
+            }
+            second={
+              <WorldwideSection
+                display={display}
                 position={position}
+                onSelect={selectDisplay}
               />
-            )}
-            <GridSection
-              grid={display.format === 'grid' ? display.system : lastGrid}
-              isSelected={display.format === 'grid'}
-              position={position}
-              onSelect={selectGrid}
-            />
-            {display.format === 'grid' && (
-              <DatumShiftSection
-                projectId={projectId}
-                system={display.system}
-                position={position}
-                onChange={selectGrid}
-              />
-            )}
-            <WorldwideSection
-              display={display}
-              position={position}
-              onSelect={selectDisplay}
-            />
-          </>
+            }
+          />
         )}
       </QueryView>
     </ScreenLayout>

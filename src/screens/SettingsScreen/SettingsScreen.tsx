@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Columns} from '@/components/Columns';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
 
@@ -18,10 +19,22 @@ export function SettingsScreen({route}: ScreenProps<'Settings'>) {
   const {projectId} = route.params;
   return (
     <ScreenLayout title={t('title')}>
-      {projectId !== undefined && <ProjectSection projectId={projectId} />}
-      <UnitsSection />
-      <DisplaySection />
-      <AppSection />
+      <Columns
+        first={
+          <>
+            {projectId !== undefined && (
+              <ProjectSection projectId={projectId} />
+            )}
+            <UnitsSection />
+          </>
+        }
+        second={
+          <>
+            <DisplaySection />
+            <AppSection />
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

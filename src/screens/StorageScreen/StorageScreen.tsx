@@ -3,6 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import {useTranslation} from 'react-i18next';
 
 import {sumByteCounts} from '@/archive/fileTrees';
+import {Columns} from '@/components/Columns';
 import {QueryView} from '@/components/QueryView';
 import {Row} from '@/components/Row';
 import {ScreenLayout} from '@/components/ScreenLayout';
@@ -27,46 +28,56 @@ export function StorageScreen() {
     <ScreenLayout title={t('storage.title')}>
       <QueryView query={query}>
         {({projects, tileByteCount, cacheByteCount, freeByteCount}) => (
-          <>
-            <StorageBar
-              projectByteCount={sumByteCounts(projects)}
-              tileByteCount={tileByteCount}
-              cacheByteCount={cacheByteCount}
-            />
-            <Row
-              label={t('backup.free')}
-              value={formatByteCount(freeByteCount)}
-            />
-            {projects.length > 0 && (
-              <SectionHeader title={t('storage.projects')} />
-            )}
-            {projects.map(({id, name, featureCount, byteCount}) => (
-              <Row
-                key={id}
-                label={name}
-                description={t('common:featureCount', {count: featureCount})}
-                value={formatByteCount(byteCount)}
-              />
-            ))}
-            <SectionHeader title={t('storage.maps')} />
-            <Row
-              label={t('backup.tiles')}
-              value={formatByteCount(tileByteCount)}
-            />
-            <Row
-              label={t('storage.cache')}
-              description={t('storage.cacheHint')}
-              value={formatByteCount(cacheByteCount)}
-            />
-            <CacheLimitRow onTrimmed={query.refetch} />
-            <Row
-              icon={Eraser}
-              label={t('storage.clearCache')}
-              trailing={null}
-              isDisabled={cacheByteCount === 0 || clearing.isPending}
-              onPress={clearing.mutate}
-            />
-          </>
+          <Columns
+            first={
+              <>
+                <StorageBar
+                  projectByteCount={sumByteCounts(projects)}
+                  tileByteCount={tileByteCount}
+                  cacheByteCount={cacheByteCount}
+                />
+                <Row
+                  label={t('backup.free')}
+                  value={formatByteCount(freeByteCount)}
+                />
+                {projects.length > 0 && (
+                  <SectionHeader title={t('storage.projects')} />
+                )}
+                {projects.map(({id, name, featureCount, byteCount}) => (
+                  <Row
+                    key={id}
+                    label={name}
+                    description={t('common:featureCount', {
+                      count: featureCount,
+                    })}
+                    value={formatByteCount(byteCount)}
+                  />
+                ))}
+              </>
+            }
+            second={
+              <>
+                <SectionHeader title={t('storage.maps')} />
+                <Row
+                  label={t('backup.tiles')}
+                  value={formatByteCount(tileByteCount)}
+                />
+                <Row
+                  label={t('storage.cache')}
+                  description={t('storage.cacheHint')}
+                  value={formatByteCount(cacheByteCount)}
+                />
+                <CacheLimitRow onTrimmed={query.refetch} />
+                <Row
+                  icon={Eraser}
+                  label={t('storage.clearCache')}
+                  trailing={null}
+                  isDisabled={cacheByteCount === 0 || clearing.isPending}
+                  onPress={clearing.mutate}
+                />
+              </>
+            }
+          />
         )}
       </QueryView>
     </ScreenLayout>

@@ -16,6 +16,7 @@ import {useColumns} from '../hooks/useColumns';
 import {useRowSelection} from '../hooks/useRowSelection';
 import {useTableRows} from '../hooks/useTableRows';
 import {useTableView} from '../hooks/useTableView';
+import {FilterSheet} from '../modals/FilterSheet';
 import {FilterChips} from './FilterChips';
 import {NoRows} from './NoRows';
 import {SelectionBar} from './SelectionBar';
@@ -40,6 +41,7 @@ export function LayerTable({
   const {t} = useTranslation(['table', 'common']);
   const isLandscape = useIsLandscape();
   const [isChoosingLayer, setIsChoosingLayer] = useState(false);
+  const [isAddingFilter, setIsAddingFilter] = useState(false);
   const fieldsQuery = useLayerWithFields(layer.id);
   const columns = useColumns(fieldsQuery.data?.fields ?? NO_FIELDS);
   const [view, updateView] = useTableView(layer.id, columns);
@@ -52,7 +54,11 @@ export function LayerTable({
       ? t('common:loading')
       : t('matchCount', {matchCount: rows.matchCount, count: featureCount});
   const search = (
-    <TableSearch columns={columns} view={view} onChange={updateView} />
+    <TableSearch
+      view={view}
+      onChange={updateView}
+      onAddFilter={() => setIsAddingFilter(true)}
+    />
   );
   return (
     <ScreenLayout
@@ -107,6 +113,12 @@ export function LayerTable({
         }
       </QueryView>
       <SelectionBar layer={layer} layers={layers} selection={selection} />
+      <FilterSheet
+        isVisible={isAddingFilter}
+        onClose={() => setIsAddingFilter(false)}
+        columns={columns}
+        onSubmit={filter => updateView({filters: [...view.filters, filter]})}
+      />
       <OptionSheet
         isVisible={isChoosingLayer}
         onClose={() => setIsChoosingLayer(false)}

@@ -6,22 +6,20 @@ import {View} from 'react-native';
 import {IconButton} from '@/components/IconButton';
 import {SearchField} from '@/components/SearchField';
 
-import {FilterSheet} from '../modals/FilterSheet';
-import type {Column, TableView} from '../tableView';
+import type {TableView} from '../tableView';
 
 // Each search scans the layer, so it waits for a pause in typing.
 const SEARCH_DELAY_MS = 250;
 
 interface TableSearchProps {
-  columns: Column[];
   view: TableView;
   onChange: (changes: Partial<TableView>) => void;
+  onAddFilter: () => void;
 }
 
-export function TableSearch({columns, view, onChange}: TableSearchProps) {
+export function TableSearch({view, onChange, onAddFilter}: TableSearchProps) {
   const {t} = useTranslation(['table', 'common']);
   const [pendingSearch, setPendingSearch] = useState<string | null>(null);
-  const [isAddingFilter, setIsAddingFilter] = useState(false);
   const applySearch = useEffectEvent((search: string) => {
     onChange({search});
     setPendingSearch(null);
@@ -46,13 +44,7 @@ export function TableSearch({columns, view, onChange}: TableSearchProps) {
       <IconButton
         icon={ListFilter}
         label={t('filter.add')}
-        onPress={() => setIsAddingFilter(true)}
-      />
-      <FilterSheet
-        isVisible={isAddingFilter}
-        onClose={() => setIsAddingFilter(false)}
-        columns={columns}
-        onSubmit={filter => onChange({filters: [...view.filters, filter]})}
+        onPress={onAddFilter}
       />
     </View>
   );

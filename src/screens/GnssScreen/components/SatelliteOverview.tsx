@@ -36,11 +36,11 @@ export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
     <View
       className={mergeClassNames(
         'items-center gap-2 px-5 pb-1 pt-2',
-        isLandscape && 'flex-row',
+        isLandscape && 'flex-row items-start',
       )}>
       <SkyPlot
         satellites={satellites}
-        className={isLandscape ? 'w-[58%]' : 'w-full max-w-[300px]'}
+        className={isLandscape ? 'w-[62%]' : 'w-full max-w-[300px]'}
       />
       <View
         className={mergeClassNames('gap-2', isLandscape ? 'flex-1' : 'w-full')}>

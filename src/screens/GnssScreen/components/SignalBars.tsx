@@ -1,7 +1,9 @@
 import {View} from 'react-native';
 
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import type {Constellation, Satellite} from '@/models/fix';
 
 import {CONSTELLATION_STYLES} from './constellationStyles';
@@ -16,6 +18,7 @@ interface SignalBarsProps {
 /** One constellation's signal strengths. A satellite that is not tracked has a stub. */
 export function SignalBars({constellation, satellites}: SignalBarsProps) {
   const {color} = CONSTELLATION_STYLES[constellation];
+  const isShortWindow = useIsShortWindow();
   const usedCount = satellites.filter(({used}) => used).length;
   const label = `${constellation} ${usedCount}/${satellites.length}`;
   return (
@@ -24,7 +27,11 @@ export function SignalBars({constellation, satellites}: SignalBarsProps) {
       role="img"
       aria-label={label}
       className="max-w-full items-center gap-1">
-      <View className="h-20 max-w-full flex-row items-end gap-0.5">
+      <View
+        className={mergeClassNames(
+          'max-w-full flex-row items-end gap-0.5',
+          isShortWindow ? 'h-8' : 'h-20',
+        )}>
         {[...satellites]
           .sort((first, second) => first.prn - second.prn)
           .map(({prn, snr, used}) => (

@@ -68,13 +68,20 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
           </Text>
         </View>
         <View className="shrink grow items-end">
-          <Text numberOfLines={1} className="font-medium text-small text-white">
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="font-medium text-small text-white">
             {receiver
               ? `${receiver.name} · ${t(`receiver.transports.${receiver.transport}`)}`
               : t('receiver.phone')}
           </Text>
           {detail !== undefined && (
-            <Text className="font-medium text-small text-white">{detail}</Text>
+            <Text
+              maxFontSizeMultiplier={1.4}
+              className="font-medium text-small text-white">
+              {detail}
+            </Text>
           )}
         </View>
       </View>
@@ -85,8 +92,16 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
             accessible
             role="group"
             aria-label={`${label}: ${text}`}>
-            <Text className="font-medium text-caption text-white">{label}</Text>
-            <Text className="font-bold text-button text-white">{text}</Text>
+            <Text
+              maxFontSizeMultiplier={1.4}
+              className="font-medium text-caption text-white">
+              {label}
+            </Text>
+            <Text
+              maxFontSizeMultiplier={1.4}
+              className="font-bold text-button text-white">
+              {text}
+            </Text>
           </View>
         ))}
       </View>

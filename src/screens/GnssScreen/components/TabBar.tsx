@@ -32,6 +32,7 @@ export function TabBar({value, onChange}: TabBarProps) {
               name === value ? 'border-brand' : 'border-transparent',
             )}>
             <Text
+              maxFontSizeMultiplier={1.4}
               className={mergeClassNames(
                 'font-semibold text-small',
                 name === value ? 'text-brand' : 'text-secondary',

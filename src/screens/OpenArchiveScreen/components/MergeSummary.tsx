@@ -8,6 +8,7 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {Chip} from '@/components/Chip';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {MapThumbnail} from '@/map/MapThumbnail';
 import type {MapShape} from '@/map/types';
@@ -60,18 +61,22 @@ export function MergeSummary({
 }: MergeSummaryProps) {
   const {t} = useTranslation('archive');
   const {formatNumber} = useLocaleFormat();
+  const isShortWindow = useIsShortWindow();
   const shapes = useMemo(() => listShapes(preview), [preview]);
   return (
     <View className="gap-3 px-5 pb-2 pt-1">
       {shapes.length > 0 && (
         <MapThumbnail
-          className="h-44 rounded-card"
+          className={mergeClassNames(
+            'rounded-card',
+            isShortWindow ? 'h-24' : 'h-44',
+          )}
           projectId={projectId}
           shapes={shapes}
           showsFeatures={false}
         />
       )}
-      <View role="tablist" className="flex-row flex-wrap gap-2">
+      <View role="tablist" className="flex-row flex-wrap gap-1.5">
         {MERGE_GROUPS.map(each => (
           <Pressable
             key={each}
@@ -79,7 +84,7 @@ export function MergeSummary({
             aria-selected={each === group}
             onPress={() => onSelectGroup(each)}
             className={mergeClassNames(
-              'grow items-center rounded-input border-2 px-1 py-2 active:opacity-70',
+              'grow items-center rounded-input border-2 px-0.5 py-2 active:opacity-70',
               each === group ? 'border-brand bg-white' : 'border-page bg-page',
             )}>
             <Text
@@ -87,7 +92,7 @@ export function MergeSummary({
               style={{color: GROUP_COLORS[each]}}>
               {formatNumber(countGroupItems(preview, each))}
             </Text>
-            <Text className="font-semibold text-small text-secondary">
+            <Text className="font-semibold text-caption text-secondary">
               {t(`merge.${each}`)}
             </Text>
           </Pressable>

@@ -98,21 +98,21 @@ export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
   );
   return (
     <ScreenLayout title={t('open.title')} footer={footer}>
-      <View className="mx-5 my-3 items-center gap-1 rounded-card bg-page p-6">
-        <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-brand">
-          <MapIcon size={30} color={colors.white} />
+      <View className="mx-5 my-3 flex-row items-center gap-4 rounded-card bg-page p-4">
+        <View className="h-14 w-14 items-center justify-center rounded-full bg-brand">
+          <MapIcon size={28} color={colors.white} />
         </View>
-        <Text className="text-center font-bold text-header">
-          {project.name}
-        </Text>
-        <Text className="text-center text-secondary">
-          {`${t('common:featureCount', {count: project.featureCount})} · ${formatByteCount(sumByteCounts(archive.manifest.files))}`}
-        </Text>
-        <Text className="text-center text-secondary">
-          {t('open.sharedAt', {
-            date: formatDateTime(archive.manifest.createdAt),
-          })}
-        </Text>
+        <View className="flex-1">
+          <Text className="font-bold text-header">{project.name}</Text>
+          <Text className="text-small text-secondary">
+            {`${t('common:featureCount', {count: project.featureCount})} · ${formatByteCount(sumByteCounts(archive.manifest.files))}`}
+          </Text>
+          <Text className="text-small text-secondary">
+            {t('open.sharedAt', {
+              date: formatDateTime(archive.manifest.createdAt),
+            })}
+          </Text>
+        </View>
       </View>
       {failure && (
         <Notice

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 
 import {colors, shadows} from '@/constants/theme';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 
 const TERRAIN_COLORS = {
   paper: '#F7F5E9',
@@ -15,13 +16,14 @@ const CONTOUR_SCALES = [0.8, 1.8, 2.9, 4.1, 5.4, 6.8, 8.3, 9.9, 11.6];
 
 /** A boundary being surveyed on a topographic map. */
 export function SurveyIllustration() {
+  const size = useIsShortWindow() ? 120 : 192;
   return (
     <View
       aria-hidden
-      className="mb-5 rounded-full bg-white p-1"
+      className="mb-3 rounded-full bg-white p-1"
       style={shadows.floating}>
       <View className="overflow-hidden rounded-full">
-        <Svg width={192} height={192} viewBox="0 0 192 192">
+        <Svg width={size} height={size} viewBox="0 0 192 192">
           <Rect width={192} height={192} fill={TERRAIN_COLORS.paper} />
           <Path
             d="M0 96C22 92 30 118 48 128S58 170 84 192H0ZM192 84C168 92 172 120 150 134S128 176 132 192H192Z"
