@@ -1,4 +1,5 @@
 import type {AppDatabase} from '@/database/AppDatabase';
+import {pipelineWrites} from '@/database/pipelineWrites';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
 import {registerShiftGrids} from '@/geodesy/shiftGrids';
 import type {TaskOptions} from '@/models/task';
@@ -101,11 +102,8 @@ export async function storeProject(
         archive,
         localDatabasePath: getDatabasePath(files),
       };
-      await applyMerge(
-        transaction,
-        sources,
-        choices,
-        scaleProgress(options, 0.2, 1),
+      await pipelineWrites(transaction, pipelined =>
+        applyMerge(pipelined, sources, choices, scaleProgress(options, 0.2, 1)),
       );
       await storeMapRows(transaction);
     });

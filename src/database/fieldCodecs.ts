@@ -22,8 +22,20 @@ const DEFINITION_FIELD_PREFIX = 'fields.';
 
 const UNVERSIONED_KEYS = ['rowId', 'id', 'projectId', 'createdAt', 'updatedAt'];
 
+function isRecord(value: unknown): value is FieldValues {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Records are compared member by member, so that a shared geometry is recognised without being serialised. */
 export function areValuesEqual(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
+  if (first === second) {
+    return true;
+  }
+  return isRecord(first) && isRecord(second)
+    ? Object.keys({...first, ...second}).every(key =>
+        areValuesEqual(first[key], second[key]),
+      )
+    : JSON.stringify(first) === JSON.stringify(second);
 }
 
 function omitKeys(entity: object, keys: string[]): FieldValues {

@@ -1,4 +1,4 @@
-import type {StoredFeature} from '@/database/features/readFeatures';
+import type {FeatureShape} from '@/database/features/readFeatures';
 import {listVisibleFeaturesInBounds} from '@/database/spatialIndex/queryFeatures';
 import {expandBounds, findNearestPoint} from '@/geodesy/measurement';
 import type {Position} from '@/models/geometry';
@@ -14,7 +14,7 @@ export async function findFeaturesAt(
   projectId: string,
   position: Position,
   toleranceM: number,
-): Promise<StoredFeature[]> {
+): Promise<FeatureShape[]> {
   const [lon, lat] = position;
   const bounds = expandBounds([lon, lat, lon, lat], toleranceM);
   const candidates = await listVisibleFeaturesInBounds(

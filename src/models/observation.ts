@@ -30,8 +30,6 @@ export const observationSchema = z.object({
 export type Observation = z.infer<typeof observationSchema>;
 
 /** Observations by `vertexIndex` (see `listPositions`). A vertex placed by hand has no entry. */
-export const vertexObservationsSchema = z.record(z.string(), observationSchema);
-
 export type VertexObservations = Record<number, Observation>;
 
 /** A position ready to store: its height is the ground height above sea level. */

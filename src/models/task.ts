@@ -50,3 +50,19 @@ export function scaleProgress(
     onProgress: fraction => onProgress?.(start + fraction * (end - start)),
   };
 }
+
+/** Like `items.map`, but lets rendering and input run whenever a time slice is over. */
+export async function mapInSlices<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const slicer = createTimeSlicer();
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index++) {
+    results.push(mapItem(items[index]));
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
+    }
+  }
+  return results;
+}

@@ -1,23 +1,34 @@
 import type {Feature} from '@/models/feature';
-import {vertexObservationsSchema} from '@/models/observation';
+import {createTimeSlicer, mapInSlices} from '@/models/task';
 import {decodeWkb} from '@/models/wkb';
 import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
+
+import {decodeObservations} from './observationsJson';
 
 /** `rowId` is this database's compact key for the feature; it does not travel between devices. */
 export interface StoredFeature extends Feature {
   rowId: number;
 }
 
-type EncodedField = 'attributes' | 'geometry' | 'observations' | 'vertexTimes';
+/** A feature without the records of its vertices, which are most of a track's size. */
+export type FeatureShape = Omit<StoredFeature, 'observations' | 'vertexTimes'>;
 
-interface FeatureRow extends Omit<StoredFeature, EncodedField> {
+interface ShapeRow extends Omit<FeatureShape, 'attributes' | 'geometry'> {
   attributes: string;
   wkb: Uint8Array | null;
+}
+
+interface FeatureRow extends ShapeRow {
   observations: string | null;
   vertexTimes: string | null;
 }
 
-function decodeFeatureRow(row: FeatureRow): StoredFeature {
+const SHAPE_COLUMNS = 'features.*, layers.projectId, wkb';
+const FEATURE_TABLES = `features
+  JOIN layers ON layers.id = features.layerId
+  LEFT JOIN featureGeometries ON featureGeometries.rowId = features.rowId`;
+
+function decodeShapeRow(row: ShapeRow): FeatureShape {
   return {
     rowId: row.rowId,
     id: row.id,
@@ -36,11 +47,20 @@ function decodeFeatureRow(row: FeatureRow): StoredFeature {
     radiusM: row.radiusM,
     attributes: JSON.parse(row.attributes),
     geometry: row.wkb && decodeWkb(row.wkb),
-    observations: row.observations
-      ? vertexObservationsSchema.parse(JSON.parse(row.observations))
-      : null,
-    vertexTimes: row.vertexTimes ? JSON.parse(row.vertexTimes) : null,
   };
+}
+
+/** `clause` is as for `selectFeatures`. */
+export async function selectFeatureShapes(
+  sql: SqlExecutor,
+  clause: string,
+  parameters: SqlValue[],
+): Promise<FeatureShape[]> {
+  const rows = await sql.execute<ShapeRow>(
+    `SELECT ${SHAPE_COLUMNS} FROM ${FEATURE_TABLES} ${clause}`,
+    parameters,
+  );
+  return mapInSlices(rows, decodeShapeRow);
 }
 
 /** `clause` follows a join of `features`, `layers` and `featureGeometries`. Deleted features are included. */
@@ -50,14 +70,25 @@ export async function selectFeatures(
   parameters: SqlValue[],
 ): Promise<StoredFeature[]> {
   const rows = await sql.execute<FeatureRow>(
-    `SELECT features.*, layers.projectId, wkb, observations, vertexTimes
-     FROM features
-     JOIN layers ON layers.id = features.layerId
-     LEFT JOIN featureGeometries ON featureGeometries.rowId = features.rowId
-     ${clause}`,
+    `SELECT ${SHAPE_COLUMNS}, observations, vertexTimes FROM ${FEATURE_TABLES} ${clause}`,
     parameters,
   );
-  return rows.map(decodeFeatureRow);
+  const slicer = createTimeSlicer();
+  const features: StoredFeature[] = [];
+  for (const row of rows) {
+    features.push(
+      Object.assign(decodeShapeRow(row), {
+        vertexTimes: row.vertexTimes ? JSON.parse(row.vertexTimes) : null,
+        observations: row.observations
+          ? await decodeObservations(row.observations)
+          : null,
+      }),
+    );
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
+    }
+  }
+  return features;
 }
 
 export function listFeaturesById(

@@ -1,4 +1,5 @@
 import type {Feature} from '@/models/feature';
+import {createTimeSlicer} from '@/models/task';
 import {encodeWkb} from '@/models/wkb';
 import type {SqlValue} from '@/services/SqliteService';
 
@@ -7,7 +8,9 @@ import {insertRows} from '../insertRows';
 import {
   addToSpatialIndex,
   removeFromSpatialIndex,
+  reportFeatureChanges,
 } from '../spatialIndex/updateSpatialIndex';
+import {encodeObservations} from './observationsJson';
 import type {StoredFeature} from './readFeatures';
 
 const FEATURE_COLUMNS = [
@@ -27,6 +30,17 @@ const FEATURE_COLUMNS = [
   'radiusM',
   'attributes',
 ];
+
+const GEOMETRY_FIELDS = ['geometry', 'observations', 'vertexTimes'] as const;
+const INDEXED_FIELDS = [
+  'geometry',
+  'layerId',
+  'folderId',
+  'deletedAt',
+  'icon',
+  'color',
+  'strokeWidth',
+] as const;
 
 function encodeFeatureRow(feature: StoredFeature): SqlValue[] {
   return [
@@ -52,15 +66,19 @@ async function insertGeometries(
   transaction: Transaction,
   features: StoredFeature[],
 ): Promise<void> {
+  const slicer = createTimeSlicer();
   const rows: SqlValue[][] = [];
   for (const {rowId, geometry, observations, vertexTimes} of features) {
     if (geometry) {
       rows.push([
         rowId,
         encodeWkb(geometry),
-        observations && JSON.stringify(observations),
+        observations && (await encodeObservations(observations)),
         vertexTimes && JSON.stringify(vertexTimes),
       ]);
+    }
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
     }
   }
   const columns = ['rowId', 'wkb', 'observations', 'vertexTimes'];
@@ -97,16 +115,23 @@ export async function replaceStoredFeature(
   previous: StoredFeature,
   next: StoredFeature,
 ): Promise<void> {
-  const [rowId, , ...values] = encodeFeatureRow(next);
+  const {rowId} = next;
+  const values = encodeFeatureRow(next).slice(2);
   const assignments = FEATURE_COLUMNS.slice(2).map(column => `${column} = ?`);
-  await removeFromSpatialIndex(transaction, [previous]);
+  const isChanged = (field: keyof Feature) => previous[field] !== next[field];
+  await reportFeatureChanges(transaction, [rowId]);
   await transaction.execute(
     `UPDATE features SET ${assignments.join(', ')} WHERE rowId = ?`,
     [...values, rowId],
   );
-  await transaction.execute('DELETE FROM featureGeometries WHERE rowId = ?', [
-    rowId,
-  ]);
-  await insertGeometries(transaction, [next]);
-  await addToSpatialIndex(transaction, [next]);
+  if (GEOMETRY_FIELDS.some(isChanged)) {
+    await transaction.execute('DELETE FROM featureGeometries WHERE rowId = ?', [
+      rowId,
+    ]);
+    await insertGeometries(transaction, [next]);
+  }
+  if (INDEXED_FIELDS.some(isChanged)) {
+    await removeFromSpatialIndex(transaction, [rowId]);
+    await addToSpatialIndex(transaction, [next]);
+  }
 }

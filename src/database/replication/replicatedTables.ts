@@ -1,5 +1,7 @@
+import {observationSchema} from '@/models/observation';
 import type {Project} from '@/models/project';
 import type {SharedEntity} from '@/models/sharedEntity';
+import {mapInSlices} from '@/models/task';
 
 import {alertTable} from '../alerts';
 import type {StoredFeature} from '../features/readFeatures';
@@ -16,7 +18,10 @@ import {photoTable} from '../photos';
 import {projectTable} from '../projects';
 import {schemaTable} from '../schemas';
 import {shiftGridTable} from '../shiftGrids';
-import {removeFromSpatialIndex} from '../spatialIndex/updateSpatialIndex';
+import {
+  removeFromSpatialIndex,
+  reportFeatureChanges,
+} from '../spatialIndex/updateSpatialIndex';
 import {stakedPointTable} from '../stakedPoints';
 import {rasterSourceTable} from '../tileSources';
 import type {ReplicatedTable} from './ReplicatedTable';
@@ -56,7 +61,15 @@ const replicatedFeatures: ReplicatedTable<StoredFeature> = {
   codec: FEATURE_FIELD_CODEC,
   getProjectCondition: databaseName =>
     `layerId IN (SELECT id FROM ${databaseName}.layers WHERE projectId = ?1)`,
-  read: listFeaturesById,
+  async read(sql, ids) {
+    const features = await listFeaturesById(sql, ids);
+    // An archive comes from outside. The phone's own reads trust what passed here.
+    await mapInSlices(
+      features.flatMap(feature => Object.values(feature.observations ?? {})),
+      observation => observationSchema.parse(observation),
+    );
+    return features;
+  },
   insert: insertStoredFeatures,
   replace: (transaction, previous, next) =>
     replaceStoredFeature(transaction, previous, {
@@ -64,7 +77,9 @@ const replicatedFeatures: ReplicatedTable<StoredFeature> = {
       rowId: previous.rowId,
     }),
   async remove(transaction, features) {
-    await removeFromSpatialIndex(transaction, features);
+    const rowIds = features.map(feature => feature.rowId);
+    await reportFeatureChanges(transaction, rowIds);
+    await removeFromSpatialIndex(transaction, rowIds);
     await transaction.execute(`DELETE FROM features ${ID_LIST_CLAUSE}`, [
       JSON.stringify(features.map(feature => feature.id)),
     ]);

@@ -8,8 +8,8 @@ import type {Box} from '@/models/webMercator';
 import {projectBounds, unprojectBox} from '@/models/webMercator';
 import type {SqlExecutor} from '@/services/SqliteService';
 
-import type {StoredFeature} from '../features/readFeatures';
-import {selectFeatures} from '../features/readFeatures';
+import type {FeatureShape} from '../features/readFeatures';
+import {selectFeatureShapes} from '../features/readFeatures';
 import {
   convertToGridBox,
   DETAILED_RECORD,
@@ -47,7 +47,7 @@ export async function listVisibleFeaturesInBounds(
   projectId: string,
   bounds: Bounds,
   limit: number,
-): Promise<StoredFeature[]> {
+): Promise<FeatureShape[]> {
   const layers = await sql.execute<{id: string}>(
     `${LISTED_LAYERS} AND isVisible`,
     [projectId],
@@ -76,7 +76,7 @@ export async function listVisibleFeaturesInBounds(
       )
       .map(part => part.rowId),
   );
-  return selectFeatures(
+  return selectFeatureShapes(
     sql,
     'WHERE features.rowId IN (SELECT value FROM json_each(?)) ORDER BY layers.sortOrder DESC, features.rowId DESC',
     [JSON.stringify([...rowIds].slice(0, limit))],

@@ -5,6 +5,7 @@ import {
   encodePartRecords,
   simplifyPartRecord,
 } from '@/models/partRecord';
+import {mapInSlices} from '@/models/task';
 import type {Box} from '@/models/webMercator';
 import {unprojectBox} from '@/models/webMercator';
 import type {SqlValue} from '@/services/SqliteService';
@@ -54,28 +55,33 @@ function encodeStyleOverride({
     : JSON.stringify({color, icon, strokeWidth});
 }
 
-/** Collects the changed area of each layer. */
-class ChangedAreas {
-  private readonly boxesByLayerId = new Map<string, Box | null>();
+/** `box` is in grid units, and null for features without geometry. */
+function reportChangedBox(
+  transaction: Transaction,
+  layerId: string,
+  box: Box | null,
+): void {
+  transaction.reportChange({
+    table: 'features',
+    layerId,
+    bounds: box ? unprojectBox(box.map(convertGridToWorld) as Box) : undefined,
+  });
+}
 
-  add(layerId: string, parts: PartRecord[]): void {
-    const previousBox = this.boxesByLayerId.get(layerId) ?? null;
-    this.boxesByLayerId.set(
-      layerId,
-      parts.reduce((box, part) => mergeBounds(box, part.box), previousBox),
-    );
-  }
-
-  report(transaction: Transaction): void {
-    this.boxesByLayerId.forEach((box, layerId) =>
-      transaction.reportChange({
-        table: 'features',
-        layerId,
-        bounds: box
-          ? unprojectBox(box.map(convertGridToWorld) as Box)
-          : undefined,
-      }),
-    );
+/** Reports the layer and the area in which each of the features is now. */
+export async function reportFeatureChanges(
+  transaction: Transaction,
+  rowIds: number[],
+): Promise<void> {
+  const rows = await transaction.execute<{layerId: string; box: string | null}>(
+    `SELECT features.layerId,
+       iif(count(minX) > 0, json_array(min(minX), min(minY), max(maxX), max(maxY)), NULL) AS box
+     FROM json_each(?) AS selected CROSS JOIN features ON features.rowId = selected.value
+     LEFT JOIN featureParts ON featureParts.rowId = features.rowId GROUP BY features.layerId`,
+    [JSON.stringify(rowIds)],
+  );
+  for (const {layerId, box} of rows) {
+    reportChangedBox(transaction, layerId, box ? JSON.parse(box) : null);
   }
 }
 
@@ -86,12 +92,12 @@ export async function addToSpatialIndex(
 ): Promise<void> {
   const partRows: SqlValue[][] = [];
   const detailRows: SqlValue[][] = [];
-  const changedAreas = new ChangedAreas();
-  for (const feature of features) {
+  const boxesByLayerId = new Map<string, Box | null>();
+  await mapInSlices(features, feature => {
     const {layerId, rowId, folderId} = feature;
     const parts = listParts(feature);
     const styleOverride = encodeStyleOverride(feature);
-    changedAreas.add(layerId, parts);
+    let layerBox = boxesByLayerId.get(layerId) ?? null;
     parts.forEach(({box, words}, partIndex) => {
       let tolerance = null;
       let inlineWords = words;
@@ -101,6 +107,7 @@ export async function addToSpatialIndex(
         inlineWords = simplifyPartRecord(words, tolerance);
         detailRows.push([rowId, partIndex, getBytes(words)]);
       }
+      layerBox = mergeBounds(layerBox, box);
       partRows.push([
         layerId,
         computeCellKey(box),
@@ -116,7 +123,8 @@ export async function addToSpatialIndex(
         getBytes(inlineWords),
       ]);
     });
-  }
+    boxesByLayerId.set(layerId, layerBox);
+  });
   await insertRows(transaction, 'featureParts', PART_COLUMNS, partRows);
   await insertRows(
     transaction,
@@ -124,35 +132,34 @@ export async function addToSpatialIndex(
     ['rowId', 'partIndex', 'record'],
     detailRows,
   );
-  changedAreas.report(transaction);
+  boxesByLayerId.forEach((box, layerId) =>
+    reportChangedBox(transaction, layerId, box),
+  );
 }
 
-/** `features` must be as they were indexed: their geometries give the cells of their rows. */
+/** Reports nothing, so call `reportFeatureChanges` first. */
 export async function removeFromSpatialIndex(
   transaction: Transaction,
-  features: StoredFeature[],
+  rowIds: number[],
 ): Promise<void> {
-  const changedAreas = new ChangedAreas();
-  const keys = features.flatMap(feature => {
-    const parts = listParts(feature);
-    changedAreas.add(feature.layerId, parts);
-    return parts.map(part => [
-      feature.layerId,
-      computeCellKey(part.box),
-      feature.rowId,
-    ]);
-  });
-  // Without the casts, SQLite uses only the first column of the primary key.
+  for (const table of ['featureParts', 'featurePartDetails']) {
+    await transaction.execute(
+      `DELETE FROM ${table} WHERE rowId IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(rowIds)],
+    );
+  }
+}
+
+/** Copies the features' stored layer and folder to their parts, and reports the change. */
+export async function moveInSpatialIndex(
+  transaction: Transaction,
+  rowIds: number[],
+): Promise<void> {
   await transaction.execute(
-    `DELETE FROM featureParts WHERE (layerId, cell, rowId) IN (
-       SELECT CAST(value ->> 0 AS TEXT), CAST(value ->> 1 AS INTEGER), CAST(value ->> 2 AS INTEGER)
-       FROM json_each(?)
-     )`,
-    [JSON.stringify(keys)],
+    `UPDATE featureParts
+     SET (layerId, folderId) = (SELECT layerId, folderId FROM features WHERE features.rowId = featureParts.rowId)
+     WHERE rowId IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(rowIds)],
   );
-  await transaction.execute(
-    'DELETE FROM featurePartDetails WHERE rowId IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(features.map(feature => feature.rowId))],
-  );
-  changedAreas.report(transaction);
+  await reportFeatureChanges(transaction, rowIds);
 }

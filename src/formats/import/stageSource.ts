@@ -1,3 +1,5 @@
+import type {Transaction} from '@/database/AppDatabase';
+import {pipelineWrites} from '@/database/pipelineWrites';
 import type {TaskOptions} from '@/models/task';
 import {createTimeSlicer} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
@@ -47,28 +49,32 @@ export async function stageSource(
   let featureCount = 0;
   let isLast = false;
 
+  async function stageBatches(transaction: Transaction): Promise<void> {
+    const deadline = Date.now() + TRANSACTION_DURATION_MS;
+    do {
+      const batch = await reader.readBatch();
+      isLast = batch.isLast;
+      featureCount += batch.features.length;
+      checkFeatureCount(featureCount);
+      rasters.push(...(batch.rasters ?? []).filter(isIncluded));
+      await yieldIfDue();
+      await stager.addFeatures(
+        transaction,
+        batch.features.filter(isIncluded),
+        yieldIfDue,
+      );
+      onProgress?.(batch.fraction);
+      await yieldIfDue();
+    } while (!isLast && Date.now() < deadline);
+  }
+
   if (reader.layers[0].declared) {
     await database.write(transaction => stager.addLayer(transaction, 0));
   }
   while (!isLast) {
-    const deadline = Date.now() + TRANSACTION_DURATION_MS;
-    await database.write(async transaction => {
-      do {
-        const batch = await reader.readBatch();
-        isLast = batch.isLast;
-        featureCount += batch.features.length;
-        checkFeatureCount(featureCount);
-        rasters.push(...(batch.rasters ?? []).filter(isIncluded));
-        await yieldIfDue();
-        await stager.addFeatures(
-          transaction,
-          batch.features.filter(isIncluded),
-          yieldIfDue,
-        );
-        onProgress?.(batch.fraction);
-        await yieldIfDue();
-      } while (!isLast && Date.now() < deadline);
-    });
+    await database.write(transaction =>
+      pipelineWrites(transaction, stageBatches),
+    );
   }
   return rasters.length > 0
     ? {name: reader.layers[rasters[0].layerIndex].name, rasters}

@@ -17,6 +17,7 @@ export const SPATIAL_INDEX_STATEMENTS = [
     record BLOB NOT NULL,
     PRIMARY KEY (layerId, cell, rowId, partIndex)
   ) WITHOUT ROWID`,
+  'CREATE INDEX featurePartsByFeature ON featureParts (rowId)',
   // The complete record of a part whose featureParts.record is simplified to its tolerance.
   `CREATE TABLE featurePartDetails (
     rowId INTEGER NOT NULL REFERENCES features (rowId) ON DELETE CASCADE,

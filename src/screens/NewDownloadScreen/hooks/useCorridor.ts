@@ -29,7 +29,9 @@ export interface Corridor extends AreaSelection {
   setWidthM: (widthM: number) => void;
 }
 
-function listLines(feature: StoredFeature | null): Position[][] {
+function listLines(
+  feature: Pick<StoredFeature, 'geometry'> | null,
+): Position[][] {
   return feature?.geometry ? listGeometryParts(feature.geometry).lines : [];
 }
 
