@@ -1,4 +1,5 @@
 import {execSync} from 'node:child_process';
+import {availableParallelism} from 'node:os';
 
 import {defineConfig} from '@playwright/test';
 
@@ -23,6 +24,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 20_000},
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
@@ -40,7 +42,11 @@ export default defineConfig({
   webServer: {
     command: 'npm run dev',
     url: baseURL,
-    env: {PORT: port, PREVIEW_DATA_DIRECTORY: 'test-results/phones'},
+    env: {
+      NODE_ENV: 'production',
+      PORT: port,
+      PREVIEW_DATA_DIRECTORY: 'test-results/phones',
+    },
     reuseExistingServer: true,
     timeout: 300_000,
   },

@@ -5,6 +5,8 @@ const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const projectDirectory = path.resolve(__dirname, '..');
+// The end-to-end tests set this: React's development checks double their time.
+const isProduction = process.env.NODE_ENV === 'production';
 
 module.exports = {
   mode: 'development',
@@ -14,6 +16,7 @@ module.exports = {
   output: {publicPath: '/'},
   cache: {
     type: 'filesystem',
+    name: isProduction ? 'production' : 'development',
     cacheDirectory: path.join(projectDirectory, '.cache/webpack'),
     buildDependencies: {
       config: [__filename, path.join(projectDirectory, 'babel.config.js')],
@@ -64,8 +67,10 @@ module.exports = {
   plugins: [
     new HtmlWebpackPlugin({template: './dev/preview/index.html'}),
     new webpack.DefinePlugin({
-      __DEV__: 'true',
-      'process.env': '({NODE_ENV: "development"})',
+      __DEV__: !isProduction,
+      'process.env': JSON.stringify({
+        NODE_ENV: isProduction ? 'production' : 'development',
+      }),
     }),
   ],
   optimization: {nodeEnv: false},

@@ -6,6 +6,7 @@ import {
   getButton,
   getField,
   getText,
+  isolatedTest,
   loadSampleProject,
   openApp,
   openProject,
@@ -136,9 +137,9 @@ test('says how many values a field holds before deleting it', async ({
 });
 
 test.describe('west of Greenwich', () => {
-  test.use({timezoneId: 'Pacific/Pago_Pago'});
+  isolatedTest.use({timezoneId: 'Pacific/Pago_Pago'});
 
-  test('shows a stored date on its own day', async ({page}) => {
+  isolatedTest('shows a stored date on its own day', async ({page}) => {
     await loadSampleProject(page);
     await openProject(page, 'North ridge line');
     await showFeature(page, 'P-041');

@@ -44,18 +44,20 @@ async function chooseOption(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').waitFor({state: 'hidden'});
 }
 
+let ggaTimer: NodeJS.Timeout | undefined;
+
 /** Repeats a GGA with a new time each second, in place of the simulated epochs. */
 async function streamGga(page: Page, fields: string): Promise<void> {
   await updateGnss(page, {rateHz: 0});
   let epochIndex = 0;
-  const timer = setInterval(() => {
+  ggaTimer = setInterval(() => {
     const time = `1200${String(epochIndex++ % 60).padStart(2, '0')}.00`;
     void Promise.allSettled([sendSentences(page, [`GNGGA,${time},${fields}`])]);
   }, 1000);
-  page.on('close', () => clearInterval(timer));
 }
 
 test.beforeEach(({page}) => createProject(page, 'Plot A'));
+test.afterEach(() => clearInterval(ggaTimer));
 
 test('acceptance 6: GGA quality 4 reads fixed, with its HDOP and satellite count', async ({
   page,

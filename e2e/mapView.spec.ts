@@ -5,7 +5,7 @@ import {
   getButton,
   loadSampleProject,
   openProject,
-  test,
+  isolatedTest,
 } from './support/app';
 
 function getScaleBar(page: Page, distance: string): Locator {
@@ -38,24 +38,30 @@ async function moveTwoFingers(
   });
 }
 
-test.use({hasTouch: true});
+isolatedTest.use({hasTouch: true});
 
-test.beforeEach(async ({page}) => {
+isolatedTest.beforeEach(async ({page}) => {
   await loadSampleProject(page);
   await openProject(page, 'North ridge line');
   await getScaleBar(page, '50 m').waitFor();
 });
 
-test('a project reopens at the zoom that it was left at', async ({page}) => {
-  await moveTwoFingers(page, 170, 0);
-  await expect(getScaleBar(page, '50 m')).toBeHidden();
-  await getButton(page, 'Back').click();
-  await openProject(page, 'North ridge line');
-  await expect(getScaleBar(page, '20 m')).toBeVisible();
-});
+isolatedTest(
+  'a project reopens at the zoom that it was left at',
+  async ({page}) => {
+    await moveTwoFingers(page, 170, 0);
+    await expect(getScaleBar(page, '50 m')).toBeHidden();
+    await getButton(page, 'Back').click();
+    await openProject(page, 'North ridge line');
+    await expect(getScaleBar(page, '20 m')).toBeVisible();
+  },
+);
 
-test('the north button undoes a two-finger rotation', async ({page}) => {
-  await moveTwoFingers(page, 60, 70);
-  await getButton(page, 'Turn north up').click();
-  await expect(getButton(page, 'Turn north up')).toBeHidden();
-});
+isolatedTest(
+  'the north button undoes a two-finger rotation',
+  async ({page}) => {
+    await moveTwoFingers(page, 60, 70);
+    await getButton(page, 'Turn north up').click();
+    await expect(getButton(page, 'Turn north up')).toBeHidden();
+  },
+);

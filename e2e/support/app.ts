@@ -10,14 +10,42 @@ export async function openApp(page: Page): Promise<void> {
   await page.getByRole('heading').first().waitFor({timeout: 90_000});
 }
 
-/** Each test starts on the Projects screen of a new, empty phone, and fails on an uncaught error. */
-export const test = baseTest.extend({
-  page: async ({page}, runTest) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', error => uncaughtErrors.push(error));
-    await openApp(page);
-    await runTest(page);
-    expect(uncaughtErrors).toEqual([]);
+/** The test starts on the Projects screen, and fails on an uncaught error. */
+async function runOnPhone(
+  page: Page,
+  runTest: (page: Page) => Promise<void>,
+): Promise<void> {
+  const uncaughtErrors: Error[] = [];
+  page.on('pageerror', error => uncaughtErrors.push(error));
+  await openApp(page);
+  await runTest(page);
+  page.removeAllListeners('pageerror');
+  expect(uncaughtErrors).toEqual([]);
+}
+
+/** A new, empty phone in its own browser context, for a test that sets context options. */
+export const isolatedTest = baseTest.extend({
+  page: ({page}, runTest) => runOnPhone(page, runTest),
+});
+
+/** A new, empty phone in the worker's one page, where the compiled app starts in half the time. */
+export const test = baseTest.extend<object, {workerPage: Page}>({
+  workerPage: [
+    async ({browser}, runWorker, {project}) => {
+      const {baseURL, locale, viewport, actionTimeout = 0} = project.use;
+      const page = await browser.newPage({baseURL, locale, viewport});
+      page.setDefaultTimeout(actionTimeout);
+      await runWorker(page);
+    },
+    {scope: 'worker'},
+  ],
+  async page({workerPage}, runTest) {
+    await runOnPhone(workerPage, runTest);
+    // The browser's storage holds the phone's ID, keychain and simulated state.
+    await workerPage.evaluate(() => {
+      localStorage.clear();
+      sessionStorage.clear();
+    });
   },
 });
 

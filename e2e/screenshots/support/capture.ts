@@ -3,7 +3,7 @@ import {basename} from 'node:path';
 import type {Page, Request} from '@playwright/test';
 
 import {
-  test as appTest,
+  isolatedTest,
   expect,
   getButton,
   loadSampleProject,
@@ -46,7 +46,9 @@ async function expectLabelledControls(page: Page, stateName: string) {
 }
 
 /** `capture(name)` writes the current state in each variant to screenshots/<variant>/<area>-<name>.png. */
-export const test = appTest.extend<{capture: (name: string) => Promise<void>}>({
+export const test = isolatedTest.extend<{
+  capture: (name: string) => Promise<void>;
+}>({
   capture: async ({page}, runTest, {file}) => {
     const areaName = basename(file, '.spec.ts');
     const session = await page.context().newCDPSession(page);
