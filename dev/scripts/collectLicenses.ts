@@ -1,5 +1,7 @@
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 
+import packageJson from '../../package.json';
+
 // Usage: collectLicenses.ts SOURCE_MAP... Writes the licence of each package in the given release bundles.
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENSE_FILE = /^(licen[sc]e|copying)/i;
@@ -9,6 +11,11 @@ const OTHER_LICENSES = [
     name: 'Pretendard',
     license: 'OFL-1.1',
     text: readFileSync('src/assets/fonts/LICENSE.txt', 'utf8'),
+  },
+  {
+    name: 'Natural Earth',
+    license: 'Public domain',
+    text: 'Made with Natural Earth, whose map data is in the public domain.',
   },
 ];
 
@@ -26,9 +33,11 @@ function readLicense(directory: string) {
 const sourcePaths: string[] = process.argv
   .slice(2)
   .flatMap(path => JSON.parse(readFileSync(path, 'utf8')).sources);
-const directories = new Set(
-  sourcePaths.flatMap(path => PACKAGE_DIRECTORY.exec(path)?.[0] ?? []),
-);
+const directories = new Set([
+  ...sourcePaths.flatMap(path => PACKAGE_DIRECTORY.exec(path)?.[0] ?? []),
+  // A dependency with only native code is in no bundle.
+  ...Object.keys(packageJson.dependencies).map(name => `node_modules/${name}`),
+]);
 const licensesByName = new Map(
   [...[...directories].map(readLicense), ...OTHER_LICENSES].map(entry => [
     entry.name,

@@ -54,6 +54,7 @@ export function BottomSheet({
   // On a phone in landscape, a footer under the content would leave it no room above the keyboard.
   const hasSideFooter = Boolean(footer) && isLandscape && isShortWindow;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = isKeyboardVisible ? 0 : bottom;
   // A landscape keyboard leaves about 180 dp, which the focused field and the footer need.
   const isHeaderHidden = isLandscape && isKeyboardVisible;
 
@@ -98,7 +99,7 @@ export function BottomSheet({
                 hasSideFooter && 'max-w-3xl',
                 isHeaderHidden && 'pt-2',
               )}
-              style={{paddingBottom: isKeyboardVisible ? 0 : bottom}}>
+              style={{paddingBottom: bottomInset}}>
               <View
                 className={mergeClassNames(
                   'flex-row items-center pb-1 pe-2 ps-5 pt-3',
