@@ -80,14 +80,16 @@ type FeatureRecord = [
 ];
 
 /** A batch crosses the native bridge as one text and one blob, which is several times faster than as rows. */
+interface EncodedBatch {
+  records: string;
+  wkbs: Uint8Array | null;
+}
+
 async function readBatch(
   sql: SqlExecutor,
   rowIds: number[],
-): Promise<ExportFeature[]> {
-  const [{records, wkbs}] = await sql.execute<{
-    records: string;
-    wkbs: Uint8Array | null;
-  }>(
+): Promise<EncodedBatch> {
+  const [batch] = await sql.execute<EncodedBatch>(
     `SELECT json_group_array(json_array(length(wkb), features.id, folderId, kind, name, note, color, strokeWidth,
          radiusM, json(attributes), json(observations), json(vertexTimes))) AS records,
        CAST(group_concat(wkb, '') AS BLOB) AS wkbs
@@ -96,6 +98,10 @@ async function readBatch(
      LEFT JOIN featureGeometries ON featureGeometries.rowId = selected.value`,
     [JSON.stringify(rowIds)],
   );
+  return batch;
+}
+
+function decodeBatch({records, wkbs}: EncodedBatch): ExportFeature[] {
   let offset = 0;
   return (JSON.parse(records) as FeatureRecord[]).map(record => {
     const start = offset;
@@ -118,37 +124,68 @@ async function readBatch(
   });
 }
 
-/** Visits the features in insertion order, in batches that are bounded in count and in vertices. */
+/** Returns the rowIds of each batch, in insertion order. A batch is bounded in features and in vertices. */
+async function listPageBatches(
+  sql: SqlExecutor,
+  filter: FeatureFilter,
+  afterRowId: number,
+): Promise<number[][]> {
+  const [condition, parameters] = buildFeatureCondition(filter);
+  const [{sizes}] = await sql.execute<{sizes: string}>(
+    `SELECT json_group_array(json_array(rowId, byteCount)) AS sizes FROM (
+       SELECT features.rowId, coalesce(length(wkb), 0) AS byteCount
+       FROM features LEFT JOIN featureGeometries USING (rowId)
+       WHERE ${condition} AND features.rowId > ? ORDER BY features.rowId LIMIT ${PAGE_FEATURE_COUNT})`,
+    [...parameters, afterRowId],
+  );
+  const page: [rowId: number, wkbByteCount: number][] = JSON.parse(sizes);
+  const batches: number[][] = [];
+  let batch: number[] = [];
+  let byteCount = Infinity;
+  for (let index = 0; index < page.length; index++) {
+    if (
+      batch.length === MAX_BATCH_FEATURE_COUNT ||
+      byteCount >= MAX_BATCH_WKB_BYTE_COUNT
+    ) {
+      batch = [];
+      batches.push(batch);
+      byteCount = 0;
+    }
+    batch.push(page[index][0]);
+    byteCount += page[index][1];
+  }
+  return batches;
+}
+
+/** Visits the features in insertion order. SQLite reads each batch while the previous one is visited. */
 export async function forEachFeatureBatch(
   sql: SqlExecutor,
   filter: FeatureFilter,
   visitBatch: (features: ExportFeature[]) => Promise<void>,
 ): Promise<void> {
-  const [condition, parameters] = buildFeatureCondition(filter);
-  let page: [rowId: number, wkbByteCount: number][] = [];
-  do {
-    const [{sizes}] = await sql.execute<{sizes: string}>(
-      `SELECT json_group_array(json_array(rowId, byteCount)) AS sizes FROM (
-         SELECT features.rowId, coalesce(length(wkb), 0) AS byteCount
-         FROM features LEFT JOIN featureGeometries USING (rowId)
-         WHERE ${condition} AND features.rowId > ? ORDER BY features.rowId LIMIT ${PAGE_FEATURE_COUNT})`,
-      [...parameters, page[page.length - 1]?.[0] ?? 0],
-    );
-    page = JSON.parse(sizes);
-    let rowIds: number[] = [];
-    let byteCount = 0;
-    for (let index = 0; index < page.length; index++) {
-      rowIds.push(page[index][0]);
-      byteCount += page[index][1];
-      if (
-        rowIds.length === MAX_BATCH_FEATURE_COUNT ||
-        byteCount >= MAX_BATCH_WKB_BYTE_COUNT ||
-        index === page.length - 1
-      ) {
-        await visitBatch(await readBatch(sql, rowIds));
-        rowIds = [];
-        byteCount = 0;
-      }
+  let previous: EncodedBatch | null = null;
+  const visitPrevious = async () => {
+    // A query starts in a microtask, which must run before decoding occupies the thread.
+    await Promise.resolve();
+    if (previous) {
+      await visitBatch(decodeBatch(previous));
     }
-  } while (page.length === PAGE_FEATURE_COUNT);
+  };
+  let batches = await listPageBatches(sql, filter, 0);
+  while (batches.length > 0) {
+    for (const rowIds of batches) {
+      const reading = readBatch(sql, rowIds);
+      const visiting = visitPrevious();
+      // After a failure of either, the caller cleans up only when the other has ended too.
+      await Promise.allSettled([reading, visiting]);
+      await visiting;
+      previous = await reading;
+    }
+    batches = await listPageBatches(
+      sql,
+      filter,
+      Math.max(...batches[batches.length - 1]),
+    );
+  }
+  await visitPrevious();
 }

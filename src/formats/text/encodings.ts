@@ -8,6 +8,8 @@ export const REPLACEMENT_CHARACTER = '\ufffd';
 const BYTES_PER_CALL = 8192;
 const SAMPLE_BYTE_COUNT = 48;
 
+const utf8Decoder = new TextDecoder();
+
 /** The encodings that the preview offers, with the key of the script or region that uses each. */
 export const ENCODING_SCRIPTS = {
   [UTF_8]: 'unicode',
@@ -99,7 +101,10 @@ export function wrapInBuffer(bytes: Uint8Array): Buffer {
 
 /** Bytes that are invalid in `encoding` become `REPLACEMENT_CHARACTER`. A byte order mark is dropped. */
 export function decodeText(bytes: Uint8Array, encoding: string): string {
-  return iconv.decode(wrapInBuffer(bytes), encoding);
+  // iconv-lite builds a decoder for each call, which costs more than decoding one cell of a table.
+  return encoding === UTF_8
+    ? utf8Decoder.decode(bytes)
+    : iconv.decode(wrapInBuffer(bytes), encoding);
 }
 
 /** One character per byte. On Hermes this is a native loop, where a decoder is an interpreted one. */
