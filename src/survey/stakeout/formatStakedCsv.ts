@@ -59,6 +59,18 @@ function listPositionColumns(
   ];
 }
 
+/** Staked minus design along the grid's axes, which are rotated against true north. */
+function listGridDeltaColumns(grid: CoordinateSystem): Column[] {
+  return getAxisLetters(grid).map((letter, index): Column => [
+    `delta_${AXIS_NAMES[letter]}`,
+    result => {
+      const design = convertToGrid(getDesign(result), grid);
+      const staked = convertToGrid(getStaked(result), grid);
+      return design && staked && roundNumber(staked[index] - design[index], 3);
+    },
+  ]);
+}
+
 /** The two heights of a row share one reference: the design's, or sea level when that is unknown. */
 function getRowReference({heightReference}: StakedResult) {
   return heightReference === 'unknown' ? 'seaLevel' : heightReference;
@@ -83,6 +95,7 @@ function listColumns(grid: CoordinateSystem, unit: HeightUnit): Column[] {
     ['grid', () => grid.name],
     ...listPositionColumns('design', grid, getDesign),
     ...listPositionColumns('staked', grid, getStaked),
+    ...listGridDeltaColumns(grid),
     ['height_reference', result => REFERENCE_NAMES[getRowReference(result)]],
     createLengthColumn('design_height', result =>
       result.heightReference === 'unknown' ? null : result.designPosition[2],
@@ -90,8 +103,8 @@ function listColumns(grid: CoordinateSystem, unit: HeightUnit): Column[] {
     createLengthColumn('staked_height', result =>
       getGroundHeightM(result.ground, getRowReference(result)),
     ),
-    createLengthColumn('delta_north', result => result.deltaNorthM),
-    createLengthColumn('delta_east', result => result.deltaEastM),
+    createLengthColumn('delta_true_north', result => result.deltaNorthM),
+    createLengthColumn('delta_true_east', result => result.deltaEastM),
     createLengthColumn('distance', result => result.distanceM),
     createLengthColumn('fill', result => result.cutFillM),
     createLengthColumn('chainage', result => result.chainageM),

@@ -182,6 +182,25 @@ describe('formatStakedCsv', () => {
     });
   });
 
+  it('writes differences that agree with the grid coordinates', async () => {
+    const design = await createDesign(createPegs(1));
+    // 1° east of the central meridian, the grid is rotated and scaled against the ground.
+    await design.stake((await design.loadLayer())[0], [16, 50]);
+    const text = await formatStakedCsv(
+      await design.readResults(),
+      {format: 'utm'},
+      'metre',
+    );
+    const [row] = Papa.parse<Record<string, number>>(text, {
+      header: true,
+      dynamicTyping: true,
+    }).data;
+    expect(row.delta_northing).toBeCloseTo(
+      row.staked_northing - row.design_northing,
+      2,
+    );
+  });
+
   it('writes both heights of an ellipsoidal design above the ellipsoid', async () => {
     expect(await exportRow('ellipsoidal')).toMatchObject({
       design_height_m: '100',

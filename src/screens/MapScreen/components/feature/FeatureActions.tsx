@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Compass from 'lucide-react-native/icons/compass';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -20,25 +21,23 @@ export interface FeatureActionProps {
 }
 
 export function FeatureActions({feature, isLocked}: FeatureActionProps) {
-  const {t} = useTranslation(['map', 'common']);
+  const {t} = useTranslation(['map', 'common', 'layers']);
   const navigation = useNavigation();
   const [isSettingAlert, setIsSettingAlert] = useState(false);
   const {projectId, id: featureId} = feature;
   return (
     <View className="mt-2 flex-row border-t border-divider px-2 pb-2">
-      {!isLocked && (
-        <ToolbarButton
-          label={t('common:actions.edit')}
-          icon={Pencil}
-          color={colors.brand}
-          onPress={() =>
-            navigation.navigate('FeatureEditor', {
-              projectId,
-              subject: {featureId},
-            })
-          }
-        />
-      )}
+      <ToolbarButton
+        label={isLocked ? t('layers:form') : t('common:actions.edit')}
+        icon={isLocked ? ClipboardList : Pencil}
+        color={colors.brand}
+        onPress={() =>
+          navigation.navigate('FeatureEditor', {
+            projectId,
+            subject: {featureId},
+          })
+        }
+      />
       {feature.geometry && (
         <>
           <ToolbarButton
