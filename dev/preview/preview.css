@@ -31,6 +31,11 @@ textarea:focus,
   outline: none;
 }
 
+/* As on a phone, a drawing neither shrinks nor inherits the layout's direction. */
+svg {
+  flex-shrink: 0;
+  direction: ltr;
+}
 /* React Native swaps these alignments in a right-to-left layout. */
 html[dir='rtl'] .text-left {
   text-align: right;

@@ -66,6 +66,7 @@ export function Button({
       {isBusy && <ActivityIndicator color={contentColor} />}
       {Icon && !isBusy && <Icon size={22} color={contentColor} />}
       <Text
+        maxFontSizeMultiplier={1.5}
         className="shrink text-center font-semibold text-button"
         style={{color: contentColor}}>
         {label}

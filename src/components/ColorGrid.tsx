@@ -18,7 +18,7 @@ export function ColorGrid({label, value, onChange}: ColorGridProps) {
     <View
       role="radiogroup"
       aria-label={label ?? t('color')}
-      className="flex-row flex-wrap">
+      className="flex-row flex-wrap gap-1.5">
       {FEATURE_COLORS.map(color => (
         <GridChoice
           key={color}

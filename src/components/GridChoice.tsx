@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable} from 'react-native';
 
 import {mergeClassNames} from './mergeClassNames';
 
@@ -17,18 +17,16 @@ export function GridChoice({
   children,
 }: PropsWithChildren<GridChoiceProps>) {
   return (
-    <View className="w-[16.6%] min-w-[52px] max-w-[60px] items-center py-[3px]">
-      <Pressable
-        role="radio"
-        aria-label={label}
-        aria-checked={isSelected}
-        onPress={() => onPress()}
-        className={mergeClassNames(
-          'h-[50px] w-[50px] items-center justify-center rounded-full border-[3px] active:opacity-70',
-          isSelected ? 'border-ink' : 'border-transparent',
-        )}>
-        {children}
-      </Pressable>
-    </View>
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className={mergeClassNames(
+        'h-[50px] w-[50px] items-center justify-center rounded-full border-[3px] active:opacity-70',
+        isSelected ? 'border-ink' : 'border-transparent',
+      )}>
+      {children}
+    </Pressable>
   );
 }

@@ -25,7 +25,7 @@ export function IconGrid({
     <View
       role="radiogroup"
       aria-label={t('icon')}
-      className="flex-row flex-wrap">
+      className="flex-row flex-wrap gap-1.5">
       <GridChoice
         label={inheritedIcon ? t('layerDefault') : t('dot')}
         isSelected={value === null}

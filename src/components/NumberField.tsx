@@ -37,7 +37,7 @@ export function NumberField({
             <Text
               className={mergeClassNames(
                 'text-secondary',
-                !isSigned && 'pe-3.5',
+                !isSigned && 'px-3.5',
               )}>
               {unit}
             </Text>

@@ -44,10 +44,15 @@ export function ProximityAlertBanner() {
         onPress={() => setFiredAlerts(firedAlerts.slice(0, -1))}>
         <BellRing size={28} color={colors.white} />
         <View className="flex-1">
-          <Text numberOfLines={2} className="font-bold text-header text-white">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={2}
+            className="font-bold text-header text-white">
             {alert.title}
           </Text>
-          <Text className="font-medium text-white">{alert.body}</Text>
+          <Text maxFontSizeMultiplier={1.4} className="font-medium text-white">
+            {alert.body}
+          </Text>
         </View>
         <X size={24} color={colors.white} />
       </Pressable>

@@ -16,8 +16,13 @@ export function Readout({label, value, className}: ReadoutProps) {
       role="group"
       aria-label={`${label}: ${value}`}
       className={className}>
-      <Text className="font-medium text-small text-secondary">{label}</Text>
       <Text
+        maxFontSizeMultiplier={1.4}
+        className="font-medium text-small text-secondary">
+        {label}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={1.4}
         className="font-bold text-readout"
         numberOfLines={1}
         adjustsFontSizeToFit>

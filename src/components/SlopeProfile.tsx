@@ -28,7 +28,9 @@ export function SlopeProfile({positions}: {positions: Position[]}) {
   if (profile.every(point => point.slopePercent === null)) {
     return (
       <View className="min-h-[76px] justify-center rounded-input bg-page px-3">
-        <Text className="text-center text-small text-secondary">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className="text-center text-small text-secondary">
           {t('slope.needsHeights')}
         </Text>
       </View>
@@ -63,10 +65,14 @@ export function SlopeProfile({positions}: {positions: Position[]}) {
       })}
       className="flex-row gap-2 overflow-hidden rounded-input bg-page px-3 pt-1">
       <View className="justify-between pb-0.5 pt-3">
-        <Text className="text-caption text-secondary">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className="text-caption text-secondary">
           {formatHeight(highestM)}
         </Text>
-        <Text className="text-caption text-secondary">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className="text-caption text-secondary">
           {formatHeight(lowestM)}
         </Text>
       </View>

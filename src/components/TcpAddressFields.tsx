@@ -34,7 +34,7 @@ export function TcpAddressFields() {
         render={({field, fieldState}) => (
           <TextField
             ref={field.ref}
-            className="flex-[2.2]"
+            className="flex-[3]"
             label={t('ntrip.host')}
             inputMode="url"
             autoCapitalize="none"

@@ -26,7 +26,7 @@ export function ToastHost() {
   const hostId = useId();
   const {top} = useSafeAreaInsets();
   // In landscape the middle of the top bar is free, and the readouts start right under it.
-  const topOffset = useIsLandscape() ? 4 : 64;
+  const topOffset = useIsLandscape() ? 4 : 56;
   const visibleToast = hostIds.at(-1) === hostId ? toast : null;
 
   useEffect(() => {
@@ -68,7 +68,11 @@ export function ToastHost() {
           !action && 'pe-4',
         )}>
         {tone === 'error' && <CircleAlert size={20} color={colors.white} />}
-        <Text className="flex-1 py-3 font-medium text-white">{message}</Text>
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 py-3 font-medium text-white">
+          {message}
+        </Text>
         {action && (
           <Pressable
             role="button"
@@ -77,7 +81,9 @@ export function ToastHost() {
               setToast(null);
               action.onPress();
             }}>
-            <Text className="font-bold text-brand-tint underline">
+            <Text
+              maxFontSizeMultiplier={1.4}
+              className="font-bold text-brand-tint underline">
               {action.label}
             </Text>
           </Pressable>

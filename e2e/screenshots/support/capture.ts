@@ -1,6 +1,6 @@
 import {basename} from 'node:path';
 
-import type {Page, Request} from '@playwright/test';
+import type {Page} from '@playwright/test';
 
 import {
   isolatedTest,
@@ -9,14 +9,12 @@ import {
   loadSampleProject,
   openProject,
 } from '../../support/app';
-import {getMap, waitForPosition} from '../../support/map';
+import {waitForPosition} from '../../support/map';
 import {scaleText} from './scaleText';
 import type {Variant} from './variants';
 import {listVariants, PORTRAIT} from './variants';
+import {watchActivity} from './watchActivity';
 
-/** Longer than a sheet's fade. */
-const SETTLE_DELAY_MS = 350;
-const MAP_REDRAW_DELAY_MS = 900;
 const CONTROL_ROLES = [
   'button',
   'checkbox',
@@ -26,15 +24,6 @@ const CONTROL_ROLES = [
   'slider',
   'textbox',
 ];
-
-function trackPendingRequests(page: Page): Set<Request> {
-  const requests = new Set<Request>();
-  page.on('request', request => requests.add(request));
-  page.on('requestfinished', request => requests.delete(request));
-  page.on('requestfailed', request => requests.delete(request));
-  page.on('domcontentloaded', () => requests.clear());
-  return requests;
-}
 
 async function expectLabelledControls(page: Page, stateName: string) {
   const snapshot = await page.locator('body').ariaSnapshot();
@@ -52,7 +41,7 @@ export const test = isolatedTest.extend<{
   capture: async ({page}, runTest, {file}) => {
     const areaName = basename(file, '.spec.ts');
     const session = await page.context().newCDPSession(page);
-    const pendingRequests = trackPendingRequests(page);
+    const waitUntilSettled = watchActivity(page);
     let currentLanguageCode = PORTRAIT.languageCode;
 
     async function applyVariant({viewport, insets, languageCode}: Variant) {
@@ -62,17 +51,6 @@ export const test = isolatedTest.extend<{
       if (languageCode !== currentLanguageCode) {
         await page.evaluate(code => window.switchLanguage(code), languageCode);
         currentLanguageCode = languageCode;
-      }
-    }
-
-    async function waitUntilSettled() {
-      const hasMap = await getMap(page).first().isVisible();
-      await page.waitForTimeout(hasMap ? MAP_REDRAW_DELAY_MS : SETTLE_DELAY_MS);
-      while (pendingRequests.size > 0) {
-        await expect
-          .poll(() => pendingRequests.size, {timeout: 60_000})
-          .toBe(0);
-        await page.waitForTimeout(SETTLE_DELAY_MS);
       }
     }
 

@@ -19,8 +19,8 @@ export function StreamStatus({profile}: {profile: NtripProfile}) {
   const {rate, ageS} = useCorrectionTraffic();
   return (
     <View className="mx-5 mt-4 gap-3 rounded-card border border-divider p-4">
-      <View className="flex-row items-center justify-between gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="shrink">
           <Text className="font-bold text-button">{profile.mountpoint}</Text>
           <Text className="text-small text-secondary">
             {profile.referenceFrame ?? 'WGS84'}

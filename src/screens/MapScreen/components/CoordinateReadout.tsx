@@ -3,11 +3,11 @@ import {View} from 'react-native';
 
 import {Text} from '@/components/Text';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {useUnits} from '@/hooks/useUnits';
 import type {HeightReference} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 
-import {useIsNarrow} from '../hooks/useIsNarrow';
 import {useMapState} from '../mapState';
 
 interface CoordinateReadoutProps {
@@ -32,17 +32,29 @@ export function CoordinateReadout({
   return (
     <View className="px-5">
       <View className="flex-row justify-between gap-3">
-        <Text numberOfLines={1} className="shrink text-small text-secondary">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={1}
+          className="shrink text-small text-secondary">
           {label}
         </Text>
-        <Text numberOfLines={1} className="shrink text-small text-secondary">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={1}
+          className="shrink text-small text-secondary">
           {note ?? (hasHeight ? t(`heightReferences.${heightReference}`) : '')}
         </Text>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text className={`shrink ${valueClassName}`}>{text}</Text>
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className={`shrink ${valueClassName}`}>
+          {text}
+        </Text>
         {hasHeight && (
-          <Text className={`grow text-right ${valueClassName}`}>
+          <Text
+            maxFontSizeMultiplier={1.4}
+            className={`grow text-right ${valueClassName}`}>
             {formatHeight(position[2])}
           </Text>
         )}

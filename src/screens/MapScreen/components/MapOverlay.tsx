@@ -60,8 +60,8 @@ export function MapOverlay() {
             {showsToolbar && recording && <TrackChip recording={recording} />}
           </View>
           {showsToolbar && <MapStatusChips projectId={projectId} />}
-          {drawing && <ToolHint drawing={drawing} />}
         </View>
+        {drawing && <ToolHint drawing={drawing} />}
         {showsToolbar && isLandscape && (
           <View
             className="absolute bottom-3 end-[76px] w-[360px] max-w-[62%] rounded-card bg-white pt-2"

@@ -39,7 +39,7 @@ export function PanelHeader({
         </Text>
         {subtitle !== undefined && (
           <Text
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
             className="-mt-0.5 text-small text-secondary">
             {subtitle}

@@ -5,7 +5,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Menu from 'lucide-react-native/icons/menu';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,19 +13,22 @@ import {createDrawing} from '@/survey/drawing/drawing';
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
 import {useRecordPosition} from '../hooks/useRecordPosition';
 import {useMapState} from '../mapState';
-import {MoreSheet} from '../modals/MoreSheet';
-import {ToolsSheet} from '../modals/ToolsSheet';
 import {ToolbarButton} from './ToolbarButton';
 
-export function Toolbar({className}: {className: string}) {
+export type ToolbarSheetName = 'tools' | 'more';
+
+interface ToolbarProps {
+  className: string;
+  onOpenSheet: (name: ToolbarSheetName) => void;
+}
+
+export function Toolbar({className, onOpenSheet}: ToolbarProps) {
   const {t} = useTranslation(['map', 'tools', 'common']);
   const navigation = useNavigation();
   const {projectId, session, panelAtom} = useMapState();
   const setPanel = useSetAtom(panelAtom);
   const recordPosition = useRecordPosition();
   const createWaypoint = useCreateWaypoint();
-  const [openSheet, setOpenSheet] = useState<'tools' | 'more' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
   const addWaypoint = () => {
     const measured = recordPosition();
     if (measured) {
@@ -45,7 +47,7 @@ export function Toolbar({className}: {className: string}) {
       <ToolbarButton
         label={t('actions.tools')}
         icon={PencilRuler}
-        onPress={() => setOpenSheet('tools')}
+        onPress={() => onOpenSheet('tools')}
       />
       <ToolbarButton
         isCapture
@@ -61,10 +63,8 @@ export function Toolbar({className}: {className: string}) {
       <ToolbarButton
         label={t('common:actions.more')}
         icon={Menu}
-        onPress={() => setOpenSheet('more')}
+        onPress={() => onOpenSheet('more')}
       />
-      <ToolsSheet isVisible={openSheet === 'tools'} onClose={closeSheet} />
-      <MoreSheet isVisible={openSheet === 'more'} onClose={closeSheet} />
     </View>
   );
 }

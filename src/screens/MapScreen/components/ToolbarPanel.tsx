@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -5,13 +6,18 @@ import {MapPanel} from '@/components/MapPanel';
 import {shadows} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 
+import {MoreSheet} from '../modals/MoreSheet';
+import {ToolsSheet} from '../modals/ToolsSheet';
 import {PositionReadout} from './PositionReadout';
+import type {ToolbarSheetName} from './Toolbar';
 import {Toolbar} from './Toolbar';
 
 /** In landscape the toolbar is a narrow rail, and `MapOverlay` shows the readout over the map. */
 export function ToolbarPanel() {
   const {top, bottom, left, right} = useSafeAreaInsets();
-  return useIsLandscape() ? (
+  const [openSheet, setOpenSheet] = useState<ToolbarSheetName | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const panel = useIsLandscape() ? (
     <View
       className="justify-center rounded-s-sheet bg-white"
       style={[
@@ -22,11 +28,24 @@ export function ToolbarPanel() {
           paddingEnd: Math.max(left, right),
         },
       ]}>
-      <Toolbar className="max-h-[480px] w-24 grow px-1 py-1" />
+      <Toolbar
+        className="max-h-[480px] w-24 grow px-1 py-1"
+        onOpenSheet={setOpenSheet}
+      />
     </View>
   ) : (
-    <MapPanel footer={<Toolbar className="flex-row px-2 pb-2" />}>
+    <MapPanel
+      footer={
+        <Toolbar className="flex-row px-2 pb-2" onOpenSheet={setOpenSheet} />
+      }>
       <PositionReadout />
     </MapPanel>
+  );
+  return (
+    <>
+      {panel}
+      <ToolsSheet isVisible={openSheet === 'tools'} onClose={closeSheet} />
+      <MoreSheet isVisible={openSheet === 'more'} onClose={closeSheet} />
+    </>
   );
 }

@@ -22,7 +22,10 @@ export function WaypointLayerChip() {
         label={t('activeLayer.label', {name})}
         onPress={() => setIsChoosing(true)}>
         {layer && <LayerSymbol layer={layer} size={26} />}
-        <Text numberOfLines={1} className="shrink font-semibold text-small">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={1}
+          className="shrink font-semibold text-small">
           {name}
         </Text>
         <ChevronDown size={16} color={colors.ink} />

@@ -1,13 +1,14 @@
 import {Pressable, View} from 'react-native';
 
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 import type {SheetAction} from '@/modals/ActionSheet';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {useActionAfterClose} from '@/modals/useActionAfterClose';
-import {useIsLandscape} from '@/hooks/useIsLandscape';
-import {mergeClassNames} from '@/components/mergeClassNames';
 
 interface TileSheetProps extends SheetProps {
   title: string;
@@ -18,6 +19,7 @@ interface TileSheetProps extends SheetProps {
 export function TileSheet({actions, ...sheetProps}: TileSheetProps) {
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
   const isLandscape = useIsLandscape();
+  const isNarrow = useIsNarrow();
   return (
     <BottomSheet {...sheetProps} onClosed={onClosed}>
       <View className="flex-row flex-wrap px-4">
@@ -33,7 +35,10 @@ export function TileSheet({actions, ...sheetProps}: TileSheetProps) {
               <Icon size={28} color={colors.brand} />
               <Text
                 maxFontSizeMultiplier={1.4}
-                className="text-center font-semibold text-small leading-[18px]">
+                className={mergeClassNames(
+                  'max-w-full text-center font-semibold',
+                  isNarrow ? 'text-caption' : 'text-small leading-[18px]',
+                )}>
                 {label}
               </Text>
             </Pressable>

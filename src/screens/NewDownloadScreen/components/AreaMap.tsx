@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {RefObject} from 'react';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ArrowBack} from '@/components/directionalIcons';
+import {ArrowBack, UndoIcon} from '@/components/directionalIcons';
 import {IconButton} from '@/components/IconButton';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {TopPill} from '@/components/TopPill';
@@ -86,7 +85,7 @@ export function AreaMap({projectId, mapRef, area}: AreaMapProps) {
             {mode === 'polygon' && polygon.handles.length > 0 && (
               <IconButton
                 variant="floating"
-                icon={Undo2}
+                icon={UndoIcon}
                 label={t('common:actions.undo')}
                 onPress={polygon.removeLastVertex}
               />

@@ -7,6 +7,7 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {BasePoint} from '@/survey/offsets/offsetForm';
 import {createOffsetFormValues} from '@/survey/offsets/offsetForm';
@@ -25,6 +26,7 @@ interface OffsetFormProps {
 export function OffsetForm({projectId, initialBases}: OffsetFormProps) {
   const {t} = useTranslation('stakeout');
   const isLandscape = useIsLandscape();
+  const previewHeightClassName = useIsShortWindow() ? 'h-40' : 'h-64';
   const {control, handleSubmit, watch} = useForm({
     mode: 'onTouched',
     defaultValues: createOffsetFormValues(initialBases.at(0) ?? null),
@@ -43,7 +45,7 @@ export function OffsetForm({projectId, initialBases}: OffsetFormProps) {
     <OffsetPreview
       projectId={projectId}
       solution={solution}
-      className={isLandscape ? 'flex-1' : 'h-64'}
+      className={isLandscape ? 'flex-1' : previewHeightClassName}
     />
   );
   const actions = (

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {SkPoint} from '@shopify/react-native-skia';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {DarkIconButton} from '@/components/DarkIconButton';
 import {DarkScreenLayout} from '@/components/DarkScreenLayout';
+import {RedoIcon, UndoIcon} from '@/components/directionalIcons';
 import {Text} from '@/components/Text';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import {NameSheet} from '@/modals/NameSheet';
@@ -58,13 +57,13 @@ export function AnnotationEditor({
       actions={
         <>
           <DarkIconButton
-            icon={Undo2}
+            icon={UndoIcon}
             label={t('common:actions.undo')}
             isDisabled={!hasAnnotations}
             onPress={undo}
           />
           <DarkIconButton
-            icon={Redo2}
+            icon={RedoIcon}
             label={t('annotate.redo')}
             isDisabled={undone.length === 0}
             onPress={redo}

@@ -4,12 +4,12 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {undoLastMerge} from '@/archive/merge/undoLastMerge';
 import {createProjectFromTemplate} from '@/archive/receiveProject';
+import {UndoIcon} from '@/components/directionalIcons';
 import {IconButton} from '@/components/IconButton';
 import {updateProject} from '@/database/projects';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
@@ -52,7 +52,7 @@ export function ProjectMenu({project, onShareWithTiles}: ProjectMenuProps) {
           {
             label: t('archive:merge.undo'),
             description: formatDateTime(lastMergeTime),
-            icon: Undo2,
+            icon: UndoIcon,
             onPress: () => setOpenSheet('undoMerge'),
           },
         ];

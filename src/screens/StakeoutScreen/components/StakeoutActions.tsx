@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
 import {useToast} from '@/hooks/useToast';
@@ -40,6 +42,7 @@ export function StakeoutActions({
   const {t} = useTranslation('stakeout');
   const navigation = useNavigation();
   const {formatLength, formatAccuracy} = useUnits();
+  const isNarrow = useIsNarrow();
   const {showErrorToast} = useToast();
   const {blockedReason, capturePosition} = usePositionCapture(projectId);
   const saving = useSaveStakedPoint(projectId, job, preferences);
@@ -67,6 +70,14 @@ export function StakeoutActions({
       showErrorToast(error);
     }
   };
+  const openOffset = () =>
+    navigation.navigate('Offset', {
+      projectId,
+      base:
+        target.kind === 'point'
+          ? {name: formatTargetName(target), position: target.position}
+          : undefined,
+    });
 
   return (
     <View className="gap-1.5">
@@ -76,20 +87,22 @@ export function StakeoutActions({
         </Text>
       )}
       <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          className="max-w-[30%] px-3"
-          label={t('offset')}
-          onPress={() =>
-            navigation.navigate('Offset', {
-              projectId,
-              base:
-                target.kind === 'point'
-                  ? {name: formatTargetName(target), position: target.position}
-                  : undefined,
-            })
-          }
-        />
+        {isNarrow ? (
+          <IconButton
+            variant="outlined"
+            className="h-auto"
+            icon={MoveUpRight}
+            label={t('offsets.title')}
+            onPress={openOffset}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            className="max-w-[34%] px-3"
+            label={t('offsets.title')}
+            onPress={openOffset}
+          />
+        )}
         <IconButton
           variant="outlined"
           className="h-auto"

@@ -58,6 +58,8 @@ export function Tile({
       <Text
         numberOfLines={showsPlaceholder ? 2 : 1}
         adjustsFontSizeToFit
+        // The value already fills the tile's width.
+        maxFontSizeMultiplier={1}
         className={mergeClassNames(
           'mt-auto font-bold',
           showsPlaceholder

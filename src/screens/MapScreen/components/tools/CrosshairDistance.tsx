@@ -20,7 +20,9 @@ export function CrosshairDistance({origin}: {origin: Position}) {
         pointerEvents="none"
         className="absolute inset-x-0 top-1/2 mt-9 items-center">
         <View className="rounded-full bg-ink px-2.5 py-0.5">
-          <Text className="font-semibold text-small text-white">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            className="font-semibold text-small text-white">
             {[formatLength(distanceM), formatBearing(bearingDeg)].join(' · ')}
           </Text>
         </View>

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {useRuntime} from '@/hooks/useRuntime';
 
-import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {usePlaceVertex} from '../../hooks/usePlaceVertex';
 import {useMapState} from '../../mapState';
 import type {DrawingProps} from './ToolPanel';

@@ -1,10 +1,9 @@
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {RedoIcon, UndoIcon} from '@/components/directionalIcons';
 import {IconButton} from '@/components/IconButton';
 import {mergeClassNames} from '@/components/mergeClassNames';
 
@@ -31,14 +30,14 @@ export function ToolFooter({
     <View className="flex-row gap-2 px-4 py-3">
       <View className="flex-row overflow-hidden rounded-button border border-outline">
         <IconButton
-          icon={Undo2}
+          icon={UndoIcon}
           label={t('common:actions.undo')}
           className="h-auto min-h-[62px] rounded-none"
           isDisabled={drawing.undoShapes.length === 0}
           onPress={() => session.undo()}
         />
         <IconButton
-          icon={Redo2}
+          icon={RedoIcon}
           label={t('redo')}
           className="h-auto min-h-[62px] rounded-none"
           isDisabled={drawing.redoShapes.length === 0}

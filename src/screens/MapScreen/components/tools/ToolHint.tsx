@@ -10,7 +10,7 @@ import {findSelfIntersections} from '@/survey/drawing/tools/areaTool';
 import {useMapState} from '../../mapState';
 import type {DrawingProps} from './ToolPanel';
 
-/** Says what to do next, or what is wrong. It floats over the map, so the panel keeps its height. */
+/** Says what to do next, or what is wrong. It floats under the crosshair, so the panel keeps its height. */
 export function ToolHint({drawing: {toolName, shape}}: DrawingProps) {
   const {t} = useTranslation('tools');
   const {projectId, walkIntervalAtom} = useMapState();
@@ -46,7 +46,9 @@ export function ToolHint({drawing: {toolName, shape}}: DrawingProps) {
   const message = warning ?? findHint();
   return (
     message !== null && (
-      <View pointerEvents="none" className="me-16 max-w-sm">
+      <View
+        pointerEvents="none"
+        className="absolute bottom-[72px] end-[76px] start-3 max-w-sm">
         <Notice tone={warning ? 'warning' : 'info'} message={message} />
       </View>
     )
