@@ -20,9 +20,19 @@ export const ENGLISH: Language = {
 export const LANGUAGES: Language[] = [
   ENGLISH,
   {
+    code: 'id',
+    name: 'Bahasa Indonesia',
+    loadCatalogue: () => require('./catalogues/id.json'),
+  },
+  {
     code: 'cs',
     name: 'Čeština',
     loadCatalogue: () => require('./catalogues/cs.json'),
+  },
+  {
+    code: 'da',
+    name: 'Dansk',
+    loadCatalogue: () => require('./catalogues/da.json'),
   },
   {
     code: 'de',
@@ -40,9 +50,24 @@ export const LANGUAGES: Language[] = [
     loadCatalogue: () => require('./catalogues/fr.json'),
   },
   {
+    code: 'it',
+    name: 'Italiano',
+    loadCatalogue: () => require('./catalogues/it.json'),
+  },
+  {
+    code: 'hu',
+    name: 'Magyar',
+    loadCatalogue: () => require('./catalogues/hu.json'),
+  },
+  {
     code: 'nl',
     name: 'Nederlands',
     loadCatalogue: () => require('./catalogues/nl.json'),
+  },
+  {
+    code: 'nb',
+    name: 'Norsk bokmål',
+    loadCatalogue: () => require('./catalogues/nb.json'),
   },
   {
     code: 'pl',
@@ -55,14 +80,54 @@ export const LANGUAGES: Language[] = [
     loadCatalogue: () => require('./catalogues/pt-BR.json'),
   },
   {
+    code: 'ro',
+    name: 'Română',
+    loadCatalogue: () => require('./catalogues/ro.json'),
+  },
+  {
     code: 'sk',
     name: 'Slovenčina',
     loadCatalogue: () => require('./catalogues/sk.json'),
   },
   {
+    code: 'fi',
+    name: 'Suomi',
+    loadCatalogue: () => require('./catalogues/fi.json'),
+  },
+  {
     code: 'sv',
     name: 'Svenska',
     loadCatalogue: () => require('./catalogues/sv.json'),
+  },
+  {
+    code: 'vi',
+    name: 'Tiếng Việt',
+    loadCatalogue: () => require('./catalogues/vi.json'),
+  },
+  {
+    code: 'tr',
+    name: 'Türkçe',
+    loadCatalogue: () => require('./catalogues/tr.json'),
+  },
+  {
+    code: 'el',
+    name: 'Ελληνικά',
+    loadCatalogue: () => require('./catalogues/el.json'),
+  },
+  {
+    code: 'bg',
+    name: 'Български',
+    loadCatalogue: () => require('./catalogues/bg.json'),
+  },
+  {
+    code: 'ru',
+    name: 'Русский',
+    loadCatalogue: () => require('./catalogues/ru.json'),
+  },
+  {
+    code: 'uk',
+    name: 'Українська',
+    loadCatalogue: () => require('./catalogues/uk.json'),
   },
   {
     code: 'ar',
@@ -75,6 +140,16 @@ export const LANGUAGES: Language[] = [
     name: 'فارسی',
     isRightToLeft: true,
     loadCatalogue: () => require('./catalogues/fa.json'),
+  },
+  {
+    code: 'hi',
+    name: 'हिन्दी',
+    loadCatalogue: () => require('./catalogues/hi.json'),
+  },
+  {
+    code: 'th',
+    name: 'ไทย',
+    loadCatalogue: () => require('./catalogues/th.json'),
   },
   {
     code: 'ko',
