@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 
+import {mapInSlices} from '@/models/task';
 import type {SqlExecutor, SqlRow, SqlValue} from '@/services/SqliteService';
 
 import type {Transaction} from './AppDatabase';
@@ -32,7 +33,7 @@ export class EntityTable<Entity extends {id: string}> {
       `SELECT ${this.name}.* FROM ${this.name} ${clause}`,
       parameters,
     );
-    return rows.map(row => this.decodeRow(row));
+    return mapInSlices(rows, row => this.decodeRow(row));
   }
 
   async find(sql: SqlExecutor, id: string): Promise<Entity | null> {

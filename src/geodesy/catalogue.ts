@@ -1,7 +1,8 @@
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Bounds, Position} from '@/models/geometry';
+import {createTimeSlicer, mapInSlices} from '@/models/task';
 
-import type {CatalogueData, Datum} from './catalogueData';
+import type {CatalogueData, Datum, SystemRecord} from './catalogueData';
 import {NATIONAL_GRID_CODES} from './nationalGrids';
 import {applyDatumShift, selectDatumShift} from './selectDatumShift';
 import {isInsideArea, measureAreaSize} from './systemProperties';
@@ -23,34 +24,54 @@ const CODE_PATTERN = /^(?:(?:urn:ogc:def:crs:)?EPSG:(?:[\d.]*:)?\s*)?(\d+)$/i;
 
 let loadedEntries: CatalogueEntry[] | null = null;
 
+function loadCatalogueData(): CatalogueData {
+  return require('@/assets/epsg/catalogue.json');
+}
+
+function decodeEntry(
+  {datums, areas, definitions, projections}: CatalogueData,
+  [
+    code,
+    name,
+    esriName,
+    datumIndex,
+    areaIndex,
+    definitionIndex,
+    projectionIndex,
+    isDeprecated,
+  ]: SystemRecord,
+): CatalogueEntry {
+  return {
+    code,
+    name,
+    esriName,
+    datum: datums[datumIndex],
+    areaName: areas[areaIndex][0],
+    areaOfUse: areas[areaIndex][1],
+    definition: definitions[definitionIndex],
+    projectionWkt: projections[projectionIndex],
+    isDeprecated: isDeprecated === 1,
+  };
+}
+
 /** Loads the catalogue on first use. */
 export function listCatalogueEntries(): CatalogueEntry[] {
-  if (!loadedEntries) {
-    const data: CatalogueData = require('@/assets/epsg/catalogue.json');
-    loadedEntries = data.systems.map(
-      ([
-        code,
-        name,
-        esriName,
-        datumIndex,
-        areaIndex,
-        definitionIndex,
-        projectionIndex,
-        isDeprecated,
-      ]) => ({
-        code,
-        name,
-        esriName,
-        datum: data.datums[datumIndex],
-        areaName: data.areas[areaIndex][0],
-        areaOfUse: data.areas[areaIndex][1],
-        definition: data.definitions[definitionIndex],
-        projectionWkt: data.projections[projectionIndex],
-        isDeprecated: isDeprecated === 1,
-      }),
-    );
-  }
+  const data = loadCatalogueData();
+  loadedEntries ??= data.systems.map(record => decodeEntry(data, record));
   return loadedEntries;
+}
+
+/** Loads the catalogue in time slices, so that its first use does not block. */
+export async function preloadCatalogue(): Promise<void> {
+  if (!loadedEntries) {
+    const slicer = createTimeSlicer();
+    const data = loadCatalogueData();
+    await slicer.yieldToEventLoop();
+    loadedEntries = await mapInSlices(data.systems, record =>
+      decodeEntry(data, record),
+    );
+    await slicer.yieldToEventLoop();
+  }
 }
 
 /** `code` is `EPSG:n`, its URN, or the bare number. */

@@ -71,16 +71,24 @@ function encodePart(
   words[2] = (minX + maxX) / 2;
   words[3] = (minY + maxY) / 2;
   words[4] = Math.min(Math.max(maxX - minX, maxY - minY), MAX_GRID_VALUE);
-  return {
-    box: [minX, minY, maxX, maxY],
-    words: partClass === 'point' ? words.subarray(0, HEADER_WORD_COUNT) : words,
-  };
+  return {box: [minX, minY, maxX, maxY], words};
+}
+
+function encodePoint(rowId: number, position: Position): PartRecord {
+  const x = Math.round(convertWorldToGrid(projectLongitude(position[0])));
+  const y = Math.round(convertWorldToGrid(projectLatitude(position[1])));
+  const words = new Int32Array(HEADER_WORD_COUNT);
+  words[0] = rowId;
+  words[1] = PART_CLASSES.indexOf('point');
+  words[2] = x;
+  words[3] = y;
+  return {box: [x, y, x, y], words};
 }
 
 /** Parts without vertices are left out. */
 export function encodePartRecords(geometry: Geometry, rowId = 0): PartRecord[] {
   const {points, lines, polygons} = listGeometryParts(geometry);
-  const records = points.map(point => encodePart(rowId, 'point', [[point]]));
+  const records = points.map(point => encodePoint(rowId, point));
   for (const line of lines) {
     if (line.length > 0) {
       records.push(encodePart(rowId, 'line', [line]));
@@ -120,7 +128,7 @@ export function simplifyPartRecord(
     }
     simplified[countOffset] = (target - countOffset - 1) / 2;
   }
-  return simplified.subarray(0, target);
+  return simplified.slice(0, target);
 }
 
 /** A blob need not be aligned to four bytes, so it is copied. */

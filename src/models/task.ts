@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 15;
 
 /** Options of any long-running job. */
 export interface TaskOptions {

@@ -4,10 +4,13 @@ import {decodeWkb} from '@/models/wkb';
 import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
 
 import {photoTable} from '../photos';
+import {decodeObservations} from './observationsJson';
 
 const PAGE_FEATURE_COUNT = 5000;
 const MAX_BATCH_FEATURE_COUNT = 400;
 const MAX_BATCH_WKB_BYTE_COUNT = 128_000;
+/** ASCII's record separator, which JSON cannot contain. */
+const OBSERVATIONS_SEPARATOR = '\x1e';
 
 /** A feature must meet every condition that is present. */
 export interface FeatureFilter {
@@ -75,13 +78,15 @@ type FeatureRecord = [
   strokeWidth: ExportFeature['strokeWidth'],
   radiusM: ExportFeature['radiusM'],
   attributes: ExportFeature['attributes'],
-  observations: ExportFeature['observations'],
+  hasObservations: 0 | 1,
   vertexTimes: ExportFeature['vertexTimes'],
 ];
 
-/** A batch crosses the native bridge as one text and one blob, which is several times faster than as rows. */
+/** A batch crosses the native bridge as text and one blob, which is several times faster than as rows. */
 interface EncodedBatch {
   records: string;
+  /** Apart from `records`, since those of a long track must be parsed in time slices. */
+  observations: string | null;
   wkbs: Uint8Array | null;
 }
 
@@ -91,22 +96,30 @@ async function readBatch(
 ): Promise<EncodedBatch> {
   const [batch] = await sql.execute<EncodedBatch>(
     `SELECT json_group_array(json_array(length(wkb), features.id, folderId, kind, name, note, color, strokeWidth,
-         radiusM, json(attributes), json(observations), json(vertexTimes))) AS records,
+         radiusM, json(attributes), observations IS NOT NULL, json(vertexTimes))) AS records,
+       group_concat(observations, ?2) AS observations,
        CAST(group_concat(wkb, '') AS BLOB) AS wkbs
-     FROM json_each(?) AS selected
+     FROM json_each(?1) AS selected
      CROSS JOIN features ON features.rowId = selected.value
      LEFT JOIN featureGeometries ON featureGeometries.rowId = selected.value`,
-    [JSON.stringify(rowIds)],
+    [JSON.stringify(rowIds), OBSERVATIONS_SEPARATOR],
   );
   return batch;
 }
 
-function decodeBatch({records, wkbs}: EncodedBatch): ExportFeature[] {
+async function decodeBatch({
+  records,
+  observations,
+  wkbs,
+}: EncodedBatch): Promise<ExportFeature[]> {
+  const observationTexts = observations?.split(OBSERVATIONS_SEPARATOR) ?? [];
+  const features: ExportFeature[] = [];
+  let observedCount = 0;
   let offset = 0;
-  return (JSON.parse(records) as FeatureRecord[]).map(record => {
+  for (const record of JSON.parse(records) as FeatureRecord[]) {
     const start = offset;
     offset += record[0] ?? 0;
-    return {
+    features.push({
       id: record[1],
       folderId: record[2],
       kind: record[3],
@@ -116,12 +129,15 @@ function decodeBatch({records, wkbs}: EncodedBatch): ExportFeature[] {
       strokeWidth: record[7],
       radiusM: record[8],
       attributes: record[9],
-      observations: record[10],
+      observations: record[10]
+        ? await decodeObservations(observationTexts[observedCount++])
+        : null,
       vertexTimes: record[11],
       geometry:
         wkbs && offset > start ? decodeWkb(wkbs.subarray(start, offset)) : null,
-    };
-  });
+    });
+  }
+  return features;
 }
 
 /** Returns the rowIds of each batch, in insertion order. A batch is bounded in features and in vertices. */
@@ -168,7 +184,7 @@ export async function forEachFeatureBatch(
     // A query starts in a microtask, which must run before decoding occupies the thread.
     await Promise.resolve();
     if (previous) {
-      await visitBatch(decodeBatch(previous));
+      await visitBatch(await decodeBatch(previous));
     }
   };
   let batches = await listPageBatches(sql, filter, 0);

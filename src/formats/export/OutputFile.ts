@@ -1,6 +1,7 @@
 import type {FileService} from '@/services/FileService';
 
 const CHUNK_BYTE_COUNT = 256_000;
+const MAX_WRITE_BYTE_COUNT = 2 * CHUNK_BYTE_COUNT;
 
 const textEncoder = new TextEncoder();
 
@@ -58,9 +59,16 @@ export class OutputFile {
     }
     this.chunks = [];
     this.pendingByteCount = 0;
-    await (this.writtenByteCount === 0
-      ? this.files.writeFile(this.path, bytes)
-      : this.files.appendFile(this.path, bytes));
+    if (this.writtenByteCount === 0) {
+      await this.files.writeFile(this.path, new Uint8Array(0));
+    }
+    // One long track can exceed a chunk many times over.
+    for (let start = 0; start < bytes.length; start += MAX_WRITE_BYTE_COUNT) {
+      await this.files.appendFile(
+        this.path,
+        bytes.subarray(start, start + MAX_WRITE_BYTE_COUNT),
+      );
+    }
     this.writtenByteCount += bytes.length;
   }
 }

@@ -1,6 +1,7 @@
 import type {ExportFeature} from '@/database/features/exportQuery';
 import type {Position} from '@/models/geometry';
 import {listGeometryParts} from '@/models/geometry';
+import {mapInSlices} from '@/models/task';
 
 import type {ExportFormat, ExportLayer} from '../export/ExportFormat';
 import {reportCount, reportIf} from '../export/losses';
@@ -56,11 +57,11 @@ function createDetailFormatter(
   };
 }
 
-function formatTrack(
+async function formatTrack(
   segments: Position[][],
   vertexTimes: ExportFeature['vertexTimes'],
   details: string,
-): string {
+): Promise<string> {
   let vertexIndex = 0;
   const formatTrackPoint = (position: Position) => {
     const time = vertexTimes?.[vertexIndex++] ?? null;
@@ -70,7 +71,11 @@ function formatTrack(
       time === null ? '' : `<time>${new Date(time).toISOString()}</time>`,
     );
   };
-  return `<trk>${details}${segments.map(segment => `<trkseg>\n${segment.map(formatTrackPoint).join('')}</trkseg>`).join('')}</trk>\n`;
+  let text = '';
+  for (const segment of segments) {
+    text += `<trkseg>\n${(await mapInSlices(segment, formatTrackPoint)).join('')}</trkseg>`;
+  }
+  return `<trk>${details}${text}</trk>\n`;
 }
 
 export const GPX_FORMAT: ExportFormat = {
@@ -121,7 +126,7 @@ export const GPX_FORMAT: ExportFormat = {
               .join('');
             text.tracks +=
               segments.length > 0
-                ? formatTrack(segments, vertexTimes, details)
+                ? await formatTrack(segments, vertexTimes, details)
                 : '';
           }
         }

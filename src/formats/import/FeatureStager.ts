@@ -4,6 +4,7 @@ import {createLayer} from '@/database/layers';
 import {isInAreaOfUse} from '@/geodesy/systemProperties';
 import type {Feature} from '@/models/feature';
 import type {Geometry} from '@/models/geometry';
+import type {TimeSlicer} from '@/models/task';
 
 import {cleanGeometry} from './cleanGeometry';
 import type {ConvertGeometry} from './createGeometryConverter';
@@ -80,10 +81,13 @@ export class FeatureStager {
   async addFeatures(
     transaction: Transaction,
     sourceFeatures: SourceFeature[],
-    yieldIfDue: () => Promise<void> | undefined,
+    slicer: TimeSlicer,
   ): Promise<void> {
     const features: Feature[] = [];
     for (const source of sourceFeatures) {
+      if (slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
       const geometry = source.geometry && cleanGeometry(source.geometry);
       source.geometry = geometry && this.convertGeometry(geometry);
       if (
@@ -102,7 +106,6 @@ export class FeatureStager {
         this.addPhotos(feature.id, source.photoReferences);
       }
     }
-    await yieldIfDue();
     await this.staging.folders.save(transaction);
     if (features.length > 0) {
       await insertStoredFeatures(transaction, features);

@@ -43,8 +43,6 @@ export async function stageSource(
   const isIncluded = ({layerIndex}: {layerIndex: number}) =>
     !excludedLayerIndexes.includes(layerIndex);
   const slicer = createTimeSlicer(signal);
-  const yieldIfDue = () =>
-    slicer.isSliceOver() ? slicer.yieldToEventLoop() : undefined;
   const rasters: SourceRaster[] = [];
   let featureCount = 0;
   let isLast = false;
@@ -57,14 +55,15 @@ export async function stageSource(
       featureCount += batch.features.length;
       checkFeatureCount(featureCount);
       rasters.push(...(batch.rasters ?? []).filter(isIncluded));
-      await yieldIfDue();
       await stager.addFeatures(
         transaction,
         batch.features.filter(isIncluded),
-        yieldIfDue,
+        slicer,
       );
       onProgress?.(batch.fraction);
-      await yieldIfDue();
+      if (slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
     } while (!isLast && Date.now() < deadline);
   }
 

@@ -1,3 +1,4 @@
+import {preloadCatalogue} from '@/geodesy/catalogue';
 import {createId} from '@/models/id';
 import {UserError} from '@/models/UserError';
 
@@ -79,6 +80,7 @@ export async function openShapefileReader(
   if (hasMeasures(header)) {
     options.reportProblem('unstoredDetail', 'M');
   }
+  await preloadCatalogue();
   const shx =
     siblings.findSidecar(shp, 'shx') ??
     (await rebuildShapeIndex(files, shp, `${workDirectory}/${createId()}.shx`));
