@@ -20,7 +20,7 @@ test('stakeout and offset', async ({page, capture}) => {
   await capture('stakeout-far');
   await pressButtons(page, 'Stakeout list');
   await capture('stakeout-list');
-  await pressButtons(page, 'Back', 'Offset point');
+  await pressButtons(page, 'Back', 'Offset');
   await capture('offset');
 });
 

@@ -26,7 +26,7 @@ export function ToastHost() {
   const hostId = useId();
   const {top} = useSafeAreaInsets();
   // In landscape the middle of the top bar is free, and the readouts start right under it.
-  const topOffset = useIsLandscape() ? 4 : 56;
+  const topOffset = useIsLandscape() ? 4 : 60;
   const visibleToast = hostIds.at(-1) === hostId ? toast : null;
 
   useEffect(() => {

@@ -57,6 +57,9 @@ export const shadows = {
   floating: {boxShadow: '0 2px 8px rgba(20, 24, 29, 0.22)'},
 } as const;
 
+/** The style of a chart or log that an Arabic or Persian layout must not mirror. */
+export const LEFT_TO_RIGHT_STYLE = {direction: 'ltr'} as const;
+
 /** Colours for layers and features. Each keeps 3:1 contrast with a white icon or halo. */
 export const FEATURE_COLORS = [
   '#0B4F6C',

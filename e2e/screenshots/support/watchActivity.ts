@@ -1,7 +1,7 @@
 import type {Page, Request} from '@playwright/test';
 
-/** Longer than a sheet's fade. */
-const IDLE_DURATION_MS = 400;
+/** Counted in frames, so that a slow machine waits longer. Together they outlast a sheet's fade. */
+const IDLE_POLL_COUNT = 7;
 const POLL_INTERVAL_MS = 50;
 /** A screen that reads storage all the time, such as a recording track, is captured after this long. */
 const TIMEOUT_MS = 15_000;
@@ -12,9 +12,9 @@ const TIMEOUT_MS = 15_000;
  */
 export function watchActivity(page: Page): () => Promise<void> {
   const pendingRequests = new Set<Request>();
-  let lastActivityTime = 0;
+  let idlePollCount = 0;
   const recordActivity = () => {
-    lastActivityTime = Date.now();
+    idlePollCount = 0;
   };
   page.on('request', request => pendingRequests.add(request));
   page.on('requestfinished', request => pendingRequests.delete(request));
@@ -24,16 +24,11 @@ export function watchActivity(page: Page): () => Promise<void> {
 
   return async () => {
     const deadline = Date.now() + TIMEOUT_MS;
-    await page.evaluate(() => new Promise(requestAnimationFrame));
     recordActivity();
-    while (
-      Date.now() < Math.min(lastActivityTime + IDLE_DURATION_MS, deadline)
-    ) {
+    while (idlePollCount < IDLE_POLL_COUNT && Date.now() < deadline) {
       await page.waitForTimeout(POLL_INTERVAL_MS);
       await page.evaluate(() => new Promise(requestAnimationFrame));
-      if (pendingRequests.size > 0) {
-        recordActivity();
-      }
+      idlePollCount = pendingRequests.size > 0 ? 0 : idlePollCount + 1;
     }
   };
 }

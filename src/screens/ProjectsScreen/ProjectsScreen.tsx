@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {ListSkeleton} from '@/components/ListSkeleton';
 import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useHardwareBack} from '@/hooks/useHardwareBack';
 
 import {ProjectList} from './components/ProjectList';
 import {ProjectsFooter} from './components/ProjectsFooter';
@@ -14,6 +15,7 @@ export function ProjectsScreen() {
   const projectsQuery = useProjectSummaries();
   const [searchQuery, setSearchQuery] = useState<string | null>(null);
   useIncomingDocuments();
+  useHardwareBack(searchQuery !== null, () => setSearchQuery(null));
   const hasProjects = (projectsQuery.data?.length ?? 0) > 0;
   return (
     <ScreenLayout

@@ -73,6 +73,7 @@ export function FeatureRow({
         </Pressable>
       </PinnedCells>
       <Pressable
+        role="button"
         onPress={openRow}
         className="grow flex-row items-center active:bg-page">
         {otherColumns.map(column => {

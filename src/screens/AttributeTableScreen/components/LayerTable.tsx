@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {IconButton} from '@/components/IconButton';
 import {QueryView} from '@/components/QueryView';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useLayerWithFields} from '@/hooks/useLayers';
 import {OptionSheet} from '@/modals/OptionSheet';
@@ -47,6 +48,7 @@ export function LayerTable({
   const [view, updateView] = useTableView(layer.id, columns);
   const rows = useTableRows({layerId: layer.id, ...view});
   const selection = useRowSelection(rows.rowIds);
+  useHardwareBack(selection.selectedRowIds.length > 0, selection.clear);
   const featureCount = featureCounts[layer.id] ?? 0;
   const isFiltered = view.filters.length > 0 || view.search.trim() !== '';
   const describeMatches = () =>

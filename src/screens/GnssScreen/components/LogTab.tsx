@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import {Text} from '@/components/Text';
+import {LEFT_TO_RIGHT_STYLE} from '@/constants/theme';
 import type {Receiver} from '@/models/receiver';
 
 import {NoDetailsState} from './NoDetailsState';
@@ -25,7 +26,9 @@ export function LogTab({lines, receiver}: LogTabProps) {
     );
   }
   return (
-    <View className="mx-5 mt-4 rounded-card bg-page">
+    <View
+      className="mx-5 mt-4 rounded-card bg-page"
+      style={LEFT_TO_RIGHT_STYLE}>
       <ScrollView horizontal contentContainerClassName="p-3">
         <Text selectable className="font-medium text-caption leading-5">
           {lines.join('\n')}

@@ -31,7 +31,7 @@ export function TileSheet({actions, ...sheetProps}: TileSheetProps) {
               role="button"
               aria-label={label}
               onPress={() => closeThenRun(onPress)}
-              className="min-h-[84px] grow items-center justify-center gap-1.5 rounded-card bg-page px-1 py-2 active:bg-brand-tint">
+              className="min-h-[84px] grow items-center gap-1.5 rounded-card bg-page px-1 pb-2 pt-4 active:bg-brand-tint">
               <Icon size={28} color={colors.brand} />
               <Text
                 maxFontSizeMultiplier={1.4}

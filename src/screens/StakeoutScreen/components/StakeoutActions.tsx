@@ -92,14 +92,14 @@ export function StakeoutActions({
             variant="outlined"
             className="h-auto"
             icon={MoveUpRight}
-            label={t('offsets.title')}
+            label={t('offset')}
             onPress={openOffset}
           />
         ) : (
           <Button
             variant="secondary"
             className="max-w-[34%] px-3"
-            label={t('offsets.title')}
+            label={t('offset')}
             onPress={openOffset}
           />
         )}

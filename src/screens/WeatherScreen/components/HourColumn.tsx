@@ -5,7 +5,6 @@ import Svg, {Circle, Path, Text as SvgText} from 'react-native-svg';
 
 import {Text} from '@/components/Text';
 import {colors, fonts} from '@/constants/theme';
-import {useIsRightToLeft} from '@/hooks/useIsRightToLeft';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {Conditions} from '@/weather/forecast';
 
@@ -35,16 +34,15 @@ export function HourColumn({
   const {t} = useTranslation('weather');
   const {formatTime} = useLocaleFormat();
   const format = useWeatherFormat();
-  const isRightToLeft = useIsRightToLeft();
   const time = formatTime(hour.time);
   const temperature = format.formatTemperature(hour.temperatureC);
   const rain = format.formatRain(hour.precipitationMm);
   const wind = format.formatWind(hour.windSpeedMps);
 
   const bottomY = chartHeight - CURVE_BOTTOM_MARGIN;
-  const [leftY, y, rightY] = (
-    isRightToLeft ? [...levels].reverse() : levels
-  ).map(level => bottomY - level * (bottomY - CURVE_TOP_MARGIN));
+  const [leftY, y, rightY] = levels.map(
+    level => bottomY - level * (bottomY - CURVE_TOP_MARGIN),
+  );
   const curve = `M0 ${(leftY + y) / 2} L${width / 2} ${y} L${width} ${(y + rightY) / 2}`;
   return (
     <View

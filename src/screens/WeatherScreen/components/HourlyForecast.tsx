@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {Text} from '@/components/Text';
+import {LEFT_TO_RIGHT_STYLE} from '@/constants/theme';
 import type {Conditions} from '@/weather/forecast';
 
 import {useWeatherFormat} from '../hooks/useWeatherFormat';
@@ -40,7 +41,9 @@ export function HourlyForecast({hours}: {hours: Conditions[]}) {
           {t('legend', {rainUnit, windUnit})}
         </Text>
       </View>
-      <View className="overflow-hidden rounded-card border border-outline">
+      <View
+        className="overflow-hidden rounded-card border border-outline"
+        style={LEFT_TO_RIGHT_STYLE}>
         <ScrollView horizontal contentContainerClassName="py-3">
           {hours.map((hour, index) => (
             <HourColumn
