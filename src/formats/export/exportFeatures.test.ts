@@ -273,6 +273,21 @@ describe('shapefile', () => {
   });
 });
 
+it('writes points without a height to a shapefile of their own', async () => {
+  const features = [
+    {geometry: POINT},
+    {geometry: {...POINT, coordinates: [15, 52, 100]}},
+  ];
+  const path = await exportTestLayers([{name: 'Pegs', features}], {
+    format: 'shapefile',
+  });
+  const entries = unzipSync(readFileSync(path));
+  const readShapeType = (name: string) =>
+    Buffer.from(entries[name]).readInt32LE(32);
+  // 11 is PointZ and 1 is Point.
+  expect(['Pegs.shp', 'Pegs_2d.shp'].map(readShapeType)).toEqual([11, 1]);
+});
+
 it('reports a line with a missing height for CSV', async () => {
   const geometry: Geometry = {
     type: 'LineString',

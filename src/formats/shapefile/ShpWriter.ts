@@ -153,9 +153,9 @@ export class ShpWriter {
     view.setFloat64(offset + 8, position[1], true);
     this.extendExtent(position[0], position[1], position[0], position[1]);
     if (this.hasZ) {
-      view.setFloat64(offset + 16, position[2] ?? NaN, true);
+      view.setFloat64(offset + 16, position[2], true);
       view.setFloat64(offset + 24, NO_MEASURE, true);
-      this.extendHeightRange(position[2] ?? Infinity, position[2] ?? -Infinity);
+      this.extendHeightRange(position[2], position[2]);
     }
   }
 
@@ -213,17 +213,15 @@ export class ShpWriter {
     let maxZ = -Infinity;
     for (const part of parts) {
       for (let index = 0; index < part.length; index++, offset += 8) {
-        const z = part[index][2] ?? NaN;
+        const z = part[index][2];
         view.setFloat64(offset, z, true);
         minZ = z < minZ ? z : minZ;
         maxZ = z > maxZ ? z : maxZ;
       }
     }
-    if (minZ <= maxZ) {
-      view.setFloat64(rangeOffset, minZ, true);
-      view.setFloat64(rangeOffset + 8, maxZ, true);
-      this.extendHeightRange(minZ, maxZ);
-    }
+    view.setFloat64(rangeOffset, minZ, true);
+    view.setFloat64(rangeOffset + 8, maxZ, true);
+    this.extendHeightRange(minZ, maxZ);
   }
 
   private encodeHeader(fileByteCount: number): Uint8Array {

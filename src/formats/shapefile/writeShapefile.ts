@@ -12,6 +12,7 @@ import type {
 import {createNameColumn} from '../export/listColumns';
 import {
   hasMissingHeights,
+  reportCount,
   reportIf,
   reportNames,
   reportRenamedColumns,
@@ -93,22 +94,54 @@ function listShapeParts(geometry: Geometry, type: ShapeType): ShapeParts {
   return points.length > 0 ? [points] : [];
 }
 
+/** The contents of one shapefile. The format cannot mark a missing height, so shapes without heights get their own. */
+interface ShapeGroup {
+  type: ShapeType;
+  hasZ: boolean;
+}
+
+function hasCompleteHeights(layer: ExportLayer): boolean {
+  return layer.heightFeatureCount > layer.partialHeightCount;
+}
+
+function isSplitByHeights(layer: ExportLayer): boolean {
+  return hasCompleteHeights(layer) && hasMissingHeights(layer);
+}
+
+function listShapeGroups(layer: ExportLayer): ShapeGroup[] {
+  return listShapeTypes(layer).flatMap(type =>
+    isSplitByHeights(layer)
+      ? [
+          {type, hasZ: true},
+          {type, hasZ: false},
+        ]
+      : {type, hasZ: hasCompleteHeights(layer)},
+  );
+}
+
+function hasEveryHeight(parts: ShapeParts): boolean {
+  return parts.every(part => part.every(position => position.length > 2));
+}
+
+function formatFileName(layer: ExportLayer, {type, hasZ}: ShapeGroup): string {
+  return [
+    sanitizeFileName(layer.layer.name),
+    listShapeTypes(layer).length > 1 ? `_${type}s` : '',
+    isSplitByHeights(layer) && !hasZ ? '_2d' : '',
+  ].join('');
+}
+
 async function createShapefile(
   job: ExportJob,
   layer: ExportLayer,
-  type: ShapeType,
+  {type, hasZ}: ShapeGroup,
   name: string,
 ) {
   const {files} = job.services;
   const basePath = `${job.outputDirectory}/${name}`;
   const createFile = (extension: string) =>
     new OutputFile(files, `${basePath}.${extension}`);
-  const shp = new ShpWriter(
-    createFile('shp'),
-    createFile('shx'),
-    type,
-    layer.heightFeatureCount > 0,
-  );
+  const shp = new ShpWriter(createFile('shp'), createFile('shx'), type, hasZ);
   const dbf = new DbfWriter(
     createFile('dbf'),
     listTableColumns(layer).slice(0, MAX_COLUMN_COUNT),
@@ -125,35 +158,37 @@ async function writeLayer(
   layer: ExportLayer,
   fileNames: UniqueNames,
 ): Promise<void> {
-  const types = listShapeTypes(layer);
-  const layerName = sanitizeFileName(layer.layer.name);
+  const groups = listShapeGroups(layer);
+  const isSplit = isSplitByHeights(layer);
   // A file is created by its first record, since a collection may lack some types.
-  const shapefiles = new Map<ShapeType, {shp: ShpWriter; dbf: DbfWriter}>();
+  const shapefiles = new Map<ShapeGroup, {shp: ShpWriter; dbf: DbfWriter}>();
   await job.readFeatures(layer, async features => {
-    for (const type of types) {
+    for (const group of groups) {
       const shapes: ShapeParts[] = [];
       const records: ExportFeature[] = [];
       for (const feature of features) {
         const parts = feature.geometry
-          ? listShapeParts(feature.geometry, type)
+          ? listShapeParts(feature.geometry, group.type)
           : [];
-        if (parts.length > 0 || (!feature.geometry && type === types[0])) {
+        const isInGroup = feature.geometry
+          ? parts.length > 0 &&
+            (!isSplit || hasEveryHeight(parts) === group.hasZ)
+          : group === groups[0];
+        if (isInGroup) {
           shapes.push(parts);
           records.push(feature);
         }
       }
       if (records.length > 0) {
         const shapefile =
-          shapefiles.get(type) ??
+          shapefiles.get(group) ??
           (await createShapefile(
             job,
             layer,
-            type,
-            fileNames.claim(
-              types.length > 1 ? `${layerName}_${type}s` : layerName,
-            ),
+            group,
+            fileNames.claim(formatFileName(layer, group)),
           ));
-        shapefiles.set(type, shapefile);
+        shapefiles.set(group, shapefile);
         await shapefile.shp.writeShapes(shapes);
         await shapefile.dbf.writeRecords(records);
       }
@@ -191,7 +226,11 @@ export const SHAPEFILE_FORMAT: ExportFormat = {
         listShapeTypes(layer).length > 1,
         'exporting:losses.splitByType',
       ),
-      ...reportIf(hasMissingHeights(layer), 'exporting:losses.heightsAsNaN'),
+      ...reportIf(isSplitByHeights(layer), 'exporting:losses.splitByHeights'),
+      ...reportCount(
+        layer.partialHeightCount,
+        'exporting:losses.partialHeights',
+      ),
       ...reportIf(!hasStandardWkt(system), 'exporting:losses.customProjection'),
     ];
   },
