@@ -19,13 +19,17 @@ export async function pickBrowserFiles(
 ): Promise<LocalDocument[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
+    hidden: true,
     ...attributes,
   });
+  // A detached input can be garbage-collected while its chooser is open.
+  document.body.append(input);
   await new Promise(resolve => {
     input.onchange = resolve;
     input.oncancel = resolve;
     input.click();
   });
+  input.remove();
   return Promise.all(
     [...(input.files ?? [])].map(file => copyToCache(files, file)),
   );

@@ -5,7 +5,11 @@ import type {PhoneState} from '../../dev/standIns/Simulator';
 
 export {expect};
 
+function ignoreEvent(): void {}
+
 export async function openApp(page: Page): Promise<void> {
+  // Playwright intercepts the file chooser only some time after its first listener is added.
+  page.off('filechooser', ignoreEvent).on('filechooser', ignoreEvent);
   await page.goto('/?phone');
   await page.getByRole('heading').first().waitFor({timeout: 90_000});
 }
