@@ -29,6 +29,8 @@ type Conversion = (x: number, y: number) => Position;
 interface Conversions {
   inverse: Conversion;
   forward: Conversion;
+  /** The two undo each other to a few nanometres. */
+  areExactInverses?: boolean;
 }
 
 const copyCoordinates: Conversion = (x, y) => [x, y];
@@ -45,7 +47,10 @@ function createDatumShiftConversions(definition: string): Conversions {
 function createProjectionConversions(definition: string): Conversions {
   const projection = new proj4.Proj(definition);
   const metresPerUnit = getMetresPerUnit(definition);
+  const {proj} = parseProjString(definition);
   return {
+    areExactInverses:
+      (proj === 'utm' || proj === 'tmerc') && !definition.includes('+approx'),
     inverse(x, y) {
       const point = projection.inverse({
         x: x * metresPerUnit,
@@ -120,7 +125,11 @@ function createConversions(
     return createDatumShiftConversions(definition);
   }
   return proj === 'longlat'
-    ? {inverse: copyCoordinates, forward: copyCoordinates}
+    ? {
+        inverse: copyCoordinates,
+        forward: copyCoordinates,
+        areExactInverses: true,
+      }
     : createProjectionConversions(definition);
 }
 
@@ -128,13 +137,27 @@ export function createTransformer({
   definition,
   name,
 }: CoordinateSystem): Transformer {
-  const {inverse, forward} = createConversions(definition, name);
+  const {inverse, forward, areExactInverses} = createConversions(
+    definition,
+    name,
+  );
   const createRangeError = (position: Position) =>
     new UserError('coordinates:errors.outsideRange', {
       name,
       x: position[0],
       y: position[1],
     });
+  const convertOrThrow = (
+    conversion: Conversion,
+    input: Position,
+    position: Position,
+  ) => {
+    const result = conversion(input[0], input[1]);
+    if (!Number.isFinite(result[0] + result[1])) {
+      throw createRangeError(position);
+    }
+    return result;
+  };
   return {
     toWgs84(position) {
       const x = position[0];
@@ -155,22 +178,19 @@ export function createTransformer({
       return result;
     },
     fromWgs84(position) {
-      const convert = (conversion: Conversion, [x, y]: Position) => {
-        const result = conversion(x, y);
-        if (!Number.isFinite(result[0] + result[1])) {
-          throw createRangeError(position);
-        }
-        return result;
-      };
-      // A datum shift and its reverse disagree by millimetres, since heights are not carried.
-      // One correction step makes this the exact inverse of toWgs84.
-      const estimate = convert(forward, position);
-      const roundTrip = convert(forward, convert(inverse, estimate));
-      return [
-        2 * estimate[0] - roundTrip[0],
-        2 * estimate[1] - roundTrip[1],
-        ...position.slice(2),
-      ];
+      const result = convertOrThrow(forward, position, position);
+      if (!areExactInverses) {
+        // A datum shift and its reverse disagree by millimetres, since heights are not carried.
+        // One correction step makes this the exact inverse of toWgs84.
+        const restored = convertOrThrow(inverse, result, position);
+        const roundTrip = convertOrThrow(forward, restored, position);
+        result[0] = 2 * result[0] - roundTrip[0];
+        result[1] = 2 * result[1] - roundTrip[1];
+      }
+      if (position.length > 2) {
+        result.push(position[2]);
+      }
+      return result;
     },
   };
 }

@@ -8,7 +8,7 @@ import {decodeObservations} from './observationsJson';
 
 const PAGE_FEATURE_COUNT = 5000;
 const MAX_BATCH_FEATURE_COUNT = 400;
-const MAX_BATCH_WKB_BYTE_COUNT = 128_000;
+const MAX_BATCH_WKB_BYTE_COUNT = 64_000;
 /** ASCII's record separator, which JSON cannot contain. */
 const OBSERVATIONS_SEPARATOR = '\x1e';
 

@@ -36,7 +36,7 @@ function formatText(text: string, width: number): string {
   if (!NON_ASCII_PATTERN.test(text)) {
     return text.length > width ? text.slice(0, width) : text.padEnd(width);
   }
-  const byteCount = Buffer.byteLength(text);
+  const byteCount = encodeUtf8(text).length;
   return byteCount > width
     ? formatText(truncateUtf8(text, width), width)
     : text + ' '.repeat(width - byteCount);
