@@ -4,7 +4,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatCoordinates} from '@/geodesy/coordinateText';
-import {parseCoordinates} from '@/geodesy/parseCoordinates';
+import {parseCoordinatesNear} from '@/geodesy/parseCoordinatesNear';
 import type {CoordinateDisplay} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 
@@ -19,7 +19,7 @@ interface CoordinateFormat {
   describePosition(position: Position): {label: string; text: string};
   /** One line that `parsePosition` reads back. It includes the UTM zone. */
   formatPosition(position: Position): string;
-  parsePosition(text: string): Position | null;
+  parsePosition(text: string, nearPosition?: Position): Position | null;
 }
 
 /** Keeps the order of the axes and their letters inside an Arabic or Persian sentence. */
@@ -60,7 +60,8 @@ export function createCoordinateFormat(
         zoneName ? `${zoneName.replace('UTM ', '')}  ${text}` : text,
       );
     },
-    parsePosition: text => parseCoordinates(text, display),
+    parsePosition: (text, nearPosition) =>
+      parseCoordinatesNear(text, display, nearPosition),
   };
 }
 

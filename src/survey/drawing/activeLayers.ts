@@ -15,7 +15,12 @@ const captureTargetSchema = z.enum([
 
 export type CaptureTarget = z.infer<typeof captureTargetSchema>;
 
-const activeLayerIdsSchema = z.partialRecord(captureTargetSchema, z.string());
+/** A layer that has one role is never the default layer of another. */
+const layerRoleSchema = z.enum([...captureTargetSchema.options, 'staked']);
+
+export type LayerRole = z.infer<typeof layerRoleSchema>;
+
+const activeLayerIdsSchema = z.partialRecord(layerRoleSchema, z.string());
 
 type ActiveLayerIds = z.infer<typeof activeLayerIdsSchema>;
 

@@ -5,7 +5,7 @@ import {createLayer, layerTable, listLayers} from '@/database/layers';
 import {readSetting, writeSetting} from '@/database/settings';
 import type {Layer} from '@/models/layer';
 
-import type {CaptureTarget} from './activeLayers';
+import type {CaptureTarget, LayerRole} from './activeLayers';
 import {
   findActiveLayer,
   getActiveLayersSetting,
@@ -15,12 +15,12 @@ import {
 export async function setActiveLayer(
   transaction: Transaction,
   projectId: string,
-  target: CaptureTarget,
+  role: LayerRole,
   layerId: string,
 ): Promise<void> {
   const setting = getActiveLayersSetting(projectId);
   const layerIds = await readSetting(transaction, setting);
-  await writeSetting(transaction, setting, {...layerIds, [target]: layerId});
+  await writeSetting(transaction, setting, {...layerIds, [role]: layerId});
 }
 
 /** Returns the layer that receives new features of `target`. It is created if missing, and shown if hidden. */

@@ -7,6 +7,7 @@ import {findStakedLayerId, stakedPointTable} from '@/database/stakedPoints';
 import type {MeasuredPosition} from '@/models/observation';
 import type {StakedPoint} from '@/models/stakedPoint';
 
+import {setActiveLayer} from '../drawing/ensureCaptureLayer';
 import {computeGuidance} from './guidance';
 import {toGroundPosition} from './stakedResult';
 import type {Target} from './target';
@@ -33,6 +34,7 @@ export async function saveStakedPoint(
         kind: 'point',
       })
     ).id;
+  await setActiveLayer(transaction, projectId, 'staked', layerId);
   const [feature] = await createFeatures(transaction, projectId, [
     {
       layerId,

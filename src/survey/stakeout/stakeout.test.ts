@@ -10,6 +10,7 @@ import type {Geometry, Position} from '@/models/geometry';
 
 import {createMeasuredPosition} from '../../../dev/testing/createMeasuredPosition';
 import {createTestContext} from '../../../dev/testing/createTestContext';
+import {ensureCaptureLayer} from '../drawing/ensureCaptureLayer';
 import {findNearestTarget, findNextListedTarget} from './findNextTarget';
 import {formatStakedCsv} from './formatStakedCsv';
 import {loadTargets} from './loadTargets';
@@ -147,6 +148,17 @@ describe('a staked point', () => {
     }
     const layers = await listLayers(design.database, design.projectId);
     expect(layers.map(({name}) => name)).toEqual(['Design', 'Staked points']);
+  });
+
+  it('does not make its layer the default for waypoints', async () => {
+    const {database, projectId, loadLayer, stake} = await createDesign(
+      createPegs(1),
+    );
+    await stake((await loadLayer())[0], ORIGIN);
+    const layer = await database.write(transaction =>
+      ensureCaptureLayer(transaction, projectId, 'point'),
+    );
+    expect(layer.name).toBe('Waypoints');
   });
 
   it('no longer counts once its measured point is deleted', async () => {

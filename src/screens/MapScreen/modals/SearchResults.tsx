@@ -34,7 +34,7 @@ export function SearchResults({
   onSelectPosition,
 }: SearchResultsProps) {
   const {t} = useTranslation(['map', 'common']);
-  const {projectId} = useMapState();
+  const {projectId, mapRef} = useMapState();
   const {data: layers = []} = useLayers(projectId);
   const {parsePosition, formatPosition} = useCoordinateFormat(projectId);
   const [searchedQuery, setSearchedQuery] = useState(query);
@@ -59,7 +59,7 @@ export function SearchResults({
       />
     );
   }
-  const position = parsePosition(query);
+  const position = parsePosition(query, mapRef.current?.getCenter());
   const renderFeature = (feature: StoredFeature) => {
     const layer = layers.find(({id}) => id === feature.layerId);
     return (
