@@ -89,7 +89,7 @@ async function chooseSystem(
   await getButton(page.getByRole('dialog'), name).click();
 }
 
-test('acceptance 3: a zip of two UTM 33N shapefiles becomes two layers in the right place', async ({
+test('acceptance 3: a zip of two UTM 33N shapefiles becomes two layers at the expected position', async ({
   page,
 }) => {
   await previewInNewProject(page, {

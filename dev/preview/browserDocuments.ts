@@ -1,3 +1,4 @@
+import {getBaseName} from '@/models/filePath';
 import type {DocumentService, LocalDocument} from '@/services/DocumentService';
 import type {FileService} from '@/services/FileService';
 
@@ -46,7 +47,7 @@ export function createBrowserDocuments(files: FileService): DocumentService {
           `Android shares only files in the cache directory, received ${path}`,
         );
       }
-      const download = path.slice(path.lastIndexOf('/') + 1);
+      const download = getBaseName(path);
       Object.assign(document.createElement('a'), {
         href: files.getUri(path),
         download,

@@ -5,7 +5,7 @@ const HORIZON_Y = 900;
 
 type Context = CanvasRenderingContext2D;
 
-function pickBetween(minimum: number, maximum: number): number {
+function getRandomNumber(minimum: number, maximum: number): number {
   return minimum + Math.random() * (maximum - minimum);
 }
 
@@ -26,14 +26,14 @@ function drawSky(context: Context): void {
   fillBand(context, 0, ['#4a8bd0', '#dcebf2']);
   context.fillStyle = '#ffffff10';
   for (let cloudIndex = 0; cloudIndex < 6; cloudIndex++) {
-    const x = pickBetween(0, SCENE_WIDTH);
-    const y = pickBetween(80, 650);
+    const x = getRandomNumber(0, SCENE_WIDTH);
+    const y = getRandomNumber(80, 650);
     for (let index = 0; index < 45; index++) {
       fillEllipse(
         context,
-        x + pickBetween(-150, 150),
-        y + pickBetween(-25, 25),
-        [pickBetween(30, 110), pickBetween(10, 32)],
+        x + getRandomNumber(-150, 150),
+        y + getRandomNumber(-25, 25),
+        [getRandomNumber(30, 110), getRandomNumber(10, 32)],
       );
     }
   }
@@ -41,24 +41,24 @@ function drawSky(context: Context): void {
 
 function drawLand(context: Context): void {
   context.fillStyle = '#93adb6';
-  fillEllipse(context, pickBetween(100, 400), HORIZON_Y, [700, 150]);
+  fillEllipse(context, getRandomNumber(100, 400), HORIZON_Y, [700, 150]);
   context.fillStyle = '#77978f';
-  fillEllipse(context, pickBetween(900, 1200), HORIZON_Y, [650, 105]);
+  fillEllipse(context, getRandomNumber(900, 1200), HORIZON_Y, [650, 105]);
   for (let index = 0; index < 1400; index++) {
-    context.fillStyle = `hsl(${pickBetween(95, 140)} 30% ${pickBetween(17, 32)}%)`;
+    context.fillStyle = `hsl(${getRandomNumber(95, 140)} 30% ${getRandomNumber(17, 32)}%)`;
     fillEllipse(
       context,
-      pickBetween(0, SCENE_WIDTH),
+      getRandomNumber(0, SCENE_WIDTH),
       HORIZON_Y - 55 * Math.random() ** 2,
-      [pickBetween(5, 14), pickBetween(8, 18)],
+      [getRandomNumber(5, 14), getRandomNumber(8, 18)],
     );
   }
   fillBand(context, HORIZON_Y, ['#a3ad5c', '#3d5f24']);
   for (let index = 0; index < 9000; index++) {
     const depth = Math.random();
-    context.fillStyle = `hsl(${pickBetween(55, 100)} 42% ${pickBetween(22, 52)}% / 0.6)`;
+    context.fillStyle = `hsl(${getRandomNumber(55, 100)} 42% ${getRandomNumber(22, 52)}% / 0.6)`;
     context.fillRect(
-      pickBetween(0, SCENE_WIDTH),
+      getRandomNumber(0, SCENE_WIDTH),
       HORIZON_Y + depth * (SCENE_HEIGHT - HORIZON_Y),
       1 + depth * 3,
       -2 - depth * 34,
@@ -91,7 +91,7 @@ function drawPole(context: Context, x: number, scale: number): number[][] {
 export function drawFieldScene(context: Context): void {
   drawSky(context);
   drawLand(context);
-  const nearX = pickBetween(480, 640);
+  const nearX = getRandomNumber(480, 640);
   const poles = [0.1, 0.25, 1].map(scale =>
     drawPole(context, 1050 + (nearX - 1050) * scale, scale),
   );

@@ -21,16 +21,26 @@ const ORIGIN = [14.7500993, 50.5886982];
 type SampleFeature = Omit<FeatureDraft, 'layerId'>;
 
 /** Takes `[eastM, northM]` from `ORIGIN`, with an optional height. */
-function locate([eastM, northM, ...height]: number[]): Position {
+function convertOffsetToPosition([
+  eastM,
+  northM,
+  ...height
+]: number[]): Position {
   return [...solveDirect(solveDirect(ORIGIN, 90, eastM), 0, northM), ...height];
 }
 
 function createPolygon(corners: number[][]): Geometry {
-  return {type: 'Polygon', coordinates: [[...corners, corners[0]].map(locate)]};
+  return {
+    type: 'Polygon',
+    coordinates: [[...corners, corners[0]].map(convertOffsetToPosition)],
+  };
 }
 
 function createWaypoint(name: string, offset: number[]): SampleFeature {
-  const geometry: Geometry = {type: 'Point', coordinates: locate(offset)};
+  const geometry: Geometry = {
+    type: 'Point',
+    coordinates: convertOffsetToPosition(offset),
+  };
   return {kind: 'waypoint', name, geometry};
 }
 
@@ -126,7 +136,10 @@ async function addNorthRidgeLine(transaction: Transaction): Promise<void> {
       {
         kind: 'route',
         name: '22 kV North ridge',
-        geometry: {type: 'LineString', coordinates: poleOffsets.map(locate)},
+        geometry: {
+          type: 'LineString',
+          coordinates: poleOffsets.map(convertOffsetToPosition),
+        },
       },
     ],
   );
@@ -162,7 +175,9 @@ async function addNorthRidgeLine(transaction: Transaction): Promise<void> {
     },
     poleOffsets.map((offset, index) => ({
       ...createWaypoint(`P-0${40 + index}`, offset),
-      observations: {0: createMeasuredPosition(locate(offset)).observation},
+      observations: {
+        0: createMeasuredPosition(convertOffsetToPosition(offset)).observation,
+      },
       note: index === 3 ? 'Cracked crossarm on the north side.' : '',
       attributes: {
         material: index < 4 ? 'Wood' : 'Concrete',

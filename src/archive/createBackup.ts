@@ -6,12 +6,13 @@ import {snapshotDatabase} from '@/database/maintenance';
 import type {Setting} from '@/database/settings';
 import {writeSetting} from '@/database/settings';
 import {baseMapTable} from '@/database/tileSources';
+import {sumByteCounts} from '@/models/sumByteCounts';
 import type {TaskOptions} from '@/models/task';
 import {scaleProgress} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getDatabasePath, getDataDirectory} from '@/runtime/storagePaths';
 
-import {copyTreeFiles, listTreeFiles, sumByteCounts} from './fileTrees';
+import {copyTreeFiles, listTreeFiles} from './fileTrees';
 import type {Manifest} from './manifest';
 import {DATABASE_NAME} from './manifest';
 import type {MapSelection} from './maps/packMaps';

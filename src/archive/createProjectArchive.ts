@@ -2,17 +2,13 @@ import {measureFeatureByteCount} from '@/database/maintenance';
 import {projectTable} from '@/database/projects';
 import {copyProjectRows} from '@/database/replication/copyProjectRows';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
+import {sumByteCounts} from '@/models/sumByteCounts';
 import type {TaskOptions} from '@/models/task';
 import {scaleProgress} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getDatabasePath, getProjectDirectory} from '@/runtime/storagePaths';
 
-import {
-  copyTreeFiles,
-  filterTreeFiles,
-  listTreeFiles,
-  sumByteCounts,
-} from './fileTrees';
+import {copyTreeFiles, filterTreeFiles, listTreeFiles} from './fileTrees';
 import {
   measureMapByteCount,
   packTiles,

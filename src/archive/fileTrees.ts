@@ -1,3 +1,4 @@
+import {getParentDirectory} from '@/models/filePath';
 import type {TaskOptions} from '@/models/task';
 import {throwIfCancelled} from '@/models/task';
 import type {FileService} from '@/services/FileService';
@@ -29,10 +30,6 @@ export async function listTreeFiles(
   return treeFiles;
 }
 
-export function sumByteCounts(treeFiles: {byteCount: number}[]): number {
-  return treeFiles.reduce((total, file) => total + file.byteCount, 0);
-}
-
 /** Keeps the files that are one of `paths` or inside one of them. */
 export function filterTreeFiles(
   treeFiles: TreeFile[],
@@ -46,10 +43,6 @@ export function filterTreeFiles(
         pathSet.has(segments.slice(0, index + 1).join('/')),
       ),
   );
-}
-
-export function getParentDirectory(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
 }
 
 export async function copyTreeFiles(

@@ -2,6 +2,7 @@ import type {AppDatabase} from '@/database/AppDatabase';
 import {pipelineWrites} from '@/database/pipelineWrites';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
 import {registerShiftGrids} from '@/geodesy/shiftGrids';
+import {getParentDirectory} from '@/models/filePath';
 import type {TaskOptions} from '@/models/task';
 import {scaleProgress} from '@/models/task';
 import {
@@ -12,12 +13,7 @@ import {
 import type {FileService} from '@/services/FileService';
 
 import type {TreeFile} from './fileTrees';
-import {
-  copyTreeFiles,
-  filterTreeFiles,
-  getParentDirectory,
-  listTreeFiles,
-} from './fileTrees';
+import {copyTreeFiles, filterTreeFiles, listTreeFiles} from './fileTrees';
 import type {MapSource, ReceivingContext} from './maps/receiveMaps';
 import {receiveMaps} from './maps/receiveMaps';
 import type {MergeChoices} from './merge/applyMerge';

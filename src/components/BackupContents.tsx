@@ -3,10 +3,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {sumByteCounts} from '@/archive/fileTrees';
 import {listMissingPasswordNames} from '@/archive/logins';
 import type {UnpackedArchive} from '@/archive/unpackArchive';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {sumByteCounts} from '@/models/sumByteCounts';
 import type {DeviceServices} from '@/services/DeviceServices';
 
 import {Notice} from './Notice';

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {computeTurnDeg} from '@/survey/compass/angles';
+import {computeTurnDeg} from '@/models/angles';
 
 const TURN_TIMING = {duration: 120, easing: Easing.linear};
 

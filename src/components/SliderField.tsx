@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {colors} from '@/constants/theme';
+import {clamp} from '@/models/clamp';
 
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -35,7 +36,7 @@ export function SliderField({
   const {t} = useTranslation();
   const changeByStep = (direction: 1 | -1) => {
     const steppedValue = Number((value + direction * step).toFixed(6));
-    const nextValue = Math.min(maximum, Math.max(minimum, steppedValue));
+    const nextValue = clamp(steppedValue, minimum, maximum);
     onChange(nextValue);
     onChangeEnd?.(nextValue);
   };

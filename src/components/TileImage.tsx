@@ -2,7 +2,7 @@ import {Buffer} from 'buffer';
 import {useMemo} from 'react';
 import {Image} from 'react-native';
 
-import {detectImageFormat} from '@/tiles/imageFormat';
+import {detectImageFormat} from '@/models/imageFormat';
 
 /** Fills its parent with an encoded tile. */
 export function TileImage({bytes}: {bytes: Uint8Array}) {

@@ -4,6 +4,7 @@ import type {
   AttributeSchema,
 } from '@/models/attributeSchema';
 import type {Feature} from '@/models/feature';
+import {isRecord} from '@/models/isRecord';
 
 /** An entity's independently versioned values, by field name. */
 export type FieldValues = Record<string, unknown>;
@@ -21,10 +22,6 @@ export const ATTRIBUTE_FIELD_PREFIX = 'attributes.';
 const DEFINITION_FIELD_PREFIX = 'fields.';
 
 const UNVERSIONED_KEYS = ['rowId', 'id', 'projectId', 'createdAt', 'updatedAt'];
-
-function isRecord(value: unknown): value is FieldValues {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** Records are compared member by member, so that a shared geometry is recognised without being serialised. */
 export function areValuesEqual(first: unknown, second: unknown): boolean {

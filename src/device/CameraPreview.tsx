@@ -7,6 +7,7 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 
+import {toDegrees} from '@/models/angles';
 import type {CameraPreviewProps} from '@/services/CameraService';
 import {TYPICAL_FIELD_OF_VIEW_DEG} from '@/services/CameraService';
 
@@ -19,7 +20,7 @@ function getFieldOfViewDeg({focalLength}: CameraDevice): number {
     return TYPICAL_FIELD_OF_VIEW_DEG;
   }
   const halfAngleRad = Math.atan(EQUIVALENT_FRAME_WIDTH_MM / 2 / focalLength);
-  return (2 * halfAngleRad * 180) / Math.PI;
+  return toDegrees(2 * halfAngleRad);
 }
 
 export function CameraPreview({

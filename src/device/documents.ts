@@ -7,6 +7,7 @@ import {
 import {Linking} from 'react-native';
 import Share from 'react-native-share';
 
+import {getParentDirectory} from '@/models/filePath';
 import {createId} from '@/models/id';
 import type {DocumentService, LocalDocument} from '@/services/DocumentService';
 import type {FileService} from '@/services/FileService';
@@ -61,7 +62,7 @@ async function copyDocument(
   // The library gives each copy a new directory and never removes it.
   const copyPath = convertFileUriToPath(copy.localUri);
   await files.move(copyPath, targetPath);
-  await files.remove(copyPath.slice(0, copyPath.lastIndexOf('/')));
+  await files.remove(getParentDirectory(copyPath));
 }
 
 export function createDocumentService(files: FileService): DocumentService {

@@ -2,6 +2,7 @@ import {DocumentDirectoryPath} from '@dr.pogodin/react-native-fs';
 import type {QueryResultRow, SQLiteValue} from 'react-native-nitro-sqlite';
 import {open} from 'react-native-nitro-sqlite';
 
+import {getBaseName, getParentDirectory} from '@/models/filePath';
 import type {
   SqlConnection,
   SqliteService,
@@ -28,10 +29,9 @@ function wrapBlobs(row: Record<string, SQLiteValue | Uint8Array>): unknown {
 }
 
 async function openConnection(path: string): Promise<SqlConnection> {
-  const nameIndex = path.lastIndexOf('/') + 1;
   const database = open({
-    name: path.slice(nameIndex),
-    location: path.slice(DocumentDirectoryPath.length + 1, nameIndex - 1),
+    name: getBaseName(path),
+    location: getParentDirectory(path).slice(DocumentDirectoryPath.length + 1),
   });
   // Android has no temporary directory in which SQLite could spill a large sort.
   database.execute('PRAGMA temp_store = MEMORY');

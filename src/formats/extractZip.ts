@@ -1,3 +1,4 @@
+import {sumByteCounts} from '@/models/sumByteCounts';
 import {isStorageFullError, UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import type {FileService} from '@/services/FileService';
@@ -16,10 +17,6 @@ export interface ExtractedFile {
   name: string;
   path: string;
   byteCount: number;
-}
-
-function sumByteCounts(items: {byteCount: number}[]): number {
-  return items.reduce((total, item) => total + item.byteCount, 0);
 }
 
 function translateZipError(error: unknown): unknown {

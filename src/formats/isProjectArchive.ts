@@ -1,8 +1,8 @@
+import {MANIFEST_NAME} from '@/archive/manifest';
 import type {StorageContext} from '@/runtime/AppContext';
 
 import {listZipEntries} from './extractZip';
 
-const MANIFEST_NAME = 'backsight.json';
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
 export function hasZipSignature(head: Uint8Array): boolean {

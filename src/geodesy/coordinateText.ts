@@ -1,3 +1,4 @@
+import {DEGREES_PER_RADIAN} from '@/models/angles';
 import type {
   CoordinateDisplay,
   CoordinateSystem,
@@ -12,7 +13,6 @@ import {createTransformer} from './createTransformer';
 import {solveDirect, wrapLongitude} from './measurement';
 import {formatMgrs} from './mgrs';
 import {getAxisLetters, isGeographic, isInAreaOfUse} from './systemProperties';
-import {DEGREES_PER_RADIAN} from './units';
 import {convertToUtm, formatUtmZone, getUtmZone, UPS_ZONE} from './utm';
 
 /** Countries use one zone far beyond its area of use (Norway by 13°). Past this margin a grid means nothing. */

@@ -1,5 +1,6 @@
 import proj4 from 'proj4';
 
+import {DEGREES_PER_RADIAN} from '@/models/angles';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
@@ -11,7 +12,6 @@ import {
   readDefinitionValues,
   updateProjString,
 } from './projString';
-import {DEGREES_PER_RADIAN} from './units';
 
 /**
  * Converts between a system's `[x, y]` and WGS84 degrees. `x` is the easting or longitude, except that a

@@ -1,5 +1,6 @@
 import proj4 from 'proj4';
 
+import {DEGREES_PER_RADIAN} from '@/models/angles';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
@@ -12,7 +13,6 @@ import {
   parseProjString,
   readDefinitionValues,
 } from './projString';
-import {DEGREES_PER_RADIAN} from './units';
 
 // proj4 ignores a parameter or a name that it does not know, and then returns plausible wrong positions.
 

@@ -1,10 +1,10 @@
 import {Geodesic} from 'geographiclib-geodesic';
 import type {Polygon} from 'geojson';
 
+import {DEGREES_PER_RADIAN} from '@/models/angles';
+import {clamp} from '@/models/clamp';
 import type {Bounds, Geometry, Position} from '@/models/geometry';
 import {listGeometryParts} from '@/models/geometry';
-
-import {DEGREES_PER_RADIAN} from './units';
 
 const ELLIPSOID = Geodesic.WGS84;
 const ECCENTRICITY_SQUARED = ELLIPSOID.f * (2 - ELLIPSOID.f);
@@ -190,7 +190,7 @@ function findNearestOnPaths(
       const dx = wrapLongitude(end[0] - start[0]) * eastM;
       const dy = (end[1] - start[1]) * northM;
       const projection = -(x * dx + y * dy) / (dx * dx + dy * dy || 1);
-      const fraction = Math.min(Math.max(projection, 0), 1);
+      const fraction = clamp(projection, 0, 1);
       const squaredM2 = (x + fraction * dx) ** 2 + (y + fraction * dy) ** 2;
       if (squaredM2 < minimumSquaredM2) {
         minimumSquaredM2 = squaredM2;

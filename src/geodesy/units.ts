@@ -4,8 +4,6 @@ import type {Setting} from '@/database/settings';
 import type {HeightUnit} from '@/models/coordinateSystem';
 import {heightUnitSchema} from '@/models/coordinateSystem';
 
-export const DEGREES_PER_RADIAN = 180 / Math.PI;
-
 export const METRES_PER_UNIT: Record<HeightUnit, number> = {
   metre: 1,
   foot: 0.3048,

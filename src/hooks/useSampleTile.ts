@@ -2,6 +2,7 @@ import {readSetting} from '@/database/settings';
 import {getProjectBounds} from '@/database/spatialIndex/queryFeatures';
 import {getMapViewSetting} from '@/map/mapViewSetting';
 import type {MapViewState} from '@/map/types';
+import {clamp} from '@/models/clamp';
 import type {Bounds} from '@/models/geometry';
 import type {TileSource} from '@/models/tileSource';
 import type {TileAddress} from '@/tiles/tileGrid';
@@ -45,8 +46,5 @@ export function useSampleTile(
   if (!view) {
     return null;
   }
-  return getTileAt(
-    view.center,
-    Math.max(minZoom, Math.min(maxZoom, Math.floor(view.zoom))),
-  );
+  return getTileAt(view.center, clamp(Math.floor(view.zoom), minZoom, maxZoom));
 }

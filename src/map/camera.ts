@@ -1,3 +1,5 @@
+import {toDegrees, toRadians} from '@/models/angles';
+import {clamp} from '@/models/clamp';
 import type {Position} from '@/models/geometry';
 import type {Box} from '@/models/webMercator';
 import {
@@ -46,14 +48,14 @@ export function getWorldScale(zoom: number): number {
 
 function clampZoom(zoom: number): number {
   'worklet';
-  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+  return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 export function constrainCamera({x, y, zoom, bearing}: Camera): Camera {
   'worklet';
   return {
-    x: Math.min(1 + MAX_WRAP, Math.max(-MAX_WRAP, x)),
-    y: Math.min(1, Math.max(0, y)),
+    x: clamp(x, -MAX_WRAP, 1 + MAX_WRAP),
+    y: clamp(y, 0, 1),
     zoom: clampZoom(zoom),
     bearing: bearing - 2 * Math.PI * Math.round(bearing / (2 * Math.PI)),
   };
@@ -216,7 +218,7 @@ export function convertViewToCamera({
   return constrainCamera({
     ...projectPosition(center),
     zoom,
-    bearing: (bearingDeg * Math.PI) / 180,
+    bearing: toRadians(bearingDeg),
   });
 }
 
@@ -224,6 +226,6 @@ export function convertCameraToView(camera: Camera): Required<MapViewState> {
   return {
     center: unprojectWrapped(camera),
     zoom: camera.zoom,
-    bearingDeg: (camera.bearing * 180) / Math.PI,
+    bearingDeg: toDegrees(camera.bearing),
   };
 }

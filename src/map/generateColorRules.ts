@@ -4,6 +4,7 @@ import {
   listQuantileClasses,
 } from '@/database/features/valueDistribution';
 import type {AttributeField, AttributeValue} from '@/models/attributeSchema';
+import {clamp} from '@/models/clamp';
 import type {ColorRules} from '@/models/layerStyle';
 import type {SqlExecutor} from '@/services/SqliteService';
 
@@ -23,7 +24,7 @@ function roundLimit(limit: number, span: number): number {
   const exponent = Math.floor(Math.log10(span)) - 2;
   return Number(
     (Math.round(limit / 10 ** exponent) * 10 ** exponent).toFixed(
-      Math.min(20, Math.max(0, -exponent)),
+      clamp(-exponent, 0, 20),
     ),
   );
 }

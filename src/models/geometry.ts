@@ -143,6 +143,11 @@ export function mergeBounds(
   ];
 }
 
+/** Ignores heights. */
+export function isSameLocation(first: Position, second: Position): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
 export function hasHeights(geometry: Geometry): boolean {
   return listPositionArrays(geometry).some(positions =>
     positions.some(position => position.length > 2),

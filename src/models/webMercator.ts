@@ -1,3 +1,4 @@
+import {DEGREES_PER_RADIAN} from './angles';
 import type {Bounds, Position} from './geometry';
 
 // World coordinates are Web Mercator scaled so that the world spans 0 to 1,
@@ -5,7 +6,6 @@ import type {Bounds, Position} from './geometry';
 
 const EQUATOR_LENGTH_M = 40_075_016.686;
 const MAX_LATITUDE_DEG = 85.0511287798;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** `[minX, minY, maxX, maxY]`. */
 export type Box = [number, number, number, number];
@@ -25,7 +25,7 @@ export function projectLatitude(latitudeDeg: number): number {
     return 1;
   }
   return (
-    0.5 - Math.atanh(Math.sin(latitudeDeg * RADIANS_PER_DEGREE)) / (2 * Math.PI)
+    0.5 - Math.atanh(Math.sin(latitudeDeg / DEGREES_PER_RADIAN)) / (2 * Math.PI)
   );
 }
 
@@ -33,7 +33,7 @@ export function projectLatitude(latitudeDeg: number): number {
 export function unprojectPoint(x: number, y: number): Position {
   return [
     (x - 0.5) * 360,
-    Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS_PER_DEGREE,
+    Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * DEGREES_PER_RADIAN,
   ];
 }
 
@@ -55,7 +55,7 @@ export function unprojectBox([minX, minY, maxX, maxY]: Box): Bounds {
 /** The ground distance that one world unit covers at the latitude. */
 export function computeWorldLengthM(latitudeDeg: number): number {
   'worklet';
-  return EQUATOR_LENGTH_M * Math.cos(latitudeDeg * RADIANS_PER_DEGREE);
+  return EQUATOR_LENGTH_M * Math.cos(latitudeDeg / DEGREES_PER_RADIAN);
 }
 
 export function intersectsBox(first: Box, second: Box): boolean {

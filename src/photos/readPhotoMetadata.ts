@@ -4,6 +4,7 @@ import {jpeg} from 'exifreader/formats';
 import {gps} from 'exifreader/groups';
 import {DateTimeOriginal, OffsetTimeOriginal} from 'exifreader/tags/exif';
 
+import {detectImageFormat} from '@/models/imageFormat';
 import type {Photo} from '@/models/photo';
 import type {FileService} from '@/services/FileService';
 
@@ -11,7 +12,6 @@ export type PhotoMetadata = Pick<Photo, 'takenAt' | 'lat' | 'lon'>;
 
 // The Exif segment is near the start of a JPEG file and at most 64 KiB long.
 const HEADER_BYTE_COUNT = 128 * 1024;
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 /** Without an offset, the time is read in the phone's time zone. */
 function parseExifTime(text = '', offset = ''): number | null {
@@ -31,7 +31,7 @@ export async function readPhotoMetadata(
   path: string,
 ): Promise<PhotoMetadata> {
   const header = await files.readRange(path, 0, HEADER_BYTE_COUNT);
-  if (!JPEG_SIGNATURE.every((byte, index) => header[index] === byte)) {
+  if (detectImageFormat(header) !== 'jpg') {
     return {takenAt: null, lat: null, lon: null};
   }
   const reader = createReader({

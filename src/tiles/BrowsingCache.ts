@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Setting} from '@/database/settings';
 import {readSetting} from '@/database/settings';
 import {findTileSource} from '@/database/tileSources';
+import {sumByteCounts} from '@/models/sumByteCounts';
 import type {TileSource} from '@/models/tileSource';
 import {isStorageFullError} from '@/models/UserError';
 import type {SqlExecutor} from '@/services/SqliteService';
@@ -56,7 +57,7 @@ export class BrowsingCache {
 
   async readByteCount(): Promise<number> {
     const buckets = await this.listBuckets(await this.openStores());
-    return buckets.reduce((sum, bucket) => sum + bucket.byteCount, 0);
+    return sumByteCounts(buckets);
   }
 
   /** Evicts the oldest tiles until the cache is within its limit. */

@@ -1,3 +1,4 @@
+import {getBaseName} from '@/models/filePath';
 import type {TileSource} from '@/models/tileSource';
 import {UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
@@ -21,17 +22,13 @@ export function createTilesDirectory(files: FileService): Promise<void> {
   });
 }
 
-function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
 /** Opens each file at most once. A failed attempt is forgotten, so it can be repeated. */
 class FilePool<File extends {close(): Promise<void>}> {
   private readonly filesByName = new Map<string, Promise<File>>();
 
   // SQLite cannot open two files of one name. Names are unique, except in a copied project, whose files are equal.
   open(path: string, openFile: () => Promise<File>): Promise<File> {
-    const name = getFileName(path);
+    const name = getBaseName(path);
     const file =
       this.filesByName.get(name) ??
       openFile().catch((error: unknown) => {
@@ -43,7 +40,7 @@ class FilePool<File extends {close(): Promise<void>}> {
   }
 
   async close(path: string): Promise<void> {
-    const name = getFileName(path);
+    const name = getBaseName(path);
     const [result] = await Promise.allSettled([this.filesByName.get(name)]);
     this.filesByName.delete(name);
     if (result.status === 'fulfilled') {

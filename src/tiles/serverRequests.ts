@@ -1,12 +1,12 @@
 import {Buffer} from 'buffer';
 
+import {detectImageFormat} from '@/models/imageFormat';
 import {UserError} from '@/models/UserError';
 import type {HttpResponse, HttpService} from '@/services/HttpService';
 import {HttpError} from '@/services/HttpService';
 
 import type {Credentials} from './credentials';
 import {createAuthorizationHeaders} from './credentials';
-import {detectImageFormat} from './imageFormat';
 import {getHost} from './urls';
 
 const TILE_TIMEOUT_MS = 15_000;

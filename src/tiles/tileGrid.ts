@@ -1,3 +1,4 @@
+import {clamp} from '@/models/clamp';
 import type {Bounds, Position} from '@/models/geometry';
 import {
   projectLatitude,
@@ -48,7 +49,7 @@ export function getTileAt(position: Position, z: number): TileAddress {
   return {
     z,
     x: wrapColumn(Math.floor(point.x * tileCount), z),
-    y: Math.max(0, Math.min(tileCount - 1, Math.floor(point.y * tileCount))),
+    y: clamp(Math.floor(point.y * tileCount), 0, tileCount - 1),
   };
 }
 

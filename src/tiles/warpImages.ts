@@ -1,27 +1,20 @@
 import type {
-  BlendMode,
-  FilterMode,
   ImageFormat,
-  MipmapMode,
   SkCanvas,
   SkImage,
   SkPoint,
   SkSurface,
-  TileMode,
-  VertexMode,
 } from '@shopify/react-native-skia';
 
 import {UserError} from '@/models/UserError';
 import type {SkiaApi} from '@/services/GraphicsService';
-
-// Importing Skia's enums would load React Native, so the compiler checks these values instead.
-export const LINEAR_FILTER: FilterMode.Linear = 1;
-export const NO_MIPMAPS: MipmapMode.None = 0;
-export const JPEG_FORMAT: ImageFormat.JPEG = 3;
-const LINEAR_MIPMAPS: MipmapMode.Linear = 2;
-const CLAMP_EDGES: TileMode.Clamp = 0;
-const TRIANGLES: VertexMode.Triangles = 0;
-const SOURCE_BLEND: BlendMode.Src = 1;
+import {
+  BLEND_SOURCE,
+  FILTER_LINEAR,
+  MIPMAP_LINEAR,
+  MODE_TRIANGLES,
+  TILE_MODE_CLAMP,
+} from '@/services/skiaConstants';
 
 /** A grid of quadrilaterals that maps an image onto a tile. */
 export interface ImageMesh {
@@ -122,24 +115,24 @@ export function drawWarpedImage(
     }
   }
   const vertices = skia.MakeVertices(
-    TRIANGLES,
+    MODE_TRIANGLES,
     tilePoints,
     imagePoints,
     undefined,
     listTriangleIndexes(mesh),
   );
   const shader = image.makeShaderOptions(
-    CLAMP_EDGES,
-    CLAMP_EDGES,
-    LINEAR_FILTER,
-    LINEAR_MIPMAPS,
+    TILE_MODE_CLAMP,
+    TILE_MODE_CLAMP,
+    FILTER_LINEAR,
+    MIPMAP_LINEAR,
   );
   const paint = skia.Paint();
   paint.setShader(shader);
   paint.setAlphaf(opacity);
   if (replacesPixels) {
-    paint.setBlendMode(SOURCE_BLEND);
+    paint.setBlendMode(BLEND_SOURCE);
   }
-  canvas.drawVertices(vertices, SOURCE_BLEND, paint);
+  canvas.drawVertices(vertices, BLEND_SOURCE, paint);
   [paint, shader, vertices, image].forEach(object => object.dispose());
 }

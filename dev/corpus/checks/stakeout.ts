@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {computeDistanceM} from '@/geodesy/measurement';
-import {computeTurnDeg, toRadians} from '@/survey/compass/angles';
+import {computeTurnDeg, toRadians} from '@/models/angles';
 import {solveOffset} from '@/survey/offsets/solveOffset';
 import {computeGuidance} from '@/survey/stakeout/guidance';
 import {createCoordinatesTarget} from '@/survey/stakeout/target';

@@ -1,10 +1,14 @@
 import type {SkImage} from '@shopify/react-native-skia';
 
-import {CLIP_INTERSECT, STYLE_STROKE} from '@/map/rendering/skiaConstants';
 import type {SkiaApi} from '@/services/GraphicsService';
+import {
+  CLIP_INTERSECT,
+  FORMAT_JPEG,
+  STYLE_STROKE,
+} from '@/services/skiaConstants';
 import type {TileAddress} from '@/tiles/tileGrid';
 import {TILE_SIZE} from '@/tiles/tileGrid';
-import {encodeImage, JPEG_FORMAT, renderImage} from '@/tiles/warpImages';
+import {encodeImage, renderImage} from '@/tiles/warpImages';
 
 import {listCountryRings} from './coastlines';
 import {createPixelImage} from './createPixelImage';
@@ -66,5 +70,5 @@ export function renderMapTile(
   tile: TileAddress,
 ): Uint8Array {
   const image = renderTile(skia, MAP_STYLES[styleName], tile);
-  return encodeImage(image, JPEG_FORMAT, 92);
+  return encodeImage(image, FORMAT_JPEG, 92);
 }

@@ -1,7 +1,7 @@
+import {toRadians} from '@/models/angles';
 import type {DeviceServices} from '@/services/DeviceServices';
 import type {MotionListener, Quaternion} from '@/services/MotionService';
 import {ATTITUDE_INTERVAL_MS} from '@/services/MotionService';
-import {toRadians} from '@/survey/compass/angles';
 
 import type {Simulator} from '../Simulator';
 import type {SurveyState} from './createSurveySimulator';

@@ -18,15 +18,16 @@ import type {Bounds} from '@/models/geometry';
 import {computeBounds} from '@/models/geometry';
 import {createId} from '@/models/id';
 import type {OfflineRegion} from '@/models/offlineRegion';
+import {sumByteCounts} from '@/models/sumByteCounts';
 import type {TaskOptions} from '@/models/task';
 import {throwIfCancelled} from '@/models/task';
 import type {BaseMap} from '@/models/tileSource';
+import {intersectsBox} from '@/models/webMercator';
 import type {StorageContext} from '@/runtime/AppContext';
 import type {SqlExecutor} from '@/services/SqliteService';
 import {prepareTileStore} from '@/tiles/mbtiles/storeSchema';
 import {getTileFilePath} from '@/tiles/TileFiles';
 
-import {sumByteCounts} from '../fileTrees';
 import {copyRegionTiles} from './copyRegionTiles';
 
 /** The base maps and downloaded regions that go into an archive. */
@@ -46,15 +47,12 @@ export function getArchivedTilePath(
   return `${directory}/tiles/${sourceId}.mbtiles`;
 }
 
-function doBoundsOverlap(first: Bounds | null, second: Bounds | null): boolean {
-  return (
-    !first ||
-    !second ||
-    (first[0] <= second[2] &&
-      second[0] <= first[2] &&
-      first[1] <= second[3] &&
-      second[1] <= first[3])
-  );
+/** Unknown bounds overlap everything. */
+function mayBoundsOverlap(
+  first: Bounds | null,
+  second: Bounds | null,
+): boolean {
+  return !first || !second || intersectsBox(first, second);
 }
 
 export async function selectAllMaps(sql: SqlExecutor): Promise<MapSelection> {
@@ -75,7 +73,7 @@ export async function selectProjectMaps(
 ): Promise<MapSelection> {
   const bounds = await getProjectBounds(sql, projectId);
   const regions = (await listProjectRegions(sql, projectId)).filter(region =>
-    doBoundsOverlap(computeBounds(region.geometry), bounds),
+    mayBoundsOverlap(computeBounds(region.geometry), bounds),
   );
   const {baseMap: shownBaseMap} = await readProjectSources(sql, projectId);
   const usedIds = [

@@ -29,7 +29,7 @@ export function listNamedPairs(headings: string[]): NamedPair[] {
   });
 }
 
-function holdsMostly(
+function matchesMajorityOfCells(
   rows: string[][],
   index: number,
   isMatch: (cell: string) => boolean,
@@ -46,13 +46,13 @@ function listColumnIndexes(rows: string[][]): number[] {
 /** Finds the adjacent columns that look most like coordinates, as in PNEZD, PENZD and XYZ files. */
 function findUnnamedPair(rows: string[][]): NamedPair | undefined {
   const scoreColumn = (index: number) => {
-    if (!holdsMostly(rows, index, isCoordinateText)) {
+    if (!matchesMajorityOfCells(rows, index, isCoordinateText)) {
       return -Infinity;
     }
     const hasFraction = rows.some(
       row => !Number.isInteger(estimateCoordinate(row[index]) ?? 0),
     );
-    const isLarge = holdsMostly(
+    const isLarge = matchesMajorityOfCells(
       rows,
       index,
       cell => Math.abs(estimateCoordinate(cell) ?? 0) > GRID_MAGNITUDE,
@@ -77,18 +77,18 @@ export function proposeColumns(
   const indexes = listColumnIndexes(rows);
   const namedPairs = listNamedPairs(headings).filter(
     ({x, y}) =>
-      holdsMostly(rows, x, isCoordinateText) &&
-      holdsMostly(rows, y, isCoordinateText),
+      matchesMajorityOfCells(rows, x, isCoordinateText) &&
+      matchesMajorityOfCells(rows, y, isCoordinateText),
   );
   // Beside a grid pair, small numbers under Breite and Länge are a width and a length.
   const namedPair =
     namedPairs.find(
       ({naming, x}) =>
         naming !== 'geographic' ||
-        (!prefersGrid && holdsMostly(rows, x, isDegreeText)),
+        (!prefersGrid && matchesMajorityOfCells(rows, x, isDegreeText)),
     ) ?? namedPairs[0];
   const geometryIndexes = indexes.filter(index =>
-    holdsMostly(rows, index, isGeometryText),
+    matchesMajorityOfCells(rows, index, isGeometryText),
   );
   // WKT holds more than a pair of coordinates does; an MGRS reference holds less.
   const geometry = geometryIndexes.find(
@@ -102,7 +102,7 @@ export function proposeColumns(
     pair &&
     !namedPair &&
     z === null &&
-    holdsMostly(rows, pair.y + 1, isCoordinateText)
+    matchesMajorityOfCells(rows, pair.y + 1, isCoordinateText)
   ) {
     z = pair.y + 1;
   }

@@ -189,7 +189,7 @@ describe('cells', () => {
     expect(await readCoordinates('lon,lat,elevation\n1,2,')).toEqual([1, 2]);
   });
 
-  it('lists bad rows by their spreadsheet number', async () => {
+  it('lists invalid rows by their spreadsheet number', async () => {
     const {summary} = await importCsv('lon,lat\n1,2\n\nx,2\n3,4\n5,\n6,7');
     expect(summary.problems).toMatchObject([
       {reason: 'badRow', items: ['4', '6']},

@@ -81,7 +81,7 @@ async function inspectRows(
     );
     for (const cells of (await rowReader.readRows()).slice(skippedCount)) {
       const row = fitRowToColumns(cells, layout);
-      if (row && holdsPosition(row, layout)) {
+      if (row && hasPosition(row, layout)) {
         attributes.inspectRow(row);
       }
     }
@@ -92,7 +92,7 @@ async function inspectRows(
 }
 
 // A row of units or totals is not imported, so it must not turn a column of numbers into text.
-function holdsPosition(row: string[], layout: CsvLayout): boolean {
+function hasPosition(row: string[], layout: CsvLayout): boolean {
   return (
     layout.columns.geometry !== null ||
     readCoordinatePair(row, layout.columns, layout) !== null

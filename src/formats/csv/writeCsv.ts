@@ -11,26 +11,27 @@ import type {
 import {reportCount, reportRenamedColumns} from '../export/losses';
 import {OutputFile} from '../export/OutputFile';
 import {UniqueNames} from '../export/UniqueNames';
+import {
+  AXIS_HEADERS,
+  BYTE_ORDER_MARK,
+  LINE_END,
+  UNIT_SUFFIXES,
+} from './conventions';
 import {escapeCell} from './escapeCell';
 import {formatWkt} from './formatWkt';
 
-/** Without it Excel reads UTF-8 as the Windows code page. */
-const BYTE_ORDER_MARK = '\ufeff';
-const LINE_END = '\r\n';
-const AXIS_HEADERS = {E: 'easting', N: 'northing', W: 'westing', S: 'southing'};
 const REFERENCE_NAMES = {
   seaLevel: 'sea_level',
   ellipsoidal: 'ellipsoidal',
   unknown: 'unknown_datum',
 };
-const UNIT_NAMES = {metre: 'm', foot: 'ft', usSurveyFoot: 'ftus'};
 const LAYER_HEADER = 'layer';
 const WKT_HEADER = 'WKT';
 
 type CellReader = (feature: ExportFeature) => AttributeValue | undefined;
 
 function getHeightHeader({layer, heightUnit}: ExportLayer): string {
-  return `height_${REFERENCE_NAMES[layer.heightReference]}_${UNIT_NAMES[heightUnit]}`;
+  return `height_${REFERENCE_NAMES[layer.heightReference]}_${UNIT_SUFFIXES[heightUnit]}`;
 }
 
 function listGeometryReaders(

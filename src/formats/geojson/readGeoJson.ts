@@ -3,6 +3,7 @@ import {WGS84} from '@/geodesy/systemProperties';
 import type {AttributeValue} from '@/models/attributeSchema';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry} from '@/models/geometry';
+import {isRecord} from '@/models/isRecord';
 import {colorSchema} from '@/models/layerStyle';
 import {UserError} from '@/models/UserError';
 import type {FileService} from '@/services/FileService';
@@ -39,10 +40,6 @@ const NESTING_DEPTHS = new Map<unknown, number>([
 
 type JsonObject = Record<string, unknown>;
 
-function isObject(value: unknown): value is JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
 function isFeature(item: JsonObject): boolean {
   return (
     item.type === 'Feature' || ('geometry' in item && 'properties' in item)
@@ -62,7 +59,7 @@ function isCoordinates(value: unknown, depth: number): boolean {
 
 // Checked by hand: zod takes longer per position than the rest of the import.
 function isGeometry(value: unknown, collectionDepth = 0): value is Geometry {
-  if (!isObject(value)) {
+  if (!isRecord(value)) {
     return false;
   }
   const {type, coordinates, geometries} = value;
@@ -125,7 +122,7 @@ export async function openGeoJsonReader(
     if (geometry !== null && !isGeometry(geometry)) {
       throw new RangeError(`Feature ${number} has an invalid geometry`);
     }
-    const properties = isObject(item.properties) ? item.properties : {};
+    const properties = isRecord(item.properties) ? item.properties : {};
     const values: FieldValues = [];
     if (item.id !== undefined && item.id !== properties.id) {
       fieldList.setValue(
@@ -157,7 +154,7 @@ export async function openGeoJsonReader(
       const features: SourceFeature[] = [];
       for (const item of splitter.write(await chunks.readChunk())) {
         if (
-          !isObject(item) ||
+          !isRecord(item) ||
           !(isFeature(item) || GEOJSON_MEMBERS.some(name => name in item))
         ) {
           throw new UserError('importing:errors.notGeoJson');

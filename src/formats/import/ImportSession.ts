@@ -1,3 +1,4 @@
+import {getBaseName, getExtension} from '@/models/filePath';
 import {createId} from '@/models/id';
 import {createTimeSlicer, throwIfCancelled} from '@/models/task';
 import {UserError} from '@/models/UserError';
@@ -19,12 +20,7 @@ import type {FileKind} from './detectFormat';
 import {detectFileKind} from './detectFormat';
 import type {ImportSource, SourceContext} from './ImportSource';
 import type {InputFile} from './InputFiles';
-import {
-  getBaseName,
-  getExtension,
-  getFileTitle,
-  InputFiles,
-} from './InputFiles';
+import {getFileTitle, InputFiles} from './InputFiles';
 import {checkFileSize} from './limits';
 import {listSqliteSources} from './listSqliteSources';
 import type {ImportProblem} from './ProblemLog';

@@ -1,20 +1,9 @@
+import {getBaseName, removeExtension} from '@/models/filePath';
+
 import type {ExtractedFile} from '../extractZip';
 
 /** A picked file or an archive member. `name` is its path within the pick or the archive. */
 export type InputFile = ExtractedFile;
-
-export function getBaseName(name: string): string {
-  return name.slice(name.lastIndexOf('/') + 1);
-}
-
-export function removeExtension(name: string): string {
-  return name.replace(/\.[^./]*$/, '');
-}
-
-/** Lower case, without the dot. */
-export function getExtension(name: string): string {
-  return name.slice(removeExtension(name).length + 1).toLowerCase();
-}
 
 export function getFileTitle(file: InputFile): string {
   return removeExtension(getBaseName(file.name));

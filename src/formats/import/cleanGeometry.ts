@@ -1,4 +1,5 @@
 import type {Geometry, Position} from '@/models/geometry';
+import {isSameLocation} from '@/models/geometry';
 
 const MIN_LINE_LENGTH = 2;
 const MIN_RING_LENGTH = 4;
@@ -13,7 +14,7 @@ function padPositions(positions: Position[], length: number): Position[] {
 export function closeRing(ring: Position[]): Position[] {
   const first = ring[0];
   const last = ring[ring.length - 1];
-  const isClosed = first[0] === last[0] && first[1] === last[1];
+  const isClosed = isSameLocation(first, last);
   return padPositions(isClosed ? ring : [...ring, first], MIN_RING_LENGTH);
 }
 

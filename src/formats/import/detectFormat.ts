@@ -1,10 +1,10 @@
+import {getExtension} from '@/models/filePath';
 import type {FileService} from '@/services/FileService';
 
 import {hasZipSignature} from '../isProjectArchive';
 import {readFileHead} from '../text/TextChunkReader';
 import type {SourceFormat} from './ImportSource';
 import type {InputFile} from './InputFiles';
-import {getExtension} from './InputFiles';
 
 export type FileKind =
   Exclude<SourceFormat, 'geopackage' | 'mbtiles'> | 'zip' | 'sqlite';

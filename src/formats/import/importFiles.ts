@@ -1,4 +1,5 @@
 import {projectTable} from '@/database/projects';
+import {getBaseName} from '@/models/filePath';
 import type {TaskOptions} from '@/models/task';
 import {UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
@@ -6,7 +7,6 @@ import type {StorageContext} from '@/runtime/AppContext';
 import {UndecodableTextError} from '../text/UndecodableTextError';
 import {openImportSession} from './ImportSession';
 import type {ImportSource, SourceChoices} from './ImportSource';
-import {getBaseName} from './InputFiles';
 import type {PreviewOptions, SourcePreview} from './previewSource';
 import {getProjectSystem, previewSource} from './previewSource';
 import type {ImportSummary} from './runImport';

@@ -1,5 +1,6 @@
 import {WGS84} from '@/geodesy/systemProperties';
 import type {HeightReference} from '@/models/coordinateSystem';
+import {getExtension} from '@/models/filePath';
 
 import type {
   ReaderOptions,
@@ -11,7 +12,6 @@ import type {
   SourceReader,
 } from '../import/ImportSource';
 import type {InputFile} from '../import/InputFiles';
-import {getExtension} from '../import/InputFiles';
 import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
 import type {XmlElement} from '../xml/XmlElement';
 import {findChild, getChildText} from '../xml/XmlElement';

@@ -1,9 +1,10 @@
 import type {ProjectionDefinition} from 'proj4';
 import proj4 from 'proj4';
 
+import {DEGREES_PER_RADIAN} from '@/models/angles';
+
 import type {ProjParameters} from '../projString';
 import {formatProjString} from '../projString';
-import {DEGREES_PER_RADIAN} from '../units';
 
 // proj4 parses WKT, but computes some ESRI spellings wrongly (polar stereographic, RSO, south-oriented
 // grids). Its parsed values are therefore rewritten as a proj4 string, one known method at a time.

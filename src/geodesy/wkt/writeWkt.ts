@@ -1,3 +1,4 @@
+import {DEGREES_PER_RADIAN} from '@/models/angles';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 
 import {findCatalogueEntry} from '../catalogue';
@@ -8,7 +9,6 @@ import {
   readDefinitionValues,
 } from '../projString';
 import {isGeographic, WGS84} from '../systemProperties';
-import {DEGREES_PER_RADIAN} from '../units';
 
 const DEGREE_UNIT = 'UNIT["Degree",0.0174532925199433]';
 const WGS84_WKT = `GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],${DEGREE_UNIT}]`;

@@ -11,11 +11,11 @@ const NO_REQUIREMENTS = {minimumQuality: null, requiredAccuracyM: null};
 const FIXED: Sample = [[14, 50, 400]];
 const FLOAT: Sample = [[14.00001, 50, 401], {quality: 'float'}];
 
-function repeat(count: number, ...samples: Sample[]): Sample[] {
+function repeatSamples(count: number, ...samples: Sample[]): Sample[] {
   return Array.from({length: count}, () => samples).flat();
 }
 
-function summarize(
+function summarizeSamples(
   samples: Sample[],
   requirements: CaptureRequirements = NO_REQUIREMENTS,
 ) {
@@ -28,8 +28,8 @@ function summarize(
 }
 
 it('gives the mean of the samples', () => {
-  const {position} = summarize(
-    repeat(15, [[14, 50, 400]], [[14.000002, 50.000004, 400.1]]),
+  const {position} = summarizeSamples(
+    repeatSamples(15, [[14, 50, 400]], [[14.000002, 50.000004, 400.1]]),
   );
   expect(position).toEqual(
     [14.000001, 50.000002, 400.05].map(value => expect.closeTo(value, 9)),
@@ -38,8 +38,8 @@ it('gives the mean of the samples', () => {
 
 it('gives sample standard deviations', () => {
   // At the equator 0.000001° is 0.11132 m east and 0.11057 m north.
-  const summary = summarize(
-    repeat(15, [[-1e-6, -1e-6, 9.95]], [[1e-6, 1e-6, 10.05]]),
+  const summary = summarizeSamples(
+    repeatSamples(15, [[-1e-6, -1e-6, 9.95]], [[1e-6, 1e-6, 10.05]]),
   );
   const besselFactor = Math.sqrt(30 / 29);
   expect(summary).toMatchObject({
@@ -50,38 +50,43 @@ it('gives sample standard deviations', () => {
 });
 
 it('averages across the antimeridian', () => {
-  const {position} = summarize(
-    repeat(5, [[179.999999, -16.8]], [[-179.999997, -16.8]]),
+  const {position} = summarizeSamples(
+    repeatSamples(5, [[179.999999, -16.8]], [[-179.999997, -16.8]]),
   );
   expect(position).toEqual([expect.closeTo(-179.999999, 9), -16.8]);
 });
 
 it('counts a repeated epoch once', () => {
-  const samples = repeat(3, [[14, 50], {timestamp: 1}]);
-  expect(summarize(samples).sampleCount).toBe(1);
+  const samples = repeatSamples(3, [[14, 50], {timestamp: 1}]);
+  expect(summarizeSamples(samples).sampleCount).toBe(1);
 });
 
 it('drops samples of quality none', () => {
-  const samples = repeat(10, FIXED, [[0, 0], {quality: 'none'}]);
-  expect(summarize(samples)).toMatchObject({
+  const samples = repeatSamples(10, FIXED, [[0, 0], {quality: 'none'}]);
+  expect(summarizeSamples(samples)).toMatchObject({
     position: FIXED[0],
     sampleCount: 10,
   });
 });
 
 it('sets float aside once fixed has 10 samples', () => {
-  expect(summarize([...repeat(25, FLOAT), ...repeat(10, FIXED)])).toMatchObject(
-    {
-      position: FIXED[0],
-      quality: 'fixed',
-      sampleCount: 10,
-      excludedCount: 25,
-    },
-  );
+  expect(
+    summarizeSamples([
+      ...repeatSamples(25, FLOAT),
+      ...repeatSamples(10, FIXED),
+    ]),
+  ).toMatchObject({
+    position: FIXED[0],
+    quality: 'fixed',
+    sampleCount: 10,
+    excludedCount: 25,
+  });
 });
 
 it('uses float while fixed has fewer than 10 samples', () => {
-  expect(summarize([...repeat(10, FLOAT), ...repeat(9, FIXED)])).toMatchObject({
+  expect(
+    summarizeSamples([...repeatSamples(10, FLOAT), ...repeatSamples(9, FIXED)]),
+  ).toMatchObject({
     quality: 'float',
     sampleCount: 10,
     excludedCount: 9,
@@ -98,14 +103,20 @@ it.each<[string, Partial<CaptureRequirements>, Sample]>([
   ],
 ])('sets aside samples %s', (_name, requirements, sample) => {
   expect(
-    summarize(repeat(12, sample), {...NO_REQUIREMENTS, ...requirements}),
+    summarizeSamples(repeatSamples(12, sample), {
+      ...NO_REQUIREMENTS,
+      ...requirements,
+    }),
   ).toEqual({position: undefined, excludedCount: 12});
 });
 
 it('sets earlier samples aside when the pole height changes', () => {
   const samples = [
-    ...repeat(12, FIXED),
-    ...repeat(3, [[14, 50, 400.2], {poleHeightM: 1.8}]),
+    ...repeatSamples(12, FIXED),
+    ...repeatSamples(3, [[14, 50, 400.2], {poleHeightM: 1.8}]),
   ];
-  expect(summarize(samples)).toMatchObject({sampleCount: 3, excludedCount: 12});
+  expect(summarizeSamples(samples)).toMatchObject({
+    sampleCount: 3,
+    excludedCount: 12,
+  });
 });

@@ -1,4 +1,5 @@
 import {solveInverse, wrapLongitude} from '@/geodesy/measurement';
+import {toRadians} from '@/models/angles';
 import type {MeasuredPosition} from '@/models/observation';
 
 import {RunningStatistic} from './RunningStatistic';
@@ -37,8 +38,8 @@ export class SampleGroup {
     const {position, observation} = sample;
     const origin = this.firstSample.position;
     const {distanceM, bearingDeg} = solveInverse(origin, position);
-    const eastM = distanceM * Math.sin((bearingDeg * Math.PI) / 180);
-    const northM = distanceM * Math.cos((bearingDeg * Math.PI) / 180);
+    const eastM = distanceM * Math.sin(toRadians(bearingDeg));
+    const northM = distanceM * Math.cos(toRadians(bearingDeg));
     this.lonOffset.add(wrapLongitude(position[0] - origin[0]));
     this.lat.add(position[1]);
     this.east.add(eastM);

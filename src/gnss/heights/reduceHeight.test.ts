@@ -11,7 +11,7 @@ const GRID = parseGtx(
   ]),
 );
 
-function reduce(
+function reduceTestHeight(
   position: Partial<AntennaPosition>,
   setup: Partial<HeightSetup> = {},
 ) {
@@ -22,14 +22,14 @@ function reduce(
 }
 
 it('subtracts the antenna height from both heights', () => {
-  expect(reduce({})).toMatchObject({
+  expect(reduceTestHeight({})).toMatchObject({
     seaLevelHeightM: 400,
     ellipsoidalHeightM: 444,
   });
 });
 
 it('replaces the receiver’s geoid with the grid', () => {
-  expect(reduce({}, {geoidGrid: GRID})).toEqual({
+  expect(reduceTestHeight({}, {geoidGrid: GRID})).toEqual({
     seaLevelHeightM: 399,
     ellipsoidalHeightM: 444,
     geoidSeparationM: 45,
@@ -38,7 +38,7 @@ it('replaces the receiver’s geoid with the grid', () => {
 });
 
 it('gives only the ellipsoidal height outside the grid', () => {
-  expect(reduce({lat: 52}, {geoidGrid: GRID})).toEqual({
+  expect(reduceTestHeight({lat: 52}, {geoidGrid: GRID})).toEqual({
     seaLevelHeightM: null,
     ellipsoidalHeightM: 444,
     geoidSeparationM: null,
@@ -47,12 +47,14 @@ it('gives only the ellipsoidal height outside the grid', () => {
 });
 
 it('uses no other geoid in place of an unreadable grid', () => {
-  expect(reduce({}, {geoidGrid: 'unreadable'}).seaLevelHeightM).toBeNull();
+  expect(
+    reduceTestHeight({}, {geoidGrid: 'unreadable'}).seaLevelHeightM,
+  ).toBeNull();
 });
 
 it('converts an ellipsoidal altitude with EGM96', () => {
   // PROJ gives an undulation of 17.162 m at 0°, 0°.
-  const height = reduce(
+  const height = reduceTestHeight(
     {lon: 0, lat: 0, geoidSeparationM: null},
     {altitudeReference: 'ellipsoidal'},
   );
@@ -60,7 +62,7 @@ it('converts an ellipsoidal altitude with EGM96', () => {
 });
 
 it('applies the grid instead of EGM96 to an ellipsoidal altitude', () => {
-  const height = reduce(
+  const height = reduceTestHeight(
     {geoidSeparationM: 0},
     {altitudeReference: 'ellipsoidal', geoidGrid: GRID},
   );
@@ -68,7 +70,7 @@ it('applies the grid instead of EGM96 to an ellipsoidal altitude', () => {
 });
 
 it('gives no height when the grid cannot replace the receiver’s geoid', () => {
-  const height = reduce(
+  const height = reduceTestHeight(
     {geoidSeparationM: null},
     {altitudeReference: 'seaLevel', geoidGrid: GRID},
   );
@@ -79,7 +81,7 @@ it('gives no height when the grid cannot replace the receiver’s geoid', () => 
 });
 
 it('applies no second geoid to a sea-level altitude without a separation', () => {
-  const height = reduce(
+  const height = reduceTestHeight(
     {geoidSeparationM: null},
     {altitudeReference: 'seaLevel'},
   );
@@ -89,15 +91,15 @@ it('applies no second geoid to a sea-level altitude without a separation', () =>
   });
 });
 
-it('trusts a separation over the stored reference', () => {
-  const height = reduce({}, {altitudeReference: 'ellipsoidal'});
+it('prefers a separation to the stored reference', () => {
+  const height = reduceTestHeight({}, {altitudeReference: 'ellipsoidal'});
   expect(height.seaLevelHeightM).toBe(400);
 });
 
 it.each([null, 0])(
   'gives no height for separation %s until the reference is known',
   geoidSeparationM => {
-    expect(reduce({geoidSeparationM})).toMatchObject({
+    expect(reduceTestHeight({geoidSeparationM})).toMatchObject({
       seaLevelHeightM: null,
       source: 'unknown',
     });
@@ -105,5 +107,5 @@ it.each([null, 0])(
 );
 
 it('leaves a missing altitude null', () => {
-  expect(reduce({alt: null}).seaLevelHeightM).toBeNull();
+  expect(reduceTestHeight({alt: null}).seaLevelHeightM).toBeNull();
 });

@@ -339,7 +339,7 @@ describe('satellites in view', () => {
 
   it.each([
     ['keeps satellites between GSV cycles', '120005.00', 1],
-    ['forgets a constellation that is no longer reported', '120020.00', 0],
+    ['removes a constellation that is no longer reported', '120020.00', 0],
   ])('%s', (_name, time, expectedCount) => {
     const fixes = decodeBodies(
       createGga(),

@@ -42,7 +42,7 @@ function createMarkerState(
   };
 }
 
-function looksSame(
+function isChangeBelowThreshold(
   first: MarkerState | null,
   second: MarkerState | null,
   zoom: number,
@@ -78,7 +78,7 @@ export function useMarkerState(
           createMarkerState(position, store.get(trueHeadingDegAtom));
         if (
           shownState === undefined ||
-          !looksSame(state, shownState, tracker.camera?.zoom ?? 0)
+          !isChangeBelowThreshold(state, shownState, tracker.camera?.zoom ?? 0)
         ) {
           shownState = state;
           sharedState.set(state);

@@ -10,8 +10,8 @@ import {useStoredQuery} from '@/hooks/useStoredQuery';
 import type {Bounds} from '@/models/geometry';
 import {computeBounds, mergeBounds} from '@/models/geometry';
 import {projectBounds} from '@/models/webMercator';
+import {FORMAT_JPEG} from '@/services/skiaConstants';
 import type {SqlExecutor} from '@/services/SqliteService';
-import {JPEG_FORMAT} from '@/tiles/warpImages';
 
 import type {Camera, Size} from '../camera';
 import {convertViewToCamera, fitCamera} from '../camera';
@@ -109,7 +109,7 @@ export function useThumbnailUri(
         viewport,
         {...content, shapes},
       );
-      const base64 = image.encodeToBase64(JPEG_FORMAT, JPEG_QUALITY);
+      const base64 = image.encodeToBase64(FORMAT_JPEG, JPEG_QUALITY);
       image.dispose();
       return {uri: `data:image/jpeg;base64,${base64}`, hasPendingTiles};
     },

@@ -8,8 +8,6 @@ import {LRUCache} from 'lru-cache';
 
 import {colors, fonts} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
-
-import type {Size} from '../camera';
 import {
   BLEND_SOURCE,
   CAP_ROUND,
@@ -17,7 +15,9 @@ import {
   JOIN_BEVEL,
   JOIN_ROUND,
   STYLE_STROKE,
-} from './skiaConstants';
+} from '@/services/skiaConstants';
+
+import type {Size} from '../camera';
 
 const MAX_PAINT_COUNT = 200;
 const MAX_SPRITE_COUNT = 1000;

@@ -2,12 +2,12 @@ import type {SkCanvas, SkPath} from '@shopify/react-native-skia';
 
 import {colors} from '@/constants/theme';
 import type {TimeSlicer} from '@/models/task';
+import {MODE_POINTS} from '@/services/skiaConstants';
 
 import {createPath, getHaloOptions} from './drawRings';
 import type {LayerGeometry, Outline} from './LayerGeometry';
 import {SPECK_SIZE_PT} from './LayerGeometry';
 import type {Painter, PaintOptions} from './Painter';
-import {MODE_POINTS} from './skiaConstants';
 
 /** A full stroke and its halo would hide a smaller outline, so it gets a thin stroke. */
 const MIN_FULL_STROKE_SIZE_PT = 20;

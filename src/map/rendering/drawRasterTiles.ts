@@ -1,12 +1,13 @@
 import type {SkCanvas, SkRect} from '@shopify/react-native-skia';
 
+import {CLIP_INTERSECT} from '@/services/skiaConstants';
+
 import type {Frame} from './frame';
 import {drawImageInRect} from './images';
 import type {Painter} from './Painter';
 import type {RasterTileCache} from './RasterTileCache';
 import type {RasterTile} from './rasterTiles';
 import {getTileBox, listAncestors, listChildren} from './rasterTiles';
-import {CLIP_INTERSECT} from './skiaConstants';
 
 function getTileRect(tile: RasterTile, {box, scale}: Frame): SkRect {
   const [minX, minY, maxX, maxY] = getTileBox(tile);

@@ -2,10 +2,10 @@ import type {PathCommand, SkCanvas, SkPath} from '@shopify/react-native-skia';
 
 import {colors} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
+import {VERB_CLOSE, VERB_LINE, VERB_MOVE} from '@/services/skiaConstants';
 
 import type {Painter, PaintOptions} from './Painter';
 import type {Ring} from './RecordProjector';
-import {VERB_CLOSE, VERB_LINE, VERB_MOVE} from './skiaConstants';
 
 const HALO_WIDTH_PT = 1.25;
 

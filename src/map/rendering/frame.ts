@@ -1,5 +1,6 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 
+import {toDegrees} from '@/models/angles';
 import type {Box} from '@/models/webMercator';
 import {expandBox} from '@/models/webMercator';
 
@@ -61,7 +62,7 @@ export function drawInFrame(
   const scale = 2 ** (viewport.zoom - frame.zoom);
   canvas.save();
   canvas.translate(origin.x, origin.y);
-  canvas.rotate((-viewport.bearing * 180) / Math.PI, 0, 0);
+  canvas.rotate(toDegrees(-viewport.bearing), 0, 0);
   canvas.scale(scale, scale);
   draw();
   canvas.restore();

@@ -7,7 +7,8 @@ import type {
 
 import {colors} from '@/constants/theme';
 import type {SkiaApi} from '@/services/GraphicsService';
-import {createSurface, LINEAR_FILTER, NO_MIPMAPS} from '@/tiles/warpImages';
+import {FILTER_LINEAR, MIPMAP_NONE} from '@/services/skiaConstants';
+import {createSurface} from '@/tiles/warpImages';
 
 import type {Size} from '../camera';
 import type {Painter} from './Painter';
@@ -39,8 +40,8 @@ export function drawImageInRect(
     image,
     source,
     rect,
-    LINEAR_FILTER,
-    NO_MIPMAPS,
+    FILTER_LINEAR,
+    MIPMAP_NONE,
     painter.getPaint({color: colors.black, hasHardEdges: true}),
   );
 }

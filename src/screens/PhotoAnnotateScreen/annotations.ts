@@ -6,13 +6,14 @@ import type {
 } from '@shopify/react-native-skia';
 
 import {colors, fonts} from '@/constants/theme';
+import {clamp} from '@/models/clamp';
+import type {SkiaApi} from '@/services/GraphicsService';
 import {
   CAP_ROUND,
+  FORMAT_JPEG,
   JOIN_ROUND,
   STYLE_STROKE,
-} from '@/map/rendering/skiaConstants';
-import type {SkiaApi} from '@/services/GraphicsService';
-import {JPEG_FORMAT} from '@/tiles/warpImages';
+} from '@/services/skiaConstants';
 
 export const PEN_COLORS = {
   red: '#FF2D20',
@@ -92,10 +93,10 @@ function drawText(
   paragraph.layout(image.width() - 2 * padding);
   const plateWidth = paragraph.getLongestLine() + 2 * padding;
   const plateHeight = paragraph.getHeight() + padding;
-  const placeInside = (middle: number, size: number, limit: number) =>
-    Math.max(0, Math.min(middle - size / 2, limit - size));
-  const left = placeInside(center.x, plateWidth, image.width());
-  const top = placeInside(center.y, plateHeight, image.height());
+  const computePlateOffset = (middle: number, size: number, limit: number) =>
+    clamp(middle - size / 2, 0, limit - size);
+  const left = computePlateOffset(center.x, plateWidth, image.width());
+  const top = computePlateOffset(center.y, plateHeight, image.height());
   const paint = skia.Paint();
   paint.setAntiAlias(true);
   paint.setColor(skia.Color(color === 'black' ? colors.white : colors.black));
@@ -141,7 +142,7 @@ export function flattenAnnotations(
   drawAnnotations(context, canvas, annotations);
   const snapshot = surface.makeImageSnapshot();
   try {
-    return snapshot.encodeToBytes(JPEG_FORMAT, JPEG_QUALITY);
+    return snapshot.encodeToBytes(FORMAT_JPEG, JPEG_QUALITY);
   } finally {
     snapshot.dispose();
     surface.dispose();

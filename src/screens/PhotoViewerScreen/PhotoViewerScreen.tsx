@@ -7,6 +7,7 @@ import {DarkScreenLayout} from '@/components/DarkScreenLayout';
 import {ChevronBack, ChevronForward} from '@/components/directionalIcons';
 import {PhotoImage} from '@/components/PhotoImage';
 import {usePhotos} from '@/hooks/usePhotos';
+import {clamp} from '@/models/clamp';
 import type {ScreenProps} from '@/navigation/routes';
 import type {PhotoOwner} from '@/photos/photoEdits';
 
@@ -44,7 +45,7 @@ export function PhotoViewerScreen({
   }
   const showsOriginal = originalShownId === photo.id;
   const step = (offset: number) =>
-    setChosenIndex(Math.min(Math.max(index + offset, 0), total - 1));
+    setChosenIndex(clamp(index + offset, 0, total - 1));
   return (
     <DarkScreenLayout
       title={t('photoNumber', {number: index + 1, total})}

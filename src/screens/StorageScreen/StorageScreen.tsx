@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
 import {useTranslation} from 'react-i18next';
 
-import {sumByteCounts} from '@/archive/fileTrees';
 import {Columns} from '@/components/Columns';
 import {QueryView} from '@/components/QueryView';
 import {Row} from '@/components/Row';
@@ -10,6 +9,7 @@ import {ScreenLayout} from '@/components/ScreenLayout';
 import {SectionHeader} from '@/components/SectionHeader';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRuntime} from '@/hooks/useRuntime';
+import {sumByteCounts} from '@/models/sumByteCounts';
 
 import {CacheLimitRow} from './components/CacheLimitRow';
 import {StorageBar} from './components/StorageBar';

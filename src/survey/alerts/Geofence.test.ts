@@ -18,7 +18,7 @@ it('fires once on entry', () => {
   expect(listEntriesM(POINT, [200, 51, 49, 10, 48])).toEqual([49]);
 });
 
-it('stays quiet on a return from within 1.2 times the radius', () => {
+it('does not fire on a return from within 1.2 times the radius', () => {
   expect(listEntriesM(POINT, [49, 59.9, 48])).toEqual([49]);
 });
 

@@ -1,4 +1,5 @@
-import {toDegrees, toRadians} from './angles';
+import {toDegrees, toRadians} from '@/models/angles';
+
 import type {ScreenAxes, Vector} from './screenAxes';
 
 export interface CameraView {

@@ -1,6 +1,5 @@
+import {toDegrees} from '@/models/angles';
 import type {Quaternion} from '@/services/MotionService';
-
-import {toDegrees} from './angles';
 
 function computeDotProduct(first: Quaternion, second: Quaternion): number {
   return first.reduce((sum, value, index) => sum + value * second[index], 0);

@@ -1,6 +1,6 @@
+import {computeTurnDeg, toRadians} from '@/models/angles';
 import type {AttitudeReading, Quaternion} from '@/services/MotionService';
 
-import {computeTurnDeg, toRadians} from './angles';
 import {computeMagneticHeadingDeg, computeScreenAxes} from './screenAxes';
 
 type Platform = AttitudeReading['platform'];

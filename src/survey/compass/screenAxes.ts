@@ -1,6 +1,6 @@
+import {normalizeBearingDeg, toDegrees} from '@/models/angles';
+import {clamp} from '@/models/clamp';
 import type {AttitudeReading, Quaternion} from '@/services/MotionService';
-
-import {normalizeBearingDeg, toDegrees} from './angles';
 
 /** North is magnetic. */
 export type Vector = [east: number, north: number, up: number];
@@ -65,7 +65,7 @@ export function computeScreenAxes({
 export function computeMagneticHeadingDeg({top, camera}: ScreenAxes): number {
   const flatness =
     (-camera[2] - UPRIGHT_CAMERA_DIP) / (FLAT_CAMERA_DIP - UPRIGHT_CAMERA_DIP);
-  const topWeight = Math.min(Math.max(flatness, 0), 1);
+  const topWeight = clamp(flatness, 0, 1);
   const east = topWeight * top[0] + (1 - topWeight) * camera[0];
   const north = topWeight * top[1] + (1 - topWeight) * camera[1];
   return normalizeBearingDeg(toDegrees(Math.atan2(east, north)));

@@ -3,12 +3,12 @@ import {createStore} from 'jotai/vanilla';
 import {compassStatusAtom} from '@/atoms/compass';
 import {trueHeadingDegAtom} from '@/atoms/heading';
 import {livePositionAtom} from '@/atoms/livePosition';
+import {computeTurnDeg} from '@/models/angles';
 import type {LivePosition} from '@/models/fix';
 
 import {createSimulator} from '../../../dev/standIns/Simulator';
 import {createSurveyStandIns} from '../../../dev/standIns/survey/createSurveyStandIns';
 import {addCleanup} from '../../../dev/testing/cleanup';
-import {computeTurnDeg} from './angles';
 import {computeModelField} from './magneticField';
 import {watchHeading} from './watchHeading';
 

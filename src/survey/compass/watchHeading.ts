@@ -4,6 +4,7 @@ import {
   screenAxesAtom,
 } from '@/atoms/compass';
 import {trueHeadingDegAtom} from '@/atoms/heading';
+import {normalizeBearingDeg} from '@/models/angles';
 import type {AtomStore} from '@/runtime/AppContext';
 import type {
   AttitudeReading,
@@ -11,7 +12,6 @@ import type {
   Quaternion,
 } from '@/services/MotionService';
 
-import {normalizeBearingDeg} from './angles';
 import {isFieldDisturbed} from './magneticField';
 import {computeRotationAngleDeg, interpolateQuaternions} from './quaternion';
 import {computeMagneticHeadingDeg, computeScreenAxes} from './screenAxes';

@@ -1,5 +1,6 @@
 import {solveDirect, solveInverse} from '@/geodesy/measurement';
 import type {Position} from '@/models/geometry';
+import {isSameLocation} from '@/models/geometry';
 
 import type {Shape, Vertex, VertexAddress} from './shape';
 import {EMPTY_SHAPE, getLastPath, getVertex, listDrawnPaths} from './shape';
@@ -18,10 +19,6 @@ function spliceVertices(
       index === pathIndex ? {...path, vertices} : path,
     ),
   };
-}
-
-function isSameLocation(first: Position, second: Position): boolean {
-  return first[0] === second[0] && first[1] === second[1];
 }
 
 /** A vertex at the location of the previous one is ignored, so a double press adds no zero-length segment. */

@@ -1,9 +1,9 @@
 import {computeGridConvergenceDeg} from '@/geodesy/coordinateText';
+import {normalizeBearingDeg} from '@/models/angles';
 import type {CoordinateDisplay} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
-import {normalizeBearingDeg} from '../compass/angles';
 import {computeModelField} from '../compass/magneticField';
 
 export const NORTH_REFERENCES = ['true', 'magnetic', 'grid'] as const;

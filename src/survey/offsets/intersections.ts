@@ -1,8 +1,7 @@
 import {solveDirect, solveInverse} from '@/geodesy/measurement';
+import {computeTurnDeg, toDegrees, toRadians} from '@/models/angles';
 import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
-
-import {computeTurnDeg, toDegrees, toRadians} from '../compass/angles';
 
 /** The longest distance of an offset or intersection, and the longest baseline. */
 export const MAX_OFFSET_DISTANCE_M = 20_000;

@@ -84,7 +84,7 @@ describe('intersectDistances', () => {
     );
   });
 
-  it('refuses two bases at one spot', () => {
+  it('refuses two bases at the same position', () => {
     const circle = {position: FIRST, distanceM: 5};
     expect(() => intersectDistances(circle, circle, 'left')).toThrow(
       'sameBase',

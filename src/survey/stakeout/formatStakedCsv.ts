@@ -1,3 +1,9 @@
+import {
+  AXIS_HEADERS,
+  BYTE_ORDER_MARK,
+  LINE_END,
+  UNIT_SUFFIXES,
+} from '@/formats/csv/conventions';
 import {escapeCell} from '@/formats/csv/escapeCell';
 import {convertToGrid} from '@/geodesy/coordinateText';
 import {getAxisLetters, isGeographic} from '@/geodesy/systemProperties';
@@ -14,10 +20,6 @@ import {createTimeSlicer} from '@/models/task';
 import {getGroundHeightM} from './guidance';
 import type {StakedResult} from './stakedResult';
 
-/** Makes spreadsheets read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
-const UNIT_SUFFIXES = {metre: 'm', foot: 'ft', usSurveyFoot: 'ftus'};
-const AXIS_NAMES = {E: 'easting', N: 'northing', W: 'westing', S: 'southing'};
 const REFERENCE_NAMES = {
   seaLevel: 'sea level',
   ellipsoidal: 'ellipsoid',
@@ -50,7 +52,7 @@ function listPositionColumns(
 ): Column[] {
   return [
     ...getAxisLetters(grid).map((letter, index): Column => [
-      `${prefix}_${AXIS_NAMES[letter]}`,
+      `${prefix}_${AXIS_HEADERS[letter]}`,
       result =>
         roundNumber(convertToGrid(getPosition(result), grid)?.[index], 3),
     ]),
@@ -62,7 +64,7 @@ function listPositionColumns(
 /** Staked minus design along the grid's axes, which are rotated against true north. */
 function listGridDeltaColumns(grid: CoordinateSystem): Column[] {
   return getAxisLetters(grid).map((letter, index): Column => [
-    `delta_${AXIS_NAMES[letter]}`,
+    `delta_${AXIS_HEADERS[letter]}`,
     result => {
       const design = convertToGrid(getDesign(result), grid);
       const staked = convertToGrid(getStaked(result), grid);
@@ -130,7 +132,7 @@ export async function formatStakedCsv(
     unit,
   );
   const formatLine = (cells: Cell[]) =>
-    `${cells.map(escapeCell).join(',')}\r\n`;
+    cells.map(escapeCell).join(',') + LINE_END;
   const slicer = createTimeSlicer();
   const lines = [formatLine(columns.map(([header]) => header))];
   for (const result of results) {

@@ -1,9 +1,9 @@
 import {solveInverse} from '@/geodesy/measurement';
+import {toRadians} from '@/models/angles';
 import type {HeightReference} from '@/models/coordinateSystem';
 import type {LivePosition} from '@/models/fix';
 import type {Position} from '@/models/geometry';
 
-import {toRadians} from '../compass/angles';
 import type {Station} from './projectOntoLine';
 import {projectOntoLine} from './projectOntoLine';
 import type {Target} from './target';

@@ -7,7 +7,11 @@ import {computeDistanceM} from '@/geodesy/measurement';
 import type {HeightReference} from '@/models/coordinateSystem';
 import type {Feature} from '@/models/feature';
 import type {Position} from '@/models/geometry';
-import {listGeometryParts, listPositionArrays} from '@/models/geometry';
+import {
+  isSameLocation,
+  listGeometryParts,
+  listPositionArrays,
+} from '@/models/geometry';
 import {createTimeSlicer} from '@/models/task';
 import {UserError} from '@/models/UserError';
 import type {SqlExecutor} from '@/services/SqliteService';
@@ -37,9 +41,7 @@ export function listVertexTargets(
   for (const positions of geometry ? listPositionArrays(geometry) : []) {
     positions.forEach((position, index) => {
       const isClosingVertex =
-        index > 0 &&
-        position[0] === positions[0][0] &&
-        position[1] === positions[0][1];
+        index > 0 && isSameLocation(position, positions[0]);
       if (!isClosingVertex) {
         vertices.push({position, vertexIndex});
       }

@@ -3,9 +3,10 @@ import {
   solveDirect,
   solveInverse,
 } from '@/geodesy/measurement';
+import {computeTurnDeg, toRadians} from '@/models/angles';
+import {clamp} from '@/models/clamp';
 import type {Position} from '@/models/geometry';
 
-import {computeTurnDeg, toRadians} from '../compass/angles';
 import type {LineTarget} from './target';
 
 export interface Station {
@@ -54,7 +55,7 @@ export function projectOntoLine(
   const alongM = radial.distanceM * Math.cos(angleRad);
   const acrossM = radial.distanceM * Math.sin(angleRad);
 
-  const footM = Math.min(Math.max(alongM, 0), segment.distanceM);
+  const footM = clamp(alongM, 0, segment.distanceM);
   const designPosition = solveDirect(start, segment.bearingDeg, footM);
   if (start.length > 2 && end.length > 2) {
     designPosition.push(

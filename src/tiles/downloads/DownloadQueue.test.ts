@@ -201,7 +201,7 @@ describe('a download', () => {
     expect(new Set(listPaths(server)).size).toBe(server.requests.length);
   });
 
-  it('no longer claims to be complete when its tiles are gone', async () => {
+  it('clears the complete state when its tiles are missing', async () => {
     const {context, source} = await setUpDownload();
     const {id} = await runDownload(context, source, WORLD, 1);
     await context.tiles.files.remove(source.id);

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import {runInTransaction} from '@/database/AppDatabase';
+import {detectImageFormat} from '@/models/imageFormat';
 import type {RegionProgress} from '@/models/offlineRegion';
 import type {
   SqlConnection,
@@ -10,10 +11,9 @@ import type {
 } from '@/services/SqliteService';
 
 import type {TileSpan} from '../downloads/tileCoverage';
-import {detectImageFormat} from '../imageFormat';
 import type {TileAddress} from '../tileGrid';
 import {flipRow} from '../tileGrid';
-import {getTileKey, TILE_KEY_CONDITION} from './readMbtilesTile';
+import {listTileKeyParameters, TILE_KEY_CONDITION} from './readMbtilesTile';
 import {IS_BROWSED_TILE, TILE_KEY} from './storeSchema';
 
 export interface StoredTile {
@@ -47,7 +47,7 @@ export class TileStore implements SqlExecutor {
   async readTile(tile: TileAddress): Promise<StoredTile | null> {
     const [row] = await this.execute<StoredTile>(
       `SELECT tile_data AS bytes, fetched_at AS fetchedAt FROM tiles WHERE ${TILE_KEY_CONDITION}`,
-      getTileKey(tile),
+      listTileKeyParameters(tile),
     );
     return row ?? null;
   }
@@ -62,7 +62,7 @@ export class TileStore implements SqlExecutor {
     }
     await this.execute(
       `INSERT OR REPLACE INTO tiles (${TILE_KEY}, fetched_at, byte_count, tile_data) VALUES (?, ?, ?, ?, ?, ?)`,
-      [...getTileKey(tile), Date.now(), bytes.length, bytes],
+      [...listTileKeyParameters(tile), Date.now(), bytes.length, bytes],
     );
   }
 
@@ -89,7 +89,7 @@ export class TileStore implements SqlExecutor {
   async markEmpty(tile: TileAddress): Promise<void> {
     await this.execute(
       `UPDATE region_tiles SET is_empty = 1 WHERE ${TILE_KEY_CONDITION}`,
-      getTileKey(tile),
+      listTileKeyParameters(tile),
     );
   }
 
@@ -104,7 +104,11 @@ export class TileStore implements SqlExecutor {
        FROM region_tiles LEFT JOIN tiles USING (${TILE_KEY})
        WHERE region_id = ? AND (${TILE_KEY}) > (?, ?, ?) AND tiles.rowid IS NULL AND NOT is_empty
        ORDER BY ${TILE_KEY} LIMIT ?`,
-      [regionId, ...(afterTile ? getTileKey(afterTile) : [-1, 0, 0]), limit],
+      [
+        regionId,
+        ...(afterTile ? listTileKeyParameters(afterTile) : [-1, 0, 0]),
+        limit,
+      ],
     );
     return rows.map(({z, x, row}) => ({z, x, y: flipRow(row, z)}));
   }

@@ -1,13 +1,13 @@
 import type {Bounds} from '@/models/geometry';
 import {mergeBounds} from '@/models/geometry';
 import {createId} from '@/models/id';
+import {detectImageFormat} from '@/models/imageFormat';
 import {MAX_TILE_ZOOM} from '@/models/tileSource';
 import {isStorageFullError, UserError} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import {createTemporaryDirectory} from '@/runtime/storagePaths';
 import type {SqlExecutor, SqliteService} from '@/services/SqliteService';
 
-import {detectImageFormat} from '../imageFormat';
 import {flipRow, getTileBounds} from '../tileGrid';
 
 export type MbtilesRole = 'baseMap' | 'overlay';

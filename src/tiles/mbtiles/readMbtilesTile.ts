@@ -7,7 +7,7 @@ export const TILE_KEY_CONDITION =
   'zoom_level = ? AND tile_column = ? AND tile_row = ?';
 
 /** Returns the parameters of `TILE_KEY_CONDITION`. */
-export function getTileKey({z, x, y}: TileAddress): number[] {
+export function listTileKeyParameters({z, x, y}: TileAddress): number[] {
   return [z, x, flipRow(y, z)];
 }
 
@@ -17,7 +17,7 @@ export async function readMbtilesTile(
 ): Promise<Uint8Array | null> {
   const [row] = await sql.execute<{bytes: Uint8Array}>(
     `SELECT tile_data AS bytes FROM tiles WHERE ${TILE_KEY_CONDITION}`,
-    getTileKey(tile),
+    listTileKeyParameters(tile),
   );
   return row?.bytes ?? null;
 }

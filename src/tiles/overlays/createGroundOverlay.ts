@@ -1,4 +1,5 @@
 import {runInTransaction} from '@/database/AppDatabase';
+import {clamp} from '@/models/clamp';
 import type {Bounds} from '@/models/geometry';
 import {mergeBounds} from '@/models/geometry';
 import type {Layer} from '@/models/layer';
@@ -39,8 +40,8 @@ interface PlacedImage extends GroundOverlayImage {
   minZoom: number;
 }
 
-function clampZoom(zoom: number): number {
-  return Math.max(0, Math.min(MAX_TILE_ZOOM, Math.ceil(zoom)));
+function roundUpToTileZoom(zoom: number): number {
+  return clamp(Math.ceil(zoom), 0, MAX_TILE_ZOOM);
 }
 
 /** The coarsest images of a super-overlay are shown at every zoom, so that it can be found. */
@@ -51,7 +52,7 @@ function placeImages(images: GroundOverlayImage[]): PlacedImage[] {
       throw new UserError('baseMaps:errors.overlayPlacement');
     }
     const pixelCount = (image.minLodPixels ?? 0) ** 2;
-    const minZoom = clampZoom(getZoomForPixelCount(quad, pixelCount));
+    const minZoom = roundUpToTileZoom(getZoomForPixelCount(quad, pixelCount));
     return {...image, quad, minZoom};
   });
   const lowestZoom = placedImages.reduce(
@@ -89,7 +90,7 @@ async function storeImage(
         limit: MAX_MEGAPIXEL_COUNT,
       });
     }
-    const fullZoom = clampZoom(getZoomForPixelCount(quad, pixelCount));
+    const fullZoom = roundUpToTileZoom(getZoomForPixelCount(quad, pixelCount));
     let storedFraction = 0;
     await splitImage(skia, image, bytes, async piece => {
       // Level 0 is drawn from one zoom below its full resolution, each further level at one zoom.

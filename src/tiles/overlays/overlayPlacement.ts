@@ -1,3 +1,4 @@
+import {toRadians} from '@/models/angles';
 import type {Bounds, Position} from '@/models/geometry';
 
 import {projectToWorld, TILE_SIZE, unwrapLongitudes} from '../tileGrid';
@@ -18,9 +19,9 @@ export function computeQuad(placement: OverlayPlacement): Quad {
   const halfHeight = (north - south) / 2;
   const centerLatitudeDeg = south + halfHeight;
   // The rotation is rigid on the ground, where a degree of longitude is the shorter one.
-  const aspectRatio = Math.cos((centerLatitudeDeg * Math.PI) / 180);
-  const cosine = Math.cos((placement.rotationDeg * Math.PI) / 180);
-  const sine = Math.sin((placement.rotationDeg * Math.PI) / 180);
+  const aspectRatio = Math.cos(toRadians(centerLatitudeDeg));
+  const cosine = Math.cos(toRadians(placement.rotationDeg));
+  const sine = Math.sin(toRadians(placement.rotationDeg));
   return [
     [-halfWidth, -halfHeight],
     [halfWidth, -halfHeight],

@@ -1,15 +1,14 @@
 import type {SkImage} from '@shopify/react-native-skia';
 
+import {detectImageFormat} from '@/models/imageFormat';
 import type {SkiaApi} from '@/services/GraphicsService';
-
-import {detectImageFormat} from '../imageFormat';
 import {
-  encodeImage,
-  JPEG_FORMAT,
-  LINEAR_FILTER,
-  NO_MIPMAPS,
-  renderImage,
-} from '../warpImages';
+  FILTER_LINEAR,
+  FORMAT_JPEG,
+  MIPMAP_NONE,
+} from '@/services/skiaConstants';
+
+import {encodeImage, renderImage} from '../warpImages';
 
 const PIECE_SIZE = 512;
 /** Skia decodes the whole image again for each block, and a block takes 64 MB. */
@@ -62,8 +61,8 @@ function halveImage(skia: SkiaApi, image: SkImage): SkImage {
       image,
       skia.XYWHRect(0, 0, image.width(), image.height()),
       skia.XYWHRect(0, 0, width, height),
-      LINEAR_FILTER,
-      NO_MIPMAPS,
+      FILTER_LINEAR,
+      MIPMAP_NONE,
     ),
   );
   image.dispose();
@@ -84,7 +83,7 @@ export async function splitImage(
     const edges = {left: 0, top: 0, right: 1, bottom: 1};
     return storePiece({bytes, level: 0, isCoarsest: true, ...edges});
   }
-  const format = detectImageFormat(bytes) === 'jpg' ? JPEG_FORMAT : undefined;
+  const format = detectImageFormat(bytes) === 'jpg' ? FORMAT_JPEG : undefined;
   for (const block of listCells(image, BLOCK_SIZE)) {
     let levelImage = cropImage(skia, image, block);
     try {

@@ -1,3 +1,4 @@
+import {clamp} from '@/models/clamp';
 import type {Bounds} from '@/models/geometry';
 import {createTimeSlicer} from '@/models/task';
 import type {
@@ -206,7 +207,7 @@ function planWmtsDrawing(
       }
       const [minZoom, maxZoom] = [matrices[0], matrices[matrices.length - 1]]
         .map(matrix => Math.round(getMatrixZoom(matrix, projection)))
-        .map(zoom => Math.max(0, Math.min(MAX_TILE_ZOOM, zoom)));
+        .map(zoom => clamp(zoom, 0, MAX_TILE_ZOOM));
       return {
         definition: {type: 'wmts', urlTemplate, projection, matrices},
         // One zoom below the coarsest matrix takes only four of its tiles.

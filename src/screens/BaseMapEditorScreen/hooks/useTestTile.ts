@@ -1,8 +1,8 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {skipToken, useQuery} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
 
 import {getEnteredLogin} from '@/components/ServerAddressFields';
+import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSampleTile} from '@/hooks/useSampleTile';
 import {createCredentials} from '@/tiles/credentials';
@@ -24,12 +24,7 @@ export function useTestTile(
   values: BaseMapValues,
 ): UseQueryResult<Uint8Array | null> {
   const {http} = useRuntime().services;
-  const [testedValues, setTestedValues] = useState(values);
-  useEffect(() => {
-    const timer = setTimeout(() => setTestedValues(values), TYPING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [values]);
-
+  const testedValues = useDebouncedValue(values, TYPING_DELAY_MS);
   const {address, maxZoom} = testedValues;
   const login = getEnteredLogin(testedValues);
   const tile = useSampleTile(projectId, {minZoom: 1, maxZoom, bounds: null});

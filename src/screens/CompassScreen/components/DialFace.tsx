@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Svg, {Circle, G, Path, Text as SvgText} from 'react-native-svg';
 
 import {colors, fonts} from '@/constants/theme';
-import {toRadians} from '@/survey/compass/angles';
+import {toRadians} from '@/models/angles';
 
 export const DIAL_VIEW_BOX = '-150 -150 300 300';
 

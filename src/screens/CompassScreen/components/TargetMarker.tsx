@@ -8,6 +8,7 @@ import {screenAxesAtom} from '@/atoms/compass';
 import {Text} from '@/components/Text';
 import {colors, shadows} from '@/constants/theme';
 import {useUnits} from '@/hooks/useUnits';
+import {clamp} from '@/models/clamp';
 import type {Feature} from '@/models/feature';
 import {projectTarget} from '@/survey/compass/projectTarget';
 
@@ -45,7 +46,7 @@ export function TargetMarker({target, ...view}: TargetMarkerProps) {
   const translateY = y - view.height / 2;
   const labelLimitX = view.width / 2 - LABEL_HALF_WIDTH;
   const labelTransform = [
-    {translateX: Math.min(Math.max(translateX, -labelLimitX), labelLimitX)},
+    {translateX: clamp(translateX, -labelLimitX, labelLimitX)},
     {translateY: translateY + (y < LABEL_CLEARANCE ? 1 : -1) * LABEL_OFFSET},
   ];
   const markerTransform = [

@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {modelFieldAtom} from '@/atoms/compass';
 import type {Setting} from '@/database/settings';
 import {useSetting} from '@/hooks/useSetting';
-import {normalizeBearingDeg} from '@/survey/compass/angles';
+import {normalizeBearingDeg} from '@/models/angles';
 
 type North = 'true' | 'magnetic';
 

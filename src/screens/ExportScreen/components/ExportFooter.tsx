@@ -14,6 +14,7 @@ import {exportFeatures} from '@/formats/export/exportFeatures';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useTask} from '@/hooks/useTask';
 import {describeError} from '@/locales/translateMessage';
+import {getBaseName} from '@/models/filePath';
 
 interface ExportFooterProps {
   request: ExportRequest;
@@ -55,7 +56,7 @@ export function ExportFooter({
       <>
         <Notice
           tone="success"
-          message={t('ready', {name: task.data.path.split('/').pop()})}
+          message={t('ready', {name: getBaseName(task.data.path)})}
         />
         <Button
           icon={Share2}

@@ -4,6 +4,7 @@ import Svg, {Circle, Path, Text} from 'react-native-svg';
 
 import {colors, fonts} from '@/constants/theme';
 import {getSatelliteKey} from '@/gnss/nmea/satelliteNumbers';
+import {toRadians} from '@/models/angles';
 import type {Satellite} from '@/models/fix';
 
 import {SatelliteMarker} from './SatelliteMarker';
@@ -22,7 +23,7 @@ function projectToSky({elevationDeg, azimuthDeg}: Satellite) {
     return null;
   }
   const radius = HORIZON_RADIUS * (1 - elevationDeg / 90);
-  const azimuthRad = (azimuthDeg * Math.PI) / 180;
+  const azimuthRad = toRadians(azimuthDeg);
   return {x: radius * Math.sin(azimuthRad), y: -radius * Math.cos(azimuthRad)};
 }
 

@@ -9,9 +9,9 @@ import {Row} from '@/components/Row';
 import {SectionHeader} from '@/components/SectionHeader';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
-import {removeExtension} from '@/formats/import/InputFiles';
 import type {ImportPlan} from '@/formats/import/stageSource';
 import {describeError} from '@/locales/translateMessage';
+import {removeExtension} from '@/models/filePath';
 import {createLayerStyle} from '@/models/layerStyle';
 
 import type {PreviewRow} from '../listPreviewRows';

@@ -7,9 +7,9 @@ import {Row} from '@/components/Row';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {SectionHeader} from '@/components/SectionHeader';
 import {createProject, listProjectSummaries} from '@/database/projects';
-import {removeExtension} from '@/formats/import/InputFiles';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
+import {removeExtension} from '@/models/filePath';
 import {PROJECT_NAME_MAX_LENGTH} from '@/models/project';
 import type {LocalDocument} from '@/services/DocumentService';
 

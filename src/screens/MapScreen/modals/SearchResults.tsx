@@ -2,7 +2,6 @@ import {keepPreviousData} from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
@@ -12,6 +11,7 @@ import {Row} from '@/components/Row';
 import type {StoredFeature} from '@/database/features/readFeatures';
 import {searchFeatures} from '@/database/features/searchFeatures';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
+import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 import {useLayers} from '@/hooks/useLayers';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
 import type {Position} from '@/models/geometry';
@@ -37,11 +37,7 @@ export function SearchResults({
   const {projectId, mapRef} = useMapState();
   const {data: layers = []} = useLayers(projectId);
   const {parsePosition, formatPosition} = useCoordinateFormat(projectId);
-  const [searchedQuery, setSearchedQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchedQuery(query), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const searchedQuery = useDebouncedValue(query, TYPING_PAUSE_MS);
   const featuresQuery = useStoredQuery({
     queryKey: ['featureSearch', projectId, searchedQuery],
     tables: ['features', 'layers'],

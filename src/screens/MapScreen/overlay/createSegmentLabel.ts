@@ -1,7 +1,7 @@
 import {colors} from '@/constants/theme';
 import {solveDirect, solveInverse} from '@/geodesy/measurement';
-import {DEGREES_PER_RADIAN} from '@/geodesy/units';
 import type {MapShape} from '@/map/types';
+import {toRadians} from '@/models/angles';
 import type {Position} from '@/models/geometry';
 import {computeMidpoint} from '@/survey/drawing/editShape';
 
@@ -22,12 +22,9 @@ export function createSegmentLabel(
   const {bearingDeg} = solveInverse(start, end);
   const interiorAngleDeg =
     solveInverse(start, interior).bearingDeg - bearingDeg;
-  const sideDeg =
-    Math.sin(interiorAngleDeg / DEGREES_PER_RADIAN) >= 0 ? -90 : 90;
+  const sideDeg = Math.sin(toRadians(interiorAngleDeg)) >= 0 ? -90 : 90;
   // Text is wider than tall, so it needs more room beside a steep segment.
-  const steepness = Math.abs(
-    Math.cos((bearingDeg - view.bearingDeg) / DEGREES_PER_RADIAN),
-  );
+  const steepness = Math.abs(Math.cos(toRadians(bearingDeg - view.bearingDeg)));
   const offsetPt =
     CLEARANCE_PT + steepness * label.length * HALF_CHARACTER_WIDTH_PT;
   const coordinates = solveDirect(

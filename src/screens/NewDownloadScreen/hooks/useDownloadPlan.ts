@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 
 import {useRuntime} from '@/hooks/useRuntime';
+import {clamp} from '@/models/clamp';
 import type {RegionGeometry} from '@/models/offlineRegion';
 import type {TileSource} from '@/models/tileSource';
 import {
@@ -37,9 +38,9 @@ export function useDownloadPlan(
   const [sourceId, selectSource] = useState(initialSourceId);
   const [chosenLevel, setLevel] = useState(DEFAULT_LEVEL);
   const source = sources.find(({id}) => id === sourceId) ?? sources[0];
-  const maxLevel = Math.max(1, Math.min(MAX_DETAIL_LEVEL, source.maxZoom));
-  const minLevel = Math.min(maxLevel, Math.max(1, source.minZoom));
-  const level = Math.max(minLevel, Math.min(maxLevel, chosenLevel));
+  const maxLevel = clamp(source.maxZoom, 1, MAX_DETAIL_LEVEL);
+  const minLevel = clamp(source.minZoom, 1, maxLevel);
+  const level = clamp(chosenLevel, minLevel, maxLevel);
 
   const {data: freeByteCount} = useQuery({
     queryKey: ['freeByteCount'],

@@ -4,7 +4,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {sumByteCounts} from '@/archive/fileTrees';
 import {
   addArchiveAsCopy,
   mergeArchive,
@@ -26,6 +25,7 @@ import {useTask} from '@/hooks/useTask';
 import {useToast} from '@/hooks/useToast';
 import {describeError} from '@/locales/translateMessage';
 import {PROJECT_NAME_MAX_LENGTH} from '@/models/project';
+import {sumByteCounts} from '@/models/sumByteCounts';
 import {CancellationError} from '@/models/task';
 
 import {useShowProject} from '../hooks/useShowProject';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {sumByteCounts} from '@/archive/fileTrees';
 import {Readout} from '@/components/Readout';
 import {Text} from '@/components/Text';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {sumByteCounts} from '@/models/sumByteCounts';
 
 interface StorageBarProps {
   projectByteCount: number;

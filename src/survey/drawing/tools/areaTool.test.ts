@@ -17,7 +17,7 @@ function createRing(positions: Position[], isHole = false): Path {
   return {vertices: positions.map(position => ({position})), isHole};
 }
 
-function close(positions: Position[]): Position[] {
+function closeRing(positions: Position[]): Position[] {
   return [...positions, positions[0]];
 }
 
@@ -31,10 +31,10 @@ it('builds nothing from two vertices', () => {
 });
 
 it('does not repeat the first vertex of a ring that the user closed', () => {
-  const paths = [createRing(close(WEST_PART))];
+  const paths = [createRing(closeRing(WEST_PART))];
   expect(areaTool.buildFeatures({paths})[0].geometry).toEqual({
     type: 'Polygon',
-    coordinates: [close(WEST_PART)],
+    coordinates: [closeRing(WEST_PART)],
   });
 });
 
@@ -46,7 +46,10 @@ it('puts a hole into the part that contains it', () => {
   ];
   expect(areaTool.buildFeatures({paths})[0].geometry).toEqual({
     type: 'MultiPolygon',
-    coordinates: [[close(WEST_PART), close(WEST_HOLE)], [close(EAST_PART)]],
+    coordinates: [
+      [closeRing(WEST_PART), closeRing(WEST_HOLE)],
+      [closeRing(EAST_PART)],
+    ],
   });
 });
 

@@ -2,6 +2,7 @@ import findIntersections from 'sweepline-intersections';
 
 import {findNearestPoint} from '@/geodesy/measurement';
 import type {Geometry, Position} from '@/models/geometry';
+import {isSameLocation} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
 import {buildVertexFields} from '../buildVertexFields';
@@ -17,9 +18,7 @@ export function isCompleteRing(path: Path): boolean {
 function closeRing(path: Path): Path {
   const [first] = path.vertices;
   const last = path.vertices[path.vertices.length - 1];
-  const isClosed =
-    first.position[0] === last.position[0] &&
-    first.position[1] === last.position[1];
+  const isClosed = isSameLocation(first.position, last.position);
   const openVertices = isClosed ? path.vertices.slice(0, -1) : path.vertices;
   return {...path, vertices: [...openVertices, first]};
 }

@@ -11,7 +11,7 @@ import type {HeightReference} from '@/models/coordinateSystem';
 import type {Feature} from '@/models/feature';
 import {listPositions} from '@/models/geometry';
 
-import {formatDuration} from '../../hooks/useTrackTime';
+import {formatDuration} from '../../formatDuration';
 import {CoordinateReadout} from '../CoordinateReadout';
 import {ReadoutRow} from '../ReadoutRow';
 

@@ -1,4 +1,4 @@
-import {DEGREES_PER_RADIAN} from '@/geodesy/units';
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export function toRadians(angleDeg: number): number {
   return angleDeg / DEGREES_PER_RADIAN;
