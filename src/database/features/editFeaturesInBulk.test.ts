@@ -1,4 +1,5 @@
 import {createFormLayer} from '../../../dev/testing/createFormLayer';
+import {createLayer} from '../layers';
 import {getLayerBounds} from '../spatialIndex/queryFeatures';
 import {editFeaturesInBulk} from './editFeaturesInBulk';
 
@@ -19,6 +20,28 @@ async function deleteManyFeatures() {
 it('takes deleted features off the map', async () => {
   const {database, layer} = await deleteManyFeatures();
   expect(await getLayerBounds(database, layer.id)).toBeNull();
+});
+
+it('puts restored features back on the map', async () => {
+  const {database, layer, setDeletedAt} = await deleteManyFeatures();
+  await setDeletedAt(null);
+  expect(await getLayerBounds(database, layer.id)).not.toBeNull();
+});
+
+it('draws moved features in their new layer only', async () => {
+  const {database, projectId, layer, features} = await createFormLayer(
+    [],
+    [{}],
+  );
+  const expectedBounds = await getLayerBounds(database, layer.id);
+  const {id: layerId} = await database.write(transaction =>
+    createLayer(transaction, projectId, {name: 'Masts', kind: 'point'}),
+  );
+  await database.write(transaction =>
+    editFeaturesInBulk(transaction, [features[0].id], () => ({layerId})),
+  );
+  expect(await getLayerBounds(database, layer.id)).toBeNull();
+  expect(await getLayerBounds(database, layerId)).toEqual(expectedBounds);
 });
 
 it('restores deleted features exactly', async () => {
