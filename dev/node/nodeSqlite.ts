@@ -70,6 +70,7 @@ export function createNodeSqlite(storage: NodeStorage): SqliteService {
     }
     const database = new Database(path);
     database.exec('PRAGMA foreign_keys = OFF');
+    database.exec('PRAGMA temp_store = MEMORY');
     openNames.add(name);
     let isOpen = true;
     return {

@@ -6,6 +6,7 @@ import {AppDatabase, runInTransaction} from './AppDatabase';
 import {MIGRATIONS} from './migrations';
 
 const DATABASE_VERSION = MIGRATIONS.length;
+const PAGE_CACHE_KIB = 32 * 1024;
 
 async function migrateDatabase(connection: SqlConnection): Promise<void> {
   const [{user_version: storedVersion}] = await connection.execute<{
@@ -18,6 +19,8 @@ async function migrateDatabase(connection: SqlConnection): Promise<void> {
   // WAL's default, NORMAL, can lose the last commits on power loss.
   await connection.execute('PRAGMA synchronous = FULL');
   await connection.execute('PRAGMA foreign_keys = ON');
+  // With the default of 2 MiB, an import writes the same pages of the spatial index again and again.
+  await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   for (let version = storedVersion; version < DATABASE_VERSION; version++) {
     await runInTransaction(connection, async () => {
       for (const statement of MIGRATIONS[version]) {
