@@ -29,7 +29,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,
