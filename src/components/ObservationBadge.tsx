@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {NO_VALUE} from '@/constants/app';
 import {useUnits} from '@/hooks/useUnits';
 import type {Observation} from '@/models/observation';
 
@@ -44,7 +45,9 @@ export function ObservationBadge({
           {t('averaging.stdDevs', {
             horizontal: formatAccuracy(horizontalStdDevM),
             vertical:
-              verticalStdDevM === null ? '–' : formatAccuracy(verticalStdDevM),
+              verticalStdDevM === null
+                ? NO_VALUE
+                : formatAccuracy(verticalStdDevM),
           })}
         </Text>
       )}

@@ -91,7 +91,7 @@ function reportError(listener: LocationListener, error: GeoError): void {
   }
 }
 
-function watch(listener: LocationListener): () => void {
+function watchLocation(listener: LocationListener): () => void {
   // On iOS the library allows background updates, without pausing, when Info.plist has the location background mode.
   const watchId = Geolocation.watchPosition(
     position => isCurrent(position) && listener.onReading(toReading(position)),
@@ -138,7 +138,7 @@ export function createLocationService(): LocationService {
   return {
     altitudeReference: IS_ANDROID ? 'ellipsoidal' : 'seaLevel',
     reportsSatellites: IS_ANDROID,
-    watch,
+    watch: watchLocation,
     preventSuspension,
   };
 }

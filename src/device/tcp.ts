@@ -6,7 +6,7 @@ import type {TcpAddress, TcpService} from '@/services/TcpService';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 
-function connect(
+function connectSocket(
   {host, port}: TcpAddress,
   listener: LinkListener,
 ): Promise<ByteLink> {
@@ -51,5 +51,5 @@ function connect(
 }
 
 export function createTcpService(): TcpService {
-  return {connect};
+  return {connect: connectSocket};
 }

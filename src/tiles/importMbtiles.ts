@@ -25,7 +25,7 @@ interface ImportedMbtiles extends MbtilesSummary {
   layer: Layer | null;
 }
 
-async function addBaseMap(
+async function addMbtilesBaseMap(
   {database, services: {files}}: StorageContext,
   projectId: string,
   path: string,
@@ -52,7 +52,7 @@ export function importMbtiles(
     throwIfCancelled(signal);
     const fields = {...summary, name, definition: {type: 'mbtiles'} as const};
     if ((role ?? summary.role) === 'baseMap') {
-      await addBaseMap(context, projectId, copyPath, fields);
+      await addMbtilesBaseMap(context, projectId, copyPath, fields);
       return {...summary, role: 'baseMap', layer: null};
     }
     const layer = await createFileLayer(

@@ -9,6 +9,7 @@ import {RtcmSplitter} from '@/gnss/rtcm/RtcmSplitter';
 
 import {splitBytes} from '../../testing/splitBytes';
 import type {CorpusCheck} from '../checkCorpus';
+import {listFileChecks} from '../importChecks';
 
 const CHUNK_SIZES = [1, 3, 20, 1460, 100_000];
 const CHUNKED_HEAD = 'HTTP/1.1 200 OK\r\nTransfer-Encoding: chunked\r\n\r\n';
@@ -96,25 +97,19 @@ function assertTable(
   );
 }
 
-function listFileChecks<Expected>(
+function listChunkedChecks<Expected>(
   directory: string,
   assertFile: (bytes: Buffer, chunkSize: number, expected: Expected) => void,
 ): CorpusCheck[] {
-  const expectedFiles: Record<string, Expected> = JSON.parse(
-    readFileSync(join(directory, 'expected.json'), 'utf8'),
-  );
-  return Object.entries(expectedFiles).map(([name, expected]) => ({
-    name,
-    async run() {
-      const bytes = readFileSync(join(directory, name));
-      CHUNK_SIZES.forEach(chunkSize => assertFile(bytes, chunkSize, expected));
-    },
-  }));
+  return listFileChecks<Expected>(directory, async (path, expected) => {
+    const bytes = readFileSync(path);
+    CHUNK_SIZES.forEach(chunkSize => assertFile(bytes, chunkSize, expected));
+  });
 }
 
 export default function listChecks(corpusDirectory: string): CorpusCheck[] {
   return [
-    ...listFileChecks(join(corpusDirectory, 'rtcm'), assertStream),
-    ...listFileChecks(join(corpusDirectory, 'ntrip'), assertTable),
+    ...listChunkedChecks(join(corpusDirectory, 'rtcm'), assertStream),
+    ...listChunkedChecks(join(corpusDirectory, 'ntrip'), assertTable),
   ];
 }

@@ -33,7 +33,7 @@ const enqueue = pLimit(1);
 let renderProcess: ChildProcess | undefined;
 
 // Another process draws, since this one also answers the preview's SQL.
-async function renderTile(job: TileJob): Promise<Uint8Array> {
+async function renderInChildProcess(job: TileJob): Promise<Uint8Array> {
   renderProcess ??= fork(join(__dirname, 'renderProcess.ts'), {
     serialization: 'advanced',
   });
@@ -52,7 +52,9 @@ export async function loadMapTile(
   if (existsSync(path)) {
     return readFile(path);
   }
-  const bytes = await enqueue(() => (isCancelled() ? null : renderTile(job)));
+  const bytes = await enqueue(() =>
+    isCancelled() ? null : renderInChildProcess(job),
+  );
   if (bytes) {
     const partialPath = join(CACHE_DIRECTORY, randomUUID());
     await mkdir(CACHE_DIRECTORY, {recursive: true});

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {NO_VALUE} from '@/constants/app';
 import {MIN_SAMPLE_COUNT} from '@/gnss/averaging/PositionAverager';
 import type {Averaging} from '@/hooks/useAveraging';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
@@ -32,7 +33,7 @@ export function AveragingProgress({averaging}: {averaging: Averaging}) {
     manual: sampleCount / MIN_SAMPLE_COUNT,
   }[stopRule.mode];
   const formatStdDev = (stdDevM: number | null = null) =>
-    stdDevM === null ? '–' : formatAccuracy(stdDevM);
+    stdDevM === null ? NO_VALUE : formatAccuracy(stdDevM);
   return (
     <View className="gap-4">
       <ProgressBar

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {NO_VALUE} from '@/constants/app';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {Position} from '@/models/geometry';
@@ -18,7 +19,7 @@ export function MeanPosition({projectId, position}: MeanPositionProps) {
   const coordinates = useCoordinateFormat(projectId).describePosition(position);
   const height = {
     label: t('heights.groundSeaLevel'),
-    text: position.length > 2 ? formatHeight(position[2], 3) : '–',
+    text: position.length > 2 ? formatHeight(position[2], 3) : NO_VALUE,
   };
   return (
     <View className="gap-2 rounded-card bg-page p-4">

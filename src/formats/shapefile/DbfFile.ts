@@ -3,12 +3,12 @@ import type {FileService} from '@/services/FileService';
 
 import type {InputFile} from '../import/InputFiles';
 import {decodeBinaryString} from '../text/encodings';
+import {DBF_HEADER_TERMINATOR} from './fileLayout';
 import {createDataView} from './shapeRecords';
 
 const HEADER_BYTE_COUNT = 32;
 const DESCRIPTOR_BYTE_COUNT = 32;
 const NAME_BYTE_COUNT = 11;
-const HEADER_TERMINATOR = 0x0d;
 const MAX_BLOCK_BYTE_COUNT = 131_072;
 
 export interface DbfColumn {
@@ -47,7 +47,7 @@ function parseColumns(header: Uint8Array, rowByteCount: number): DbfColumn[] {
   for (
     let start = HEADER_BYTE_COUNT;
     start + DESCRIPTOR_BYTE_COUNT <= header.length &&
-    header[start] !== HEADER_TERMINATOR;
+    header[start] !== DBF_HEADER_TERMINATOR;
     start += DESCRIPTOR_BYTE_COUNT
   ) {
     descriptors.push(header.subarray(start, start + DESCRIPTOR_BYTE_COUNT));

@@ -1,6 +1,7 @@
 import type {FieldValues} from '../import/FieldList';
 import {FieldList} from '../import/FieldList';
 import type {ReportProblem} from '../import/ProblemLog';
+import {NON_ASCII_PATTERN} from '../text/encodings';
 import {UndecodableTextError} from '../text/UndecodableTextError';
 import type {DbfColumn, DbfFile} from './DbfFile';
 import {
@@ -9,8 +10,6 @@ import {
   isDeletedRow,
   readCellValue,
 } from './dbfValues';
-
-const NON_ASCII = /[\u0080-\uffff]/;
 
 export class DbfRowReader {
   readonly fieldList = new FieldList();
@@ -78,7 +77,7 @@ export class DbfRowReader {
     if (text === null) {
       throw new UndecodableTextError(this.shpPath, this.encoding, bytes);
     }
-    this.hasWholeCharacters ||= NON_ASCII.test(text);
+    this.hasWholeCharacters ||= NON_ASCII_PATTERN.test(text);
     return text;
   };
 }

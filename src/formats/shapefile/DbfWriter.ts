@@ -2,13 +2,16 @@ import {Buffer} from 'buffer';
 
 import type {ExportFeature} from '@/database/features/exportQuery';
 import type {AttributeValue} from '@/models/attributeSchema';
+import {clamp} from '@/models/clamp';
 import {UserError} from '@/models/UserError';
 
 import type {ExportColumn} from '../export/ExportFormat';
 import type {OutputFile} from '../export/OutputFile';
 import {encodeUtf8} from '../export/OutputFile';
 import {UniqueNames} from '../export/UniqueNames';
+import {NON_ASCII_PATTERN} from '../text/encodings';
 import {truncateUtf8} from '../truncateUtf8';
+import {DBF_HEADER_TERMINATOR} from './fileLayout';
 import {MAX_FILE_BYTE_COUNT} from './ShpWriter';
 
 export const MAX_COLUMN_COUNT = 255;
@@ -16,13 +19,11 @@ export const MAX_TEXT_BYTE_COUNT = 254;
 const MAX_NAME_BYTE_COUNT = 10;
 const BLOCK_BYTE_COUNT = 32;
 const DBASE_III = 0x03;
-const HEADER_TERMINATOR = 0x0d;
 const END_OF_FILE = '\x1a';
 /** Readers take up to 9 digits as a 32-bit integer. */
 const MIN_INTEGER_WIDTH = 9;
 const DECIMAL_WIDTH = 24;
 const DECIMAL_PLACE_COUNT = 15;
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 interface DbfLayout {
   typeLetter: string;
@@ -79,7 +80,7 @@ function chooseLayout({type, maxByteCount}: ExportColumn): DbfLayout {
         formatValue: value => (value ? 'T' : 'F'),
       };
     case 'text': {
-      const width = Math.min(Math.max(maxByteCount, 1), MAX_TEXT_BYTE_COUNT);
+      const width = clamp(maxByteCount, 1, MAX_TEXT_BYTE_COUNT);
       return {
         typeLetter: 'C',
         width,
@@ -175,7 +176,7 @@ export class DbfWriter {
         offset + 11,
       );
     });
-    bytes[bytes.length - 1] = HEADER_TERMINATOR;
+    bytes[bytes.length - 1] = DBF_HEADER_TERMINATOR;
     return bytes;
   }
 }

@@ -2,6 +2,11 @@ import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
 import type {OutputFile} from '../export/OutputFile';
+import {
+  INDEX_ENTRY_BYTE_COUNT,
+  RECORD_HEADER_BYTE_COUNT,
+  SHP_HEADER_BYTE_COUNT,
+} from './fileLayout';
 
 // ESRI Shapefile Technical Description (1998). Lengths and offsets count 16-bit words and are big-endian.
 
@@ -16,9 +21,6 @@ export const MAX_FILE_BYTE_COUNT = 2 ** 31 - 1;
 const Z_CODE_OFFSET = 10;
 const FILE_CODE = 9994;
 const VERSION = 1000;
-const FILE_HEADER_BYTE_COUNT = 100;
-const RECORD_HEADER_BYTE_COUNT = 8;
-const INDEX_RECORD_BYTE_COUNT = 8;
 /** The format's "no data" for a measure. */
 const NO_MEASURE = -1e39;
 
@@ -42,7 +44,7 @@ export class ShpWriter {
     Infinity,
     -Infinity,
   ];
-  private byteCount = FILE_HEADER_BYTE_COUNT;
+  private byteCount = SHP_HEADER_BYTE_COUNT;
   private recordCount = 0;
 
   constructor(
@@ -55,8 +57,8 @@ export class ShpWriter {
   }
 
   async begin(): Promise<void> {
-    await this.shp.write(new Uint8Array(FILE_HEADER_BYTE_COUNT));
-    await this.shx.write(new Uint8Array(FILE_HEADER_BYTE_COUNT));
+    await this.shp.write(new Uint8Array(SHP_HEADER_BYTE_COUNT));
+    await this.shx.write(new Uint8Array(SHP_HEADER_BYTE_COUNT));
   }
 
   async writeShapes(shapes: ShapeParts[]): Promise<void> {
@@ -72,16 +74,16 @@ export class ShpWriter {
     }
     const records = new DataView(new ArrayBuffer(batchByteCount));
     const index = new DataView(
-      new ArrayBuffer(shapes.length * INDEX_RECORD_BYTE_COUNT),
+      new ArrayBuffer(shapes.length * INDEX_ENTRY_BYTE_COUNT),
     );
     let offset = 0;
     shapes.forEach((parts, shapeIndex) => {
       const wordCount = contentByteCounts[shapeIndex] / 2;
       index.setInt32(
-        shapeIndex * INDEX_RECORD_BYTE_COUNT,
+        shapeIndex * INDEX_ENTRY_BYTE_COUNT,
         (this.byteCount + offset) / 2,
       );
-      index.setInt32(shapeIndex * INDEX_RECORD_BYTE_COUNT + 4, wordCount);
+      index.setInt32(shapeIndex * INDEX_ENTRY_BYTE_COUNT + 4, wordCount);
       records.setInt32(offset, ++this.recordCount);
       records.setInt32(offset + 4, wordCount);
       offset += RECORD_HEADER_BYTE_COUNT;
@@ -104,7 +106,7 @@ export class ShpWriter {
     await this.shp.overwriteHeader(this.encodeHeader(this.byteCount));
     await this.shx.overwriteHeader(
       this.encodeHeader(
-        FILE_HEADER_BYTE_COUNT + this.recordCount * INDEX_RECORD_BYTE_COUNT,
+        SHP_HEADER_BYTE_COUNT + this.recordCount * INDEX_ENTRY_BYTE_COUNT,
       ),
     );
   }
@@ -225,7 +227,7 @@ export class ShpWriter {
   }
 
   private encodeHeader(fileByteCount: number): Uint8Array {
-    const view = new DataView(new ArrayBuffer(FILE_HEADER_BYTE_COUNT));
+    const view = new DataView(new ArrayBuffer(SHP_HEADER_BYTE_COUNT));
     view.setInt32(0, FILE_CODE);
     view.setInt32(24, fileByteCount / 2);
     view.setInt32(28, VERSION, true);

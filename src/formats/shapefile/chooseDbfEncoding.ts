@@ -1,7 +1,7 @@
 import {createTimeSlicer} from '@/models/task';
 
 import type {ReaderOptions} from '../import/ImportSource';
-import {UTF_8} from '../text/encodings';
+import {NON_ASCII_PATTERN, UTF_8} from '../text/encodings';
 import {UndecodableTextError} from '../text/UndecodableTextError';
 import type {DbfFile} from './DbfFile';
 import {
@@ -13,7 +13,6 @@ import {
 import {findLanguageDriverEncoding} from './languageDrivers';
 
 const SAMPLE_BLOCK_COUNT = 8;
-const NON_ASCII = /[\u0080-\uffff]/;
 
 /** Returns the bytes of a cell that shows that the text is not UTF-8, or null if it is. */
 async function findNonUtf8Cell(
@@ -32,7 +31,7 @@ async function findNonUtf8Cell(
     const text = decodeCellBytes(bytes, UTF_8, true);
     if (text === null) {
       found.invalid ??= bytes;
-    } else if (NON_ASCII.test(text)) {
+    } else if (NON_ASCII_PATTERN.test(text)) {
       found.hasValid = true;
     } else if (decodeCellBytes(bytes, UTF_8, false) === null) {
       found.cut ??= bytes;

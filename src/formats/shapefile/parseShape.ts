@@ -1,12 +1,9 @@
 import type {Geometry, GeometryClass, Position} from '@/models/geometry';
 import {listPositionArrays} from '@/models/geometry';
 
+import {RECORD_HEADER_BYTE_COUNT, SHP_HEADER_BYTE_COUNT} from './fileLayout';
 import {groupRings} from './groupRings';
-import {
-  createDataView,
-  RECORD_HEADER_BYTE_COUNT,
-  SHP_HEADER_BYTE_COUNT,
-} from './shapeRecords';
+import {createDataView} from './shapeRecords';
 
 export const SHAPE_TYPE_OFFSET = 32;
 

@@ -18,13 +18,13 @@ import {readFileHead} from '../text/TextChunkReader';
 import {chooseDbfEncoding} from './chooseDbfEncoding';
 import {openDbfFile} from './DbfFile';
 import {DbfRowReader} from './DbfRowReader';
+import {SHP_HEADER_BYTE_COUNT} from './fileLayout';
 import {getShapeClass, SHAPE_TYPE_OFFSET, ShapeParser} from './parseShape';
 import {
   countIndexedRecords,
   createDataView,
   readShapeRecords,
   rebuildShapeIndex,
-  SHP_HEADER_BYTE_COUNT,
 } from './shapeRecords';
 
 const MAX_MEASURE_OFFSET = 92;

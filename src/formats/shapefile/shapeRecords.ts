@@ -3,11 +3,12 @@ import type {FileService} from '@/services/FileService';
 
 import type {InputFile} from '../import/InputFiles';
 import {checkRecordSize} from '../import/limits';
+import {
+  INDEX_ENTRY_BYTE_COUNT,
+  RECORD_HEADER_BYTE_COUNT,
+  SHP_HEADER_BYTE_COUNT,
+} from './fileLayout';
 
-export const SHP_HEADER_BYTE_COUNT = 100;
-export const RECORD_HEADER_BYTE_COUNT = 8;
-
-const INDEX_ENTRY_BYTE_COUNT = 8;
 const SHAPE_TYPE_BYTE_COUNT = 4;
 // About 4,000 vertices, which an interpreter reprojects and stores in one time slice.
 const MAX_SPAN_BYTE_COUNT = 65_536;

@@ -4,6 +4,7 @@ import iconv from 'iconv-lite';
 export const UTF_8 = 'utf-8';
 export const LATIN_1 = 'iso-8859-1';
 export const REPLACEMENT_CHARACTER = '\ufffd';
+export const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 const BYTES_PER_CALL = 8192;
 const SAMPLE_BYTE_COUNT = 48;

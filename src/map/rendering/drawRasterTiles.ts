@@ -7,7 +7,7 @@ import {drawImageInRect} from './images';
 import type {Painter} from './Painter';
 import type {RasterTileCache} from './RasterTileCache';
 import type {RasterTile} from './rasterTiles';
-import {getTileBox, listAncestors, listChildren} from './rasterTiles';
+import {getTileBox, listAncestors, listChildTiles} from './rasterTiles';
 
 function getTileRect(tile: RasterTile, {box, scale}: Frame): SkRect {
   const [minX, minY, maxX, maxY] = getTileBox(tile);
@@ -27,7 +27,7 @@ function listStandIns(tile: RasterTile, cache: RasterTileCache): RasterTile[] {
     return [tile];
   }
   const ancestor = listAncestors(tile).find(isLoaded);
-  const children = listChildren(tile).filter(isLoaded);
+  const children = listChildTiles(tile).filter(isLoaded);
   return ancestor && children.length < 4 ? [ancestor] : children;
 }
 

@@ -34,7 +34,7 @@ export function listAncestors(tile: RasterTile): RasterTile[] {
   });
 }
 
-export function listChildren(tile: RasterTile): RasterTile[] {
+export function listChildTiles(tile: RasterTile): RasterTile[] {
   return [0, 1, 2, 3].map(index => ({
     ...tile,
     z: tile.z + 1,

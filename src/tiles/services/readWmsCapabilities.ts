@@ -33,7 +33,7 @@ function readCrsCodes(layer: XmlElement): Set<string> {
 }
 
 /** A layer inherits its parent's systems, bounds and attribution. One without a name only groups others. */
-function listLayers(
+function readWmsLayers(
   element: XmlElement | undefined,
   parent: Omit<WmsLayer, 'name' | 'title'>,
 ): WmsLayer[] {
@@ -48,7 +48,7 @@ function listLayers(
         parent.attribution,
       crsGroups: [readCrsCodes(child), ...parent.crsGroups],
     };
-    return [...(name ? [layer] : []), ...listLayers(child, layer)];
+    return [...(name ? [layer] : []), ...readWmsLayers(child, layer)];
   });
 }
 
@@ -65,7 +65,7 @@ export function readWmsCapabilities(root: XmlElement): WmsCapabilities {
     title: getChildText(findChild(root, 'Service'), 'Title'),
     getMapUrl: resource?.attributes['xlink:href']?.trim() ?? '',
     formats: listChildren(getMap, 'Format').map(format => format.text.trim()),
-    layers: listLayers(capability, {
+    layers: readWmsLayers(capability, {
       bounds: null,
       attribution: '',
       crsGroups: [],

@@ -7,6 +7,7 @@ import {screenAxesAtom} from '@/atoms/compass';
 import {Rotation} from '@/components/Rotation';
 import {SquareFrame} from '@/components/SquareFrame';
 import {Text} from '@/components/Text';
+import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {Feature} from '@/models/feature';
@@ -27,7 +28,7 @@ export function DialView({target}: {target: Feature | null}) {
   const headingDeg = axes && convertBearingDeg(computeMagneticHeadingDeg(axes));
   const headingText =
     headingDeg === null
-      ? '–'
+      ? NO_VALUE
       : `${formatNumber(Math.round(headingDeg) % 360)}°`;
   return (
     <View

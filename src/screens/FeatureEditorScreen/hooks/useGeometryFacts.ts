@@ -26,7 +26,7 @@ export interface GeometryFacts {
   observedCount: number;
 }
 
-function countVertices(geometry: Geometry): number {
+function countDistinctVertices(geometry: Geometry): number {
   const {points, lines, polygons} = listGeometryParts(geometry);
   const rings = polygons.flat();
   // A ring repeats its first vertex.
@@ -93,7 +93,11 @@ export function useGeometryFacts(
     ['radius', radiusM ?? 0, units.formatLength],
     ['perimeter', perimeterM, units.formatLength],
     ['length', lengthM, units.formatLength],
-    ['vertexCount', radiusM ? 0 : countVertices(geometry), formatNumber],
+    [
+      'vertexCount',
+      radiusM ? 0 : countDistinctVertices(geometry),
+      formatNumber,
+    ],
   ] as const;
   const measurements = sizes
     .filter(([, size]) => size > 0)

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {measuredPositionAtom} from '@/atoms/gnss';
 import {Row} from '@/components/Row';
+import {NO_VALUE} from '@/constants/app';
 import {useUnits} from '@/hooks/useUnits';
 
 export function GroundHeightRows() {
@@ -10,7 +11,7 @@ export function GroundHeightRows() {
   const {formatHeight} = useUnits();
   const measured = useAtomValue(measuredPositionAtom);
   const formatValue = (heightM: number | null = null) =>
-    heightM === null ? '–' : formatHeight(heightM, 3);
+    heightM === null ? NO_VALUE : formatHeight(heightM, 3);
   return (
     <>
       <Row

@@ -10,6 +10,7 @@ import {
 } from '@/atoms/gnss';
 import {FIX_STATE_STYLES} from '@/components/fixStateStyles';
 import {Text} from '@/components/Text';
+import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
@@ -48,7 +49,7 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
     },
   ].map(({label, value = null, format}) => ({
     label,
-    text: value === null ? '–' : format(value),
+    text: value === null ? NO_VALUE : format(value),
   }));
   const correctionAgeS = fix?.correctionAgeS ?? null;
   const detail =

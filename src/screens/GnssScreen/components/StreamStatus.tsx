@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {ntripStatusAtom} from '@/atoms/gnss';
 import {Readout} from '@/components/Readout';
 import {Text} from '@/components/Text';
+import {NO_VALUE} from '@/constants/app';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {NtripProfile} from '@/models/ntripProfile';
 
@@ -40,7 +41,7 @@ export function StreamStatus({profile}: {profile: NtripProfile}) {
           <Readout
             className="flex-1"
             label={t('ntrip.age')}
-            value={ageS === null ? '–' : t('seconds', {value: ageS})}
+            value={ageS === null ? NO_VALUE : t('seconds', {value: ageS})}
           />
         </View>
       )}

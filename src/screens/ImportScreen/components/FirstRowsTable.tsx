@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import {Text} from '@/components/Text';
+import {NO_VALUE} from '@/constants/app';
 import type {LayerPreview} from '@/formats/import/previewLayers';
 
 const MAX_COLUMN_COUNT = 30;
@@ -45,7 +46,7 @@ export function FirstRowsTable({
                 key={rowIndex}
                 className="border-t border-divider px-3 py-2">
                 <Text numberOfLines={1} className="text-small">
-                  {cell || '–'}
+                  {cell || NO_VALUE}
                 </Text>
               </View>
             ))}

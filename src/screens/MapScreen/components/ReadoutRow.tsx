@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import {Readout} from '@/components/Readout';
+import {NO_VALUE} from '@/constants/app';
 
 interface ReadoutRowProps {
   readouts: {label: string; value: string | null}[];
@@ -15,7 +16,7 @@ export function ReadoutRow({readouts}: ReadoutRowProps) {
           key={label}
           className="shrink"
           label={label}
-          value={value ?? '–'}
+          value={value ?? NO_VALUE}
         />
       ))}
     </View>

@@ -3,9 +3,9 @@ import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
+import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';
 
-const NO_VALUE = '–';
 const NARROW_WINDOW_WIDTH = 380;
 const VALUE_CLASS_NAMES = [
   'text-readout',

@@ -1,8 +1,8 @@
+import {NO_VALUE} from '@/constants/app';
 import {METRES_PER_UNIT, UNITS_SETTING} from '@/geodesy/units';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useSetting} from '@/hooks/useSetting';
 
-const NO_VALUE = '–';
 const MM_PER_INCH = 25.4;
 const KMH_PER_MPS = 3.6;
 const MPH_PER_MPS = 3600 / 5280 / METRES_PER_UNIT.foot;
