@@ -37,10 +37,12 @@ export class SharedTable<Entity extends SharedEntity> {
     );
   }
 
+  /** With `isStaged`, the entity belongs to an unfinished import, and the project does not count as edited. */
   async create(
     transaction: Transaction,
     projectId: string,
     fields: EntityFields<Entity>,
+    {isStaged = false} = {},
   ): Promise<Entity> {
     const now = Date.now();
     const entity = {
@@ -52,7 +54,9 @@ export class SharedTable<Entity extends SharedEntity> {
       deletedAt: null,
     } as Entity;
     await this.rows.insert(transaction, entity);
-    await markProjectEdited(transaction, projectId);
+    if (!isStaged) {
+      await markProjectEdited(transaction, projectId);
+    }
     return entity;
   }
 

@@ -44,19 +44,26 @@ export async function createLayer(
     'SELECT count(*) AS layerCount, max(sortOrder) AS topOrder FROM layers WHERE projectId = ?',
     [projectId],
   );
-  return layerTable.create(transaction, projectId, {
-    schemaId: null,
-    style: createLayerStyle(FEATURE_COLORS[layerCount % FEATURE_COLORS.length]),
-    isVisible: true,
-    isLocked: false,
-    sortOrder: (topOrder ?? 0) + 1,
-    opacity: 1,
-    sourceSystem: null,
-    heightReference: 'seaLevel',
-    sourceHeightUnit: 'metre',
-    isStaged: false,
-    ...draft,
-  });
+  return layerTable.create(
+    transaction,
+    projectId,
+    {
+      schemaId: null,
+      style: createLayerStyle(
+        FEATURE_COLORS[layerCount % FEATURE_COLORS.length],
+      ),
+      isVisible: true,
+      isLocked: false,
+      sortOrder: (topOrder ?? 0) + 1,
+      opacity: 1,
+      sourceSystem: null,
+      heightReference: 'seaLevel',
+      sourceHeightUnit: 'metre',
+      isStaged: false,
+      ...draft,
+    },
+    {isStaged: draft.isStaged},
+  );
 }
 
 /** Returns the number of features that are not deleted, by layer ID. */

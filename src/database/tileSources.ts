@@ -153,9 +153,14 @@ export async function createRasterLayer(
     ...position,
     ...draft,
   });
-  const rasterSource = await rasterSourceTable.create(transaction, projectId, {
-    ...fields,
-    layerId: layer.id,
-  });
+  const rasterSource = await rasterSourceTable.create(
+    transaction,
+    projectId,
+    {
+      ...fields,
+      layerId: layer.id,
+    },
+    {isStaged: layer.isStaged},
+  );
   return {layer, rasterSource};
 }

@@ -24,6 +24,16 @@ describe('identifySystem', () => {
     });
   });
 
+  it('takes the equator as the origin of a conic projection that names none', () => {
+    const system = identifySystem(
+      'PROJCS["Site",GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]],PROJECTION["Lambert_Conformal_Conic_2SP"],PARAMETER["central_meridian",10],PARAMETER["standard_parallel_1",40],PARAMETER["standard_parallel_2",50],UNIT["Meter",1]]',
+    );
+    expect(createTransformer(system).toWgs84([0, 0])).toEqual([
+      expect.closeTo(10, 9),
+      expect.closeTo(0, 9),
+    ]);
+  });
+
   it('matches a renamed system by its parameters', () => {
     const system = identifySystem(
       DHDN_PRJ.replace('DHDN_3_Degree_Gauss_Zone_3', 'Site'),

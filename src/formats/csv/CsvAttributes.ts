@@ -7,6 +7,7 @@ import {FieldList, getValueType, widenType} from '../import/FieldList';
 import {isBuiltInColumn} from '../import/builtInColumns';
 import {parseAttributeNumber} from './cellText';
 import type {CsvLayout} from './CsvLayout';
+import {DateColumn} from './DateColumn';
 import {unescapeFormula} from './escapeCell';
 
 // Spreadsheets write ="0001" to keep leading zeros.
@@ -16,6 +17,7 @@ interface AttributeColumn {
   index: number;
   /** Null while every cell has been empty. */
   type: FieldType | null;
+  dates: DateColumn;
 }
 
 export function readCellText(cell = ''): string {
@@ -51,7 +53,11 @@ export class CsvAttributes {
         (['name', 'pointId', 'code'] as const).some(
           kind => findHeading([heading], kind) !== null,
         );
-      return {index, type: isIdentifier ? 'text' : null};
+      return {
+        index,
+        type: isIdentifier ? 'text' : null,
+        dates: new DateColumn(),
+      };
     });
   }
 
@@ -59,9 +65,12 @@ export class CsvAttributes {
     for (const column of this.columns) {
       const cell = row[column.index];
       if (cell && column.type !== 'text') {
+        const value = this.parseCell(cell);
+        const isDate =
+          typeof value === 'string' && column.dates.inspectCell(cell);
         column.type = widenType(
           column.type,
-          getValueType(this.parseCell(cell)),
+          isDate ? 'date' : getValueType(value),
         );
       }
     }
@@ -74,7 +83,11 @@ export class CsvAttributes {
     this.columns = this.columns.filter(
       ({index, type}) => type !== null || layout.headings[index] !== '',
     );
-    for (const {index, type} of this.columns) {
+    for (const column of this.columns) {
+      if (column.type === 'date' && !column.dates.isUnambiguous) {
+        column.type = 'text';
+      }
+      const {index, type} = column;
       const isDescription =
         layout.headerIndex === null &&
         type === 'text' &&
@@ -90,10 +103,13 @@ export class CsvAttributes {
   }
 
   readValues(row: string[]): FieldValues {
-    return this.columns.map(({index, type}) => {
+    return this.columns.map(({index, type, dates}) => {
       const cell = row[index];
       if (!cell) {
         return undefined;
+      }
+      if (type === 'date') {
+        return dates.readCell(cell);
       }
       return type === 'text' ? readCellText(cell) : this.parseCell(cell);
     });

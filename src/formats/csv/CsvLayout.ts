@@ -21,6 +21,8 @@ export interface CsvLayout {
   /** Indexes count every row, blank ones too, as a spreadsheet does. */
   headerIndex: number | null;
   firstDataIndex: number;
+  /** A column that holds both coordinates. It counts as two in every other index. */
+  pairIndex: number | null;
   columns: ColumnMapping;
   /** Null while nothing settles it, and for a geometry column. */
   axisOrder: AxisOrder | null;

@@ -6,12 +6,12 @@ import type {Position} from '@/models/geometry';
 
 import type {SourceChoices} from '../import/ImportSource';
 import {detectNumberFormat, isDegreeText} from './cellText';
+import {createCoordinateReader} from './createCoordinateReader';
 import type {AxisOrder, ColumnMapping, CsvLayout} from './CsvLayout';
 import type {CsvTable} from './detectTable';
 import {isWktText, readSystemCode} from './geometryText';
 import type {ColumnProposal} from './proposeColumns';
 import {proposeColumns} from './proposeColumns';
-import {readCoordinatePair} from './readCoordinatePair';
 
 // The strict margin settles more files; the wide one allows for grids used beyond their stated area.
 const STRICT_MARGIN_DEG = 0.1;
@@ -125,8 +125,8 @@ export function describeCsv(
   if (geometry === null && x !== null && y !== null) {
     const readPositions = (order: AxisOrder) => {
       const pair = applyAxisOrder({x, y}, order);
-      return dataRows.map(row =>
-        readCoordinatePair(row, pair, {numberFormat, headings: table.headings}),
+      return dataRows.map(
+        createCoordinateReader(pair, {numberFormat, headings: table.headings}),
       );
     };
     const isNamed = isPairChosen || proposal.naming !== 'unknown';

@@ -2,6 +2,12 @@ import {estimateCoordinate, isCoordinateText} from './cellText';
 import {DELIMITERS} from './CsvLayout';
 import {isBlankRow, parseRows} from './CsvRowReader';
 import {isGeometryText} from './geometryText';
+import {
+  findPairIndex,
+  matchCoordinatePair,
+  namePairHeadings,
+  splitPairCell,
+} from './pairColumn';
 import {listNamedPairs, proposeColumns} from './proposeColumns';
 
 const SAMPLE_ROW_COUNT = 100;
@@ -11,6 +17,7 @@ export interface CsvTable {
   delimiter: string;
   headerIndex: number | null;
   firstDataIndex: number;
+  pairIndex: number | null;
   /** One for each column; empty where it has none. */
   headings: string[];
   dataRows: string[][];
@@ -21,6 +28,7 @@ function isPositionRow(row: string[]): boolean {
   return row.some(
     cell =>
       isGeometryText(cell) ||
+      matchCoordinatePair(cell) !== null ||
       (isCoordinateText(cell) && ++coordinateCount === 2),
   );
 }
@@ -123,7 +131,9 @@ export function detectTable(
     chosenDelimiter ?? detectDelimiter(text, isComplete),
     text,
   );
-  const rows = readSampleRows(text, delimiter, isComplete);
+  const fileRows = readSampleRows(text, delimiter, isComplete);
+  const pairIndex = findPairIndex(fileRows);
+  const rows = fileRows.map(row => splitPairCell(row, pairIndex));
   let firstDataIndex = findFirstDataIndex(rows);
   const rowsAbove = firstDataIndex < 0 ? rows : rows.slice(0, firstDataIndex);
   let headerIndex = rowsAbove.findIndex(row => listNamedPairs(row).length > 0);
@@ -141,13 +151,39 @@ export function detectTable(
   // With spaces as the delimiter, the last column takes the rest of the line.
   const columnCount =
     delimiter === ' ' ? countSpacedColumns(dataRows) : Math.max(0, ...lengths);
+  let headings = rows[headerIndex] ?? new Array(columnCount).fill('');
+  if (pairIndex !== null) {
+    headings = namePairHeadings(headings, pairIndex);
+  } else if (delimiter === ' ' && headings.length > columnCount) {
+    const headerLine = text.split('\n', headerIndex + 1)[headerIndex];
+    headings = joinSpacedHeadings(headerLine, headings, columnCount);
+  }
   return {
     delimiter,
+    pairIndex,
     headerIndex: headerIndex < 0 ? null : headerIndex,
     firstDataIndex,
-    headings: rows[headerIndex] ?? new Array(columnCount).fill(''),
+    headings,
     dataRows,
   };
+}
+
+/** Keeps `Point ID` and `Northing (m)` together, whose `words` would each take a column. */
+function joinSpacedHeadings(
+  headerLine: string,
+  words: string[],
+  columnCount: number,
+): string[] {
+  const alignedHeadings = headerLine.trim().split(/ {2,}/);
+  if (!headerLine.includes('"') && alignedHeadings.length >= columnCount) {
+    return alignedHeadings;
+  }
+  return words
+    .join('\t')
+    .replace(/\t(?=[([])/g, ' ')
+    .replace(/^(point|pt|punkt)\t(?=(id|no|nr|number|name|#)\.?\t)/i, '$1 ')
+    .replace(/^(#|\/\/)\t(?=(point|pt|id|name|x|y)\b)/i, '')
+    .split('\t');
 }
 
 /** The columns up to the last numeric one of the shortest row, and one for a description. */

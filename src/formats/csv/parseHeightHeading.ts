@@ -1,23 +1,24 @@
 import type {HeightReference, HeightUnit} from '@/models/coordinateSystem';
 
-const UNITS_BY_SUFFIX: Record<string, HeightUnit> = {
-  m: 'metre',
-  ft: 'foot',
-  feet: 'foot',
-  ftus: 'usSurveyFoot',
-  usft: 'usSurveyFoot',
-};
+import {listHeadingWords} from '../import/columnNames';
+
+const UNIT_PATTERNS: [RegExp, HeightUnit][] = [
+  [/\b(us ?(survey )?(ft|feet|foot)|ft ?us|sft)\b/, 'usSurveyFoot'],
+  [/\b(i?ft|feet|foot)\b/, 'foot'],
+  [/\b(m|met(re|er)s?)\b/, 'metre'],
+];
 
 /** Reads headings such as `Elevation (ft)` and `height_ellipsoidal_m`. */
 export function parseHeightHeading(heading: string): {
   heightReference: HeightReference;
   heightUnit?: HeightUnit;
 } {
-  const text = heading.toLowerCase();
-  const suffix = /[ _([](m|ft|feet|ftus|usft)[)\]]?$/.exec(text)?.[1];
+  const text = listHeadingWords(heading).join(' ');
   const otherReference = text.includes('unknown') ? 'unknown' : 'seaLevel';
   return {
-    heightReference: text.includes('ellips') ? 'ellipsoidal' : otherReference,
-    heightUnit: suffix === undefined ? undefined : UNITS_BY_SUFFIX[suffix],
+    heightReference: /ellip|\b(hae|ell)\b/.test(text)
+      ? 'ellipsoidal'
+      : otherReference,
+    heightUnit: UNIT_PATTERNS.find(([pattern]) => pattern.test(text))?.[1],
   };
 }

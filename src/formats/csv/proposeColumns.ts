@@ -1,11 +1,17 @@
 import type {HeadingKind} from '../import/columnNames';
-import {findHeading} from '../import/columnNames';
+import {
+  findHeading,
+  listHeadingWords,
+  namesOtherQuantity,
+} from '../import/columnNames';
 import {estimateCoordinate, isCoordinateText, isDegreeText} from './cellText';
 import type {ColumnMapping} from './CsvLayout';
 import {isGeometryText} from './geometryText';
 
 // Grid coordinates are above this; point numbers and heights are rarely.
-const GRID_MAGNITUDE = 10_000;
+export const GRID_MAGNITUDE = 10_000;
+const FRACTION_SCORE = 2;
+const MAGNITUDE_SCORE = 3;
 
 export interface ColumnProposal {
   columns: ColumnMapping;
@@ -21,7 +27,29 @@ const PAIR_HEADINGS: [HeadingKind, HeadingKind, ColumnProposal['naming']][] = [
   ['x', 'y', 'unknown'],
 ];
 
-export function listNamedPairs(headings: string[]): NamedPair[] {
+const PAIR_WORDS: [RegExp, RegExp, ColumnProposal['naming']][] = [
+  [/^(longitude|long?|lng)$/, /^(latitude|lat)$/, 'geographic'],
+  [/^easting$/, /^northing$/, 'grid'],
+];
+
+function blankOtherQuantities(headings: string[]): string[] {
+  return headings.map(heading => (namesOtherQuantity(heading) ? '' : heading));
+}
+
+/** Finds headings that name a coordinate among other words, such as `stop_lat` and `Site Easting`. */
+function listQualifiedPairs(headings: string[]): NamedPair[] {
+  const headingWords = blankOtherQuantities(headings).map(listHeadingWords);
+  const findWord = (pattern: RegExp) =>
+    headingWords.findIndex(words => words.some(word => pattern.test(word)));
+  return PAIR_WORDS.flatMap(([xWord, yWord, naming]) => {
+    const x = findWord(xWord);
+    const y = findWord(yWord);
+    return x < 0 || y < 0 || x === y ? [] : {x, y, naming};
+  });
+}
+
+export function listNamedPairs(allHeadings: string[]): NamedPair[] {
+  const headings = blankOtherQuantities(allHeadings);
   return PAIR_HEADINGS.flatMap(([xKind, yKind, naming]) => {
     const x = findHeading(headings, xKind);
     const y = findHeading(headings, yKind);
@@ -57,15 +85,33 @@ function findUnnamedPair(rows: string[][]): NamedPair | undefined {
       index,
       cell => Math.abs(estimateCoordinate(cell) ?? 0) > GRID_MAGNITUDE,
     );
-    return (hasFraction ? 2 : 0) + (isLarge ? 3 : 0);
+    return (hasFraction ? FRACTION_SCORE : 0) + (isLarge ? MAGNITUDE_SCORE : 0);
   };
   const scores = listColumnIndexes(rows).map(scoreColumn);
   const pairScores = scores
     .slice(1)
     .map((score, index) => Math.min(score, scores[index]));
   const bestScore = Math.max(...pairScores);
-  const x = pairScores.indexOf(bestScore);
+  // Of three large whole numbers, the first is the point number.
+  const hasLargePointNumber = [bestScore, pairScores[0], pairScores[1]].every(
+    score => score === MAGNITUDE_SCORE,
+  );
+  const x = hasLargePointNumber ? 1 : pairScores.indexOf(bestScore);
   return bestScore >= 0 ? {x, y: x + 1, naming: 'unknown'} : undefined;
+}
+
+/** Prefers a column with values: a receiver without a geoid leaves `Elevation` empty beside `Ellipsoidal height`. */
+function findHeightColumn(
+  allHeadings: string[],
+  rows: string[][],
+): number | null {
+  const headings = blankOtherQuantities(allHeadings);
+  const filledHeadings = headings.map((heading, index) =>
+    rows.some(row => row[index]) ? heading : '',
+  );
+  return (
+    findHeading(filledHeadings, 'height') ?? findHeading(headings, 'height')
+  );
 }
 
 /** A file with both kinds of coordinates gives its longitude and latitude, unless `prefersGrid`. */
@@ -75,7 +121,10 @@ export function proposeColumns(
   prefersGrid: boolean,
 ): ColumnProposal {
   const indexes = listColumnIndexes(rows);
-  const namedPairs = listNamedPairs(headings).filter(
+  const exactPairs = listNamedPairs(headings);
+  const namedPairs = (
+    exactPairs.length > 0 ? exactPairs : listQualifiedPairs(headings)
+  ).filter(
     ({x, y}) =>
       matchesMajorityOfCells(rows, x, isCoordinateText) &&
       matchesMajorityOfCells(rows, y, isCoordinateText),
@@ -97,11 +146,12 @@ export function proposeColumns(
   const pair =
     geometry === undefined ? (namedPair ?? findUnnamedPair(rows)) : undefined;
 
-  let z = pair ? findHeading(headings, 'height') : null;
+  let z = pair ? findHeightColumn(headings, rows) : null;
   if (
     pair &&
     !namedPair &&
     z === null &&
+    !namesOtherQuantity(headings[pair.y + 1] ?? '') &&
     matchesMajorityOfCells(rows, pair.y + 1, isCoordinateText)
   ) {
     z = pair.y + 1;

@@ -1,6 +1,6 @@
 import {parseProjString} from '@/geodesy/projString';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
-import type {Geometry} from '@/models/geometry';
+import type {Geometry, Position} from '@/models/geometry';
 import {createTimeSlicer} from '@/models/task';
 
 import {findHeading} from '../import/columnNames';
@@ -16,13 +16,14 @@ import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
 import {UTF_8} from '../text/encodings';
 import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
 import {parseCellNumber} from './cellText';
+import {createCoordinateReader} from './createCoordinateReader';
 import {CsvAttributes, readCellText} from './CsvAttributes';
 import type {CsvLayout} from './CsvLayout';
 import {CsvRowReader, isBlankRow} from './CsvRowReader';
 import {describeCsv} from './describeCsv';
 import {parseGeometryText} from './geometryText';
+import {splitPairCell} from './pairColumn';
 import {parseHeightHeading} from './parseHeightHeading';
-import {readCoordinatePair} from './readCoordinatePair';
 import {readTable} from './readTable';
 
 const SAMPLE_CHUNK_COUNT = 4;
@@ -30,9 +31,10 @@ const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|suma|average|mean):?$/i;
 
 /** Returns null for a row with more cells than columns, whose values may have shifted. */
 function fitRowToColumns(
-  row: string[],
-  {headings, delimiter}: CsvLayout,
+  cells: string[],
+  {headings, delimiter, pairIndex}: CsvLayout,
 ): string[] | null {
+  const row = splitPairCell(cells, pairIndex);
   if (row.length <= headings.length || isBlankRow(row.slice(headings.length))) {
     return row;
   }
@@ -43,13 +45,13 @@ function fitRowToColumns(
 }
 
 function readPoint(
+  coordinates: Position | null,
   row: string[],
   number: number,
   layout: CsvLayout,
   reportProblem: ReportProblem,
 ): Geometry | null {
   const {z} = layout.columns;
-  const coordinates = readCoordinatePair(row, layout.columns, layout);
   if (coordinates && z !== null && row[z]) {
     const height = parseCellNumber(row[z], layout.numberFormat);
     if (height === null) {
@@ -69,6 +71,7 @@ async function inspectRows(
   {isSample, signal}: ReaderOptions,
 ): Promise<void> {
   const slicer = createTimeSlicer(signal);
+  const readCoordinates = createCoordinateReader(layout.columns, layout);
   const maxChunkCount = isSample ? SAMPLE_CHUNK_COUNT : Infinity;
   for (
     let count = 0;
@@ -81,7 +84,8 @@ async function inspectRows(
     );
     for (const cells of (await rowReader.readRows()).slice(skippedCount)) {
       const row = fitRowToColumns(cells, layout);
-      if (row && hasPosition(row, layout)) {
+      // A row of units or totals is not imported, so it must not turn a column of numbers into text.
+      if (row && (layout.columns.geometry !== null || readCoordinates(row))) {
         attributes.inspectRow(row);
       }
     }
@@ -89,14 +93,6 @@ async function inspectRows(
       await slicer.yieldToEventLoop();
     }
   }
-}
-
-// A row of units or totals is not imported, so it must not turn a column of numbers into text.
-function hasPosition(row: string[], layout: CsvLayout): boolean {
-  return (
-    layout.columns.geometry !== null ||
-    readCoordinatePair(row, layout.columns, layout) !== null
-  );
 }
 
 /** Returns a test for a row whose zone column, such as `34N` or `34U`, contradicts the chosen UTM system. */
@@ -133,6 +129,7 @@ export async function openCsvReader(
     choices,
   );
   const {columns} = layout;
+  const readCoordinates = createCoordinateReader(columns, layout);
   const isInOtherZone = createOtherZoneTest(layout, choices.system);
   const attributes = new CsvAttributes(layout);
   await inspectRows(
@@ -177,7 +174,7 @@ export async function openCsvReader(
     const isTotal = TOTAL_LABEL.test(row[0]);
     const point = isTotal
       ? null
-      : readPoint(row, number, layout, reportProblem);
+      : readPoint(readCoordinates(row), row, number, layout, reportProblem);
     if (point) {
       addFeature(point);
     } else {

@@ -4,11 +4,11 @@ import type {InputFile} from '../import/InputFiles';
 import {checkRecordSize} from '../import/limits';
 import {LATIN_1} from '../text/encodings';
 import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
+import {createCoordinateReader} from './createCoordinateReader';
 import {normalizeLineBreaks} from './CsvRowReader';
 import {describeCsv} from './describeCsv';
 import type {CsvTable} from './detectTable';
 import {detectTable} from './detectTable';
-import {readCoordinatePair} from './readCoordinatePair';
 
 const MIN_SAMPLE_LINE_COUNT = 10;
 
@@ -37,8 +37,8 @@ export async function hasPositionTable(
   const encoding = (await readFileHead(files, file)).unicodeEncoding ?? LATIN_1;
   const table = await readTable(new TextChunkReader(files, file, encoding));
   const {layout} = describeCsv(table, {});
-  const positionCount = table.dataRows.filter(row =>
-    readCoordinatePair(row, layout.columns, layout),
+  const positionCount = table.dataRows.filter(
+    createCoordinateReader(layout.columns, layout),
   ).length;
   // One line of prose with two numbers in it also splits into a position.
   const minCount = table.delimiter === ' ' ? 2 : 1;

@@ -19,6 +19,11 @@ const QUALIFIERS = new Set([
   'coordinate',
   'grid',
   'local',
+  'us',
+  'msl',
+  'amsl',
+  'meters',
+  'metres',
 ]);
 
 /** Headings by meaning, in the spelling that `normalizeHeading` gives and in order of preference. */
@@ -37,12 +42,30 @@ const HEADINGS = {
   x: 'x pointx xcoord xkoord coordx xcoordinate coordenadax',
   y: 'y pointy ycoord ykoord coordy ycoordinate coordenaday',
   height:
-    'heightsealevel heightunknowndatum heightellipsoidal elevation elev ele z pointz altitude alt orthometricheight height h hohe hoehe hoogte hojd hoyde korkeus cota quota altitud altura elevacion kot vyska wysokosc level rl высота отметка 高程 標高 ellipsoidalheight ellipsoidheight',
+    'heightsealevel heightunknowndatum heightellipsoidal elevation elev ele z pointz altitude alt orthometricheight orthoheight orthohgt elevft elevm altft altm height h hohe hoehe hoogte hojd hoyde korkeus cota quota altitud altura elevacion kot vyska wysokosc level rl высота отметка 高程 標高 ellipsoidalheight ellipsoidheight ellipheight elliphgt ellheight hae',
   zone: 'zone zona',
   code: 'code kod codigo description desc',
 };
 
+/** Words that make a column something other than the point's own position, as in `Height (antenna)`. */
+const OTHER_QUANTITY =
+  /^(antenna|ant|rod|pole|instrument|target|base|origin|rms|sd|std|stdev|sigma|err|error|accuracy|precision|delta|offset)$/;
+
 export type HeadingKind = keyof typeof HEADINGS;
+
+/** Returns the lower-case ASCII words, also of `decimalLatitude` and `stop_lat`. */
+export function listHeadingWords(heading: string): string[] {
+  return (
+    heading
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .toLowerCase()
+      .match(/[a-z]+/g) ?? []
+  );
+}
+
+export function namesOtherQuantity(heading: string): boolean {
+  return listHeadingWords(heading).some(word => OTHER_QUANTITY.test(word));
+}
 
 /** Drops case, accents, punctuation and units: `Höhe [m]` becomes `hohe`. */
 function normalizeHeading(heading: string): string {

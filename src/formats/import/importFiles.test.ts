@@ -3,6 +3,7 @@ import {basename} from 'node:path';
 
 import {strToU8, zipSync} from 'fflate';
 
+import {projectTable} from '@/database/projects';
 import type {Geometry} from '@/models/geometry';
 import {CancellationError} from '@/models/task';
 
@@ -129,6 +130,18 @@ describe('all or nothing', () => {
       importFiles(setUp.context, setUp.projectId, setUp.paths),
     ).rejects.toThrow('xmlSyntax');
     expect(await countLeftovers(setUp)).toBe(0);
+  });
+
+  it("keeps the project's last-edit time when it fails", async () => {
+    const {context, projectId, paths} = await prepareImport({
+      'a.zip': buildPhotoSurvey('a.jpg'),
+      'b.gpx': `<gpx><wpt lat="1" lon="2"/>${' '.repeat(1_000_000)}<wpt`,
+    });
+    const before = await projectTable.get(context.database, projectId);
+    await expect(importFiles(context, projectId, paths)).rejects.toThrow(
+      'xmlSyntax',
+    );
+    expect(await projectTable.get(context.database, projectId)).toEqual(before);
   });
 
   it('keeps nothing, photos included, when it is cancelled at the very end', async () => {

@@ -1,3 +1,4 @@
+import {markProjectEdited} from '@/database/fieldVersions';
 import {folderTable} from '@/database/folders';
 import {layerTable} from '@/database/layers';
 import {getLayerBounds} from '@/database/spatialIndex/queryFeatures';
@@ -157,6 +158,7 @@ class ImportRun {
         });
       }
       await publishStagedFolders(transaction, staging.folders.createdIds);
+      await markProjectEdited(transaction, staging.projectId);
       return published;
     });
     return {

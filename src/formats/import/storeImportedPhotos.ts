@@ -17,14 +17,19 @@ export async function storeImportedPhotos(
     const filePath = await storePhoto(files, projectId, sourcePath);
     try {
       await database.write(transaction =>
-        photoTable.create(transaction, projectId, {
-          featureId,
-          filePath,
-          annotatedPath: null,
-          takenAt: null,
-          lat: null,
-          lon: null,
-        }),
+        photoTable.create(
+          transaction,
+          projectId,
+          {
+            featureId,
+            filePath,
+            annotatedPath: null,
+            takenAt: null,
+            lat: null,
+            lon: null,
+          },
+          {isStaged: true},
+        ),
       );
     } catch (error) {
       await files.remove(resolvePhotoPath(files, projectId, filePath));

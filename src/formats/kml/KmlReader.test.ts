@@ -195,3 +195,16 @@ describe('links', () => {
     });
   });
 });
+
+it('reads MultiPoint as MultiGeometry', async () => {
+  const {features} = await importKml(
+    `<Placemark><MultiPoint>${POINT}${POINT}</MultiPoint></Placemark>`,
+  );
+  expect(features[0].geometry).toEqual({
+    type: 'MultiPoint',
+    coordinates: [
+      [1, 2],
+      [1, 2],
+    ],
+  });
+});

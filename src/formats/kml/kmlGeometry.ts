@@ -80,8 +80,12 @@ function readMembers(parent: XmlElement, track: TrackBuilder): Geometry[] {
       case 'Track':
         addTrackSegment(track, element);
         return [];
+      // The last three are not KML, but converters from GML write them.
       case 'MultiGeometry':
       case 'MultiTrack':
+      case 'MultiPoint':
+      case 'MultiLineString':
+      case 'MultiPolygon':
         return readMembers(element, track);
       default:
         return [];

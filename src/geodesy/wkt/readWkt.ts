@@ -198,6 +198,10 @@ export function readWkt(text: string): WktSystem | null {
   const readNames = (pattern: RegExp) =>
     [...wkt.matchAll(pattern)].map(match => match[1]);
   const code = /(?:AUTHORITY|ID)\["EPSG",\s*"?(\d+)"?\]\s*\]$/i.exec(wkt)?.[1];
+  // An omitted parameter is 0, but proj4 gives a conic projection its first standard parallel instead.
+  const isOriginOmitted =
+    parsed.lat2 !== undefined &&
+    !/"(latitude[ _]of|central_parallel)/i.test(wkt);
   const towgs84 =
     /TOWGS84/i.test(wkt) || /^BOUNDCRS/i.test(wkt)
       ? parsed.datum_params
@@ -212,7 +216,7 @@ export function readWkt(text: string): WktSystem | null {
       /\b(?:GEOGCS|BASEGEOGCRS|GEOGCRS|DATUM|ENSEMBLE)\s*\[\s*"([^"]*)"/gi,
     ).slice(0, 2),
     hasGreenwichMeridian: !parsed.from_greenwich,
-    definition: readDefinition(parsed),
+    definition: readDefinition(isOriginOmitted ? {...parsed, lat0: 0} : parsed),
     towgs84: towgs84
       ? String(towgs84).replace(/^([^,]+,[^,]+,[^,]+),0,0,0,0$/, '$1')
       : null,
