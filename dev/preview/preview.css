@@ -37,7 +37,8 @@ svg {
   direction: ltr;
 }
 /* React Native swaps these alignments in a right-to-left layout. */
-html[dir='rtl'] .text-left {
+html[dir='rtl']
+  :is(.text-left, input, textarea):not([style*='direction: ltr'] *) {
   text-align: right;
 }
 html[dir='rtl'] .text-right {

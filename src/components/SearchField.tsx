@@ -33,6 +33,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.placeholder}
+        maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

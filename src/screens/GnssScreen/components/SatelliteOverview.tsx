@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {satellitesAtom} from '@/atoms/gnss';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
+import {LEFT_TO_RIGHT_STYLE} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {CONSTELLATIONS} from '@/models/fix';
 import type {Receiver} from '@/models/receiver';
@@ -44,7 +45,9 @@ export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
       />
       <View
         className={mergeClassNames('gap-2', isLandscape ? 'flex-1' : 'w-full')}>
-        <View className="flex-row flex-wrap justify-around gap-x-1 gap-y-2">
+        <View
+          className="flex-row flex-wrap justify-around gap-x-1 gap-y-2"
+          style={LEFT_TO_RIGHT_STYLE}>
           {groups.map(group => (
             <SignalBars key={group.constellation} {...group} />
           ))}

@@ -88,11 +88,14 @@ export function MergeSummary({
               each === group ? 'border-brand bg-white' : 'border-page bg-page',
             )}>
             <Text
+              maxFontSizeMultiplier={1.4}
               className="font-bold text-readout"
               style={{color: GROUP_COLORS[each]}}>
               {formatNumber(countGroupItems(preview, each))}
             </Text>
-            <Text className="font-semibold text-caption text-secondary">
+            <Text
+              maxFontSizeMultiplier={1.4}
+              className="font-semibold text-caption text-secondary">
               {t(`merge.${each}`)}
             </Text>
           </Pressable>

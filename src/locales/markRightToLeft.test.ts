@@ -1,0 +1,22 @@
+import i18next from 'i18next';
+
+import {markRightToLeft} from './markRightToLeft';
+
+const MIXED_TEXT = 'Plot A موجود على هذا الهاتف.';
+
+beforeAll(() => i18next.init());
+
+test('marks an Arabic sentence that starts with a Latin name', async () => {
+  await i18next.changeLanguage('ar');
+  expect(markRightToLeft(MIXED_TEXT)).toBe(`\u200f${MIXED_TEXT}`);
+});
+
+test('leaves coordinates unmarked in Arabic', async () => {
+  await i18next.changeLanguage('ar');
+  expect(markRightToLeft('E 482 310.42')).toBe('E 482 310.42');
+});
+
+test('leaves an English sentence with an Arabic name unmarked', async () => {
+  await i18next.changeLanguage('en');
+  expect(markRightToLeft('Delete عمود?')).toBe('Delete عمود?');
+});
