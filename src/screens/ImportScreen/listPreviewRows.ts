@@ -3,7 +3,7 @@ import type {LayerPreview} from '@/formats/import/previewLayers';
 import type {SourcePreview} from '@/formats/import/previewSource';
 import type {ImportPlan} from '@/formats/import/stageSource';
 
-import {listLayerIndexes} from './hooks/useImportPlans';
+import {listLayerIndexes} from './includedLayers';
 
 /** One row of the checklist, and one colour on the preview map. */
 export interface PreviewRow {

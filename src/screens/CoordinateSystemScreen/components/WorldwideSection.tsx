@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {CheckRow} from '@/components/CheckRow';
 import {SectionHeader} from '@/components/SectionHeader';
-import {createCoordinateFormat} from '@/hooks/useCoordinateFormat';
+import {createCoordinateFormat} from '@/geodesy/createCoordinateFormat';
 import type {CoordinateDisplay} from '@/models/coordinateSystem';
 import {WORLDWIDE_FORMATS} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';

@@ -11,8 +11,9 @@ import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {describeError} from '@/locales/translateMessage';
 
 import {useImportRun} from '../hooks/useImportRun';
-import {countIncludedLayers, useImportPlans} from '../hooks/useImportPlans';
+import {useImportPlans} from '../hooks/useImportPlans';
 import type {OpenedImport} from '../hooks/useImportSession';
+import {countIncludedLayers} from '../includedLayers';
 import {ImportFailure} from './ImportFailure';
 import {ImportResult} from './ImportResult';
 import {LayerChecklist} from './LayerChecklist';

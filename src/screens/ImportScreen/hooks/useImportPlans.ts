@@ -12,26 +12,6 @@ import type {UndecodableTextError} from '@/formats/text/UndecodableTextError';
 
 import type {OpenedImport} from './useImportSession';
 
-/** A source without layers is listed as one row, under this index. */
-const WHOLE_SOURCE_INDEX = -1;
-
-export function listLayerIndexes({layers}: SourcePreview): number[] {
-  return layers.length > 0
-    ? layers.map(layer => layer.layerIndex)
-    : [WHOLE_SOURCE_INDEX];
-}
-
-export function countIncludedLayers({
-  preview,
-  excludedLayerIndexes,
-}: ImportPlan): number {
-  return preview.failure
-    ? 0
-    : listLayerIndexes(preview).filter(
-        index => !excludedLayerIndexes.includes(index),
-      ).length;
-}
-
 /** The files of one delivery share their system and encoding, so one answer serves all that ask. */
 function selectSharedAnswer(
   {question}: SourcePreview,

@@ -6,7 +6,7 @@ import {UndecodableTextError} from '@/formats/text/UndecodableTextError';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useTask} from '@/hooks/useTask';
 
-import {countIncludedLayers} from './useImportPlans';
+import {countIncludedLayers} from '../includedLayers';
 
 function listUnreadableSources(plans: ImportPlan[]): ImportProblem[] {
   return plans
