@@ -5,11 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
-import {
-  isDateText,
-  toDateText,
-  toLocalNoon,
-} from '@/survey/forms/attributeText';
+import {isIsoDate} from '@/models/isIsoDate';
+import {toDateText, toLocalNoon} from '@/survey/forms/attributeText';
 
 import {CalendarStepper} from './CalendarStepper';
 import {mergeClassNames} from './mergeClassNames';
@@ -25,7 +22,7 @@ export function MonthCalendar({value, onSelect}: MonthCalendarProps) {
   const {i18n} = useTranslation();
   const {formatDate, formatNumber} = useLocaleFormat();
   const [month, setMonth] = useState(() =>
-    dayjs(value && isDateText(value) ? toLocalNoon(value) : undefined),
+    dayjs(value && isIsoDate(value) ? toLocalNoon(value) : undefined),
   );
   const {weeksList, weekDaysList} = useCalendar({
     calendarMonthId: toDateText(month.valueOf()),

@@ -1,4 +1,4 @@
-import {isIsoDate} from '../import/FieldList';
+import {isIsoDate} from '@/models/isIsoDate';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(

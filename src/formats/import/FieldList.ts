@@ -1,9 +1,7 @@
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
+import {isIsoDate} from '@/models/isIsoDate';
 
 import {checkFieldCount} from './limits';
-
-const ISO_DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const SHORTEST_MONTH_DAY_COUNT = 28;
 
 /** Values by the index of their field in a `FieldList`. */
 export type FieldValues = (AttributeValue | undefined)[];
@@ -12,15 +10,6 @@ export interface SourceField {
   name: string;
   /** Null until a value shows it, where the format declares none. */
   type: FieldType | null;
-}
-
-export function isIsoDate(text: string): boolean {
-  if (text.length !== 10 || !ISO_DATE.test(text)) {
-    return false;
-  }
-  const day = Number(text.slice(8));
-  // Date rolls 30 February over into March.
-  return day <= SHORTEST_MONTH_DAY_COUNT || new Date(text).getUTCDate() === day;
 }
 
 export function getValueType(value: AttributeValue): FieldType {

@@ -1,6 +1,7 @@
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
+import {isIsoDate} from '@/models/isIsoDate';
 
-import {isIsoDate, parseNumberOrKeep} from '../import/FieldList';
+import {parseNumberOrKeep} from '../import/FieldList';
 import {
   decodeText,
   hasDecodingErrors,

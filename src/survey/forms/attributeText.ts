@@ -6,6 +6,7 @@ import type {
   AttributeValue,
   FieldType,
 } from '@/models/attributeSchema';
+import {isIsoDate} from '@/models/isIsoDate';
 import {normalizeDigits, parseDecimal} from '@/models/parseDecimal';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -18,12 +19,6 @@ export function toDateText(time: number): string {
 /** Returns local noon of a `YYYY-MM-DD` date, which no daylight saving change moves to another day. */
 export function toLocalNoon(dateText: string): number {
   return dayjs(`${dateText}T12:00`).valueOf();
-}
-
-export function isDateText(text: string): boolean {
-  return (
-    /^\d{4}-\d{2}-\d{2}$/.test(text) && toDateText(toLocalNoon(text)) === text
-  );
 }
 
 /** Every input of a form holds text. An unanswered field holds the empty string. */
@@ -53,7 +48,7 @@ export function parseInputText(
       return Number.isFinite(value) ? value : null;
     }
     case 'date':
-      return isDateText(trimmedText) ? trimmedText : null;
+      return isIsoDate(trimmedText) ? trimmedText : null;
     case 'boolean':
       return text === 'true' || text === 'false' ? text === 'true' : null;
     case 'text':

@@ -1,8 +1,9 @@
 import i18next from 'i18next';
 
 import type {AttributeField, AttributeValue} from '@/models/attributeSchema';
+import {isIsoDate} from '@/models/isIsoDate';
 
-import {isDateText, toLocalNoon} from './attributeText';
+import {toLocalNoon} from './attributeText';
 
 interface ValueFormat {
   formatNumber(value: number): string;
@@ -22,7 +23,7 @@ export function formatAttributeValue(
   if (typeof value === 'number' && type === 'decimal') {
     return format.formatNumber(value);
   }
-  if (typeof value === 'string' && type === 'date' && isDateText(value)) {
+  if (typeof value === 'string' && type === 'date' && isIsoDate(value)) {
     return format.formatDate(toLocalNoon(value));
   }
   return String(value ?? '');
