@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {resolve} from 'node:path';
 
 import {describeError} from '@/locales/translateMessage';
 import {initializeTranslations} from '@/locales/translations';
@@ -15,7 +16,9 @@ async function printLayers(path: string | undefined): Promise<void> {
   if (!path) {
     throw new Error('Usage: npm run -s read-capabilities -- FILE');
   }
-  const capabilities = await parseCapabilities(readFileSync(path));
+  const capabilities = await parseCapabilities(
+    readFileSync(resolve(process.env.INIT_CWD ?? '', path)),
+  );
   const layers = await listServerLayers(capabilities, DOCUMENT_URL);
   const rows = layers.map(({drawing, ...layer}) =>
     drawing instanceof UserError

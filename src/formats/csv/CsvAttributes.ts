@@ -37,7 +37,11 @@ export function getColumnName({headings}: CsvLayout, index: number): string {
 export class CsvAttributes {
   private columns: AttributeColumn[];
 
-  constructor(private readonly layout: CsvLayout) {
+  /** `hasOnlyIsoDates` holds for this app's exports, in which any other spelling came from a text field. */
+  constructor(
+    private readonly layout: CsvLayout,
+    private readonly hasOnlyIsoDates: boolean,
+  ) {
     const {name, x, y, z, geometry} = layout.columns;
     const positionIndexes = geometry === null ? [x, y, z] : [geometry];
     this.columns = layout.headings.flatMap((heading, index) => {
@@ -67,7 +71,9 @@ export class CsvAttributes {
       if (cell && column.type !== 'text') {
         const value = this.parseCell(cell);
         const isDate =
-          typeof value === 'string' && column.dates.inspectCell(cell);
+          typeof value === 'string' &&
+          !this.hasOnlyIsoDates &&
+          column.dates.inspectCell(cell);
         column.type = widenType(
           column.type,
           isDate ? 'date' : getValueType(value),

@@ -46,6 +46,12 @@ describe('angles', () => {
     expect(await readPoint(content)).toEqual(expectPoint([-70.26, -33.51]));
   });
 
+  it('splits at the delimiter of the headings when a cell lists numbers', async () => {
+    expect(await readPoint('lat,lon,satellites\n1.5,2.5,x;12;14;17')).toEqual(
+      expectPoint([2.5, 1.5]),
+    );
+  });
+
   it('takes no hemisphere from a heading that names both', async () => {
     expect(await readPoint('LATITUDE N/S,LONGITUDE E/W\n48.5N,009.5E')).toEqual(
       expectPoint([9.5, 48.5]),
@@ -63,9 +69,9 @@ describe('both coordinates in one column', () => {
   });
 
   it('asks for an order that nothing settles', async () => {
-    await expect(
-      importCsv('id,Location\n1,"52.46123, 15.01812"'),
-    ).rejects.toThrow('questions.axisOrder');
+    await expect(importCsv('id,Location\n1,"52.46, 15.01"')).rejects.toThrow(
+      'questions.axisOrder',
+    );
   });
 
   it('lists a row with one coordinate', async () => {
@@ -107,6 +113,12 @@ describe('grid columns', () => {
     expect(await readPoint(content, IN_UTM_33N)).toEqual(
       expectPoint([...UTM_POSITION, 10.5]),
     );
+  });
+
+  it('takes the height unit from a row of units', async () => {
+    expect(
+      await readPoint('lon,lat,alt\ndeg,deg,ft\n1.5,2.5,100\n1.5,2.5,100'),
+    ).toEqual(expectPoint([1.5, 2.5, 30.48]));
   });
 
   it('does not take a large point number for a coordinate', async () => {

@@ -5,7 +5,7 @@ import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
 
 import type {SourceChoices} from '../import/ImportSource';
-import {detectNumberFormat, isDegreeText} from './cellText';
+import {detectNumberFormat, estimateCoordinate, isDegreeText} from './cellText';
 import {createCoordinateReader} from './createCoordinateReader';
 import type {AxisOrder, ColumnMapping, CsvLayout} from './CsvLayout';
 import type {CsvTable} from './detectTable';
@@ -35,6 +35,7 @@ function listCells(rows: string[][], indexes: (number | null)[]): string[] {
 function inferSystem(
   {columns, naming}: ColumnProposal,
   rows: string[][],
+  pairIndex: number | null,
 ): CoordinateSystem | null {
   if (columns.geometry !== null) {
     const [firstCell = ''] = listCells(rows, [columns.geometry]);
@@ -42,7 +43,14 @@ function inferSystem(
     return code ? findSystemByCode(code) : WGS84;
   }
   const cells = listCells(rows, [columns.x, columns.y]);
-  const degreeCells = cells.filter(isDegreeText);
+  // Nobody writes a local grid as `52.46, 15.01` in one cell.
+  const isPairCell =
+    pairIndex !== null && [columns.x, columns.y].includes(pairIndex);
+  const degreeCells = cells.filter(cell =>
+    isPairCell
+      ? Math.abs(estimateCoordinate(cell) ?? Infinity) <= 180
+      : isDegreeText(cell),
+  );
   return naming === 'geographic' || degreeCells.length * 2 > cells.length
     ? WGS84
     : null;
@@ -119,6 +127,7 @@ export function describeCsv(
   const system = inferSystem(
     {columns, naming: isPairProposed ? proposal.naming : 'unknown'},
     dataRows,
+    table.pairIndex,
   );
 
   let axisOrder: AxisOrder | null = null;

@@ -41,7 +41,7 @@ function readSampleRows(
   return parseRows(text, delimiter, isComplete).rows.slice(0, SAMPLE_ROW_COUNT);
 }
 
-/** Takes the first delimiter that finds positions in most of the rows in which any does. */
+/** Takes the first delimiter that finds positions in most of the rows in which any does, preferably with their headings. */
 function detectDelimiter(text: string, isComplete: boolean): string {
   // Excel's hint.
   const declared = /^"?sep=(.)"?\n/i.exec(text)?.[1];
@@ -55,6 +55,7 @@ function detectDelimiter(text: string, isComplete: boolean): string {
       delimiter,
       positionCount: splitRows.filter(isPositionRow).length,
       splitCount: splitRows.length,
+      hasHeader: splitRows.some(row => listNamedPairs(row).length > 0),
     };
   }).filter(
     ({delimiter}) =>
@@ -62,9 +63,13 @@ function detectDelimiter(text: string, isComplete: boolean): string {
       !text.split('\n', SAMPLE_ROW_COUNT).some(isGeometryText),
   );
   const bestCount = Math.max(...counts.map(count => count.positionCount));
-  const best = counts.find(({positionCount, splitCount}) =>
+  const candidates = counts.filter(({positionCount, splitCount}) =>
     bestCount > 0 ? positionCount * 2 > bestCount : splitCount > 1,
   );
+  const best =
+    candidates.find(
+      ({delimiter, hasHeader}) => hasHeader && delimiter !== ' ',
+    ) ?? candidates[0];
   return best?.delimiter ?? ',';
 }
 

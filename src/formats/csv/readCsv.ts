@@ -16,6 +16,7 @@ import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
 import {UTF_8} from '../text/encodings';
 import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
 import {parseCellNumber} from './cellText';
+import {isOwnExport} from './conventions';
 import {createCoordinateReader} from './createCoordinateReader';
 import {CsvAttributes, readCellText} from './CsvAttributes';
 import type {CsvLayout} from './CsvLayout';
@@ -113,16 +114,27 @@ function createOtherZoneTest(
     Number(pattern.exec(row[index] ?? '')?.[1] ?? zone) !== Number(zone);
 }
 
+/** Includes the cell below the heading, where a row of units has `ft`. */
+function getHeightHeading({
+  columns: {z},
+  headings,
+  firstRow,
+}: CsvLayout): string {
+  if (z === null) {
+    return '';
+  }
+  const unit = /\d/.test(firstRow[z]) ? '' : firstRow[z];
+  return [headings[z], unit].join(' ');
+}
+
 export async function openCsvReader(
   {storage, file}: SourceContext,
   options: ReaderOptions,
 ): Promise<SourceReader> {
   const {files} = storage.services;
   const {choices, reportProblem} = options;
-  const encoding =
-    choices.encoding ??
-    (await readFileHead(files, file)).unicodeEncoding ??
-    UTF_8;
+  const head = await readFileHead(files, file);
+  const encoding = choices.encoding ?? head.unicodeEncoding ?? UTF_8;
   const openChunks = () => new TextChunkReader(files, file, encoding);
   const {layout, system, isSystemFixed} = describeCsv(
     await readTable(openChunks(), choices.delimiter),
@@ -131,7 +143,7 @@ export async function openCsvReader(
   const {columns} = layout;
   const readCoordinates = createCoordinateReader(columns, layout);
   const isInOtherZone = createOtherZoneTest(layout, choices.system);
-  const attributes = new CsvAttributes(layout);
+  const attributes = new CsvAttributes(layout, isOwnExport(head.bytes));
   await inspectRows(
     new CsvRowReader(openChunks(), layout.delimiter),
     layout,
@@ -182,8 +194,6 @@ export async function openCsvReader(
     }
   }
 
-  const heightHeading =
-    columns.z === null ? '' : (layout.headings[columns.z] ?? '');
   return {
     layers: [
       {name: getFileTitle(file), fieldList: attributes.createFieldList()},
@@ -192,7 +202,7 @@ export async function openCsvReader(
     isSystemFixed,
     encoding,
     csvLayout: layout,
-    ...parseHeightHeading(heightHeading),
+    ...parseHeightHeading(getHeightHeading(layout)),
     async readBatch() {
       const features: SourceFeature[] = [];
       const firstIndex = rowReader.rowIndex;

@@ -171,6 +171,7 @@ describe.each(['shapefile', 'geopackage', 'csv', 'kml', 'geojson'] as const)(
         } satisfies Geometry,
         values: {
           lot: '007',
+          deed: '25.03.2024',
           depth: -1.5,
           count: 3,
           isSound: false,
@@ -179,6 +180,7 @@ describe.each(['shapefile', 'geopackage', 'csv', 'kml', 'geojson'] as const)(
       };
       const fields = {
         lot: 'text',
+        deed: 'text',
         depth: 'decimal',
         count: 'integer',
         isSound: 'boolean',
