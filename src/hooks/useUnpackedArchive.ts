@@ -19,7 +19,9 @@ export function useUnpackedArchive(
   useEffect(() => {
     if (directory) {
       // After a failure the directory is removed at the next start, with all temporary files.
-      return () => void services.files.remove(directory).catch(console.warn);
+      return () => {
+        services.files.remove(directory).catch(console.warn);
+      };
     }
   }, [services, directory]);
   return task;

@@ -8,3 +8,4 @@ declare module '@lucide/icons/icons/*' {
   const icon: {node: [tag: string, attributes: Record<string, string>][]};
   export default icon;
 }
+declare module '*.css';
