@@ -20,3 +20,10 @@ test('leaves an English sentence with an Arabic name unmarked', async () => {
   await i18next.changeLanguage('en');
   expect(markRightToLeft('Delete عمود?')).toBe('Delete عمود?');
 });
+
+test('keeps a count with its Arabic noun after a Latin item', async () => {
+  await i18next.changeLanguage('ar');
+  expect(markRightToLeft('HDOP 0.6 · 21 قمرًا')).toBe(
+    '\u200fHDOP 0.6 · \u200f21 قمرًا',
+  );
+});

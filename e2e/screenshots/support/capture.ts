@@ -56,6 +56,7 @@ export const test = isolatedTest.extend<{
 
     await applyVariant(PORTRAIT);
     await runTest(async stateName => {
+      await waitUntilSettled();
       for (const [variantName, variant] of listVariants()) {
         await applyVariant(variant);
         await waitUntilSettled();
