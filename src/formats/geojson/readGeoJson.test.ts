@@ -135,3 +135,15 @@ describe('GeoJSON import', () => {
     );
   });
 });
+
+it('skips a geometry in another coordinate system than the file', async () => {
+  const createPoint = (name: string) =>
+    createFeature({}, {...POINT, crs: {type: 'name', properties: {name}}});
+  const {summary} = await importCollection([
+    createPoint('EPSG:4326'),
+    createPoint('EPSG:3857'),
+  ]);
+  expect(summary.problems).toMatchObject([
+    {reason: 'damagedGeometry', items: ['2']},
+  ]);
+});

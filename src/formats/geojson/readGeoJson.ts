@@ -85,6 +85,24 @@ function toAttributeValue(value: unknown): AttributeValue | undefined {
     : (value as AttributeValue);
 }
 
+function findNamedSystem(name: string | undefined): CoordinateSystem | null {
+  return name === undefined || /CRS:?84/.test(name)
+    ? WGS84
+    : findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`);
+}
+
+/** The 2008 format lets a feature or geometry have its own `crs`, but a layer has only one system. */
+function hasOtherSystem(
+  member: unknown,
+  system: CoordinateSystem | null,
+): boolean {
+  if (!isRecord(member) || !member.crs) {
+    return false;
+  }
+  const name = CRS_MEMBER.exec(JSON.stringify({crs: member.crs}))?.[1];
+  return findNamedSystem(name)?.code !== system?.code;
+}
+
 /** The 2008 format's `crs` member, which GDAL writes before the features and GeoServer after them. */
 async function readDeclaredSystem(
   files: FileService,
@@ -99,10 +117,7 @@ async function readDeclaredSystem(
   );
   const name = (CRS_MEMBER.exec(headText) ??
     CRS_MEMBER.exec(decodeText(tail, encoding)))?.[1];
-  if (name === undefined || /CRS:?84/.test(name)) {
-    return WGS84;
-  }
-  return findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`);
+  return findNamedSystem(name);
 }
 
 export async function openGeoJsonReader(
@@ -115,12 +130,16 @@ export async function openGeoJsonReader(
   const chunks = new TextChunkReader(files, file, encoding);
   const splitter = new FeatureSplitter();
   const fieldList = new FieldList();
+  const system = await readDeclaredSystem(files, file, head.text, encoding);
   let featureCount = 0;
 
   function readFeature(item: JsonObject, number: number): SourceFeature {
     const geometry = isFeature(item) ? (item.geometry ?? null) : item;
     if (geometry !== null && !isGeometry(geometry)) {
       throw new RangeError(`Feature ${number} has an invalid geometry`);
+    }
+    if (hasOtherSystem(item, system) || hasOtherSystem(geometry, system)) {
+      throw new RangeError(`Feature ${number} has another crs than its file`);
     }
     const properties = isRecord(item.properties) ? item.properties : {};
     const values: FieldValues = [];
@@ -148,7 +167,7 @@ export async function openGeoJsonReader(
 
   return {
     layers: [{name: getFileTitle(file), fieldList}],
-    system: await readDeclaredSystem(files, file, head.text, encoding),
+    system,
     encoding,
     async readBatch() {
       const features: SourceFeature[] = [];
