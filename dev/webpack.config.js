@@ -1,4 +1,5 @@
 /* eslint-env node */
+const os = require('node:os');
 const path = require('node:path');
 
 const HtmlWebpackPlugin = require('html-webpack-plugin');
@@ -16,6 +17,8 @@ module.exports = {
   output: {publicPath: '/'},
   cache: {
     type: 'filesystem',
+    // Writing the cache stalls the server, so it starts before anyone has opened a map.
+    idleTimeoutForInitialStore: 0,
     name: isProduction ? 'production' : 'development',
     cacheDirectory: path.join(projectDirectory, '.cache/webpack'),
     buildDependencies: {
@@ -34,7 +37,17 @@ module.exports = {
       {test: /\.m?js$/, resolve: {fullySpecified: false}},
       // A UMD file inside a package that declares ES modules.
       {test: /shpjs[\\/]dist/, type: 'javascript/auto'},
-      {test: /\.tsx?$/, exclude: /node_modules/, loader: 'babel-loader'},
+      {
+        test: /\.tsx?$/,
+        exclude: /node_modules/,
+        use: [
+          {
+            loader: 'thread-loader',
+            options: {workers: Math.min(os.availableParallelism(), 4)},
+          },
+          'babel-loader',
+        ],
+      },
       {
         // This library leaves compiling its worklets to the app, as Metro does on a phone.
         test: /react-native-sortables.*\.js$/,

@@ -60,6 +60,8 @@ async function startDevServer(): Promise<void> {
       gnssServers.handleUpgrade(request, socket, head);
     }
   });
+  console.log('Compiling the preview; the first time takes about a minute.');
+  await new Promise(resolve => server.middleware?.waitUntilValid(resolve));
   console.log(`Backsight preview: http://${HOST}:${port}`);
 }
 
