@@ -1,22 +1,9 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {Buffer} from 'buffer';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 
 import type {FileService} from '@/services/FileService';
 
 import {convertPathToFileUri} from './fileUri';
-
-function encodeBase64(bytes: Uint8Array): string {
-  return Buffer.from(
-    bytes.buffer as ArrayBuffer,
-    bytes.byteOffset,
-    bytes.byteLength,
-  ).toString('base64');
-}
-
-function decodeBase64(text: string): Uint8Array {
-  const buffer = Buffer.from(text, 'base64');
-  return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
-}
 
 // Android overwrites the target of a copy or move, and iOS refuses to.
 async function assertMissing(path: string): Promise<void> {
@@ -48,20 +35,18 @@ export function createFileService(): FileService {
         path,
         options && {NSURLIsExcludedFromBackupKey: options.isExcludedFromBackup},
       ),
-    readFile: async path => decodeBase64(await fs.readFile(path, 'base64')),
+    readFile: async path => fromBase64(await fs.readFile(path, 'base64')),
     async readRange(path, offset, byteCount) {
       // On Android a read at the end of the file throws; on iOS a length of 0 reads everything.
       const length = Math.min(byteCount, (await getByteCount(path)) - offset);
       return length > 0
-        ? decodeBase64(await fs.read(path, length, offset, 'base64'))
+        ? fromBase64(await fs.read(path, length, offset, 'base64'))
         : new Uint8Array(0);
     },
-    writeFile: (path, bytes) =>
-      fs.writeFile(path, encodeBase64(bytes), 'base64'),
-    appendFile: (path, bytes) =>
-      fs.appendFile(path, encodeBase64(bytes), 'base64'),
+    writeFile: (path, bytes) => fs.writeFile(path, toBase64(bytes), 'base64'),
+    appendFile: (path, bytes) => fs.appendFile(path, toBase64(bytes), 'base64'),
     writeRange: (path, offset, bytes) =>
-      fs.write(path, encodeBase64(bytes), offset, 'base64'),
+      fs.write(path, toBase64(bytes), offset, 'base64'),
     async copyFile(sourcePath, targetPath) {
       await assertMissing(targetPath);
       await fs.copyFile(sourcePath, targetPath);
