@@ -181,6 +181,9 @@ test('asks for the height reference, then applies an imported geoid once', async
   await streamGga(page, '5030.0,N,01430.0,E,4,17,0.8,447.0,M,0.0,M,,');
   await getButton(page, 'Choose').click();
   await chooseOption(page, 'Ellipsoid');
+  // The question above the rows leaves with the next epoch, which moves them.
+  await getText(page, 'Ground above sea level').waitFor();
+  await getButton(page, 'Choose').waitFor({state: 'hidden'});
   await getButton(page, 'Geoid').click();
   await pickFiles(page, getButton(page, 'Import a GTX grid'), [gridPath]);
   await expect(getText(page, '400.000 m')).toBeVisible();
