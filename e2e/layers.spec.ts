@@ -75,13 +75,17 @@ test('a dragged layer keeps its new position', async ({page}) => {
   await openSampleMap(page);
   await getButton(page, 'Layers').click();
   const grip = page.getByRole('img', {name: 'Drag to reorder Stands'});
-  await grip.hover();
-  const {x, y} = (await grip.boundingBox())!;
-  await page.mouse.down();
+  // The list ignores a press until it has measured its rows.
   await expect(async () => {
-    await page.mouse.move(x + 24, y + 20);
-    await page.mouse.move(x + 24, 110, {steps: 10});
-    expect((await listLayerNames(page))[0]).toBe('Stands');
+    await page.mouse.up();
+    await grip.hover();
+    const {x, y} = (await grip.boundingBox())!;
+    await page.mouse.down();
+    await expect(async () => {
+      await page.mouse.move(x + 24, y + 20);
+      await page.mouse.move(x + 24, 110, {steps: 10});
+      expect((await listLayerNames(page))[0]).toBe('Stands');
+    }).toPass({timeout: 8000});
   }).toPass();
   await page.mouse.up();
   await getButton(page, 'Back').click();

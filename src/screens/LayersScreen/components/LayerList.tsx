@@ -57,6 +57,8 @@ export function LayerList({projectId, layers, scrollRef}: LayerListProps) {
         scrollableRef={scrollRef}
         overDrag="vertical"
         dragActivationDelay={0}
+        // By default, moving 5 points before the next frame cancels the drag.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         itemEntering={null}
         itemExiting={null}
