@@ -2,9 +2,9 @@ import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
-import {ErrorBoundary} from '@/components/ErrorBoundary';
+import {ErrorBoundary} from '@/components/feedback/ErrorBoundary';
+import {ToastHost} from '@/components/feedback/ToastHost';
 import {RuntimeProvider} from '@/components/RuntimeProvider';
-import {ToastHost} from '@/components/ToastHost';
 import {useAppStartUp} from '@/hooks/useAppStartUp';
 import {Navigation} from '@/navigation/Navigation';
 import {RecoveryScreen} from '@/screens/RecoveryScreen';

@@ -2,8 +2,8 @@ import {NavigationContainer} from '@react-navigation/native';
 import {render} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 
+import {ToastHost} from '@/components/feedback/ToastHost';
 import {RuntimeProvider} from '@/components/RuntimeProvider';
-import {ToastHost} from '@/components/ToastHost';
 import {startControllers} from '@/runtime/AppRuntime';
 
 import {addCleanup} from './cleanup';

@@ -6,7 +6,7 @@ import type {RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {colors, shadows} from '@/constants/theme';
 

@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 
 import type {SheetProps} from './BottomSheet';
 import {BottomSheet} from './BottomSheet';

@@ -3,9 +3,9 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {Chip} from '@/components/Chip';
-import {LengthField} from '@/components/LengthField';
+import {Button} from '@/components/buttons/Button';
+import {Chip} from '@/components/buttons/Chip';
+import {LengthField} from '@/components/fields/LengthField';
 import {alertTable, saveAlert} from '@/database/alerts';
 import {useAlerts} from '@/hooks/useAlerts';
 import {useFeature} from '@/hooks/useFeature';

@@ -14,10 +14,10 @@ import {
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
+import {ToastHost} from '@/components/feedback/ToastHost';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
-import {ToastHost} from '@/components/ToastHost';
 import {colors} from '@/constants/theme';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '@/hooks/useIsLandscape';

@@ -2,8 +2,8 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {Text} from '@/components/Text';
 
 import type {SheetProps} from './BottomSheet';

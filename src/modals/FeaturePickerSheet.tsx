@@ -6,9 +6,9 @@ import Spline from 'lucide-react-native/icons/spline';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {Row} from '@/components/Row';
-import {SearchField} from '@/components/SearchField';
+import {QueryView} from '@/components/feedback/QueryView';
+import {SearchField} from '@/components/fields/SearchField';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {searchFeatures} from '@/database/features/searchFeatures';
 import {useLayers} from '@/hooks/useLayers';

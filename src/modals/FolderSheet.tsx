@@ -3,9 +3,9 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {CheckRow} from '@/components/CheckRow';
-import {FolderIndent} from '@/components/FolderIndent';
+import {Button} from '@/components/buttons/Button';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {FolderIndent} from '@/components/rows/FolderIndent';
 import {useFolderTree} from '@/hooks/useFolderTree';
 import {isWithinFolder} from '@/survey/forms/folderTree';
 

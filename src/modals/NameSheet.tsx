@@ -5,8 +5,8 @@ import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {TextField} from '@/components/TextField';
+import {Button} from '@/components/buttons/Button';
+import {TextField} from '@/components/fields/TextField';
 
 import type {SheetProps} from './BottomSheet';
 import {BottomSheet} from './BottomSheet';

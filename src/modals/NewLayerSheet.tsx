@@ -4,7 +4,7 @@ import Spline from 'lucide-react-native/icons/spline';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ChipGroup} from '@/components/ChipGroup';
+import {ChipGroup} from '@/components/fields/ChipGroup';
 import {createLayer} from '@/database/layers';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {GeometryClass} from '@/models/geometry';

@@ -2,9 +2,9 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
-import type {Option} from '@/components/Option';
-import {SearchField} from '@/components/SearchField';
+import type {Option} from '@/components/fields/Option';
+import {SearchField} from '@/components/fields/SearchField';
+import {CheckRow} from '@/components/rows/CheckRow';
 import {Text} from '@/components/Text';
 import {matchesSearch} from '@/models/searchText';
 

@@ -2,9 +2,9 @@ import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {NumberField} from '@/components/NumberField';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {NumberField} from '@/components/fields/NumberField';
 import {Text} from '@/components/Text';
 import {listFeaturesById} from '@/database/features/readFeatures';
 import {

@@ -2,9 +2,9 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 
-import {AppBar} from '@/components/AppBar';
-import {ErrorBoundary} from '@/components/ErrorBoundary';
-import {ProximityAlertBanner} from '@/components/ProximityAlertBanner';
+import {ErrorBoundary} from '@/components/feedback/ErrorBoundary';
+import {AppBar} from '@/components/layout/AppBar';
+import {ProximityAlertBanner} from '@/components/position/ProximityAlertBanner';
 import {colors} from '@/constants/theme';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSetting} from '@/hooks/useSetting';

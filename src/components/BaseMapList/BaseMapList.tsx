@@ -4,6 +4,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Button} from '@/components/buttons/Button';
+import {SliderField} from '@/components/fields/SliderField';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {colors} from '@/constants/theme';
 import {getBaseMapSetting} from '@/database/tileSources';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
@@ -11,10 +15,6 @@ import {useRasterSources} from '@/hooks/useRasterSources';
 import {useSetting} from '@/hooks/useSetting';
 import {AddBaseMapSheet} from '@/modals/AddBaseMapSheet';
 
-import {Button} from '../Button';
-import {CheckRow} from '../CheckRow';
-import {SectionHeader} from '../SectionHeader';
-import {SliderField} from '../SliderField';
 import {BaseMapRow} from './BaseMapRow';
 
 /** The base-map section of the Layers screen. */

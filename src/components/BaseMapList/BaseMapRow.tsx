@@ -6,6 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {IconButton} from '@/components/buttons/IconButton';
+import {CheckRow} from '@/components/rows/CheckRow';
 import {colors} from '@/constants/theme';
 import {useRuntime} from '@/hooks/useRuntime';
 import {ActionSheet} from '@/modals/ActionSheet';
@@ -15,8 +17,6 @@ import type {TileSource} from '@/models/tileSource';
 import {deleteBaseMap, renameBaseMap} from '@/tiles/editBaseMaps';
 import {getSourceUrl, getHost} from '@/tiles/urls';
 
-import {CheckRow} from '../CheckRow';
-import {IconButton} from '../IconButton';
 import {BaseMapThumbnail} from './BaseMapThumbnail';
 
 interface BaseMapRowProps {

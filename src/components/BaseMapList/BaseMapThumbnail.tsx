@@ -2,12 +2,11 @@ import {useQuery} from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
 import {View} from 'react-native';
 
+import {TileImage} from '@/components/TileImage';
 import {colors} from '@/constants/theme';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSampleTile} from '@/hooks/useSampleTile';
 import type {TileSource} from '@/models/tileSource';
-
-import {TileImage} from '../TileImage';
 
 interface BaseMapThumbnailProps {
   projectId: string;

@@ -2,14 +2,13 @@ import {useMutation} from '@tanstack/react-query';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '@/components/buttons/Button';
+import {LoginFields} from '@/components/fields/LoginFields';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {TileSource} from '@/models/tileSource';
 import type {Login} from '@/tiles/credentials';
 import {createCredentials, NO_LOGIN} from '@/tiles/credentials';
 import {getSourceUrl} from '@/tiles/urls';
-
-import {Button} from '../Button';
-import {LoginFields} from '../LoginFields';
 
 interface SourceLoginFormProps {
   source: TileSource;

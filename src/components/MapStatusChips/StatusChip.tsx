@@ -1,9 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {Pressable} from 'react-native';
 
+import {Text} from '@/components/Text';
 import {shadows} from '@/constants/theme';
-
-import {Text} from '../Text';
 
 interface StatusChipProps {
   label: string;

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Notice} from '@/components/feedback/Notice';
+import {Text} from '@/components/Text';
 import {describeError} from '@/locales/translateMessage';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import type {TileSource} from '@/models/tileSource';
 import {isRefusal} from '@/tiles/serverRequests';
 
-import {Notice} from '../Notice';
-import {Text} from '../Text';
 import {SourceLoginForm} from './SourceLoginForm';
 
 interface TileErrorSheetProps extends SheetProps {

@@ -5,11 +5,10 @@ import Square from 'lucide-react-native/icons/square';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
 import type {Averaging} from '@/hooks/useAveraging';
 import type {MeasuredPosition} from '@/models/observation';
-
-import {Button} from '../Button';
-import {IconButton} from '../IconButton';
 
 interface AveragingButtonsProps {
   averaging: Averaging;

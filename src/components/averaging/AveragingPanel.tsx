@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 
+import {Notice} from '@/components/feedback/Notice';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import type {Averaging} from '@/hooks/useAveraging';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 
-import {mergeClassNames} from '../mergeClassNames';
-import {Notice} from '../Notice';
 import {AveragingProgress} from './AveragingProgress';
 import {StopRuleFields} from './StopRuleFields';
 

@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Badge} from '@/components/feedback/Badge';
+import {ProgressBar} from '@/components/feedback/ProgressBar';
+import {FIX_STATE_STYLES} from '@/components/position/fixStateStyles';
+import {Readout} from '@/components/Readout';
+import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
 import {MIN_SAMPLE_COUNT} from '@/gnss/averaging/PositionAverager';
 import type {Averaging} from '@/hooks/useAveraging';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 
-import {Badge} from '../Badge';
-import {FIX_STATE_STYLES} from '../fixStateStyles';
-import {ProgressBar} from '../ProgressBar';
-import {Readout} from '../Readout';
-import {Text} from '../Text';
 import {MeanPosition} from './MeanPosition';
 import {ScatterPlot} from './ScatterPlot';
 

@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {Position} from '@/models/geometry';
-
-import {Text} from '../Text';
 
 interface MeanPositionProps {
   projectId: string;

@@ -2,11 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
+import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {PlanOffset} from '@/gnss/averaging/SampleGroup';
 import {useUnits} from '@/hooks/useUnits';
-
-import {Text} from '../Text';
 
 const SIZE = 148;
 const RADIUS = 68;

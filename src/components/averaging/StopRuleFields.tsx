@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {ChipGroup} from '@/components/fields/ChipGroup';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {Text} from '@/components/Text';
 import type {StopRule} from '@/hooks/useAveraging';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
-
-import {ChipGroup} from '../ChipGroup';
-import {SegmentedControl} from '../SegmentedControl';
-import {Text} from '../Text';
 
 const MODES = ['count', 'time', 'manual'] as const;
 const SAMPLE_COUNTS = [10, 30, 60, 180, 600];

@@ -2,9 +2,9 @@ import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {NumberField} from '@/components/NumberField';
-import {OptionRow} from '@/components/OptionRow';
+import {Button} from '@/components/buttons/Button';
+import {NumberField} from '@/components/fields/NumberField';
+import {OptionRow} from '@/components/rows/OptionRow';
 import {listEntryFields} from '@/geodesy/coordinateEntry';
 import {LENGTH_LABELS} from '@/geodesy/createUnitFormat';
 import {getLinearUnit} from '@/geodesy/systemProperties';

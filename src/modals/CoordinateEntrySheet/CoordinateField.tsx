@@ -2,8 +2,8 @@ import type {Control} from 'react-hook-form';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {NumberField} from '@/components/NumberField';
-import {TextField} from '@/components/TextField';
+import {NumberField} from '@/components/fields/NumberField';
+import {TextField} from '@/components/fields/TextField';
 import type {EntryField} from '@/geodesy/coordinateEntry';
 import {isEntryTextValid} from '@/geodesy/coordinateEntry';
 

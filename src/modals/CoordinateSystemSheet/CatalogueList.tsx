@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {Row} from '@/components/Row';
-import {SearchField} from '@/components/SearchField';
-import {SectionHeader} from '@/components/SectionHeader';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {SearchField} from '@/components/fields/SearchField';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import type {CatalogueEntry} from '@/geodesy/catalogue';
 import {searchCatalogue} from '@/geodesy/catalogue';
 import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';

@@ -2,8 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {BottomSheet} from '@/modals/BottomSheet';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 
-import {EMPTY_SERVER_ADDRESS} from '@/components/ServerAddressFields';
+import {EMPTY_SERVER_ADDRESS} from '@/components/fields/ServerAddressFields';
 import type {ScreenProps} from '@/navigation/routes';
 import type {MapServer} from '@/tiles/services/connectServer';
 

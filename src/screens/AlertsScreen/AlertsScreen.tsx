@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useAlerts} from '@/hooks/useAlerts';
 import {AlertSheet} from '@/modals/AlertSheet';
 import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';

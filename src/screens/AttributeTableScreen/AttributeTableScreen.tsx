@@ -2,8 +2,8 @@ import {useAtom} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useLayerFeatureCounts, useLayers} from '@/hooks/useLayers';
 import {isFeatureLayer} from '@/models/layer';
 import type {ScreenProps} from '@/navigation/routes';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {BaseMapForm} from './components/BaseMapForm';

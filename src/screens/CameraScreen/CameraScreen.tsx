@@ -3,9 +3,9 @@ import Images from 'lucide-react-native/icons/images';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useAddLibraryPhotos} from '@/hooks/useAddLibraryPhotos';
 import {usePermission} from '@/hooks/usePermission';
 import {useToast} from '@/hooks/useToast';

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {CompassNotice} from '@/components/CompassNotice';
-import {Notice} from '@/components/Notice';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {Notice} from '@/components/feedback/Notice';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {CompassNotice} from '@/components/position/CompassNotice';
 import {useFeature} from '@/hooks/useFeature';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {usePermission} from '@/hooks/usePermission';

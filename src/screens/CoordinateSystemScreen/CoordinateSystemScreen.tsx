@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Columns} from '@/components/Columns';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {QueryView} from '@/components/feedback/QueryView';
+import {Columns} from '@/components/layout/Columns';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';
 import {useProject} from '@/hooks/useProject';
 import {useProjectCenter} from '@/hooks/useProjectCenter';

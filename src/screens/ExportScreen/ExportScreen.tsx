@@ -1,9 +1,9 @@
 import FileOutput from 'lucide-react-native/icons/file-output';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {ExportForm} from './components/ExportForm';

@@ -2,8 +2,8 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {NewFolderSheet} from '@/modals/NewFolderSheet';
 import type {ScreenProps} from '@/navigation/routes';
 

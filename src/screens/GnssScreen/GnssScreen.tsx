@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {readReceiverSetup, RECEIVER_SETUP_TABLES} from '@/database/receivers';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
 import type {ScreenProps} from '@/navigation/routes';

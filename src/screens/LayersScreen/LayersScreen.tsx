@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 
 import {BaseMapList} from '@/components/BaseMapList';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SectionHeader} from '@/components/SectionHeader';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useLayers} from '@/hooks/useLayers';
 import type {ScreenProps} from '@/navigation/routes';
 

@@ -1,4 +1,4 @@
-import {parseTcpAddress} from '@/components/TcpAddressFields';
+import {parseTcpAddress} from '@/components/fields/TcpAddressFields';
 import {ntripProfileTable} from '@/database/ntripProfiles';
 import type {NtripProfileFields} from '@/gnss/ntrip/storeProfile';
 import {readNtripPassword} from '@/gnss/ntrip/storeProfile';

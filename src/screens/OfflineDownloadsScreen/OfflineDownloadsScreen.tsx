@@ -2,10 +2,10 @@ import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {RegionList} from './components/RegionList';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useFeature} from '@/hooks/useFeature';
 import type {ScreenProps} from '@/navigation/routes';
-import type {BasePoint} from '@/survey/offsets/offsetForm';
 import {listBasePoints} from '@/survey/offsets/listBasePoints';
+import type {BasePoint} from '@/survey/offsets/offsetForm';
 
 import {OffsetForm} from './components/OffsetForm';
 

@@ -2,12 +2,12 @@ import FileX from 'lucide-react-native/icons/file-x';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {BackupContents} from '@/components/BackupContents';
-import {EmptyState} from '@/components/EmptyState';
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {RestoreButton} from '@/components/RestoreButton';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {TaskProgress} from '@/components/TaskProgress';
+import {BackupContents} from '@/components/backup/BackupContents';
+import {RestoreButton} from '@/components/backup/RestoreButton';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useUnpackedArchive} from '@/hooks/useUnpackedArchive';
 import {describeError} from '@/locales/translateMessage';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
-import {DarkScreenLayout} from '@/components/DarkScreenLayout';
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
+import {DarkScreenLayout} from '@/components/layout/DarkScreenLayout';
 import {colors} from '@/constants/theme';
 import {describeError} from '@/locales/translateMessage';
 import type {ScreenProps} from '@/navigation/routes';

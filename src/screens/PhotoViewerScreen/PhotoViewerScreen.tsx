@@ -2,10 +2,10 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {DarkIconButton} from '@/components/DarkIconButton';
-import {DarkScreenLayout} from '@/components/DarkScreenLayout';
+import {DarkIconButton} from '@/components/buttons/DarkIconButton';
 import {ChevronBack, ChevronForward} from '@/components/directionalIcons';
-import {PhotoImage} from '@/components/PhotoImage';
+import {PhotoImage} from '@/components/features/PhotoImage';
+import {DarkScreenLayout} from '@/components/layout/DarkScreenLayout';
 import {usePhotos} from '@/hooks/usePhotos';
 import {clamp} from '@/models/clamp';
 import type {ScreenProps} from '@/navigation/routes';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 
 import {ProjectList} from './components/ProjectList';

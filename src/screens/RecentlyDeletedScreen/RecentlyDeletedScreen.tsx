@@ -2,9 +2,9 @@ import {FlashList} from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Text} from '@/components/Text';
 import type {ScreenProps} from '@/navigation/routes';
 

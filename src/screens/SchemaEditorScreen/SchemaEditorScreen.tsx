@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useLayerWithFields} from '@/hooks/useLayers';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {ScreenProps} from '@/navigation/routes';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {Columns} from '@/components/Columns';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Columns} from '@/components/layout/Columns';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {AppSection} from './components/AppSection';

@@ -3,11 +3,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ErrorState} from '@/components/ErrorState';
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {Button} from '@/components/buttons/Button';
+import {ErrorState} from '@/components/feedback/ErrorState';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useStakeoutJob} from '@/hooks/useStakeoutJob';
 import {useUpdateStakeoutSession} from '@/hooks/useUpdateStakeoutSession';
 import type {ScreenProps} from '@/navigation/routes';

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {ScreenProps} from '@/navigation/routes';
 import {selectFeatureTarget} from '@/survey/stakeout/session';

@@ -2,11 +2,11 @@ import {useMutation} from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
 import {useTranslation} from 'react-i18next';
 
-import {Columns} from '@/components/Columns';
-import {QueryView} from '@/components/QueryView';
-import {Row} from '@/components/Row';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SectionHeader} from '@/components/SectionHeader';
+import {QueryView} from '@/components/feedback/QueryView';
+import {Columns} from '@/components/layout/Columns';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRuntime} from '@/hooks/useRuntime';
 import {sumByteCounts} from '@/models/sumByteCounts';

@@ -4,9 +4,9 @@ import Server from 'lucide-react-native/icons/server';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {IconButton} from '@/components/IconButton';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {IconButton} from '@/components/buttons/IconButton';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useSetting} from '@/hooks/useSetting';
 import {FORECAST_URL_SETTING} from '@/weather/storedForecast';
 

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {BrandMark} from '@/components/BrandMark';
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {Text} from '@/components/Text';
 import {APP_VERSION} from '@/constants/app';
 

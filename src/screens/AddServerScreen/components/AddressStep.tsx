@@ -1,14 +1,14 @@
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import type {ServerAddressValues} from '@/components/ServerAddressFields';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import type {ServerAddressValues} from '@/components/fields/ServerAddressFields';
 import {
   getEnteredLogin,
   ServerAddressFields,
-} from '@/components/ServerAddressFields';
+} from '@/components/fields/ServerAddressFields';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useTask} from '@/hooks/useTask';
 import {describeError} from '@/locales/translateMessage';

@@ -5,10 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SearchField} from '@/components/SearchField';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
+import {SearchField} from '@/components/fields/SearchField';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Text} from '@/components/Text';
 import {useRuntime} from '@/hooks/useRuntime';
 import {matchesSearch} from '@/models/searchText';

@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
-import {Row} from '@/components/Row';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {Row} from '@/components/rows/Row';
 import {colors} from '@/constants/theme';
 import {describeError} from '@/locales/translateMessage';
 import {UserError} from '@/models/UserError';

@@ -5,8 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 
 import {livePositionAtom} from '@/atoms/livePosition';
-import {IconButton} from '@/components/IconButton';
-import {SwitchRow} from '@/components/SwitchRow';
+import {IconButton} from '@/components/buttons/IconButton';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {colors} from '@/constants/theme';
 import {alertTable} from '@/database/alerts';
 import type {WithFeature} from '@/database/features/attachFeatures';

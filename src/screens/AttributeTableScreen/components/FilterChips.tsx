@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {match} from 'ts-pattern';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 import type {TableFilter} from '@/database/features/tableQuery';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {AttributeValue} from '@/models/attributeSchema';

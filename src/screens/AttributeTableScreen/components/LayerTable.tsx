@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import Layers from 'lucide-react-native/icons/layers';
 import {View} from 'react-native';
 
-import {IconButton} from '@/components/IconButton';
-import {QueryView} from '@/components/QueryView';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {IconButton} from '@/components/buttons/IconButton';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useLayerWithFields} from '@/hooks/useLayers';

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Table from 'lucide-react-native/icons/table';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
+import {EmptyState} from '@/components/feedback/EmptyState';
 
 interface NoRowsProps {
   projectId: string;

@@ -3,7 +3,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
-import {CheckMark} from '@/components/CheckMark';
+import {CheckMark} from '@/components/rows/CheckMark';
 
 export const CHECKBOX_WIDTH = 48;
 

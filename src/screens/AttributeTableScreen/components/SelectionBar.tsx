@@ -7,9 +7,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {TaskProgress} from '@/components/TaskProgress';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {listMeasuredFeatureIds} from '@/database/features/tableQuery';

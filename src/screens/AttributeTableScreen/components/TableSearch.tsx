@@ -3,8 +3,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {IconButton} from '@/components/IconButton';
-import {SearchField} from '@/components/SearchField';
+import {IconButton} from '@/components/buttons/IconButton';
+import {SearchField} from '@/components/fields/SearchField';
 
 import type {TableView} from '../tableView';
 

@@ -3,10 +3,10 @@ import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AttributeInput} from '@/components/AttributeInput';
-import {Button} from '@/components/Button';
-import {ChipGroup} from '@/components/ChipGroup';
-import {SelectField} from '@/components/SelectField';
+import {Button} from '@/components/buttons/Button';
+import {AttributeInput} from '@/components/fields/AttributeInput';
+import {ChipGroup} from '@/components/fields/ChipGroup';
+import {SelectField} from '@/components/fields/SelectField';
 import {FIELD_TYPE_ICONS} from '@/constants/fieldTypeIcons';
 import type {TableFilter} from '@/database/features/tableQuery';
 import {translateMessage} from '@/locales/translateMessage';

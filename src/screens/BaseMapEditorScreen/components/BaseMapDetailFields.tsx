@@ -2,8 +2,8 @@ import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SliderField} from '@/components/SliderField';
-import {TextField} from '@/components/TextField';
+import {SliderField} from '@/components/fields/SliderField';
+import {TextField} from '@/components/fields/TextField';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {MAX_TILE_ZOOM} from '@/models/tileSource';
 import {getHost, parseUrl} from '@/tiles/urls';

@@ -4,13 +4,13 @@ import {useEffect} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
 import {
   getEnteredLogin,
   ServerAddressFields,
-} from '@/components/ServerAddressFields';
+} from '@/components/fields/ServerAddressFields';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useRuntime} from '@/hooks/useRuntime';
 import {describeError} from '@/locales/translateMessage';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';

@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {match, P} from 'ts-pattern';
 
-import {Badge} from '@/components/Badge';
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {Badge} from '@/components/feedback/Badge';
 import {Text} from '@/components/Text';
 import {TileImage} from '@/components/TileImage';
 import {colors} from '@/constants/theme';

@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 
-import type {ServerAddressValues} from '@/components/ServerAddressFields';
-import {EMPTY_SERVER_ADDRESS} from '@/components/ServerAddressFields';
+import type {ServerAddressValues} from '@/components/fields/ServerAddressFields';
+import {EMPTY_SERVER_ADDRESS} from '@/components/fields/ServerAddressFields';
 import {baseMapTable} from '@/database/tileSources';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useStoredQuery} from '@/hooks/useStoredQuery';

@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {skipToken, useQuery} from '@tanstack/react-query';
 
-import {getEnteredLogin} from '@/components/ServerAddressFields';
+import {getEnteredLogin} from '@/components/fields/ServerAddressFields';
 import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSampleTile} from '@/hooks/useSampleTile';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {PhotoImage} from '@/components/PhotoImage';
+import {PhotoImage} from '@/components/features/PhotoImage';
 import {Text} from '@/components/Text';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {usePhotos} from '@/hooks/usePhotos';

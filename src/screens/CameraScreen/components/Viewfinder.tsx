@@ -8,9 +8,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Pressable, View} from 'react-native';
 
 import {livePositionAtom} from '@/atoms/livePosition';
-import {DarkIconButton} from '@/components/DarkIconButton';
-import {DarkScreenLayout} from '@/components/DarkScreenLayout';
-import {Notice} from '@/components/Notice';
+import {DarkIconButton} from '@/components/buttons/DarkIconButton';
+import {Notice} from '@/components/feedback/Notice';
+import {DarkScreenLayout} from '@/components/layout/DarkScreenLayout';
 import {colors} from '@/constants/theme';
 import {useIsScreenActive} from '@/hooks/useIsScreenActive';
 import {useRuntime} from '@/hooks/useRuntime';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {useIsScreenActive} from '@/hooks/useIsScreenActive';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {Feature} from '@/models/feature';

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {screenAxesAtom} from '@/atoms/compass';
-import {Rotation} from '@/components/Rotation';
-import {SquareFrame} from '@/components/SquareFrame';
+import {Rotation} from '@/components/layout/Rotation';
+import {SquareFrame} from '@/components/layout/SquareFrame';
 import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Readout} from '@/components/Readout';
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {useUnits} from '@/hooks/useUnits';
 import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';

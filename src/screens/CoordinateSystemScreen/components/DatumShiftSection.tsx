@@ -5,9 +5,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Notice} from '@/components/feedback/Notice';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {colors} from '@/constants/theme';
 import {describeDatumShift, isOnWgs84} from '@/geodesy/describeDatumShift';
 import {applyShiftGrid, importShiftGrid} from '@/geodesy/shiftGrids';

@@ -3,9 +3,9 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {CoordinateSystemSheet} from '@/modals/CoordinateSystemSheet';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';

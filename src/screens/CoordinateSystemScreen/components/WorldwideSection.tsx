@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
-import {SectionHeader} from '@/components/SectionHeader';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {createCoordinateFormat} from '@/geodesy/createCoordinateFormat';
 import type {CoordinateDisplay} from '@/models/coordinateSystem';
 import {WORLDWIDE_FORMATS} from '@/models/coordinateSystem';

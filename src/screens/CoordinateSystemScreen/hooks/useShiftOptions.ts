@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Option} from '@/components/Option';
+import type {Option} from '@/components/fields/Option';
 import {shiftGridTable} from '@/database/shiftGrids';
 import {findDatum} from '@/geodesy/catalogue';
 import {findGrid} from '@/geodesy/ntv2';

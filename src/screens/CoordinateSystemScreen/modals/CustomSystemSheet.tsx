@@ -3,9 +3,9 @@ import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
-import {TextField} from '@/components/TextField';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {TextField} from '@/components/fields/TextField';
 import {createCustomSystem} from '@/geodesy/customSystem';
 import {describeError} from '@/locales/translateMessage';
 import type {SheetProps} from '@/modals/BottomSheet';

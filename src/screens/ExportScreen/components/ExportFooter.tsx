@@ -3,9 +3,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {TaskProgress} from '@/components/TaskProgress';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
 import type {
   ExportedFile,
   ExportRequest,

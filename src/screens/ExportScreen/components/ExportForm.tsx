@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from '@/components/Notice';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Notice} from '@/components/feedback/Notice';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {planExport} from '@/formats/export/planExport';
 import {describeError} from '@/locales/translateMessage';
 

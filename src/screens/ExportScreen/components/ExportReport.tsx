@@ -4,13 +4,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
+import {Notice} from '@/components/feedback/Notice';
+import {Row} from '@/components/rows/Row';
 import {colors} from '@/constants/theme';
+import {describeExportLosses} from '@/formats/export/describeExportLosses';
 import type {ExportPlan} from '@/formats/export/ExportFormat';
 import type {ExportFormatName} from '@/formats/export/exportFormats';
 import {EXPORT_FORMATS} from '@/formats/export/exportFormats';
-import {describeExportLosses} from '@/formats/export/describeExportLosses';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 interface ExportReportProps {

@@ -3,13 +3,13 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {DateField} from '@/components/DateField';
-import {FolderIndent} from '@/components/FolderIndent';
-import {LayerSymbol} from '@/components/LayerSymbol';
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
-import {SegmentedControl} from '@/components/SegmentedControl';
-import {SwitchRow} from '@/components/SwitchRow';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {DateField} from '@/components/fields/DateField';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {FolderIndent} from '@/components/rows/FolderIndent';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {toDateText} from '@/survey/forms/attributeText';
 
 import type {ExportSources} from '../hooks/useExportSources';

@@ -3,8 +3,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {Row} from '@/components/Row';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {Row} from '@/components/rows/Row';
 import {
   EXPORT_FORMAT_NAMES,
   EXPORT_FORMATS,

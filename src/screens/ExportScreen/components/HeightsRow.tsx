@@ -1,7 +1,7 @@
 import Mountain from 'lucide-react-native/icons/mountain';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import type {ExportLayer} from '@/formats/export/ExportFormat';
 import type {ExportFormatName} from '@/formats/export/exportFormats';
 import {EXPORT_FORMATS} from '@/formats/export/exportFormats';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
+import {CheckRow} from '@/components/rows/CheckRow';
 
 import type {FeatureChoice} from '../hooks/useFeatureChoice';
 

@@ -3,7 +3,7 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {Controller, useFormState} from 'react-hook-form';
 import {useWindowDimensions, View} from 'react-native';
 
-import {AttributeInput} from '@/components/AttributeInput';
+import {AttributeInput} from '@/components/fields/AttributeInput';
 import {translateMessage} from '@/locales/translateMessage';
 import type {AttributeField, Attributes} from '@/models/attributeSchema';
 import {findInputError, toInputText} from '@/survey/forms/attributeText';

@@ -1,9 +1,8 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
-
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
 import type {Feature} from '@/models/feature';
 
 import type {EditorData} from '../hooks/useEditorData';

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
 import {useDeleteFeatures} from '@/hooks/useDeleteFeatures';
 import type {SheetAction} from '@/modals/ActionSheet';
 import {ActionSheet} from '@/modals/ActionSheet';

@@ -3,7 +3,7 @@ import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {FormEdits} from '@/survey/forms/formEdits';
 

@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {TextField} from '@/components/TextField';
+import {TextField} from '@/components/fields/TextField';
 import type {FeatureFields} from '@/models/feature';
 import type {FormEdits} from '@/survey/forms/formEdits';
 

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import {useFolderTree} from '@/hooks/useFolderTree';
 import {FolderSheet} from '@/modals/FolderSheet';
 import type {FeatureFields} from '@/models/feature';

@@ -7,7 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 import {AveragingSheet} from '@/modals/AveragingSheet';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';
 import {PoleHeightCorrectionSheet} from '@/modals/PoleHeightCorrectionSheet';

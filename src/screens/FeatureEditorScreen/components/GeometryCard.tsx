@@ -4,11 +4,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Badge} from '@/components/Badge';
 import {ChevronForward} from '@/components/directionalIcons';
-import {ObservationBadge} from '@/components/ObservationBadge';
-import {Row} from '@/components/Row';
-import {SlopeProfile} from '@/components/SlopeProfile';
+import {SlopeProfile} from '@/components/features/SlopeProfile';
+import {Badge} from '@/components/feedback/Badge';
+import {ObservationBadge} from '@/components/position/ObservationBadge';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {BottomSheet} from '@/modals/BottomSheet';

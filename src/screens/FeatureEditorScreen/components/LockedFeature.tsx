@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AttributeList} from '@/components/AttributeList';
-import {FieldFrame} from '@/components/FieldFrame';
-import {LockedLayerNotice} from '@/components/LockedLayerNotice';
-import {PhotoStrip} from '@/components/PhotoStrip';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {AttributeList} from '@/components/features/AttributeList';
+import {LockedLayerNotice} from '@/components/features/LockedLayerNotice';
+import {PhotoStrip} from '@/components/features/PhotoStrip';
+import {FieldFrame} from '@/components/fields/FieldFrame';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Text} from '@/components/Text';
 
 import type {EditorData} from '../hooks/useEditorData';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {Observation} from '@/models/observation';

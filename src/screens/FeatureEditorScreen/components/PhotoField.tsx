@@ -4,8 +4,8 @@ import Images from 'lucide-react-native/icons/images';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {FieldFrame} from '@/components/FieldFrame';
-import {PhotoStrip} from '@/components/PhotoStrip';
+import {PhotoStrip} from '@/components/features/PhotoStrip';
+import {FieldFrame} from '@/components/fields/FieldFrame';
 import {useAddLibraryPhotos} from '@/hooks/useAddLibraryPhotos';
 import type {PhotoOwner} from '@/photos/photoEdits';
 

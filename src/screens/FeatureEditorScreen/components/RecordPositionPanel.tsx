@@ -1,8 +1,8 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {FixBadge} from '@/components/FixBadge';
+import {Button} from '@/components/buttons/Button';
+import {FixBadge} from '@/components/position/FixBadge';
 import {Text} from '@/components/Text';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {useRuntime} from '@/hooks/useRuntime';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {SwitchRow} from '@/components/SwitchRow';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {Text} from '@/components/Text';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {SheetProps} from '@/modals/BottomSheet';

@@ -3,8 +3,8 @@ import FolderTree from 'lucide-react-native/icons/folder-tree';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {QueryView} from '@/components/QueryView';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {QueryView} from '@/components/feedback/QueryView';
 import {countFeaturesByFolder} from '@/database/folders';
 import {useFolderTree} from '@/hooks/useFolderTree';
 import {useStoredQuery} from '@/hooks/useStoredQuery';

@@ -3,9 +3,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
 
-import {FolderIndent} from '@/components/FolderIndent';
-import {IconButton} from '@/components/IconButton';
-import {Row} from '@/components/Row';
+import {IconButton} from '@/components/buttons/IconButton';
+import {FolderIndent} from '@/components/rows/FolderIndent';
+import {Row} from '@/components/rows/Row';
 import {colors} from '@/constants/theme';
 import {folderTable} from '@/database/folders';
 import {useStoredMutation} from '@/hooks/useStoredMutation';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
 
 export function AddProfileButton() {
   const {t} = useTranslation('gnss');

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
 import {addReceiver} from '@/database/receivers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useActionAfterClose} from '@/modals/useActionAfterClose';

@@ -2,7 +2,7 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import type {ReceiverSetup} from '@/database/receivers';
 import {useUnits} from '@/hooks/useUnits';
 

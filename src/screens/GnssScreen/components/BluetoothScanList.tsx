@@ -2,9 +2,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {ReceiverAddress} from '@/database/receivers';

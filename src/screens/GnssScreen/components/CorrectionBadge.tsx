@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {ntripStatusAtom} from '@/atoms/gnss';
-import {Badge} from '@/components/Badge';
+import {Badge} from '@/components/feedback/Badge';
 
 import {useCorrectionTraffic} from '../hooks/useCorrectionTraffic';
 import {LinkBadge} from './LinkBadge';

@@ -7,7 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {heightSourceAtom} from '@/atoms/gnss';
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import {
   importProjectGeoid,
   removeProjectGeoid,

@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {measuredPositionAtom} from '@/atoms/gnss';
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import {NO_VALUE} from '@/constants/app';
 import {useUnits} from '@/hooks/useUnits';
 

@@ -3,7 +3,7 @@ import Loader from 'lucide-react-native/icons/loader';
 import Unplug from 'lucide-react-native/icons/unplug';
 import {useTranslation} from 'react-i18next';
 
-import {Badge} from '@/components/Badge';
+import {Badge} from '@/components/feedback/Badge';
 import type {LinkStatus} from '@/gnss/link/ReconnectingLink';
 
 const PHASE_STYLES = {

@@ -3,8 +3,8 @@ import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
 
 import type {NmeaLogView} from '../hooks/useNmeaLog';
 

@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
+import {EmptyState} from '@/components/feedback/EmptyState';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {Receiver} from '@/models/receiver';
 

@@ -3,12 +3,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {IconButton} from '@/components/IconButton';
-import {Notice} from '@/components/Notice';
-import {QueryView} from '@/components/QueryView';
-import {SectionHeader} from '@/components/SectionHeader';
-import {SwitchRow} from '@/components/SwitchRow';
+import {IconButton} from '@/components/buttons/IconButton';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {Notice} from '@/components/feedback/Notice';
+import {QueryView} from '@/components/feedback/QueryView';
+import {SectionHeader} from '@/components/rows/SectionHeader';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {ACTIVE_NTRIP_PROFILE_ID} from '@/database/ntripProfiles';
 import {useNtripSetup} from '@/hooks/useNtripSetup';
 import {useSetting} from '@/hooks/useSetting';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {usePermission} from '@/hooks/usePermission';
 
 interface PermissionNoticeProps {

@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CheckRow} from '@/components/CheckRow';
+import {CheckRow} from '@/components/rows/CheckRow';
 import type {ReceiverSetup} from '@/database/receivers';
 import {selectReceiver} from '@/database/receivers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';

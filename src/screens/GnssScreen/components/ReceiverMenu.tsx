@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
 import {deleteReceiver, updateReceiver} from '@/database/receivers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {ActionSheet} from '@/modals/ActionSheet';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SectionHeader} from '@/components/SectionHeader';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import type {ReceiverSetup} from '@/database/receivers';
 
 import {useAltitudeReferenceChoice} from '../hooks/useAltitudeReferenceChoice';

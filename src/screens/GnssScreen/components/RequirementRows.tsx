@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {FIX_STATE_STYLES} from '@/components/fixStateStyles';
-import {OptionRow} from '@/components/OptionRow';
+import {FIX_STATE_STYLES} from '@/components/position/fixStateStyles';
+import {OptionRow} from '@/components/rows/OptionRow';
 import type {ProjectChanges} from '@/database/projects';
 import {updateProject} from '@/database/projects';
 import {useProject} from '@/hooks/useProject';

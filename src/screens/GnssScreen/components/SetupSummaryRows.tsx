@@ -1,7 +1,7 @@
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import type {ReceiverSetup} from '@/database/receivers';
 import {useNtripSetup} from '@/hooks/useNtripSetup';
 

@@ -8,7 +8,7 @@ import {
   receiverStatusAtom,
   satellitesAtom,
 } from '@/atoms/gnss';
-import {FIX_STATE_STYLES} from '@/components/fixStateStyles';
+import {FIX_STATE_STYLES} from '@/components/position/fixStateStyles';
 import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';

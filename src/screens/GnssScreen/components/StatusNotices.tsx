@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {fixStateAtom, heightSourceAtom, receiverStatusAtom} from '@/atoms/gnss';
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {useProjectGeoid} from '@/hooks/useProjectGeoid';
 import {useRuntime} from '@/hooks/useRuntime';
 import {OptionSheet} from '@/modals/OptionSheet';

@@ -2,8 +2,11 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {parseTcpAddress, TcpAddressFields} from '@/components/TcpAddressFields';
+import {Button} from '@/components/buttons/Button';
+import {
+  parseTcpAddress,
+  TcpAddressFields,
+} from '@/components/fields/TcpAddressFields';
 import {Text} from '@/components/Text';
 import type {ReceiverAddress} from '@/database/receivers';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Option} from '@/components/Option';
+import type {Option} from '@/components/fields/Option';
 import {updateReceiver} from '@/database/receivers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {AltitudeReference, Receiver} from '@/models/receiver';

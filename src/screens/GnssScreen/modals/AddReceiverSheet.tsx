@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import type {ReceiverAddress} from '@/database/receivers';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';

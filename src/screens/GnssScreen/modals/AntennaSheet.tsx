@@ -3,9 +3,9 @@ import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {NumberField} from '@/components/NumberField';
-import {SwitchRow} from '@/components/SwitchRow';
+import {Button} from '@/components/buttons/Button';
+import {NumberField} from '@/components/fields/NumberField';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {saveAntenna} from '@/database/receivers';
 import {useLengthInput} from '@/hooks/useLengthInput';
 import {useStoredMutation} from '@/hooks/useStoredMutation';

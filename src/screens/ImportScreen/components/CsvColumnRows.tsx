@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SectionHeader} from '@/components/SectionHeader';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {getColumnName} from '@/formats/csv/CsvAttributes';
 import type {ColumnRole, CsvLayout} from '@/formats/csv/CsvLayout';
 import {COLUMN_ROLES} from '@/formats/csv/CsvLayout';

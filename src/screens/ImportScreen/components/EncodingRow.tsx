@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 
 import {EncodingSheet} from '../modals/EncodingSheet';
 import type {SourceRowProps} from './SourceRowProps';

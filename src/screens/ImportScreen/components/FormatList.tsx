@@ -8,7 +8,7 @@ import Table from 'lucide-react-native/icons/table';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
+import {OptionRow} from '@/components/rows/OptionRow';
 import {
   heightReferenceSchema,
   heightUnitSchema,

@@ -2,9 +2,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {describeError} from '@/locales/translateMessage';
 
 interface ImportFailureProps {

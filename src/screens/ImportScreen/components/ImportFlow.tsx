@@ -2,11 +2,11 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {Skeleton} from '@/components/Skeleton';
-import {TaskProgress} from '@/components/TaskProgress';
+import {Button} from '@/components/buttons/Button';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {Skeleton} from '@/components/feedback/Skeleton';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import type {LocalDocument} from '@/services/DocumentService';
 
 import {useImportSession} from '../hooks/useImportSession';

@@ -5,11 +5,11 @@ import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {LayerSymbol} from '@/components/LayerSymbol';
-import {Row} from '@/components/Row';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Button} from '@/components/buttons/Button';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {ImportSummary} from '@/formats/import/runImport';

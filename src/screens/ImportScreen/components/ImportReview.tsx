@@ -2,11 +2,11 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
-import {Notice} from '@/components/Notice';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {TaskProgress} from '@/components/TaskProgress';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
+import {Notice} from '@/components/feedback/Notice';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {describeError} from '@/locales/translateMessage';
 

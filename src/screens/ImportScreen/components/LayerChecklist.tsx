@@ -3,10 +3,10 @@ import FileIcon from 'lucide-react-native/icons/file';
 import FileX from 'lucide-react-native/icons/file-x';
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
-import {LayerSymbol} from '@/components/LayerSymbol';
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {ImportPlan} from '@/formats/import/stageSource';

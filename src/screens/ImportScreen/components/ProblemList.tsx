@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
 
-import {SectionHeader} from '@/components/SectionHeader';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {describeProblem} from '@/formats/import/describeProblem';

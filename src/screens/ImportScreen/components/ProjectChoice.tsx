@@ -2,10 +2,10 @@ import Folder from 'lucide-react-native/icons/folder';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {Row} from '@/components/Row';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SectionHeader} from '@/components/SectionHeader';
+import {QueryView} from '@/components/feedback/QueryView';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {createProject, listProjectSummaries} from '@/database/projects';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useStoredQuery} from '@/hooks/useStoredQuery';

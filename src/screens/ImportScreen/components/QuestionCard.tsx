@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {SourceChoices} from '@/formats/import/ImportSource';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SectionHeader} from '@/components/SectionHeader';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import type {SourceChoices} from '@/formats/import/ImportSource';
 import type {ImportPlan} from '@/formats/import/stageSource';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
+import {Notice} from '@/components/feedback/Notice';
+import {Row} from '@/components/rows/Row';
 import {describeDatumShift} from '@/geodesy/describeDatumShift';
 import {CoordinateSystemSheet} from '@/modals/CoordinateSystemSheet';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CheckRow} from '@/components/CheckRow';
+import {CheckRow} from '@/components/rows/CheckRow';
 import {Text} from '@/components/Text';
 import type {AttributeField} from '@/models/attributeSchema';
 import {NAME_LABEL_FIELD} from '@/models/layerStyle';

@@ -3,9 +3,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {Row} from '@/components/rows/Row';
 import {useRuleLabels} from '@/hooks/useRuleLabels';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {ColorRules} from '@/models/layerStyle';

@@ -4,10 +4,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {Notice} from '@/components/Notice';
-import {SegmentedControl} from '@/components/SegmentedControl';
-import {SelectField} from '@/components/SelectField';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {Notice} from '@/components/feedback/Notice';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {SelectField} from '@/components/fields/SelectField';
 import {useRuntime} from '@/hooks/useRuntime';
 import {generateColorRules, isNumericField} from '@/map/generateColorRules';
 import {OptionSheet} from '@/modals/OptionSheet';

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SegmentedControl} from '@/components/SegmentedControl';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {AttributeField} from '@/models/attributeSchema';

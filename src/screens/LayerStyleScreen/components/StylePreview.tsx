@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 
-import {ErrorState} from '@/components/ErrorState';
-import {LayerSymbol} from '@/components/LayerSymbol';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {ErrorState} from '@/components/feedback/ErrorState';
 import {listLayerFeatures} from '@/database/features/readFeatures';
 import {expandBounds} from '@/geodesy/measurement';
 import {useStoredQuery} from '@/hooks/useStoredQuery';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ColorGrid} from '@/components/ColorGrid';
-import {FieldFrame} from '@/components/FieldFrame';
-import {IconGrid} from '@/components/IconGrid';
-import {SliderField} from '@/components/SliderField';
+import {ColorGrid} from '@/components/fields/ColorGrid';
+import {FieldFrame} from '@/components/fields/FieldFrame';
+import {IconGrid} from '@/components/fields/IconGrid';
+import {SliderField} from '@/components/fields/SliderField';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {Layer} from '@/models/layer';
 

@@ -2,12 +2,12 @@ import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AttributeInput} from '@/components/AttributeInput';
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
-import {ColorGrid} from '@/components/ColorGrid';
-import {FieldFrame} from '@/components/FieldFrame';
-import {NumberField} from '@/components/NumberField';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {AttributeInput} from '@/components/fields/AttributeInput';
+import {ColorGrid} from '@/components/fields/ColorGrid';
+import {FieldFrame} from '@/components/fields/FieldFrame';
+import {NumberField} from '@/components/fields/NumberField';
 import {BottomSheet} from '@/modals/BottomSheet';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {ColorRules} from '@/models/layerStyle';

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
 import {ActionSheet} from '@/modals/ActionSheet';
 import {NewLayerSheet} from '@/modals/NewLayerSheet';
 

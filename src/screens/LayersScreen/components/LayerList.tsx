@@ -6,7 +6,7 @@ import type {AnimatedRef} from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {moveLayer} from '@/database/layerOrder';
 import {useLayerFeatureCounts} from '@/hooks/useLayers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';

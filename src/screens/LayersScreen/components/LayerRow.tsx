@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import {LayerSymbol} from '@/components/LayerSymbol';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';

@@ -7,11 +7,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
-import {Row} from '@/components/Row';
-import {SliderField} from '@/components/SliderField';
-import {SwitchRow} from '@/components/SwitchRow';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {SliderField} from '@/components/fields/SliderField';
+import {Row} from '@/components/rows/Row';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';

@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 

@@ -1,12 +1,12 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {MapPanel} from '@/components/layout/MapPanel';
 import type {Position} from '@/models/geometry';
 
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
 import {CoordinateReadout} from './CoordinateReadout';
-import {MapPanel} from '@/components/MapPanel';
 import {PanelHeader} from './PanelHeader';
 
 /** Shows coordinates that were typed into the search field. */

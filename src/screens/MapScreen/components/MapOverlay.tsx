@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {trackRecordingAtom} from '@/atoms/track';
+import {IconButton} from '@/components/buttons/IconButton';
 import {ArrowBack} from '@/components/directionalIcons';
-import {FixBadge} from '@/components/FixBadge';
-import {IconButton} from '@/components/IconButton';
 import {MapStatusChips} from '@/components/MapStatusChips';
+import {FixBadge} from '@/components/position/FixBadge';
 import {shadows} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {MapControls} from '@/map/MapControls';

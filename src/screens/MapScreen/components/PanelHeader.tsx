@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 

@@ -2,11 +2,11 @@ import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {TopPill} from '@/components/layout/TopPill';
 import {useProject} from '@/hooks/useProject';
 
 import {useMapState} from '../mapState';
 import {SearchSheet} from '../modals/SearchSheet';
-import {TopPill} from '@/components/TopPill';
 
 export function SearchPill() {
   const {t} = useTranslation('map');

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {MapPanel} from '@/components/MapPanel';
+import {MapPanel} from '@/components/layout/MapPanel';
 import {shadows} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {LayerSymbol} from '@/components/LayerSymbol';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 

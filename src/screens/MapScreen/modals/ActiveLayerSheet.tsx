@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CheckRow} from '@/components/CheckRow';
-import {LayerSymbol} from '@/components/LayerSymbol';
-import {Row} from '@/components/Row';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {CheckRow} from '@/components/rows/CheckRow';
+import {Row} from '@/components/rows/Row';
 import {useLayers} from '@/hooks/useLayers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {SheetProps} from '@/modals/BottomSheet';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {useSetting} from '@/hooks/useSetting';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import type {TrackInterval} from '@/models/track';
-import {useSetting} from '@/hooks/useSetting';
 import {INTERVAL_SETTING} from '@/survey/tracks/intervalSetting';
 
 import {IntervalPicker} from '../components/track/IntervalPicker';

@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {NumberField} from '@/components/NumberField';
+import {Button} from '@/components/buttons/Button';
+import {NumberField} from '@/components/fields/NumberField';
 import {useUnits} from '@/hooks/useUnits';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';

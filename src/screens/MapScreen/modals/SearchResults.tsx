@@ -5,9 +5,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {EmptyState} from '@/components/EmptyState';
-import {QueryView} from '@/components/QueryView';
-import {Row} from '@/components/Row';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {QueryView} from '@/components/feedback/QueryView';
+import {Row} from '@/components/rows/Row';
 import type {StoredFeature} from '@/database/features/readFeatures';
 import {searchFeatures} from '@/database/features/searchFeatures';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';

@@ -2,7 +2,7 @@ import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {SearchField} from '@/components/SearchField';
+import {SearchField} from '@/components/fields/SearchField';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 

@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {IconButton} from '@/components/buttons/IconButton';
 import {ArrowBack, UndoIcon} from '@/components/directionalIcons';
-import {IconButton} from '@/components/IconButton';
+import {TopPill} from '@/components/layout/TopPill';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {TopPill} from '@/components/TopPill';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useRegionOutlines} from '@/hooks/useRegionOutlines';
 import {MapControls} from '@/map/MapControls';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {SliderField} from '@/components/SliderField';
+import {SliderField} from '@/components/fields/SliderField';
 import {useUnits} from '@/hooks/useUnits';
 
 import type {Corridor} from '../hooks/useCorridor';

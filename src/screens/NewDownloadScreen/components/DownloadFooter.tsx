@@ -4,8 +4,8 @@ import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
 import {listOfflineRegions} from '@/database/offlineRegions';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {RegionGeometry} from '@/models/offlineRegion';

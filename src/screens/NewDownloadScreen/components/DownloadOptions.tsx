@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SegmentedControl} from '@/components/SegmentedControl';
-import {SliderField} from '@/components/SliderField';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
+import {SliderField} from '@/components/fields/SliderField';
+import {OptionRow} from '@/components/rows/OptionRow';
 import {Text} from '@/components/Text';
 import {useUnits} from '@/hooks/useUnits';
 import {offlineRegionSchema} from '@/models/offlineRegion';

@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {View} from 'react-native';
 
-import {MapPanel} from '@/components/MapPanel';
+import {MapPanel} from '@/components/layout/MapPanel';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import type {MapViewRef} from '@/map/types';

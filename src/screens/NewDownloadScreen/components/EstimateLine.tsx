@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {Text} from '@/components/Text';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 

@@ -3,7 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
+import {EmptyState} from '@/components/feedback/EmptyState';
 
 export function NoSourceState({projectId}: {projectId: string}) {
   const {t} = useTranslation(['downloads', 'baseMaps']);

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {OptionRow} from '@/components/OptionRow';
+import {OptionRow} from '@/components/rows/OptionRow';
 import {Text} from '@/components/Text';
 
 import type {Corridor} from '../hooks/useCorridor';

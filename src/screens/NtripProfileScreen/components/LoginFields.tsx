@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@/components/IconButton';
-import {TextField} from '@/components/TextField';
+import {IconButton} from '@/components/buttons/IconButton';
+import {TextField} from '@/components/fields/TextField';
 import {colors} from '@/constants/theme';
 
 import type {ProfileValues} from '../profileValues';

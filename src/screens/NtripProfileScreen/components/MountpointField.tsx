@@ -4,8 +4,8 @@ import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {TextField} from '@/components/TextField';
+import {Button} from '@/components/buttons/Button';
+import {TextField} from '@/components/fields/TextField';
 import type {CasterLogin} from '@/gnss/ntrip/request';
 import type {Mountpoint} from '@/gnss/ntrip/sourcetable';
 import {BottomSheet} from '@/modals/BottomSheet';

@@ -3,9 +3,9 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {QueryView} from '@/components/QueryView';
-import {Row} from '@/components/Row';
-import {SearchField} from '@/components/SearchField';
+import {QueryView} from '@/components/feedback/QueryView';
+import {SearchField} from '@/components/fields/SearchField';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import type {CasterLogin} from '@/gnss/ntrip/request';
 import type {Mountpoint} from '@/gnss/ntrip/sourcetable';

@@ -5,9 +5,9 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {TcpAddressFields} from '@/components/TcpAddressFields';
+import {Button} from '@/components/buttons/Button';
+import {TcpAddressFields} from '@/components/fields/TcpAddressFields';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {deleteNtripProfile, saveNtripProfile} from '@/gnss/ntrip/storeProfile';
 import {useRuntime} from '@/hooks/useRuntime';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';

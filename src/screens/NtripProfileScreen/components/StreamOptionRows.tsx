@@ -1,8 +1,8 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SwitchRow} from '@/components/SwitchRow';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {REFERENCE_FRAMES} from '@/geodesy/referenceFrames';
 
 import type {ProfileValues} from '../profileValues';

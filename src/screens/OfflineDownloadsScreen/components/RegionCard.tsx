@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {regionUpdatesAtom} from '@/atoms/tiles';
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
+import {EmptyState} from '@/components/feedback/EmptyState';
 
 import type {ListedRegion} from '../hooks/useListedRegions';
 import {RegionCard} from './RegionCard';

@@ -5,8 +5,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Chip} from '@/components/Chip';
-import {ProgressBar} from '@/components/ProgressBar';
+import {Chip} from '@/components/buttons/Chip';
+import {ProgressBar} from '@/components/feedback/ProgressBar';
 import {Text} from '@/components/Text';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {OfflineRegion} from '@/models/offlineRegion';

@@ -8,7 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 
 import {isOnlineAtom} from '@/atoms/network';
-import {Badge} from '@/components/Badge';
+import {Badge} from '@/components/feedback/Badge';
 import type {OfflineRegion} from '@/models/offlineRegion';
 
 const STYLES = {

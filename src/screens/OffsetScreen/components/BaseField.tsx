@@ -6,7 +6,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {SelectField} from '@/components/SelectField';
+import {SelectField} from '@/components/fields/SelectField';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {useRuntime} from '@/hooks/useRuntime';

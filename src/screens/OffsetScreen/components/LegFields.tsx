@@ -3,9 +3,9 @@ import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {LengthField} from '@/components/LengthField';
+import {LengthField} from '@/components/fields/LengthField';
+import {NumberField} from '@/components/fields/NumberField';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {NumberField} from '@/components/NumberField';
 import {useUnits} from '@/hooks/useUnits';
 import {MAX_OFFSET_DISTANCE_M} from '@/survey/offsets/intersections';
 import type {

@@ -2,8 +2,8 @@ import type {Control} from 'react-hook-form';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {ChipGroup} from '@/components/ChipGroup';
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {ChipGroup} from '@/components/fields/ChipGroup';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import {NORTH_REFERENCES} from '@/survey/offsets/convertToTrueBearing';
 import type {BasePoint, OffsetFormValues} from '@/survey/offsets/offsetForm';
 import {OFFSET_METHODS} from '@/survey/offsets/solveOffset';

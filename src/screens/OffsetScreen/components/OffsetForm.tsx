@@ -2,10 +2,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {ScreenLayout} from '@/components/ScreenLayout';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';

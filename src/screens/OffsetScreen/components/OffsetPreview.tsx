@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Notice} from '@/components/feedback/Notice';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {computeDistanceM, expandBounds} from '@/geodesy/measurement';

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import type {MergeSide} from '@/archive/merge/mergeReplicas';
 import type {MergeConflict} from '@/archive/merge/previewMerge';
-import {CheckRow} from '@/components/CheckRow';
+import {CheckRow} from '@/components/rows/CheckRow';
 import {Text} from '@/components/Text';
 
 import {describeMergeItem} from '../describeMergeItem';

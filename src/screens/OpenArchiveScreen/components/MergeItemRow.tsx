@@ -1,5 +1,5 @@
 import type {MergeItem} from '@/archive/merge/previewMerge';
-import {Row} from '@/components/Row';
+import {Row} from '@/components/rows/Row';
 
 import {describeMergeItem} from '../describeMergeItem';
 

@@ -13,11 +13,11 @@ import type {
 import {undoLastMerge} from '@/archive/merge/undoLastMerge';
 import {mergeArchive} from '@/archive/receiveProject';
 import type {UnpackedArchive} from '@/archive/unpackArchive';
-import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {Notice} from '@/components/Notice';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {TaskProgress} from '@/components/TaskProgress';
+import {Button} from '@/components/buttons/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {Notice} from '@/components/feedback/Notice';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Text} from '@/components/Text';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useTask} from '@/hooks/useTask';

@@ -4,8 +4,8 @@ import {Pressable, View} from 'react-native';
 
 import type {MergeSide} from '@/archive/merge/mergeReplicas';
 import type {MergePreview} from '@/archive/merge/previewMerge';
-import {ButtonRow} from '@/components/ButtonRow';
-import {Chip} from '@/components/Chip';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {Chip} from '@/components/buttons/Chip';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {useIsShortWindow} from '@/hooks/useIsShortWindow';

@@ -10,11 +10,11 @@ import {
   previewArchiveMerge,
 } from '@/archive/receiveProject';
 import type {UnpackedArchive} from '@/archive/unpackArchive';
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {TaskProgress} from '@/components/TaskProgress';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {projectTable} from '@/database/projects';

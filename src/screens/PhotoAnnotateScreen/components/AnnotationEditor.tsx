@@ -3,10 +3,10 @@ import type {SkPoint} from '@shopify/react-native-skia';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {DarkIconButton} from '@/components/DarkIconButton';
-import {DarkScreenLayout} from '@/components/DarkScreenLayout';
+import {Button} from '@/components/buttons/Button';
+import {DarkIconButton} from '@/components/buttons/DarkIconButton';
 import {RedoIcon, UndoIcon} from '@/components/directionalIcons';
+import {DarkScreenLayout} from '@/components/layout/DarkScreenLayout';
 import {Text} from '@/components/Text';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import {NameSheet} from '@/modals/NameSheet';

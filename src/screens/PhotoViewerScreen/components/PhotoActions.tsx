@@ -7,9 +7,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import {colors} from '@/constants/theme';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {ActionSheet} from '@/modals/ActionSheet';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {LAST_BACKUP_SETTING} from '@/archive/createBackup';
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';

@@ -4,9 +4,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Badge} from '@/components/Badge';
-import {IconButton} from '@/components/IconButton';
-import {TaskProgress} from '@/components/TaskProgress';
+import {IconButton} from '@/components/buttons/IconButton';
+import {Badge} from '@/components/feedback/Badge';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {Text} from '@/components/Text';
 import type {ProjectSummary} from '@/database/projects';
 import {useIsProjectOffline} from '@/hooks/useIsProjectOffline';

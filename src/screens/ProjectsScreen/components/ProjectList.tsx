@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {EmptyState} from '@/components/EmptyState';
+import {EmptyState} from '@/components/feedback/EmptyState';
 import type {ProjectSummary} from '@/database/projects';
 import {matchesSearch} from '@/models/searchText';
 

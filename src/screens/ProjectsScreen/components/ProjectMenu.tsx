@@ -9,8 +9,8 @@ import {useTranslation} from 'react-i18next';
 
 import {undoLastMerge} from '@/archive/merge/undoLastMerge';
 import {createProjectFromTemplate} from '@/archive/receiveProject';
+import {IconButton} from '@/components/buttons/IconButton';
 import {UndoIcon} from '@/components/directionalIcons';
-import {IconButton} from '@/components/IconButton';
 import {updateProject} from '@/database/projects';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRuntime} from '@/hooks/useRuntime';

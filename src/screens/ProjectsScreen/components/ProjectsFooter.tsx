@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {createProject} from '@/database/projects';
 import {useArchivePicker} from '@/hooks/useArchivePicker';
 import {useRuntime} from '@/hooks/useRuntime';

@@ -4,9 +4,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
-import {SearchField} from '@/components/SearchField';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
+import {SearchField} from '@/components/fields/SearchField';
 import {Text} from '@/components/Text';
 
 interface ProjectsHeaderProps {

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {deleteProject} from '@/archive/deleteProject';
-import {TextField} from '@/components/TextField';
+import {TextField} from '@/components/fields/TextField';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useToast} from '@/hooks/useToast';
 import type {SheetProps} from '@/modals/BottomSheet';

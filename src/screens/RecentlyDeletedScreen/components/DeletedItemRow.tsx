@@ -4,8 +4,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 
 import {RETENTION_DAY_COUNT} from '@/archive/purgeExpiredDeletions';
-import {Button} from '@/components/Button';
-import {Row} from '@/components/Row';
+import {Button} from '@/components/buttons/Button';
+import {Row} from '@/components/rows/Row';
 import {updateFeatures} from '@/database/features/editFeatures';
 import {layerTable} from '@/database/layers';
 import type {DeletedItem} from '@/database/recentlyDeleted';

@@ -3,11 +3,11 @@ import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AttributeInput} from '@/components/AttributeInput';
-import {Button} from '@/components/Button';
-import {ChipGroup} from '@/components/ChipGroup';
-import {SwitchRow} from '@/components/SwitchRow';
-import {TextField} from '@/components/TextField';
+import {Button} from '@/components/buttons/Button';
+import {AttributeInput} from '@/components/fields/AttributeInput';
+import {ChipGroup} from '@/components/fields/ChipGroup';
+import {TextField} from '@/components/fields/TextField';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {FIELD_TYPE_ICONS} from '@/constants/fieldTypeIcons';
 import type {FieldType} from '@/models/attributeSchema';
 import {FIELD_TYPES, TODAY} from '@/models/attributeSchema';

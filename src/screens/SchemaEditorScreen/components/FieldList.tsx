@@ -2,10 +2,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@/components/IconButton';
-import {LockedLayerNotice} from '@/components/LockedLayerNotice';
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
+import {IconButton} from '@/components/buttons/IconButton';
+import {LockedLayerNotice} from '@/components/features/LockedLayerNotice';
+import {Notice} from '@/components/feedback/Notice';
+import {Row} from '@/components/rows/Row';
 import {FIELD_TYPE_ICONS} from '@/constants/fieldTypeIcons';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {AttributeField} from '@/models/attributeSchema';

@@ -8,8 +8,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useToast} from '@/hooks/useToast';
 import {ActionSheet} from '@/modals/ActionSheet';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 

@@ -5,9 +5,9 @@ import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {TaskProgress} from '@/components/TaskProgress';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {listCommonFieldValues} from '@/database/features/fieldValues';
 import {useRuntime} from '@/hooks/useRuntime';
 import {describeError} from '@/locales/translateMessage';

@@ -4,8 +4,8 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 
 export function AppSection() {
   const {t} = useTranslation(['settings', 'common']);

@@ -1,8 +1,8 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SectionHeader} from '@/components/SectionHeader';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useSetting} from '@/hooks/useSetting';
 import {ORIENTATION_SETTING} from '@/models/orientation';
 

@@ -1,8 +1,8 @@
 import Languages from 'lucide-react-native/icons/languages';
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from '@/components/Notice';
-import {OptionRow} from '@/components/OptionRow';
+import {Notice} from '@/components/feedback/Notice';
+import {OptionRow} from '@/components/rows/OptionRow';
 import {writeSetting} from '@/database/settings';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSetting} from '@/hooks/useSetting';

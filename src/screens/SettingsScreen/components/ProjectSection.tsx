@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/Row';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
 
 export function ProjectSection({projectId}: {projectId: string}) {

@@ -2,8 +2,8 @@ import LandPlot from 'lucide-react-native/icons/land-plot';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
-import {SectionHeader} from '@/components/SectionHeader';
+import {OptionRow} from '@/components/rows/OptionRow';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {AREA_UNITS, UNITS_SETTING} from '@/geodesy/units';
 import {useSetting} from '@/hooks/useSetting';
 import {heightUnitSchema} from '@/models/coordinateSystem';

@@ -3,9 +3,9 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {IconButton} from '@/components/IconButton';
-import {Row} from '@/components/Row';
+import {IconButton} from '@/components/buttons/IconButton';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {Row} from '@/components/rows/Row';
 import {colors} from '@/constants/theme';
 import {useDeleteFeatures} from '@/hooks/useDeleteFeatures';
 import type {StakedResult} from '@/survey/stakeout/stakedResult';

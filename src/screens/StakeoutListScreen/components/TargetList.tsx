@@ -2,9 +2,9 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Badge} from '@/components/Badge';
-import {ProgressBar} from '@/components/ProgressBar';
-import {Row} from '@/components/Row';
+import {Badge} from '@/components/feedback/Badge';
+import {ProgressBar} from '@/components/feedback/ProgressBar';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
 import {formatTargetName} from '@/survey/stakeout/formatTargetName';

@@ -4,9 +4,9 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {FixBadge} from '@/components/FixBadge';
-import {IconButton} from '@/components/IconButton';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {IconButton} from '@/components/buttons/IconButton';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {FixBadge} from '@/components/position/FixBadge';
 import {useSetting} from '@/hooks/useSetting';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
 import {useWatchHeading} from '@/hooks/useWatchHeading';

@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {Circle, Text as SvgText} from 'react-native-svg';
 
-import {Rotation} from '@/components/Rotation';
+import {Rotation} from '@/components/layout/Rotation';
 import {colors, fonts} from '@/constants/theme';
 
 import {useFacingDeg} from '../hooks/useFacingDeg';

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Badge} from '@/components/Badge';
+import {Badge} from '@/components/feedback/Badge';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {useUnits} from '@/hooks/useUnits';

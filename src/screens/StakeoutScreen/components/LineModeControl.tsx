@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import {useFeature} from '@/hooks/useFeature';
 import {useUpdateStakeoutSession} from '@/hooks/useUpdateStakeoutSession';
 import {getGeometryClass} from '@/models/geometry';

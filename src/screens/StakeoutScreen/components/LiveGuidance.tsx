@@ -4,9 +4,9 @@ import {ScrollView, View} from 'react-native';
 
 import {compassStatusAtom} from '@/atoms/compass';
 import {livePositionAtom} from '@/atoms/livePosition';
-import {CompassNotice} from '@/components/CompassNotice';
+import {SquareFrame} from '@/components/layout/SquareFrame';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {SquareFrame} from '@/components/SquareFrame';
+import {CompassNotice} from '@/components/position/CompassNotice';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {isNearTarget} from '@/survey/stakeout/approach';
 import {classifyArrival, computeGuidance} from '@/survey/stakeout/guidance';

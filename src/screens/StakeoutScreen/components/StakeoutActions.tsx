@@ -6,8 +6,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
 import {Text} from '@/components/Text';
 import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {usePositionCapture} from '@/hooks/usePositionCapture';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {ListSkeleton} from '@/components/ListSkeleton';
-import {ScreenLayout} from '@/components/ScreenLayout';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useStakeoutJob} from '@/hooks/useStakeoutJob';
 import {describeError} from '@/locales/translateMessage';
 

@@ -6,22 +6,22 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@/components/IconButton';
-import {Notice} from '@/components/Notice';
-import {Row} from '@/components/Row';
-import {ScreenLayout} from '@/components/ScreenLayout';
-import {SectionHeader} from '@/components/SectionHeader';
+import {IconButton} from '@/components/buttons/IconButton';
+import {Notice} from '@/components/feedback/Notice';
+import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {Text} from '@/components/Text';
 import {useLayerFeatureCounts, useLayers} from '@/hooks/useLayers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useUpdateStakeoutSession} from '@/hooks/useUpdateStakeoutSession';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';
 import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';
+import type {Position} from '@/models/geometry';
 import {
   selectCoordinatesTarget,
   selectFeatureTarget,
 } from '@/survey/stakeout/session';
-import type {Position} from '@/models/geometry';
 
 interface TargetChooserProps {
   projectId: string;

@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
+import {IconButton} from '@/components/buttons/IconButton';
 import {ChevronBack, ChevronForward} from '@/components/directionalIcons';
-import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';

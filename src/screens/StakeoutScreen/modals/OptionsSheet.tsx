@@ -5,11 +5,11 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ChipGroup} from '@/components/ChipGroup';
-import {LengthField} from '@/components/LengthField';
-import {Row} from '@/components/Row';
-import {SwitchRow} from '@/components/SwitchRow';
+import {Button} from '@/components/buttons/Button';
+import {ChipGroup} from '@/components/fields/ChipGroup';
+import {LengthField} from '@/components/fields/LengthField';
+import {Row} from '@/components/rows/Row';
+import {SwitchRow} from '@/components/rows/SwitchRow';
 import {useLengthText} from '@/hooks/useLengthText';
 import {useSetting} from '@/hooks/useSetting';
 import {useUnits} from '@/hooks/useUnits';

@@ -3,9 +3,9 @@ import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {ChipGroup} from '@/components/ChipGroup';
-import {LengthField} from '@/components/LengthField';
+import {Button} from '@/components/buttons/Button';
+import {ChipGroup} from '@/components/fields/ChipGroup';
+import {LengthField} from '@/components/fields/LengthField';
 import {layerTable} from '@/database/layers';
 import {useLengthText} from '@/hooks/useLengthText';
 import {useStoredMutation} from '@/hooks/useStoredMutation';

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {OptionRow} from '@/components/OptionRow';
+import {OptionRow} from '@/components/rows/OptionRow';
 import {writeSetting} from '@/database/settings';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRuntime} from '@/hooks/useRuntime';

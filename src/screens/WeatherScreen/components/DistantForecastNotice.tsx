@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {livePositionAtom} from '@/atoms/livePosition';
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {computeDistanceM} from '@/geodesy/measurement';
 import {useUnits} from '@/hooks/useUnits';
 import type {StoredForecast} from '@/weather/storedForecast';

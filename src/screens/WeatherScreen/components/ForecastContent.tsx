@@ -3,11 +3,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {ListSkeleton} from '@/components/ListSkeleton';
+import {Button} from '@/components/buttons/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {ListSkeleton} from '@/components/feedback/ListSkeleton';
+import {Notice} from '@/components/feedback/Notice';
 import {mergeClassNames} from '@/components/mergeClassNames';
-import {Notice} from '@/components/Notice';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useSetting} from '@/hooks/useSetting';
 import {describeError} from '@/locales/translateMessage';

@@ -3,8 +3,8 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {TextField} from '@/components/TextField';
+import {Button} from '@/components/buttons/Button';
+import {TextField} from '@/components/fields/TextField';
 import {writeSetting} from '@/database/settings';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {SheetProps} from '@/modals/BottomSheet';

@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ObservationBadge} from '@/components/ObservationBadge';
-import {SlopeProfile} from '@/components/SlopeProfile';
+import {SlopeProfile} from '@/components/features/SlopeProfile';
+import {ObservationBadge} from '@/components/position/ObservationBadge';
 import {measureGeometry} from '@/geodesy/measurement';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';

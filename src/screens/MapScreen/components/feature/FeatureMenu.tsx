@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@/components/IconButton';
+import {IconButton} from '@/components/buttons/IconButton';
 import {colors} from '@/constants/theme';
 import {useDeleteFeatures} from '@/hooks/useDeleteFeatures';
 import {ActionSheet} from '@/modals/ActionSheet';

@@ -1,4 +1,4 @@
-import {LayerSymbol} from '@/components/LayerSymbol';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
 import type {Feature} from '@/models/feature';
 import {getGeometryClass} from '@/models/geometry';
 import type {Layer} from '@/models/layer';

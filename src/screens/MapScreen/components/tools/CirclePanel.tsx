@@ -2,7 +2,8 @@ import Radius from 'lucide-react-native/icons/radius';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
+import {MapPanel} from '@/components/layout/MapPanel';
 import {measureGeometry} from '@/geodesy/measurement';
 import {useUnits} from '@/hooks/useUnits';
 import {
@@ -15,7 +16,6 @@ import {useFinishDrawing} from '../../hooks/useFinishDrawing';
 import {useMapState} from '../../mapState';
 import {LengthSheet} from '../../modals/LengthSheet';
 import {ChipRow} from '../ChipRow';
-import {MapPanel} from '@/components/MapPanel';
 import {ReadoutRow} from '../ReadoutRow';
 import {PlaceButton} from './PlaceButton';
 import {SourceChips} from './SourceChips';

@@ -2,7 +2,7 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 import {setVertexHeight} from '@/survey/drawing/editShape';
 import {getVertex, listVertexAddresses} from '@/survey/drawing/shape';
 

@@ -1,12 +1,12 @@
 import type {PropsWithChildren} from 'react';
 
+import {MapPanel} from '@/components/layout/MapPanel';
 import {listDrawnPaths} from '@/survey/drawing/shape';
 import {isCompleteRing} from '@/survey/drawing/tools/areaTool';
 import {isCompleteLine} from '@/survey/drawing/tools/routeTool';
 
 import {useFinishDrawing} from '../../hooks/useFinishDrawing';
 import {ChipRow} from '../ChipRow';
-import {MapPanel} from '@/components/MapPanel';
 import {HeightChip} from './HeightChip';
 import {PlaceButton} from './PlaceButton';
 import {ShapeChips} from './ShapeChips';

@@ -2,7 +2,7 @@ import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
 import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {useRuntime} from '@/hooks/useRuntime';
 

@@ -3,7 +3,7 @@ import Spline from 'lucide-react-native/icons/spline';
 import SquareDot from 'lucide-react-native/icons/square-dot';
 import {useTranslation} from 'react-i18next';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 import {startPath} from '@/survey/drawing/editShape';
 import {listVertexAddresses} from '@/survey/drawing/shape';
 

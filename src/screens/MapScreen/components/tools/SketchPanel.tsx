@@ -3,15 +3,15 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Chip} from '@/components/Chip';
-import {ColorGrid} from '@/components/ColorGrid';
-import {GridChoice} from '@/components/GridChoice';
+import {Chip} from '@/components/buttons/Chip';
+import {ColorGrid} from '@/components/fields/ColorGrid';
+import {GridChoice} from '@/components/fields/GridChoice';
+import {MapPanel} from '@/components/layout/MapPanel';
 import type {Pen} from '@/survey/drawing/shape';
 import {countVertices} from '@/survey/drawing/shape';
 
 import {useFinishDrawing} from '../../hooks/useFinishDrawing';
 import {useMapState} from '../../mapState';
-import {MapPanel} from '@/components/MapPanel';
 import {ChipRow} from '../ChipRow';
 import {ToolFooter} from './ToolFooter';
 import type {DrawingProps} from './ToolPanel';

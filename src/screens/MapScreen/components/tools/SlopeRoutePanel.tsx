@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SlopeProfile} from '@/components/SlopeProfile';
+import {SlopeProfile} from '@/components/features/SlopeProfile';
 import {useFormatSlope} from '@/hooks/useFormatSlope';
 import {useUnits} from '@/hooks/useUnits';
 import {getLastPath, listPathPositions} from '@/survey/drawing/shape';

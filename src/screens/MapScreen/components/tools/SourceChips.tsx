@@ -5,7 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 import {useSetting} from '@/hooks/useSetting';
 import {AveragingSheet} from '@/modals/AveragingSheet';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';

@@ -2,9 +2,9 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
 import {RedoIcon, UndoIcon} from '@/components/directionalIcons';
-import {IconButton} from '@/components/IconButton';
 import {mergeClassNames} from '@/components/mergeClassNames';
 
 import {useMapState} from '../../mapState';

@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice} from '@/components/Notice';
+import {Notice} from '@/components/feedback/Notice';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {getLastPath} from '@/survey/drawing/shape';
 import {findSelfIntersections} from '@/survey/drawing/tools/areaTool';

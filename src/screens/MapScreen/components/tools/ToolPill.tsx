@@ -2,13 +2,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {LayerSymbol} from '@/components/LayerSymbol';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {TopPill} from '@/components/layout/TopPill';
 import {useFeature} from '@/hooks/useFeature';
 import {DRAWING_TOOLS} from '@/survey/drawing/tools';
 
 import {useActiveLayer} from '../../hooks/useActiveLayer';
 import {ActiveLayerSheet} from '../../modals/ActiveLayerSheet';
-import {TopPill} from '@/components/TopPill';
 import type {DrawingProps} from './ToolPanel';
 
 /** Names the layer that a new feature goes to, or the feature that is edited. */

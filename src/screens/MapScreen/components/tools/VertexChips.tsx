@@ -2,7 +2,7 @@ import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 import {
   deletePath,
   deleteVertex,

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
 import {ChevronBack, ChevronForward} from '@/components/directionalIcons';
-import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {useUnits} from '@/hooks/useUnits';
 import type {Shape, VertexAddress} from '@/survey/drawing/shape';

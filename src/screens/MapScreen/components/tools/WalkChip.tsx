@@ -3,7 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Chip} from '@/components/Chip';
+import {Chip} from '@/components/buttons/Chip';
 
 import {useMapState} from '../../mapState';
 import {IntervalSheet} from '../../modals/IntervalSheet';

@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 
+import {MapPanel} from '@/components/layout/MapPanel';
 import {countVertices} from '@/survey/drawing/shape';
 
 import {useFinishDrawing} from '../../hooks/useFinishDrawing';
 import {CenterReadout} from '../CenterReadout';
 import {ChipRow} from '../ChipRow';
-import {MapPanel} from '@/components/MapPanel';
 import {HeightChip} from './HeightChip';
 import {PlaceButton} from './PlaceButton';
 import {SourceChips} from './SourceChips';

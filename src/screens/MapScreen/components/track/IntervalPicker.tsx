@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SegmentedControl} from '@/components/SegmentedControl';
+import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import {Text} from '@/components/Text';
 import {useUnits} from '@/hooks/useUnits';
 import type {TrackInterval} from '@/models/track';

@@ -4,15 +4,15 @@ import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 
 import {livePositionAtom} from '@/atoms/livePosition';
-import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
+import {Button} from '@/components/buttons/Button';
+import {Notice} from '@/components/feedback/Notice';
+import {MapPanel} from '@/components/layout/MapPanel';
 import {usePermission} from '@/hooks/usePermission';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSetting} from '@/hooks/useSetting';
 import {INTERVAL_SETTING} from '@/survey/tracks/intervalSetting';
 
 import {useMapState} from '../../mapState';
-import {MapPanel} from '@/components/MapPanel';
 import {PanelHeader} from '../PanelHeader';
 import {IntervalPicker} from './IntervalPicker';
 

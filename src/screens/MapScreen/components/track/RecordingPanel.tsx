@@ -9,9 +9,10 @@ import {View} from 'react-native';
 
 import {livePositionAtom} from '@/atoms/livePosition';
 import {trackProgressAtom} from '@/atoms/track';
-import {Button} from '@/components/Button';
-import {IconButton} from '@/components/IconButton';
-import {Notice} from '@/components/Notice';
+import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
+import {Notice} from '@/components/feedback/Notice';
+import {MapPanel} from '@/components/layout/MapPanel';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useProject} from '@/hooks/useProject';
@@ -25,7 +26,6 @@ import {EMPTY_PROGRESS} from '@/survey/tracks/trackProgress';
 
 import {useTrackTime} from '../../hooks/useTrackTime';
 import {TOOLBAR_PANEL, useMapState} from '../../mapState';
-import {MapPanel} from '@/components/MapPanel';
 import {PanelHeader} from '../PanelHeader';
 import {ReadoutRow} from '../ReadoutRow';
 
