@@ -114,7 +114,7 @@ export async function createBackup(
   const {surveyByteCount, tileByteCount} = await measureBackup(context);
   const byteCount = surveyByteCount + (includesTiles ? tileByteCount : 0);
   return packArchive(
-    services,
+    context,
     {kind: 'backup', name, logins, byteCount, stageContent},
     options,
   );

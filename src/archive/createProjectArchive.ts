@@ -81,7 +81,7 @@ export async function createProjectArchive(
     (await measureProjectByteCount(context, projectId)) +
     (await measureMapByteCount(context, maps));
   return packArchive(
-    services,
+    context,
     {kind: 'project', name, logins: [], byteCount, stageContent},
     options,
   );

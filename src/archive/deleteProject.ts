@@ -11,12 +11,15 @@ export async function deleteProject(
   context: StorageContext,
   projectId: string,
 ): Promise<void> {
-  await context.database.write(async transaction => {
-    await projectTable.delete(transaction, projectId);
-    REPLICATED_TABLES.forEach(table =>
-      transaction.reportChange({table: table.name}),
-    );
-    await markDirectoryPending(transaction, projectId);
+  const {database} = context;
+  await database.runExclusiveJob(async () => {
+    await database.write(async transaction => {
+      await projectTable.delete(transaction, projectId);
+      REPLICATED_TABLES.forEach(table =>
+        transaction.reportChange({table: table.name}),
+      );
+      await markDirectoryPending(transaction, projectId);
+    });
+    await removePendingDirectories(context);
   });
-  await removePendingDirectories(context);
 }

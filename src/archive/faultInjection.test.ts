@@ -3,9 +3,11 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {isDatabaseIntact} from '@/database/maintenance';
+import {layerTable} from '@/database/layers';
 import {listProjectSummaries} from '@/database/projects';
 import {importFiles} from '@/formats/import/importFiles';
 import {openStorage} from '@/runtime/openStorage';
+import {cleanUpStorage} from '@/runtime/StorageCleaner';
 
 import {createStorageServices} from '../../dev/node/createStorageServices';
 import {NodeStorage} from '../../dev/node/NodeStorage';
@@ -72,6 +74,14 @@ const SCENARIOS: Record<string, Scenario> = {
       };
     };
   },
+  purge: async project => async phone => {
+    await phone.write(transaction =>
+      layerTable.update(transaction, project.layerId, {
+        deletedAt: Date.UTC(2020, 0, 1),
+      }),
+    );
+    return () => cleanUpStorage(phone);
+  },
   delete: async project => async phone => () =>
     deleteProject(phone, project.projectId),
 };
@@ -83,6 +93,7 @@ async function readStateAfterRestart(rootDirectory: string): Promise<unknown> {
     services,
     database: await openStorage(services),
   });
+  await cleanUpStorage(phone);
   const state: unknown[] = [await isDatabaseIntact(phone.database)];
   for (const {id, featureCount} of await listProjectSummaries(phone.database)) {
     const names = await phone.database.execute(

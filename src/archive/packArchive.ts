@@ -53,7 +53,7 @@ async function writeManifest(
 
 /** Stages the content, adds the manifest and zips both. Returns the path of a file that can be shared. */
 export async function packArchive(
-  {files, zip}: StorageContext['services'],
+  {database, services: {files, zip}}: StorageContext,
   request: ArchiveRequest,
   options: TaskOptions,
 ): Promise<string> {
@@ -65,7 +65,9 @@ export async function packArchive(
   const stagingDirectory = await createTemporaryDirectory(files);
   const shareDirectory = await createShareDirectory(files);
   try {
-    await stageContent(stagingDirectory, scaleProgress(options, 0, 0.4));
+    await database.runExclusiveJob(() =>
+      stageContent(stagingDirectory, scaleProgress(options, 0, 0.4)),
+    );
     await writeManifest(
       files,
       stagingDirectory,

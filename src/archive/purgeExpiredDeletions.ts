@@ -1,39 +1,31 @@
-import dayjs from 'dayjs';
-
 import {projectTable} from '@/database/projects';
-import {clearUndoLog} from '@/database/replication/mergeUndoLog';
-import {REPLICATED_TABLES} from '@/database/replication/replicatedTables';
-import {listExpiredIds, purgeEntities} from '@/database/replication/tombstones';
+import {getRetentionStart} from '@/database/recentlyDeleted';
+import {
+  findExpiredBatch,
+  purgeExpiredBatch,
+} from '@/database/replication/expiredRows';
+import {throwIfCancelled} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
 
 import {removeRowsAndFiles} from './removeRowsAndFiles';
 
-export const RETENTION_DAY_COUNT = 30;
-
-/** Replaces what was deleted more than `RETENTION_DAY_COUNT` days before `now` with tombstones. */
+/**
+ * Replaces what has left "Recently deleted" by `now` with tombstones. Each batch is a transaction of
+ * its own, so other queries run in between, and the next call continues an interrupted one.
+ */
 export async function purgeExpiredDeletions(
   context: StorageContext,
   now = Date.now(),
+  signal?: AbortSignal,
 ): Promise<void> {
   const {database} = context;
-  const deletedBefore = dayjs(now)
-    .subtract(RETENTION_DAY_COUNT, 'day')
-    .valueOf();
+  const deletedBefore = getRetentionStart(now);
   for (const {id: projectId} of await projectTable.select(database)) {
-    for (const table of REPLICATED_TABLES.filter(
-      each => each.name !== projectTable.name,
-    )) {
-      let ids: string[];
-      while (
-        (ids = await listExpiredIds(database, projectId, table, deletedBefore))
-          .length > 0
-      ) {
-        await removeRowsAndFiles(context, projectId, async transaction => {
-          await purgeEntities(transaction, projectId, table, ids);
-          // The states before the last merge may refer to the purged rows.
-          await clearUndoLog(transaction, projectId);
-        });
-      }
+    while (await findExpiredBatch(database, projectId, deletedBefore)) {
+      throwIfCancelled(signal);
+      await removeRowsAndFiles(context, projectId, transaction =>
+        purgeExpiredBatch(transaction, projectId, deletedBefore),
+      );
     }
   }
 }

@@ -38,6 +38,17 @@ function locateProject({
   };
 }
 
+/** No purge changes the phone's rows or files during `operation`. */
+function withArchiveDatabase<Result>(
+  {database, services}: StorageContext,
+  directory: string,
+  operation: (archive: AppDatabase) => Promise<Result>,
+): Promise<Result> {
+  return database.runExclusiveJob(() =>
+    withStagedDatabase(services, directory, operation),
+  );
+}
+
 async function storeCopy(
   context: ReceivingContext,
   archive: AppDatabase,
@@ -57,18 +68,18 @@ async function storeCopy(
 }
 
 export function previewArchiveMerge(
-  {database, services}: StorageContext,
+  context: StorageContext,
   unpacked: UnpackedArchive,
   options: TaskOptions = {},
 ): Promise<MergePreview> {
   const projectId = unpacked.projects[0].id;
-  return withStagedDatabase(services, unpacked.directory, archive =>
+  return withArchiveDatabase(context, unpacked.directory, archive =>
     previewMerge(
       {
         projectId,
         archive,
-        local: database,
-        localDatabasePath: getDatabasePath(services.files),
+        local: context.database,
+        localDatabasePath: getDatabasePath(context.services.files),
       },
       options,
     ),
@@ -84,19 +95,15 @@ export function mergeArchive(
 ): Promise<string> {
   const project = locateProject(unpacked);
   const projectId = project.archivedProjectId;
-  return withStagedDatabase(
-    context.services,
-    unpacked.directory,
-    async archive => {
-      await storeProject(
-        context,
-        {...project, archive, projectId, getLocalEntityId: id => id},
-        choices,
-        options,
-      );
-      return projectId;
-    },
-  );
+  return withArchiveDatabase(context, unpacked.directory, async archive => {
+    await storeProject(
+      context,
+      {...project, archive, projectId, getLocalEntityId: id => id},
+      choices,
+      options,
+    );
+    return projectId;
+  });
 }
 
 /** Adds the archive's project under new IDs and returns its ID. Afterwards `unpacked` can no longer be merged. */
@@ -106,7 +113,7 @@ export function addArchiveAsCopy(
   name: string,
   options: TaskOptions = {},
 ): Promise<string> {
-  return withStagedDatabase(context.services, unpacked.directory, archive =>
+  return withArchiveDatabase(context, unpacked.directory, archive =>
     storeCopy(context, archive, locateProject(unpacked), name, options),
   );
 }
@@ -121,7 +128,7 @@ export async function createProjectFromTemplate(
   const directory = await createTemporaryDirectory(services.files);
   const filesDirectory = getProjectDirectory(services.files, templateId);
   try {
-    return await withStagedDatabase(services, directory, async archive => {
+    return await withArchiveDatabase(context, directory, async archive => {
       await copyProjectRows(
         archive,
         getDatabasePath(services.files),

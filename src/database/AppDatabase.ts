@@ -28,6 +28,7 @@ type ChangeListener = (changes: DatabaseChange[]) => void;
 /** Serialises reads and transactions on one connection, so a read never sees uncommitted rows. */
 export class AppDatabase implements SqlExecutor {
   private readonly enqueue = pLimit(1);
+  private readonly enqueueJob = pLimit(1);
   private readonly listeners = new Set<ChangeListener>();
 
   constructor(
@@ -62,6 +63,14 @@ export class AppDatabase implements SqlExecutor {
       this.listeners.forEach(listener => listener(changes));
     }
     return result;
+  }
+
+  /**
+   * Runs one job at a time of those that change or copy rows and their files in several steps, such as a
+   * purge, a merge or a backup. Reads and writes go on meanwhile. Starting a job inside another would deadlock.
+   */
+  runExclusiveJob<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.enqueueJob(job);
   }
 
   /** Returns the unsubscribe function. */

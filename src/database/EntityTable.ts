@@ -6,6 +6,9 @@ import type {SqlExecutor, SqlRow, SqlValue} from '@/services/SqliteService';
 import type {Transaction} from './AppDatabase';
 import {insertRows} from './insertRows';
 
+/** Its parameter is a JSON array of IDs. */
+export const ID_LIST_CLAUSE = 'WHERE id IN (SELECT value FROM json_each(?))';
+
 export type FieldName<Entity> = keyof Entity & string;
 
 export interface EntityTableDefinition<Entity> {
@@ -49,17 +52,28 @@ export class EntityTable<Entity extends {id: string}> {
     return entity;
   }
 
-  async insert(transaction: Transaction, entity: Entity): Promise<void> {
-    const row = this.encodeFields(this.definition.schema.parse(entity));
-    await insertRows(transaction, this.name, Object.keys(row), [
-      Object.values(row),
-    ]);
+  insert(transaction: Transaction, entity: Entity): Promise<void> {
+    return this.insertAll(transaction, [entity]);
+  }
+
+  async insertAll(transaction: Transaction, entities: Entity[]): Promise<void> {
+    if (entities.length === 0) {
+      return;
+    }
+    const rows = await mapInSlices(entities, entity => this.encodeRow(entity));
+    const columns = Object.keys(rows[0]);
+    await insertRows(
+      transaction,
+      this.name,
+      columns,
+      rows.map(row => columns.map(column => row[column])),
+    );
     transaction.reportChange({table: this.name});
   }
 
   /** Overwrites the row with `entity.id`. */
   async update(transaction: Transaction, entity: Entity): Promise<void> {
-    const row = this.encodeFields(this.definition.schema.parse(entity));
+    const row = this.encodeRow(entity);
     delete row.id;
     const assignments = Object.keys(row).map(column => `${column} = ?`);
     await transaction.execute(
@@ -69,12 +83,22 @@ export class EntityTable<Entity extends {id: string}> {
     transaction.reportChange({table: this.name});
   }
 
-  async delete(transaction: Transaction, id: string): Promise<void> {
-    await transaction.execute(`DELETE FROM ${this.name} WHERE id = ?`, [id]);
+  delete(transaction: Transaction, id: string): Promise<void> {
+    return this.deleteAll(transaction, [id]);
+  }
+
+  async deleteAll(transaction: Transaction, ids: string[]): Promise<void> {
+    if (ids.length === 0) {
+      return;
+    }
+    await transaction.execute(`DELETE FROM ${this.name} ${ID_LIST_CLAUSE}`, [
+      JSON.stringify(ids),
+    ]);
     transaction.reportChange({table: this.name});
   }
 
-  private encodeFields(entity: Entity): SqlRow {
+  private encodeRow(unvalidatedEntity: Entity): SqlRow {
+    const entity = this.definition.schema.parse(unvalidatedEntity);
     const row = {...entity} as Record<string, unknown>;
     for (const field of this.definition.jsonFields ?? []) {
       row[field] =

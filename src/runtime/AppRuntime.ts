@@ -12,6 +12,7 @@ import {TileManager} from '@/tiles/TileManager';
 import type {AppContext} from './AppContext';
 import {BackgroundWork} from './BackgroundWork';
 import {openStorage} from './openStorage';
+import {StorageCleaner} from './StorageCleaner';
 
 export interface AppRuntime extends AppContext {
   backgroundWork: BackgroundWork;
@@ -32,7 +33,13 @@ export async function startControllers(
   const tiles = new TileManager(context);
   const tracks = new TrackRecorder(context, gnss, backgroundWork);
   const alerts = new ProximityMonitor(context, gnss, backgroundWork);
-  const controllers = [gnss, tiles, tracks, alerts];
+  const controllers = [
+    gnss,
+    tiles,
+    tracks,
+    alerts,
+    new StorageCleaner(context),
+  ];
   const stopWatchingNetwork = services.network.watchConnection(isOnline =>
     store.set(isOnlineAtom, isOnline),
   );

@@ -1,11 +1,7 @@
-import {removePendingDirectories} from '@/archive/pendingDirectories';
-import {purgeExpiredDeletions} from '@/archive/purgeExpiredDeletions';
 import {finishStagedRestore} from '@/archive/restoreBackup';
 import type {AppDatabase} from '@/database/AppDatabase';
 import {openDatabase} from '@/database/openDatabase';
-import {purgeStagedLayers} from '@/formats/import/purgeStagedLayers';
 import {registerShiftGrids} from '@/geodesy/shiftGrids';
-import {isStorageFullError} from '@/models/UserError';
 
 import type {StorageContext} from './AppContext';
 import {
@@ -14,20 +10,7 @@ import {
   removeTemporaryFiles,
 } from './storagePaths';
 
-/** On a full disk the clean-up waits for a later start, so that the user can still reach the data. */
-async function cleanUpStorage(context: StorageContext): Promise<void> {
-  try {
-    await purgeStagedLayers(context);
-    await removePendingDirectories(context);
-    await purgeExpiredDeletions(context);
-  } catch (error) {
-    if (!isStorageFullError(error)) {
-      throw error;
-    }
-  }
-}
-
-/** Finishes or discards whatever a killed app left half done, and opens the database. */
+/** Swaps in a staged restore, if there is one, and opens the database. */
 export async function openStorage(
   services: StorageContext['services'],
 ): Promise<AppDatabase> {
@@ -37,7 +20,6 @@ export async function openStorage(
   await files.makeDirectory(getDataDirectory(files));
   const database = await openDatabase(sqlite, getDatabasePath(files));
   try {
-    await cleanUpStorage({services, database});
     await registerShiftGrids({services, database});
     return database;
   } catch (error) {

@@ -80,7 +80,9 @@ export function undoLastMerge(
   context: StorageContext,
   projectId: string,
 ): Promise<void> {
-  return removeRowsAndFiles(context, projectId, transaction =>
-    revertRows(transaction, projectId),
+  return context.database.runExclusiveJob(() =>
+    removeRowsAndFiles(context, projectId, transaction =>
+      revertRows(transaction, projectId),
+    ),
   );
 }

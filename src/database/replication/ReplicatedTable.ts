@@ -2,6 +2,8 @@ import type {SharedEntity} from '@/models/sharedEntity';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {Transaction} from '../AppDatabase';
+import type {FieldName} from '../EntityTable';
+import {ID_LIST_CLAUSE} from '../EntityTable';
 import type {FieldCodec} from '../fieldCodecs';
 import type {SharedTable} from '../SharedTable';
 
@@ -18,33 +20,23 @@ export interface ReplicatedTable<Entity extends SharedEntity = SharedEntity> {
     previous: Entity,
     next: Entity,
   ): Promise<void>;
-  remove(transaction: Transaction, entities: Entity[]): Promise<void>;
-  /** The entity's files and directories, relative to the project directory. */
-  listFilePaths?(entity: Entity): string[];
+  remove(transaction: Transaction, ids: string[]): Promise<void>;
+  /** The columns that name a file or a directory, relative to the project directory. */
+  pathColumns: string[];
 }
-
-export const ID_LIST_CLAUSE = 'WHERE id IN (SELECT value FROM json_each(?))';
 
 export function createReplicatedTable<Entity extends SharedEntity>(
   {rows, fieldCodec}: SharedTable<Entity>,
-  listFilePaths?: (entity: Entity) => string[],
+  pathColumns: FieldName<Entity>[] = [],
 ): ReplicatedTable<Entity> {
   return {
     name: rows.name,
     codec: fieldCodec,
-    listFilePaths,
+    pathColumns,
     getProjectCondition: () => 'projectId = ?1',
     read: (sql, ids) => rows.select(sql, ID_LIST_CLAUSE, [JSON.stringify(ids)]),
-    async insert(transaction, entities) {
-      for (const entity of entities) {
-        await rows.insert(transaction, entity);
-      }
-    },
+    insert: (transaction, entities) => rows.insertAll(transaction, entities),
     replace: (transaction, _previous, next) => rows.update(transaction, next),
-    async remove(transaction, entities) {
-      for (const entity of entities) {
-        await rows.delete(transaction, entity.id);
-      }
-    },
+    remove: (transaction, ids) => rows.deleteAll(transaction, ids),
   };
 }

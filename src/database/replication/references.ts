@@ -1,7 +1,7 @@
 import type {SqlExecutor} from '@/services/SqliteService';
 
+import {ID_LIST_CLAUSE} from '../EntityTable';
 import type {ReplicatedTable} from './ReplicatedTable';
-import {ID_LIST_CLAUSE} from './ReplicatedTable';
 import {REPLICATED_TABLES} from './replicatedTables';
 
 /** A foreign key from one replicated table to another, apart from the one to the project. */

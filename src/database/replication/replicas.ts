@@ -93,8 +93,8 @@ async function storeEntities(
   changes: ReplicaChange[],
 ): Promise<void> {
   const insertedEntities: SharedEntity[] = [];
-  const removedEntities: SharedEntity[] = [];
-  for (const {previous, next} of changes) {
+  const removedIds: string[] = [];
+  for (const {id, previous, next} of changes) {
     if (previous.entity && next.entity) {
       if (previous.entity !== next.entity) {
         await table.replace(transaction, previous.entity, next.entity);
@@ -102,11 +102,13 @@ async function storeEntities(
     } else if (next.entity) {
       insertedEntities.push(next.entity);
     } else if (previous.entity) {
-      removedEntities.push(previous.entity);
+      removedIds.push(id);
     }
   }
   await table.insert(transaction, insertedEntities);
-  await table.remove(transaction, removedEntities);
+  if (removedIds.length > 0) {
+    await table.remove(transaction, removedIds);
+  }
 }
 
 export async function storeReplicas(

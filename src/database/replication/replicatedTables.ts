@@ -4,6 +4,7 @@ import type {SharedEntity} from '@/models/sharedEntity';
 import {mapInSlices} from '@/models/task';
 
 import {alertTable} from '../alerts';
+import {ID_LIST_CLAUSE} from '../EntityTable';
 import type {StoredFeature} from '../features/readFeatures';
 import {listFeaturesById} from '../features/readFeatures';
 import {
@@ -25,12 +26,13 @@ import {
 import {stakedPointTable} from '../stakedPoints';
 import {rasterSourceTable} from '../tileSources';
 import type {ReplicatedTable} from './ReplicatedTable';
-import {createReplicatedTable, ID_LIST_CLAUSE} from './ReplicatedTable';
+import {createReplicatedTable} from './ReplicatedTable';
 
 /** A project merges like its entities, but it is deleted only on one device, never by a merge. */
 const replicatedProjects: ReplicatedTable<Project & SharedEntity> = {
   name: 'projects',
   codec: createPlainFieldCodec(),
+  pathColumns: [],
   getProjectCondition: () => 'id = ?1',
   async read(sql, ids) {
     const projects = await projectTable.select(sql, ID_LIST_CLAUSE, [
@@ -42,23 +44,17 @@ const replicatedProjects: ReplicatedTable<Project & SharedEntity> = {
       deletedAt: null,
     }));
   },
-  async insert(transaction, projects) {
-    for (const project of projects) {
-      await projectTable.insert(transaction, project);
-    }
-  },
+  insert: (transaction, projects) =>
+    projectTable.insertAll(transaction, projects),
   replace: (transaction, _previous, next) =>
     projectTable.update(transaction, next),
-  async remove(transaction, projects) {
-    for (const project of projects) {
-      await projectTable.delete(transaction, project.id);
-    }
-  },
+  remove: (transaction, ids) => projectTable.deleteAll(transaction, ids),
 };
 
-const replicatedFeatures: ReplicatedTable<StoredFeature> = {
+export const replicatedFeatures: ReplicatedTable<StoredFeature> = {
   name: 'features',
   codec: FEATURE_FIELD_CODEC,
+  pathColumns: [],
   getProjectCondition: databaseName =>
     `layerId IN (SELECT id FROM ${databaseName}.layers WHERE projectId = ?1)`,
   async read(sql, ids) {
@@ -76,13 +72,19 @@ const replicatedFeatures: ReplicatedTable<StoredFeature> = {
       ...next,
       rowId: previous.rowId,
     }),
-  async remove(transaction, features) {
-    const rowIds = features.map(feature => feature.rowId);
+  async remove(transaction, ids) {
+    const parameters = [JSON.stringify(ids)];
+    const [{json}] = await transaction.execute<{json: string}>(
+      `SELECT json_group_array(rowId) AS json FROM features ${ID_LIST_CLAUSE}`,
+      parameters,
+    );
+    const rowIds: number[] = JSON.parse(json);
     await reportFeatureChanges(transaction, rowIds);
     await removeFromSpatialIndex(transaction, rowIds);
-    await transaction.execute(`DELETE FROM features ${ID_LIST_CLAUSE}`, [
-      JSON.stringify(features.map(feature => feature.id)),
-    ]);
+    await transaction.execute(
+      `DELETE FROM features ${ID_LIST_CLAUSE}`,
+      parameters,
+    );
   },
 };
 
@@ -91,16 +93,12 @@ export const REPLICATED_TABLES: ReplicatedTable[] = [
   replicatedProjects,
   createReplicatedTable(schemaTable),
   createReplicatedTable(layerTable),
-  createReplicatedTable(rasterSourceTable, ({filePath}) =>
-    filePath ? [filePath] : [],
-  ),
-  createReplicatedTable(geoidTable, geoid => [geoid.filePath]),
-  createReplicatedTable(shiftGridTable, grid => [grid.filePath]),
+  createReplicatedTable(rasterSourceTable, ['filePath']),
+  createReplicatedTable(geoidTable, ['filePath']),
+  createReplicatedTable(shiftGridTable, ['filePath']),
   createReplicatedTable(folderTable),
   replicatedFeatures,
-  createReplicatedTable(photoTable, ({filePath, annotatedPath}) =>
-    annotatedPath ? [filePath, annotatedPath] : [filePath],
-  ),
+  createReplicatedTable(photoTable, ['filePath', 'annotatedPath']),
   createReplicatedTable(alertTable),
   createReplicatedTable(stakedPointTable),
 ];

@@ -1,24 +1,12 @@
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {Transaction} from '../AppDatabase';
+import {ID_LIST_CLAUSE} from '../EntityTable';
 import {insertRows} from '../insertRows';
 import {findExistingIds, listChildIds, listReferences} from './references';
-import {readReplicas, REPLICA_PAGE_SIZE, storeReplicas} from './replicas';
+import {REPLICA_PAGE_SIZE} from './replicas';
 import type {ReplicatedTable} from './ReplicatedTable';
 import {REPLICATED_TABLES} from './replicatedTables';
-
-export async function listExpiredIds(
-  sql: SqlExecutor,
-  projectId: string,
-  table: ReplicatedTable,
-  deletedBefore: number,
-): Promise<string[]> {
-  const rows = await sql.execute<{id: string}>(
-    `SELECT id FROM ${table.name} WHERE ${table.getProjectCondition('main')} AND deletedAt < ?2 LIMIT ?3`,
-    [projectId, deletedBefore, REPLICA_PAGE_SIZE],
-  );
-  return rows.map(row => row.id);
-}
 
 /** Replaces the entities, and every row that depends on them, with tombstones. */
 export async function purgeEntities(
@@ -43,17 +31,12 @@ export async function purgeEntities(
       await purgeEntities(transaction, projectId, reference.table, childIds);
     }
   }
-  const replicas = await readReplicas(transaction, projectId, table, ids);
-  const changes = replicas.map((previous, index) => ({
-    id: ids[index],
-    previous,
-    next: {
-      ...previous,
-      entity: null,
-      tombstone: {deletedAt: previous.entity?.deletedAt ?? null},
-    },
-  }));
-  await storeReplicas(transaction, projectId, table, changes);
+  await transaction.execute(
+    `INSERT OR REPLACE INTO tombstones (projectId, entityId, deletedAt)
+     SELECT ?, id, deletedAt FROM ${table.name} ${ID_LIST_CLAUSE}`,
+    [projectId, JSON.stringify(ids)],
+  );
+  await table.remove(transaction, ids);
 }
 
 /**

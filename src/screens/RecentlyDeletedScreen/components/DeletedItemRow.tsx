@@ -3,7 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 
-import {RETENTION_DAY_COUNT} from '@/archive/purgeExpiredDeletions';
+import {RETENTION_DAY_COUNT} from '@/database/recentlyDeleted';
 import {Button} from '@/components/buttons/Button';
 import {Row} from '@/components/rows/Row';
 import {updateFeatures} from '@/database/features/editFeatures';
