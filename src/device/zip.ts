@@ -1,4 +1,10 @@
-import {BEST_SPEED, listContents, unzip, zip} from 'react-native-zip-archive';
+import {
+  BEST_SPEED,
+  listContents,
+  NO_COMPRESSION,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
 
 import type {ZipService} from '@/services/ZipService';
 
@@ -14,8 +20,12 @@ export function createZipService(): ZipService {
     async extract(zipPath, outputDirectory) {
       await unzip(zipPath, outputDirectory);
     },
-    async compress(sourceDirectory, zipPath) {
-      await zip(sourceDirectory, zipPath, BEST_SPEED);
+    async compress(sourceDirectory, zipPath, method) {
+      await zip(
+        sourceDirectory,
+        zipPath,
+        method === 'store' ? NO_COMPRESSION : BEST_SPEED,
+      );
     },
   };
 }
