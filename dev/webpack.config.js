@@ -14,7 +14,8 @@ module.exports = {
   devtool: false,
   context: projectDirectory,
   entry: './dev/preview/index.ts',
-  output: {publicPath: '/'},
+  // With hashed names the browser keeps the bundles and their compiled code across reloads.
+  output: {publicPath: '/', filename: '[name].[contenthash].js'},
   cache: {
     type: 'filesystem',
     // Writing the cache stalls the server, so it starts before anyone has opened a map.

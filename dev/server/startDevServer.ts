@@ -27,6 +27,7 @@ async function startDevServer(): Promise<void> {
       liveReload: !process.env.CI,
       static: false,
       compress: false,
+      devMiddleware: {cacheImmutable: true},
       client: {
         overlay: {errors: true, warnings: false, runtimeErrors: false},
         logging: 'warn',

@@ -35,11 +35,18 @@ export const isolatedTest = baseTest.extend({
 /** A new, empty phone in the worker's one page, where the compiled app starts in half the time. */
 export const test = baseTest.extend<object, {workerPage: Page}>({
   workerPage: [
-    async ({browser}, runWorker, {project}) => {
+    async ({playwright}, runWorker, {project}) => {
       const {baseURL, locale, viewport, actionTimeout = 0} = project.use;
-      const page = await browser.newPage({baseURL, locale, viewport});
-      page.setDefaultTimeout(actionTimeout);
-      await runWorker(page);
+      // Only a persistent context caches compiled code. The empty path asks for a temporary profile.
+      const context = await playwright.chromium.launchPersistentContext('', {
+        ...project.use.launchOptions,
+        baseURL,
+        locale,
+        viewport,
+      });
+      context.setDefaultTimeout(actionTimeout);
+      await runWorker(context.pages()[0]);
+      await context.close();
     },
     {scope: 'worker'},
   ],
