@@ -36,6 +36,11 @@ export class AppDatabase implements SqlExecutor {
     readonly deviceId: string,
   ) {}
 
+  /** True while a query or transaction waits for the running one. */
+  get hasWaitingOperations(): boolean {
+    return this.enqueue.pendingCount > 0;
+  }
+
   execute<Row = SqlRow>(
     statement: string,
     parameters?: SqlValue[],
