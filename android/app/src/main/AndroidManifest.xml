@@ -54,6 +54,10 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="true"
       android:supportsRtl="true">
+      <!-- Without this, Android 16 ignores the orientation lock on tablets. It has no effect from target SDK 37. -->
+      <property
+        android:name="android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY"
+        android:value="true" />
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
