@@ -1,5 +1,4 @@
-import {Buffer} from 'buffer';
-
+import {chooseZipMethod} from '@/formats/chooseZipMethod';
 import {sanitizeFileName} from '@/formats/sanitizeFileName';
 import type {TaskOptions} from '@/models/task';
 import {scaleProgress, throwIfCancelled} from '@/models/task';
@@ -11,6 +10,7 @@ import {
 } from '@/runtime/storagePaths';
 import type {FileService} from '@/services/FileService';
 
+import type {TreeFile} from './fileTrees';
 import {listTreeFiles} from './fileTrees';
 import type {Manifest} from './manifest';
 import {ARCHIVE_EXTENSION, FORMAT_VERSION, MANIFEST_NAME} from './manifest';
@@ -25,6 +25,7 @@ interface ArchiveRequest extends Pick<Manifest, 'kind' | 'logins'> {
 async function writeManifest(
   files: FileService,
   directory: string,
+  treeFiles: TreeFile[],
   {kind, logins}: ArchiveRequest,
   {signal, onProgress}: TaskOptions,
 ): Promise<void> {
@@ -36,7 +37,6 @@ async function writeManifest(
     logins,
     files: [],
   };
-  const treeFiles = await listTreeFiles(files, directory);
   for (const file of treeFiles) {
     throwIfCancelled(signal);
     manifest.files.push({
@@ -47,7 +47,7 @@ async function writeManifest(
   }
   await files.writeFile(
     `${directory}/${MANIFEST_NAME}`,
-    Buffer.from(JSON.stringify(manifest, null, 1)),
+    new TextEncoder().encode(JSON.stringify(manifest)),
   );
 }
 
@@ -68,14 +68,16 @@ export async function packArchive(
     await database.runExclusiveJob(() =>
       stageContent(stagingDirectory, scaleProgress(options, 0, 0.4)),
     );
+    const treeFiles = await listTreeFiles(files, stagingDirectory);
     await writeManifest(
       files,
       stagingDirectory,
+      treeFiles,
       request,
       scaleProgress(options, 0.4, 0.7),
     );
     const path = `${shareDirectory}/${sanitizeFileName(name)}.${ARCHIVE_EXTENSION}`;
-    await zip.compress(stagingDirectory, path);
+    await zip.compress(stagingDirectory, path, chooseZipMethod(treeFiles));
     throwIfCancelled(options.signal);
     return path;
   } catch (error) {

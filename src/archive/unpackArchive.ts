@@ -2,12 +2,14 @@ import {Buffer} from 'buffer';
 import {validate as isUuid} from 'uuid';
 
 import type {AppDatabase} from '@/database/AppDatabase';
+import {countFeaturesByLayer, listLayers} from '@/database/layers';
 import {isDatabaseIntact} from '@/database/maintenance';
 import type {ProjectSummary} from '@/database/projects';
 import {listProjectSummaries} from '@/database/projects';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
 import {extractZip, listZipEntries} from '@/formats/extractZip';
 import {hasZipSignature} from '@/formats/isProjectArchive';
+import type {Layer} from '@/models/layer';
 import type {TaskOptions} from '@/models/task';
 import {
   CancellationError,
@@ -37,6 +39,8 @@ export interface UnpackedArchive {
   directory: string;
   manifest: Manifest;
   projects: ProjectSummary[];
+  /** Of a shared project, in drawing order. Empty for a backup. */
+  layers: (Layer & {featureCount: number})[];
 }
 
 const ESCAPING_PATH = /^[/\\]|(^|[/\\])\.\.([/\\]|$)|^$/;
@@ -115,6 +119,17 @@ async function verifyDatabase(
   return projects;
 }
 
+async function listCountedLayers(
+  database: AppDatabase,
+  projectId: string,
+): Promise<UnpackedArchive['layers']> {
+  const featureCounts = await countFeaturesByLayer(database, projectId);
+  return (await listLayers(database, projectId)).map(layer => ({
+    ...layer,
+    featureCount: featureCounts[layer.id],
+  }));
+}
+
 function translateError(error: unknown, name: string): unknown {
   const messageKey = error instanceof UserError ? error.messageKey : null;
   if (messageKey === 'common:errors.newerDatabase') {
@@ -158,11 +173,20 @@ export async function unpackArchive(
       extractedPaths,
       scaleProgress(options, 0.4, 0.9),
     );
-    const projects = await withStagedDatabase(services, directory, database =>
-      verifyDatabase(database, manifest.kind),
+    const contents = await withStagedDatabase(
+      services,
+      directory,
+      async database => {
+        const projects = await verifyDatabase(database, manifest.kind);
+        const layers =
+          manifest.kind === 'project'
+            ? await listCountedLayers(database, projects[0].id)
+            : [];
+        return {projects, layers};
+      },
     );
     throwIfCancelled(options.signal);
-    return {directory, manifest, projects};
+    return {directory, manifest, ...contents};
   } catch (error) {
     await files.remove(directory);
     throw translateError(error, name);

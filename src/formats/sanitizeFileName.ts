@@ -1,4 +1,4 @@
-import {truncateUtf8} from './truncateUtf8';
+import {truncateUtf8} from './utf8Length';
 
 const MAX_BYTE_COUNT = 120;
 const FORBIDDEN_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069<>:"/\\|?*#%]/gu;

@@ -1,90 +1,72 @@
 import type {FeatureFields} from '@/models/feature';
-import type {Photo} from '@/models/photo';
-import {decodeWkb} from '@/models/wkb';
-import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
+import type {WkbView} from '@/models/wkbView';
+import {createWkbView} from '@/models/wkbView';
+import type {SqlExecutor} from '@/services/SqliteService';
 
-import {photoTable} from '../photos';
+import type {FeatureFilter, FeatureSelection} from './featureFilter';
+import {createSelectionCondition} from './featureFilter';
 import {decodeObservations} from './observationsJson';
 
 const PAGE_FEATURE_COUNT = 5000;
-const MAX_BATCH_FEATURE_COUNT = 400;
-const MAX_BATCH_WKB_BYTE_COUNT = 64_000;
+const MAX_BATCH_FEATURE_COUNT = 500;
+const MAX_BATCH_BYTE_COUNT = 256_000;
 /** ASCII's record separator, which JSON cannot contain. */
 const OBSERVATIONS_SEPARATOR = '\x1e';
 
-/** A feature must meet every condition that is present. */
-export interface FeatureFilter {
+export interface SelectedFeature extends Omit<
+  FeatureFields,
+  'layerId' | 'icon' | 'geometry'
+> {
+  rowId: number;
+  /** Views this batch's own copy of the bytes, which the visitor may change. */
+  geometry: WkbView | null;
+}
+
+export interface PhotoFile {
   layerId: string;
-  /** A null entry stands for features in no folder. */
-  folderIds?: (string | null)[];
-  featureIds?: string[];
-  /** Unix milliseconds. A new photo counts as a change. */
-  changedSince?: number;
+  featureRowId: number;
+  /** Relative to the project directory. */
+  path: string;
 }
 
-export type ExportFeature = Omit<FeatureFields, 'layerId' | 'icon'> & {
-  id: string;
-};
-
-/** Returns an SQL condition on `features`, and its parameters. */
-export function buildFeatureCondition({
-  layerId,
-  folderIds,
-  featureIds,
-  changedSince,
-}: FeatureFilter): [string, SqlValue[]] {
-  const conditions = ['layerId = ?', 'features.deletedAt IS NULL'];
-  const parameters: SqlValue[] = [layerId];
-  if (folderIds) {
-    conditions.push(
-      "coalesce(folderId, '') IN (SELECT coalesce(value, '') FROM json_each(?))",
-    );
-    parameters.push(JSON.stringify(folderIds));
-  }
-  if (featureIds) {
-    conditions.push('features.id IN (SELECT value FROM json_each(?))');
-    parameters.push(JSON.stringify(featureIds));
-  }
-  if (changedSince !== undefined) {
-    conditions.push(
-      '(features.updatedAt >= ? OR features.id IN (SELECT featureId FROM photos WHERE photos.updatedAt >= ?))',
-    );
-    parameters.push(changedSince, changedSince);
-  }
-  return [conditions.join(' AND '), parameters];
-}
-
-export function listFilteredPhotos(
+/** Returns the files of the selected features' photos, oldest first. A drawn-on copy follows its original. */
+export async function listPhotoFiles(
   sql: SqlExecutor,
-  filter: FeatureFilter,
-): Promise<Photo[]> {
-  const [condition, parameters] = buildFeatureCondition(filter);
-  return photoTable.rows.select(
-    sql,
-    `CROSS JOIN features ON features.id = photos.featureId
-     WHERE photos.deletedAt IS NULL AND ${condition} ORDER BY photos.createdAt, photos.rowid`,
-    parameters,
+  layerIds: string[],
+  selection: FeatureSelection,
+): Promise<PhotoFile[]> {
+  const {expression, parameters} = createSelectionCondition(selection);
+  const [{json}] = await sql.execute<{json: string}>(
+    `SELECT json_group_array(json_object('layerId', layerId, 'featureRowId', features.rowId, 'path', file.value)
+       ORDER BY photos.createdAt, photos.rowid, file.key) AS json
+     FROM photos CROSS JOIN features ON features.id = photos.featureId
+     CROSS JOIN json_each(json_array(filePath, annotatedPath)) AS file
+     WHERE photos.deletedAt IS NULL AND file.value IS NOT NULL
+       AND +layerId IN (SELECT value FROM json_each(?)) AND ${expression}`,
+    [JSON.stringify(layerIds), ...parameters],
   );
+  return JSON.parse(json);
 }
 
 type FeatureRecord = [
   wkbByteCount: number | null,
-  id: string,
-  folderId: ExportFeature['folderId'],
-  kind: ExportFeature['kind'],
+  rowId: number,
+  folderId: SelectedFeature['folderId'],
+  kind: SelectedFeature['kind'],
   name: string,
   note: string,
-  color: ExportFeature['color'],
-  strokeWidth: ExportFeature['strokeWidth'],
-  radiusM: ExportFeature['radiusM'],
-  attributes: ExportFeature['attributes'],
+  color: SelectedFeature['color'],
+  strokeWidth: SelectedFeature['strokeWidth'],
+  radiusM: SelectedFeature['radiusM'],
   hasObservations: 0 | 1,
-  vertexTimes: ExportFeature['vertexTimes'],
+  vertexTimes: SelectedFeature['vertexTimes'],
 ];
 
 /** A batch crosses the native bridge as text and one blob, which is several times faster than as rows. */
 interface EncodedBatch {
   records: string;
+  /** Apart from `records`, which spares SQLite from parsing them. */
+  attributes: string;
   /** Apart from `records`, since those of a long track must be parsed in time slices. */
   observations: string | null;
   wkbs: Uint8Array | null;
@@ -95,8 +77,9 @@ async function readBatch(
   rowIds: number[],
 ): Promise<EncodedBatch> {
   const [batch] = await sql.execute<EncodedBatch>(
-    `SELECT json_group_array(json_array(length(wkb), features.id, folderId, kind, name, note, color, strokeWidth,
-         radiusM, json(attributes), observations IS NOT NULL, json(vertexTimes))) AS records,
+    `SELECT json_group_array(json_array(length(wkb), features.rowId, folderId, kind, name, note, color, strokeWidth,
+         radiusM, observations IS NOT NULL, json(vertexTimes))) AS records,
+       '[' || coalesce(group_concat(attributes), '') || ']' AS attributes,
        group_concat(observations, ?2) AS observations,
        CAST(group_concat(wkb, '') AS BLOB) AS wkbs
      FROM json_each(?1) AS selected
@@ -107,20 +90,24 @@ async function readBatch(
   return batch;
 }
 
-async function decodeBatch({
-  records,
-  observations,
-  wkbs,
-}: EncodedBatch): Promise<ExportFeature[]> {
-  const observationTexts = observations?.split(OBSERVATIONS_SEPARATOR) ?? [];
-  const features: ExportFeature[] = [];
+async function decodeBatch(batch: EncodedBatch): Promise<SelectedFeature[]> {
+  const records: FeatureRecord[] = JSON.parse(batch.records);
+  const attributes: SelectedFeature['attributes'][] = JSON.parse(
+    batch.attributes,
+  );
+  const observations: SelectedFeature['observations'][] = [];
+  for (const text of batch.observations?.split(OBSERVATIONS_SEPARATOR) ?? []) {
+    observations.push(await decodeObservations(text));
+  }
+  const {wkbs} = batch;
+  const view = wkbs && new DataView(wkbs.buffer, wkbs.byteOffset, wkbs.length);
   let observedCount = 0;
   let offset = 0;
-  for (const record of JSON.parse(records) as FeatureRecord[]) {
+  return records.map((record, index) => {
     const start = offset;
     offset += record[0] ?? 0;
-    features.push({
-      id: record[1],
+    return {
+      rowId: record[1],
       folderId: record[2],
       kind: record[3],
       name: record[4],
@@ -128,40 +115,38 @@ async function decodeBatch({
       color: record[6],
       strokeWidth: record[7],
       radiusM: record[8],
-      attributes: record[9],
-      observations: record[10]
-        ? await decodeObservations(observationTexts[observedCount++])
-        : null,
-      vertexTimes: record[11],
-      geometry:
-        wkbs && offset > start ? decodeWkb(wkbs.subarray(start, offset)) : null,
-    });
-  }
-  return features;
+      attributes: attributes[index],
+      observations: record[9] ? observations[observedCount++] : null,
+      vertexTimes: record[10],
+      geometry: view && offset > start ? createWkbView(view, start) : null,
+    };
+  });
 }
 
-/** Returns the rowIds of each batch, in insertion order. A batch is bounded in features and in vertices. */
+/** Returns the rowIds of each batch, in insertion order. A batch is bounded in features and in bytes. */
 async function listPageBatches(
   sql: SqlExecutor,
   filter: FeatureFilter,
   afterRowId: number,
 ): Promise<number[][]> {
-  const [condition, parameters] = buildFeatureCondition(filter);
+  const {expression, parameters} = createSelectionCondition(filter);
   const [{sizes}] = await sql.execute<{sizes: string}>(
     `SELECT json_group_array(json_array(rowId, byteCount)) AS sizes FROM (
-       SELECT features.rowId, coalesce(length(wkb), 0) AS byteCount
+       SELECT features.rowId, coalesce(length(wkb), 0) + octet_length(attributes) + octet_length(note)
+         + coalesce(octet_length(observations), 0) AS byteCount
        FROM features LEFT JOIN featureGeometries USING (rowId)
-       WHERE ${condition} AND features.rowId > ? ORDER BY features.rowId LIMIT ${PAGE_FEATURE_COUNT})`,
-    [...parameters, afterRowId],
+       WHERE layerId = ? AND features.rowId > ? AND ${expression}
+       ORDER BY features.rowId LIMIT ${PAGE_FEATURE_COUNT})`,
+    [filter.layerId, afterRowId, ...parameters],
   );
-  const page: [rowId: number, wkbByteCount: number][] = JSON.parse(sizes);
+  const page: [rowId: number, byteCount: number][] = JSON.parse(sizes);
   const batches: number[][] = [];
   let batch: number[] = [];
   let byteCount = Infinity;
   for (let index = 0; index < page.length; index++) {
     if (
       batch.length === MAX_BATCH_FEATURE_COUNT ||
-      byteCount >= MAX_BATCH_WKB_BYTE_COUNT
+      byteCount >= MAX_BATCH_BYTE_COUNT
     ) {
       batch = [];
       batches.push(batch);
@@ -177,7 +162,7 @@ async function listPageBatches(
 export async function forEachFeatureBatch(
   sql: SqlExecutor,
   filter: FeatureFilter,
-  visitBatch: (features: ExportFeature[]) => Promise<void>,
+  visitBatch: (features: SelectedFeature[]) => Promise<void>,
 ): Promise<void> {
   let previous: EncodedBatch | null = null;
   const visitPrevious = async () => {

@@ -1,16 +1,19 @@
-import type {ExportFeature} from '@/database/features/exportQuery';
 import {getAxisLetters, isGeographic} from '@/geodesy/systemProperties';
 import type {AttributeValue} from '@/models/attributeSchema';
+import type {WkbView} from '@/models/wkbView';
+import {readPositions} from '@/models/wkbView';
 
 import type {
   ExportColumn,
+  ExportFeature,
   ExportFormat,
   ExportLayer,
   ExportPlan,
 } from '../export/ExportFormat';
 import {reportCount, reportRenamedColumns} from '../export/losses';
-import {OutputFile} from '../export/OutputFile';
+import type {TextFile} from '../export/TextFile';
 import {UniqueNames} from '../export/UniqueNames';
+import {appendWkt} from './appendWkt';
 import {
   AXIS_HEADERS,
   BYTE_ORDER_MARK,
@@ -18,7 +21,6 @@ import {
   UNIT_SUFFIXES,
 } from './conventions';
 import {escapeCell} from './escapeCell';
-import {formatWkt} from './formatWkt';
 
 const REFERENCE_NAMES = {
   seaLevel: 'sea_level',
@@ -28,7 +30,9 @@ const REFERENCE_NAMES = {
 const LAYER_HEADER = 'layer';
 const WKT_HEADER = 'WKT';
 
-type CellReader = (feature: ExportFeature) => AttributeValue | undefined;
+type CellReader = (
+  feature: ExportFeature,
+) => AttributeValue | WkbView | undefined;
 
 function getHeightHeader({layer, heightUnit}: ExportLayer): string {
   return `height_${REFERENCE_NAMES[layer.heightReference]}_${UNIT_SUFFIXES[heightUnit]}`;
@@ -43,12 +47,7 @@ function listGeometryReaders(
       nullGeometryCount === 0 && geometryTypes.every(type => type === 'Point'),
   );
   if (!hasOnlyPoints) {
-    return [
-      [
-        WKT_HEADER,
-        ({geometry}) => (geometry ? formatWkt(geometry) : undefined),
-      ],
-    ];
+    return [[WKT_HEADER, ({geometry}) => geometry ?? undefined]];
   }
   const headers = isGeographic(system)
     ? ['longitude', 'latitude']
@@ -59,7 +58,9 @@ function listGeometryReaders(
   ].map((header, axisIndex) => [
     header,
     ({geometry}) =>
-      geometry?.type === 'Point' ? geometry.coordinates[axisIndex] : undefined,
+      geometry?.type === 'Point'
+        ? readPositions(geometry.sequences[0])[0][axisIndex]
+        : undefined,
   ]);
 }
 
@@ -93,6 +94,26 @@ function mapCellReaders(
   ]);
 }
 
+function appendRow(
+  file: TextFile,
+  readers: (CellReader | undefined)[],
+  feature: ExportFeature,
+): void {
+  let text = '';
+  for (let index = 0; index < readers.length; index++) {
+    const value = readers[index]?.(feature);
+    text += index > 0 ? ',' : '';
+    if (typeof value === 'object') {
+      file.append(`${text}"`);
+      appendWkt(file, value);
+      text = '"';
+    } else {
+      text += escapeCell(value);
+    }
+  }
+  file.append(text + LINE_END);
+}
+
 /** One table for all layers: columns of the same name are shared. */
 export const CSV_FORMAT: ExportFormat = {
   title: 'CSV',
@@ -105,29 +126,20 @@ export const CSV_FORMAT: ExportFormat = {
     ...reportCount(layer.partialHeightCount, 'exporting:losses.partialHeights'),
   ],
   async write(job) {
-    const file = new OutputFile(job.services.files, job.outputPath);
+    const file = job.createTextFile(job.outputPath);
     const readersByLayer = job.layers.map(layer => mapCellReaders(layer, job));
     const headers = [
       ...new Set(readersByLayer.flatMap(readers => [...readers.keys()])),
     ];
-    await file.write(
-      BYTE_ORDER_MARK + headers.map(escapeCell).join(',') + LINE_END,
-    );
+    file.append(BYTE_ORDER_MARK + headers.map(escapeCell).join(',') + LINE_END);
     for (const [layerIndex, layer] of job.layers.entries()) {
       const readers = headers.map(header =>
         readersByLayer[layerIndex].get(header),
       );
-      await job.readFeatures(layer, features =>
-        file.write(
-          features
-            .map(
-              feature =>
-                readers.map(read => escapeCell(read?.(feature))).join(',') +
-                LINE_END,
-            )
-            .join(''),
-        ),
-      );
+      await job.readFeatures(layer, features => {
+        features.forEach(feature => appendRow(file, readers, feature));
+        return file.writePending();
+      });
     }
     await file.flush();
   },

@@ -1,13 +1,20 @@
-import type {ExportFeature} from '@/database/features/exportQuery';
 import {computeDegreeLengths} from '@/geodesy/measurement';
 import {getMetresPerUnit} from '@/geodesy/projString';
 import {isGeographic} from '@/geodesy/systemProperties';
 import type {Position} from '@/models/geometry';
-import {listGeometryParts, listPositionArrays} from '@/models/geometry';
+import type {VertexSequence} from '@/models/wkbView';
+import {
+  countHeights,
+  countVertices,
+  listSequences,
+  listSimpleGeometries,
+  readPositions,
+  sliceSequence,
+} from '@/models/wkbView';
 
-import type {ExportFormat} from '../export/ExportFormat';
+import type {ExportFeature, ExportFormat} from '../export/ExportFormat';
 import {hasMissingHeights, reportCount, reportIf} from '../export/losses';
-import {OutputFile} from '../export/OutputFile';
+import type {TextFile} from '../export/TextFile';
 import {UniqueNames} from '../export/UniqueNames';
 
 // AutoCAD R12, which every CAD program reads. A file is a list of group codes, each followed by its value.
@@ -38,39 +45,58 @@ function formatLocation(position: Position): string {
   return `10\n${position[0]}\n20\n${position[1]}\n30\n${position[2] ?? 0}\n`;
 }
 
-function formatPolyline(
-  positions: Position[],
-  layerName: string,
-  isClosed: boolean,
-): string {
-  const is3d = positions.some(position => position.length > 2);
-  const flags = (isClosed ? CLOSED_FLAG : 0) + (is3d ? POLYLINE_3D_FLAG : 0);
-  const vertices = (isClosed ? positions.slice(0, -1) : positions).map(
-    position =>
-      `0\nVERTEX\n8\n${layerName}\n${formatLocation(position)}70\n${is3d ? VERTEX_3D_FLAG : 0}\n`,
-  );
-  return `0\nPOLYLINE\n8\n${layerName}\n66\n1\n${formatLocation([0, 0])}70\n${flags}\n${vertices.join('')}0\nSEQEND\n8\n${layerName}\n`;
+function formatFirstLocation(sequence: VertexSequence): string {
+  return formatLocation(readPositions(sliceSequence(sequence, 0, 1))[0]);
 }
 
-function formatEntities(
+function appendPolyline(
+  file: TextFile,
+  sequence: VertexSequence,
+  layerName: string,
+  isClosed: boolean,
+): void {
+  const is3d = countHeights(sequence) > 0;
+  const flags = (isClosed ? CLOSED_FLAG : 0) + (is3d ? POLYLINE_3D_FLAG : 0);
+  const vertexStart = `0\nVERTEX\n8\n${layerName}\n`;
+  const vertexEnd = `70\n${is3d ? VERTEX_3D_FLAG : 0}\n`;
+  file.append(
+    `0\nPOLYLINE\n8\n${layerName}\n66\n1\n${formatLocation([0, 0])}70\n${flags}\n`,
+  );
+  file.appendVertices(
+    sliceSequence(sequence, 0, countVertices(sequence) - (isClosed ? 1 : 0)),
+    positions =>
+      vertexStart +
+      positions.map(formatLocation).join(vertexEnd + vertexStart) +
+      vertexEnd,
+  );
+  file.append(`0\nSEQEND\n8\n${layerName}\n`);
+}
+
+function appendEntities(
+  file: TextFile,
   {geometry, name}: ExportFeature,
   layerName: string,
   labelHeight: number,
-): string {
+): void {
   if (!geometry) {
-    return '';
+    return;
   }
-  const {points, lines, polygons} = listGeometryParts(geometry);
-  const anchor = listPositionArrays(geometry)[0][0];
-  return [
-    ...points.map(
-      position => `0\nPOINT\n8\n${layerName}\n${formatLocation(position)}`,
-    ),
-    ...lines.map(line => formatPolyline(line, layerName, false)),
-    ...polygons.flat().map(ring => formatPolyline(ring, layerName, true)),
-    name &&
-      `0\nTEXT\n8\n${layerName}${LABEL_LAYER_SUFFIX}\n${formatLocation(anchor)}40\n${labelHeight}\n1\n${escapeText(name)}\n`,
-  ].join('');
+  for (const {type, sequences} of listSimpleGeometries(geometry)) {
+    if (type === 'Point') {
+      file.append(
+        `0\nPOINT\n8\n${layerName}\n${formatFirstLocation(sequences[0])}`,
+      );
+    } else {
+      sequences.forEach(sequence =>
+        appendPolyline(file, sequence, layerName, type === 'Polygon'),
+      );
+    }
+  }
+  if (name) {
+    file.append(
+      `0\nTEXT\n8\n${layerName}${LABEL_LAYER_SUFFIX}\n${formatFirstLocation(listSequences(geometry)[0])}40\n${labelHeight}\n1\n${escapeText(name)}\n`,
+    );
+  }
 }
 
 function formatPreamble(layerNames: string[]): string {
@@ -112,7 +138,7 @@ export const DXF_FORMAT: ExportFormat = {
     ...reportCount(layer.nullGeometryCount, 'exporting:losses.nullGeometries'),
   ],
   async write(job) {
-    const file = new OutputFile(job.services.files, job.outputPath);
+    const file = job.createTextFile(job.outputPath);
     const uniqueNames = new UniqueNames({
       maxByteCount: MAX_LAYER_NAME_BYTE_COUNT,
     });
@@ -124,23 +150,21 @@ export const DXF_FORMAT: ExportFormat = {
     const metresPerUnit = isGeographic(job.system)
       ? computeDegreeLengths(0).northM
       : getMetresPerUnit(job.system.definition);
-    await file.write(formatPreamble(layerNames));
+    file.append(formatPreamble(layerNames));
     for (const [index, layer] of job.layers.entries()) {
-      await job.readFeatures(layer, features =>
-        file.write(
-          features
-            .map(feature =>
-              formatEntities(
-                feature,
-                layerNames[index],
-                LABEL_HEIGHT_M / metresPerUnit,
-              ),
-            )
-            .join(''),
-        ),
-      );
+      await job.readFeatures(layer, features => {
+        features.forEach(feature =>
+          appendEntities(
+            file,
+            feature,
+            layerNames[index],
+            LABEL_HEIGHT_M / metresPerUnit,
+          ),
+        );
+        return file.writePending();
+      });
     }
-    await file.write('0\nENDSEC\n0\nEOF\n');
+    file.append('0\nENDSEC\n0\nEOF\n');
     await file.flush();
   },
 };

@@ -1,8 +1,6 @@
-import type {
-  ExportFeature,
-  FeatureFilter,
-} from '@/database/features/exportQuery';
+import type {SelectedFeature} from '@/database/features/exportQuery';
 import type {LayerStatistics} from '@/database/features/exportStatistics';
+import type {FeatureFilter} from '@/database/features/featureFilter';
 import type {MessageKey} from '@/locales/MessageKey';
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
 import type {CoordinateSystem, HeightUnit} from '@/models/coordinateSystem';
@@ -11,6 +9,14 @@ import type {Layer} from '@/models/layer';
 import type {MessageParameters} from '@/models/UserError';
 import type {StorageContext} from '@/runtime/AppContext';
 import type {FolderNode} from '@/survey/forms/folderTree';
+
+import type {OutputFile} from './OutputFile';
+import type {TextFile} from './TextFile';
+
+export interface ExportFeature extends SelectedFeature {
+  /** The values of `OBSERVATION_COLUMNS`, for a feature with observations. */
+  measurements?: (AttributeValue | undefined)[];
+}
 
 export interface ExportColumn {
   name: string;
@@ -36,7 +42,7 @@ export interface ExportLayer extends LayerStatistics {
   geometryTypes: Geometry['type'][];
   /** The user's fields come first, so that they keep their names in a clash. */
   columns: ExportColumn[];
-  photosByFeatureId: Map<string, ExportPhoto[]>;
+  photosByRowId: Map<number, ExportPhoto[]>;
   missingPhotoCount: number;
   heightUnit: HeightUnit;
 }
@@ -57,6 +63,8 @@ export interface ExportJob extends ExportPlan {
   outputDirectory: string;
   /** For files that are not part of the result. */
   scratchDirectory: string;
+  createFile(path: string): OutputFile;
+  createTextFile(path: string): TextFile;
   /** Geometries arrive in `system`. Each feature must be read once, since reading drives the progress. */
   readFeatures(
     layer: ExportLayer,

@@ -1,4 +1,4 @@
-import {truncateUtf8} from '../truncateUtf8';
+import {truncateUtf8} from '../utf8Length';
 
 interface UniqueNamesOptions {
   reservedNames?: string[];

@@ -1,4 +1,4 @@
-import {forEachFeatureBatch} from '@/database/features/exportQuery';
+import {listTreeFiles} from '@/archive/fileTrees';
 import type {TaskOptions} from '@/models/task';
 import {createTimeSlicer, throwIfCancelled} from '@/models/task';
 import {UserError} from '@/models/UserError';
@@ -8,10 +8,11 @@ import {
   createTemporaryDirectory,
 } from '@/runtime/storagePaths';
 
+import {chooseZipMethod} from '../chooseZipMethod';
 import {sanitizeFileName} from '../sanitizeFileName';
-import {createGeometryConverter} from './createGeometryConverter';
-import type {ExportFormat, ExportJob, ExportPlan} from './ExportFormat';
+import {createFeatureReader} from './createFeatureReader';
 import {EXPORT_FORMATS} from './exportFormats';
+import {OutputFile} from './OutputFile';
 import type {ExportOptions, ExportSelection} from './planExport';
 import {
   listPhotos,
@@ -19,6 +20,7 @@ import {
   planExport,
   readExportContents,
 } from './planExport';
+import {TextFile} from './TextFile';
 
 /** Copying a photo takes about as long as writing this many features. */
 const PHOTO_PROGRESS_WEIGHT = 200;
@@ -31,41 +33,6 @@ export interface ExportedFile {
   /** In the cache directory, where the share sheet can read it. */
   path: string;
   mimeType: string;
-}
-
-function createFeatureReader(
-  {database}: StorageContext,
-  plan: ExportPlan,
-  format: ExportFormat,
-  signal: AbortSignal | undefined,
-  onBatchWritten: (featureCount: number) => void,
-): ExportJob['readFeatures'] {
-  const slicer = createTimeSlicer(signal);
-  return (layer, visitBatch, folderIds = layer.filter.folderIds) => {
-    const convertGeometry = createGeometryConverter(layer, plan.system, format);
-    return forEachFeatureBatch(
-      database,
-      {...layer.filter, folderIds},
-      async features => {
-        if (convertGeometry) {
-          for (const feature of features) {
-            feature.geometry &&= convertGeometry(
-              feature.geometry,
-              feature.observations,
-            );
-            if (slicer.isSliceOver()) {
-              await slicer.yieldToEventLoop();
-            }
-          }
-        }
-        await visitBatch(features);
-        onBatchWritten(features.length);
-        if (slicer.isSliceOver()) {
-          await slicer.yieldToEventLoop();
-        }
-      },
-    );
-  };
 }
 
 /** Writes the selected features to one file. After a failure or cancellation no file remains. */
@@ -96,18 +63,18 @@ export async function exportFeatures(
   const scratchDirectory = await createTemporaryDirectory(files);
   const outputDirectory = `${scratchDirectory}/output`;
   const outputPath = `${outputDirectory}/doc.${format.extension}`;
+  const slicer = createTimeSlicer(signal);
+  const outputFiles: OutputFile[] = [];
+  const createFile = (path: string) => {
+    const file = new OutputFile(files, path);
+    outputFiles.push(file);
+    return file;
+  };
   try {
     await files.makeDirectory(
       photos.length > 0
         ? `${outputDirectory}/${PHOTO_DIRECTORY_NAME}`
         : outputDirectory,
-    );
-    const readFeatures = createFeatureReader(
-      context,
-      plan,
-      format,
-      signal,
-      advance,
     );
     await format.write({
       ...plan,
@@ -115,7 +82,15 @@ export async function exportFeatures(
       outputPath,
       outputDirectory,
       scratchDirectory,
-      readFeatures,
+      createFile,
+      createTextFile: path => new TextFile(createFile(path), slicer),
+      readFeatures: createFeatureReader(
+        context.database,
+        plan,
+        format,
+        slicer,
+        advance,
+      ),
     });
     for (const {sourcePath, linkPath} of photos) {
       await files.copyFile(sourcePath, `${outputDirectory}/${linkPath}`);
@@ -123,13 +98,18 @@ export async function exportFeatures(
     }
     const zipPath = `${scratchDirectory}/output.zip`;
     if (format.zipExtension) {
-      await zip.compress(outputDirectory, zipPath);
+      await zip.compress(
+        outputDirectory,
+        zipPath,
+        chooseZipMethod(await listTreeFiles(files, outputDirectory)),
+      );
     }
     throwIfCancelled(signal);
     const path = `${await createShareDirectory(files)}/${fileName}`;
     await files.move(format.zipExtension ? zipPath : outputPath, path);
     return {path, mimeType: format.mimeType};
   } finally {
+    await Promise.all(outputFiles.map(file => file.idle));
     await files.remove(scratchDirectory);
   }
 }

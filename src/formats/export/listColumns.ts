@@ -1,19 +1,12 @@
-import {Buffer} from 'buffer';
-
-import type {FeatureFilter} from '@/database/features/exportQuery';
 import type {
   FieldStatistics,
   LayerStatistics,
 } from '@/database/features/exportStatistics';
-import {
-  isNameStoredInField,
-  readFieldStatistics,
-} from '@/database/features/exportStatistics';
 import type {AttributeField} from '@/models/attributeSchema';
-import type {SqlExecutor} from '@/services/SqliteService';
 import type {FolderNode} from '@/survey/forms/folderTree';
 import {formatFolderPath} from '@/survey/forms/folderTree';
 
+import {countUtf8Bytes} from '../utf8Length';
 import type {ExportColumn} from './ExportFormat';
 import {OBSERVATION_COLUMNS, RADIUS_COLUMN} from './measurementColumns';
 
@@ -27,7 +20,7 @@ function chooseColumnType(
   {valueTypes, maxByteCount}: FieldStatistics,
 ): ExportColumn['type'] {
   const hasOnly = (...allowedTypes: string[]) =>
-    valueTypes.every(valueType => allowedTypes.includes(valueType));
+    [...valueTypes].every(valueType => allowedTypes.includes(valueType));
   if (type === 'integer' && hasOnly('integer')) {
     return type;
   }
@@ -47,13 +40,13 @@ function chooseColumnType(
 
 function createFieldColumn(
   field: AttributeField,
-  statistics: FieldStatistics,
+  statistics: FieldStatistics = {maxByteCount: 0, valueTypes: new Set()},
 ): ExportColumn {
   const {key, name} = field;
   const type = chooseColumnType(field, statistics);
   const hasOtherTypes =
     type === 'text' &&
-    statistics.valueTypes.some(valueType => valueType !== 'text');
+    [...statistics.valueTypes].some(valueType => valueType !== 'text');
   return {
     name,
     type,
@@ -89,33 +82,21 @@ function createFolderColumn(
     name: 'folder',
     type: 'text',
     role: 'folder',
-    maxByteCount: Math.max(
-      0,
-      ...[...pathsById.values()].map(path => Buffer.byteLength(path)),
-    ),
+    maxByteCount: Math.max(0, ...[...pathsById.values()].map(countUtf8Bytes)),
     getValue: ({folderId}) => pathsById.get(folderId),
   };
 }
 
 /** Returns the layer's fields, then the built-in columns that hold something. */
-export async function listColumns(
-  sql: SqlExecutor,
-  filter: FeatureFilter,
+export function listColumns(
   fields: AttributeField[],
   statistics: LayerStatistics,
   folders: FolderNode[],
-): Promise<ExportColumn[]> {
-  const fieldStatistics = await readFieldStatistics(
-    sql,
-    filter,
-    fields.map(field => field.key),
-  );
-  const nameField = fields.find(field => field.name.toLowerCase() === 'name');
-  const isNameRedundant =
-    nameField !== undefined &&
-    (await isNameStoredInField(sql, filter, nameField.key));
+): ExportColumn[] {
   const builtInColumns: ExportColumn[] = [
-    createNameColumn(isNameRedundant ? 0 : statistics.maxNameByteCount),
+    createNameColumn(
+      statistics.ownNameCount > 0 ? statistics.maxNameByteCount : 0,
+    ),
     {
       name: 'note',
       type: 'text',
@@ -126,8 +107,8 @@ export async function listColumns(
     createFolderColumn(folders, statistics.folderIds),
   ];
   return [
-    ...fields.map((field, index) =>
-      createFieldColumn(field, fieldStatistics[index]),
+    ...fields.map(field =>
+      createFieldColumn(field, statistics.fieldsByKey.get(field.key)),
     ),
     ...builtInColumns.filter(column => column.maxByteCount > 0),
     ...(statistics.circleCount > 0 ? [RADIUS_COLUMN] : []),

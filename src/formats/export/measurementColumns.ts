@@ -1,9 +1,9 @@
-import type {ExportFeature} from '@/database/features/exportQuery';
 import type {AttributeValue} from '@/models/attributeSchema';
 import {FIX_QUALITIES} from '@/models/fix';
 import type {Observation} from '@/models/observation';
+import type {TimeSlicer} from '@/models/task';
 
-import type {ExportColumn} from './ExportFormat';
+import type {ExportColumn, ExportFeature} from './ExportFormat';
 
 const TEXT_BYTE_COUNT = 100;
 const INTEGER_BYTE_COUNT = 9;
@@ -36,8 +36,12 @@ function summarizeWorst(
 function summarizeShared(
   read: (observation: Observation) => AttributeValue | null,
 ): Summarize {
-  return observations =>
-    new Set(observations.map(read)).size === 1 ? read(observations[0]) : null;
+  return observations => {
+    const value = read(observations[0]);
+    return observations.every(observation => read(observation) === value)
+      ? value
+      : null;
+  };
 }
 
 // Names fit the 10 bytes of a DBF column.
@@ -116,19 +120,33 @@ const SUMMARIES: [
   ['ref_frame', 'text', summarizeShared(({referenceFrame}) => referenceFrame)],
 ];
 
-/** How a feature was measured by GNSS. A line or an area reports its worst vertex. */
+/** Returns the values of `OBSERVATION_COLUMNS`. A line or an area reports its worst vertex. */
+export async function summarizeMeasurements(
+  feature: ExportFeature,
+  slicer: TimeSlicer,
+): Promise<ExportFeature['measurements']> {
+  const observations = Object.values(feature.observations ?? {});
+  if (observations.length === 0) {
+    return undefined;
+  }
+  const values: (AttributeValue | undefined)[] = [];
+  for (const [, , summarize] of SUMMARIES) {
+    values.push(summarize(observations, feature) ?? undefined);
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
+    }
+  }
+  return values;
+}
+
+/** How a feature was measured by GNSS. */
 export const OBSERVATION_COLUMNS: ExportColumn[] = SUMMARIES.map(
-  ([name, type, summarize]) => ({
+  ([name, type], index) => ({
     name,
     type,
     role: 'measurement',
     maxByteCount: type === 'text' ? TEXT_BYTE_COUNT : INTEGER_BYTE_COUNT,
-    getValue(feature) {
-      const observations = Object.values(feature.observations ?? {});
-      return observations.length > 0
-        ? (summarize(observations, feature) ?? undefined)
-        : undefined;
-    },
+    getValue: ({measurements}) => measurements?.[index],
   }),
 );
 

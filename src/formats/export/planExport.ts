@@ -1,6 +1,7 @@
-import type {FeatureFilter} from '@/database/features/exportQuery';
-import {listFilteredPhotos} from '@/database/features/exportQuery';
+import type {PhotoFile} from '@/database/features/exportQuery';
+import {listPhotoFiles} from '@/database/features/exportQuery';
 import {readLayerStatistics} from '@/database/features/exportStatistics';
+import type {FeatureSelection} from '@/database/features/featureFilter';
 import {folderTable} from '@/database/folders';
 import {listLayers} from '@/database/layers';
 import {listLayerFields} from '@/database/schemas';
@@ -8,6 +9,7 @@ import {getLinearUnit, isSameGrid, WGS84} from '@/geodesy/systemProperties';
 import type {CoordinateSystem, HeightUnit} from '@/models/coordinateSystem';
 import type {Layer} from '@/models/layer';
 import {isFeatureLayer} from '@/models/layer';
+import {createTimeSlicer} from '@/models/task';
 import {GEOMETRY_TYPES} from '@/models/wkb';
 import type {StorageContext} from '@/runtime/AppContext';
 import {getProjectDirectory} from '@/runtime/storagePaths';
@@ -21,7 +23,7 @@ import {listColumns} from './listColumns';
 export const PHOTO_DIRECTORY_NAME = 'photos';
 
 /** Which features to export. A feature must meet every condition that is present. */
-export interface ExportSelection extends Omit<FeatureFilter, 'layerId'> {
+export interface ExportSelection extends FeatureSelection {
   projectId: string;
   layerIds?: string[];
 }
@@ -43,31 +45,28 @@ export interface ExportContents extends Pick<
 }
 
 async function collectPhotos(
-  {database, services: {files}}: StorageContext,
+  {services: {files}}: StorageContext,
   projectId: string,
-  filter: FeatureFilter,
+  photoFiles: PhotoFile[],
   createLinkPath: (filePath: string) => string,
-): Promise<Pick<ExportLayer, 'photosByFeatureId' | 'missingPhotoCount'>> {
-  const photosByFeatureId = new Map<string, ExportPhoto[]>();
+): Promise<Pick<ExportLayer, 'photosByRowId' | 'missingPhotoCount'>> {
+  const photosByRowId = new Map<number, ExportPhoto[]>();
+  const slicer = createTimeSlicer();
   let missingPhotoCount = 0;
-  for (const {featureId, filePath, annotatedPath} of await listFilteredPhotos(
-    database,
-    filter,
-  )) {
-    for (const path of annotatedPath ? [filePath, annotatedPath] : [filePath]) {
-      const sourcePath = `${getProjectDirectory(files, projectId)}/${path}`;
-      if (await files.exists(sourcePath)) {
-        const photos = photosByFeatureId.get(featureId) ?? [];
-        photosByFeatureId.set(featureId, [
-          ...photos,
-          {sourcePath, linkPath: createLinkPath(path)},
-        ]);
-      } else {
-        missingPhotoCount++;
-      }
+  for (const {featureRowId, path} of photoFiles) {
+    const sourcePath = `${getProjectDirectory(files, projectId)}/${path}`;
+    if (await files.exists(sourcePath)) {
+      const photos = photosByRowId.get(featureRowId) ?? [];
+      photos.push({sourcePath, linkPath: createLinkPath(path)});
+      photosByRowId.set(featureRowId, photos);
+    } else {
+      missingPhotoCount++;
+    }
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
     }
   }
-  return {photosByFeatureId, missingPhotoCount};
+  return {photosByRowId, missingPhotoCount};
 }
 
 export async function readExportContents(
@@ -84,26 +83,42 @@ export async function readExportContents(
   const layers = (await listLayers(database, projectId)).filter(
     layer => isFeatureLayer(layer) && (layerIds?.includes(layer.id) ?? true),
   );
+  const selection = {folderIds, featureIds, changedSince};
+  const photoFilesByLayerId = new Map<string, PhotoFile[]>(
+    layers.map(layer => [layer.id, []]),
+  );
+  for (const file of await listPhotoFiles(
+    database,
+    [...photoFilesByLayerId.keys()],
+    selection,
+  )) {
+    photoFilesByLayerId.get(file.layerId)?.push(file);
+  }
   for (const layer of layers) {
-    const filter = {layerId: layer.id, folderIds, featureIds, changedSince};
-    const statistics = await readLayerStatistics(database, filter);
+    const filter = {...selection, layerId: layer.id};
+    const fields = await listLayerFields(database, layer);
+    const nameField = fields.find(field => field.name.toLowerCase() === 'name');
+    const statistics = await readLayerStatistics(
+      database,
+      filter,
+      nameField?.key,
+    );
     if (statistics.featureCount > 0) {
       contents.featureCount += statistics.featureCount;
       contents.layers.push({
         ...statistics,
-        ...(await collectPhotos(context, projectId, filter, createLinkPath)),
+        ...(await collectPhotos(
+          context,
+          projectId,
+          photoFilesByLayerId.get(layer.id) ?? [],
+          createLinkPath,
+        )),
         layer,
         filter,
         geometryTypes: statistics.geometryTypeCodes.map(
           code => GEOMETRY_TYPES[code - 1],
         ),
-        columns: await listColumns(
-          database,
-          filter,
-          await listLayerFields(database, layer),
-          statistics,
-          folders,
-        ),
+        columns: listColumns(fields, statistics, folders),
       });
     }
   }
@@ -138,7 +153,7 @@ export function planExport(
 }
 
 export function listPhotos(
-  layer: Pick<ExportLayer, 'photosByFeatureId'>,
+  layer: Pick<ExportLayer, 'photosByRowId'>,
 ): ExportPhoto[] {
-  return [...layer.photosByFeatureId.values()].flat();
+  return [...layer.photosByRowId.values()].flat();
 }

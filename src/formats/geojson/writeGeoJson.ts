@@ -1,4 +1,5 @@
-import type {Geometry} from '@/models/geometry';
+import type {Position} from '@/models/geometry';
+import type {VertexSequence, WkbView} from '@/models/wkbView';
 
 import type {
   ExportColumn,
@@ -8,31 +9,64 @@ import type {
 import {createNameColumn} from '../export/listColumns';
 import {reportRenamedColumns} from '../export/losses';
 import {orientRings} from '../export/orientRings';
-import {OutputFile} from '../export/OutputFile';
+import type {TextFile} from '../export/TextFile';
 import {UniqueNames} from '../export/UniqueNames';
 
-/** RFC 7946 winds outer rings counter-clockwise. */
-function orientGeometry(geometry: Geometry): Geometry {
-  switch (geometry.type) {
+function formatRun(positions: Position[]): string {
+  return JSON.stringify(positions).slice(1, -1);
+}
+
+function appendList<Item>(
+  file: TextFile,
+  items: Item[],
+  appendItem: (file: TextFile, item: Item) => void,
+): void {
+  file.append('[');
+  items.forEach((item, index) => {
+    file.append(index > 0 ? ',' : '');
+    appendItem(file, item);
+  });
+  file.append(']');
+}
+
+function appendPositions(file: TextFile, sequence: VertexSequence): void {
+  file.append('[');
+  file.appendVertices(sequence, formatRun, ',');
+  file.append(']');
+}
+
+function appendCoordinates(
+  file: TextFile,
+  {type, sequences, members}: WkbView,
+): void {
+  switch (type) {
+    case 'Point':
+      file.appendVertices(sequences[0], formatRun);
+      break;
+    case 'LineString':
+      appendPositions(file, sequences[0]);
+      break;
     case 'Polygon':
-      return {
-        type: geometry.type,
-        coordinates: orientRings(geometry.coordinates, 'counterClockwise'),
-      };
-    case 'MultiPolygon':
-      return {
-        type: geometry.type,
-        coordinates: geometry.coordinates.map(rings =>
-          orientRings(rings, 'counterClockwise'),
-        ),
-      };
-    case 'GeometryCollection':
-      return {
-        type: geometry.type,
-        geometries: geometry.geometries.map(orientGeometry),
-      };
+      // RFC 7946 winds outer rings counter-clockwise.
+      orientRings(sequences, 'counterClockwise');
+      appendList(file, sequences, appendPositions);
+      break;
     default:
-      return geometry;
+      appendList(file, members, appendCoordinates);
+  }
+}
+
+function appendGeometry(file: TextFile, geometry: WkbView | null): void {
+  if (!geometry) {
+    file.append('null');
+  } else if (geometry.type === 'GeometryCollection') {
+    file.append('{"type":"GeometryCollection","geometries":');
+    appendList(file, geometry.members, appendGeometry);
+    file.append('}');
+  } else {
+    file.append(`{"type":"${geometry.type}","coordinates":`);
+    appendCoordinates(file, geometry);
+    file.append('}');
   }
 }
 
@@ -59,30 +93,31 @@ export const GEOJSON_FORMAT: ExportFormat = {
   isWgs84Only: true,
   listLosses: ({columns}) => reportRenamedColumns(columns, listKeys(columns)),
   async write(job) {
-    const file = new OutputFile(job.services.files, job.outputPath);
+    const file = job.createTextFile(job.outputPath);
     let separator = '\n';
-    await file.write(
+    file.append(
       `{"type":"FeatureCollection","name":${JSON.stringify(job.name)},"features":[`,
     );
     for (const layer of job.layers) {
       const columns = listProperties(layer);
       const keys = listKeys(columns).map(key => JSON.stringify(key));
-      await job.readFeatures(layer, async features => {
-        const lines = features.map(feature => {
+      await job.readFeatures(layer, features => {
+        features.forEach(feature => {
           const properties = columns.map(
             (column, index) =>
               `${keys[index]}:${JSON.stringify(column.getValue(feature) ?? null)}`,
           );
-          const geometry = JSON.stringify(
-            feature.geometry && orientGeometry(feature.geometry),
+          file.append(
+            `${separator}{"type":"Feature","properties":{${properties.join(',')}},"geometry":`,
           );
-          return `{"type":"Feature","properties":{${properties.join(',')}},"geometry":${geometry}}`;
+          appendGeometry(file, feature.geometry);
+          file.append('}');
+          separator = ',\n';
         });
-        await file.write(separator + lines.join(',\n'));
-        separator = ',\n';
+        return file.writePending();
       });
     }
-    await file.write('\n]}\n');
+    file.append('\n]}\n');
     await file.flush();
   },
 };

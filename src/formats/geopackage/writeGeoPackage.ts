@@ -1,15 +1,21 @@
+import {runInTransaction} from '@/database/AppDatabase';
 import {insertRows} from '@/database/insertRows';
+import {pipelineWrites} from '@/database/pipelineWrites';
 import {WGS84} from '@/geodesy/systemProperties';
 import {hasStandardWkt, writeWkt} from '@/geodesy/wkt/writeWkt';
 import type {AttributeValue} from '@/models/attributeSchema';
-import type {Bounds, Geometry} from '@/models/geometry';
-import {computeBounds, mergeBounds} from '@/models/geometry';
 import {createId} from '@/models/id';
-import {encodeWkb} from '@/models/wkb';
+import {
+  createEmptyBounds,
+  extendBounds,
+  getViewedBytes,
+  listSequences,
+} from '@/models/wkbView';
 import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
 
 import type {
   ExportColumn,
+  ExportFeature,
   ExportFormat,
   ExportJob,
   ExportLayer,
@@ -67,13 +73,35 @@ function listColumnNames(columns: ExportColumn[]): string[] {
   ].map(name => names.claim(name));
 }
 
-function encodeGeometry(geometry: Geometry, srsId: number): Uint8Array {
-  const wkb = encodeWkb(geometry);
-  const bytes = new Uint8Array(GEOMETRY_HEADER_BYTE_COUNT + wkb.length);
-  bytes.set(GEOMETRY_SIGNATURE);
-  new DataView(bytes.buffer).setInt32(GEOMETRY_SIGNATURE.length, srsId, true);
-  bytes.set(wkb, GEOMETRY_HEADER_BYTE_COUNT);
-  return bytes;
+/** Returns each feature's geometry blob. They share one buffer, since allocating one takes microseconds. */
+function encodeGeometries(
+  features: ExportFeature[],
+  srsId: number,
+): (Uint8Array | null)[] {
+  const header = new Uint8Array(GEOMETRY_HEADER_BYTE_COUNT);
+  header.set(GEOMETRY_SIGNATURE);
+  new DataView(header.buffer).setInt32(GEOMETRY_SIGNATURE.length, srsId, true);
+  const bytes = new Uint8Array(
+    features.reduce(
+      (total, {geometry}) =>
+        geometry
+          ? total + header.length + geometry.end - geometry.start
+          : total,
+      0,
+    ),
+  );
+  let end = 0;
+  return features.map(({geometry}) => {
+    if (!geometry) {
+      return null;
+    }
+    const start = end;
+    const wkb = getViewedBytes(geometry);
+    bytes.set(header, start);
+    bytes.set(wkb, start + header.length);
+    end += header.length + wkb.length;
+    return bytes.subarray(start, end);
+  });
 }
 
 function encodeValue(
@@ -151,15 +179,20 @@ async function writeTable(
     `CREATE TABLE ${quoteIdentifier(tableName)} (${definitions.join(', ')})`,
   );
 
-  let bounds: Bounds | null = null;
+  const bounds = createEmptyBounds();
   await job.readFeatures(layer, features => {
-    const rows = features.map(feature => {
-      const {geometry} = feature;
-      bounds = mergeBounds(bounds, geometry && computeBounds(geometry));
-      return [
-        ...columns.map(column => encodeValue(column.getValue(feature), column)),
-        geometry && encodeGeometry(geometry, srsId),
-      ];
+    const blobs = encodeGeometries(features, srsId);
+    const rows = features.map((feature, index) => {
+      if (feature.geometry) {
+        listSequences(feature.geometry).forEach(sequence =>
+          extendBounds(bounds, sequence),
+        );
+      }
+      const row = columns.map(column =>
+        encodeValue(column.getValue(feature), column),
+      );
+      row.push(blobs[index]);
+      return row;
     });
     return insertRows(
       sql,
@@ -192,7 +225,7 @@ async function writeTable(
         'features',
         tableName,
         srsId,
-        ...(bounds ?? [null, null, null, null]),
+        ...bounds.map(value => (Number.isFinite(value) ? value : null)),
       ],
     ],
   );
@@ -211,6 +244,18 @@ async function writeTable(
       ],
     ],
   );
+}
+
+async function writeTables(sql: SqlExecutor, job: ExportJob): Promise<void> {
+  const srsId = await insertSystems(sql, job);
+  const tableNames = new UniqueNames();
+  for (const layer of job.layers) {
+    const tableName = cleanIdentifier(layer.layer.name).replace(
+      /^(gpkg|sqlite|rtree)/i,
+      '_$1',
+    );
+    await writeTable(sql, job, layer, tableNames.claim(tableName), srsId);
+  }
 }
 
 export const GEOPACKAGE_FORMAT: ExportFormat = {
@@ -234,21 +279,9 @@ export const GEOPACKAGE_FORMAT: ExportFormat = {
       for (const statement of SETUP_STATEMENTS) {
         await connection.execute(statement);
       }
-      const srsId = await insertSystems(connection, job);
-      const tableNames = new UniqueNames();
-      for (const layer of job.layers) {
-        const tableName = cleanIdentifier(layer.layer.name).replace(
-          /^(gpkg|sqlite|rtree)/i,
-          '_$1',
-        );
-        await writeTable(
-          connection,
-          job,
-          layer,
-          tableNames.claim(tableName),
-          srsId,
-        );
-      }
+      await runInTransaction(connection, () =>
+        pipelineWrites(connection, sql => writeTables(sql, job)),
+      );
     } finally {
       await connection.close();
     }

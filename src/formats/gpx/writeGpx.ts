@@ -1,11 +1,18 @@
-import type {ExportFeature} from '@/database/features/exportQuery';
 import type {Position} from '@/models/geometry';
-import {listGeometryParts} from '@/models/geometry';
-import {mapInSlices} from '@/models/task';
+import type {VertexSequence} from '@/models/wkbView';
+import {
+  countVertices,
+  listSimpleGeometries,
+  readPositions,
+} from '@/models/wkbView';
 
-import type {ExportFormat, ExportLayer} from '../export/ExportFormat';
+import type {
+  ExportFeature,
+  ExportFormat,
+  ExportLayer,
+} from '../export/ExportFormat';
 import {reportCount, reportIf} from '../export/losses';
-import {OutputFile} from '../export/OutputFile';
+import type {TextFile} from '../export/TextFile';
 import {UniqueNames} from '../export/UniqueNames';
 import {escapeXml, formatXmlElement, XML_DECLARATION} from '../xml/escapeXml';
 
@@ -14,7 +21,7 @@ const GPX_ROOT =
 
 /** xsd:decimal has no exponent. */
 function formatDecimal(value: number): string {
-  return value !== 0 && Math.abs(value) < 1e-6
+  return value < 1e-6 && value > -1e-6 && value !== 0
     ? value.toFixed(15)
     : String(value);
 }
@@ -41,14 +48,13 @@ function createDetailFormatter(
     ({name}, index) => `<${tags[index]} name="${escapeXml(name)}">`,
   );
   return feature => {
-    const extensions = columns
-      .map((column, index) => {
-        const value = column.getValue(feature);
-        return value === undefined
-          ? ''
-          : `${startTags[index]}${escapeXml(String(value))}</${tags[index]}>`;
-      })
-      .join('');
+    let extensions = '';
+    for (let index = 0; index < columns.length; index++) {
+      const value = columns[index].getValue(feature);
+      if (value !== undefined) {
+        extensions += `${startTags[index]}${typeof value === 'string' ? escapeXml(value) : value}</${tags[index]}>`;
+      }
+    }
     return (
       formatXmlElement('name', feature.name) +
       formatXmlElement('desc', feature.note) +
@@ -57,25 +63,84 @@ function createDetailFormatter(
   };
 }
 
-async function formatTrack(
-  segments: Position[][],
+/** The schema requires all waypoints, then all routes, then all tracks. */
+type SectionFiles = Record<'waypoints' | 'routes' | 'tracks', TextFile>;
+
+function formatTime(time: number | null = null): string {
+  return time === null ? '' : `<time>${new Date(time).toISOString()}</time>`;
+}
+
+function appendRoute(
+  file: TextFile,
+  line: VertexSequence,
+  details: string,
+): void {
+  file.append(`<rte>${details}\n`);
+  file.appendVertices(line, positions =>
+    positions.map(position => formatPoint('rtept', position)).join(''),
+  );
+  file.append('</rte>\n');
+}
+
+function appendTrack(
+  file: TextFile,
+  segments: VertexSequence[],
   vertexTimes: ExportFeature['vertexTimes'],
   details: string,
-): Promise<string> {
-  let vertexIndex = 0;
-  const formatTrackPoint = (position: Position) => {
-    const time = vertexTimes?.[vertexIndex++] ?? null;
-    return formatPoint(
-      'trkpt',
-      position,
-      time === null ? '' : `<time>${new Date(time).toISOString()}</time>`,
-    );
-  };
-  let text = '';
+): void {
+  let vertexCount = 0;
+  file.append(`<trk>${details}`);
   for (const segment of segments) {
-    text += `<trkseg>\n${(await mapInSlices(segment, formatTrackPoint)).join('')}</trkseg>`;
+    const firstVertexIndex = vertexCount;
+    file.append('<trkseg>\n');
+    file.appendVertices(segment, (positions, startIndex) =>
+      positions
+        .map((position, index) =>
+          formatPoint(
+            'trkpt',
+            position,
+            vertexTimes
+              ? formatTime(vertexTimes[firstVertexIndex + startIndex + index])
+              : '',
+          ),
+        )
+        .join(''),
+    );
+    file.append('</trkseg>');
+    vertexCount += countVertices(segment);
   }
-  return `<trk>${details}${text}</trk>\n`;
+  file.append('</trk>\n');
+}
+
+function appendFeature(
+  {waypoints, routes, tracks}: SectionFiles,
+  {geometry, kind, vertexTimes}: ExportFeature,
+  details: string,
+): void {
+  if (!geometry) {
+    return;
+  }
+  if (
+    geometry.type === 'LineString' &&
+    (kind === 'route' || kind === 'slopeRoute') &&
+    !vertexTimes
+  ) {
+    appendRoute(routes, geometry.sequences[0], details);
+    return;
+  }
+  const segments: VertexSequence[] = [];
+  listSimpleGeometries(geometry).forEach(({type, sequences}) => {
+    if (type === 'Point') {
+      waypoints.append(
+        formatPoint('wpt', readPositions(sequences[0])[0], details),
+      );
+    } else {
+      segments.push(...sequences);
+    }
+  });
+  if (segments.length > 0) {
+    appendTrack(tracks, segments, vertexTimes, details);
+  }
 }
 
 export const GPX_FORMAT: ExportFormat = {
@@ -97,47 +162,29 @@ export const GPX_FORMAT: ExportFormat = {
     ...reportCount(nullGeometryCount, 'exporting:losses.nullGeometries'),
   ],
   async write(job) {
-    // The schema requires all waypoints, then all routes, then all tracks.
-    const {files} = job.services;
-    const file = new OutputFile(files, job.outputPath);
-    const routeFile = new OutputFile(files, `${job.scratchDirectory}/routes`);
-    const trackFile = new OutputFile(files, `${job.scratchDirectory}/tracks`);
-    await file.write(
+    const file = job.createTextFile(job.outputPath);
+    const sections = {
+      waypoints: file,
+      routes: job.createTextFile(`${job.scratchDirectory}/routes`),
+      tracks: job.createTextFile(`${job.scratchDirectory}/tracks`),
+    };
+    file.append(
       `${XML_DECLARATION}${GPX_ROOT}<metadata>${formatXmlElement('name', job.name)}</metadata>\n`,
     );
     for (const layer of job.layers) {
       const formatDetails = createDetailFormatter(layer);
       await job.readFeatures(layer, async features => {
-        const text = {waypoints: '', routes: '', tracks: ''};
-        for (const feature of features) {
-          const {geometry, kind, vertexTimes} = feature;
-          const details = formatDetails(feature);
-          if (
-            geometry?.type === 'LineString' &&
-            (kind === 'route' || kind === 'slopeRoute') &&
-            !vertexTimes
-          ) {
-            text.routes += `<rte>${details}\n${geometry.coordinates.map(position => formatPoint('rtept', position)).join('')}</rte>\n`;
-          } else if (geometry) {
-            const {points, lines, polygons} = listGeometryParts(geometry);
-            const segments = [...lines, ...polygons.flat()];
-            text.waypoints += points
-              .map(position => formatPoint('wpt', position, details))
-              .join('');
-            text.tracks +=
-              segments.length > 0
-                ? await formatTrack(segments, vertexTimes, details)
-                : '';
-          }
+        features.forEach(feature =>
+          appendFeature(sections, feature, formatDetails(feature)),
+        );
+        for (const section of Object.values(sections)) {
+          await section.writePending();
         }
-        await file.write(text.waypoints);
-        await routeFile.write(text.routes);
-        await trackFile.write(text.tracks);
       });
     }
-    await file.writeFile(routeFile);
-    await file.writeFile(trackFile);
-    await file.write('</gpx>\n');
+    await file.writeFile(sections.routes);
+    await file.writeFile(sections.tracks);
+    file.append('</gpx>\n');
     await file.flush();
   },
 };

@@ -1,20 +1,20 @@
-import type {ExportFeature} from '@/database/features/exportQuery';
 import type {LayerStyle} from '@/models/layerStyle';
-import {findRuleColor, resolveFeatureColor} from '@/models/layerStyle';
+import {findRuleColor} from '@/models/layerStyle';
 import {isWithinFolder} from '@/survey/forms/folderTree';
 
 import type {
   ExportColumn,
+  ExportFeature,
   ExportFormat,
   ExportJob,
   ExportLayer,
   ExportPhoto,
 } from '../export/ExportFormat';
 import {reportRenamedColumns} from '../export/losses';
-import {OutputFile} from '../export/OutputFile';
+import type {TextFile} from '../export/TextFile';
 import {UniqueNames} from '../export/UniqueNames';
 import {escapeXml, formatXmlElement, XML_DECLARATION} from '../xml/escapeXml';
-import {formatKmlGeometry} from './formatKmlGeometry';
+import {appendKmlGeometry} from './appendKmlGeometry';
 
 const KML_ROOT =
   '<kml xmlns="http://www.opengis.net/kml/2.2" xmlns:gx="http://www.google.com/kml/ext/2.2">\n';
@@ -81,7 +81,8 @@ function formatDescription(
   );
 }
 
-function createPlacemarkFormatter(
+/** The returned function formats everything of a placemark but its geometry. */
+function createDetailFormatter(
   layer: ExportLayer,
   id: string,
   hasPhotos: boolean,
@@ -91,13 +92,12 @@ function createPlacemarkFormatter(
   const {columns, names} = listDataColumns(layer);
   const startTags = names.map(name => `<SimpleData name="${escapeXml(name)}">`);
   const formatStyle = (feature: ExportFeature) => {
-    if (feature.color !== null || feature.strokeWidth !== null) {
-      return `<Style>${formatSubStyles(style, resolveFeatureColor(feature, style), feature.strokeWidth ?? undefined)}</Style>`;
-    }
     const ruleColor =
       colorRules &&
       findRuleColor(colorRules, feature.attributes[colorRules.fieldKey]);
-    return `<styleUrl>#${id}-style${ruleColor?.slice(1) ?? ''}</styleUrl>`;
+    return feature.color === null && feature.strokeWidth === null
+      ? `<styleUrl>#${id}-style${ruleColor?.slice(1) ?? ''}</styleUrl>`
+      : `<Style>${formatSubStyles(style, feature.color ?? ruleColor ?? undefined, feature.strokeWidth ?? undefined)}</Style>`;
   };
   return feature => {
     let data = '';
@@ -108,17 +108,14 @@ function createPlacemarkFormatter(
       }
     }
     return (
-      '<Placemark>' +
       formatXmlElement('name', feature.name) +
       formatDescription(
         feature.note,
-        hasPhotos ? layer.photosByFeatureId.get(feature.id) : undefined,
+        hasPhotos ? layer.photosByRowId.get(feature.rowId) : undefined,
       ) +
       formatStyle(feature) +
       (data &&
-        `<ExtendedData><SchemaData schemaUrl="#${id}">${data}</SchemaData></ExtendedData>`) +
-      formatKmlGeometry(feature) +
-      '</Placemark>\n'
+        `<ExtendedData><SchemaData schemaUrl="#${id}">${data}</SchemaData></ExtendedData>`)
     );
   };
 }
@@ -143,23 +140,30 @@ function formatLayerHeader(layer: ExportLayer, id: string): string {
 
 async function writeLayer(
   job: ExportJob,
-  file: OutputFile,
+  file: TextFile,
   layer: ExportLayer,
   hasPhotos: boolean,
 ): Promise<void> {
   const id = `layer${job.layers.indexOf(layer) + 1}`;
-  const formatPlacemark = createPlacemarkFormatter(layer, id, hasPhotos);
+  const formatDetails = createDetailFormatter(layer, id, hasPhotos);
   const writePlacemarks = (folderIds: (string | null)[]) =>
     job.readFeatures(
       layer,
-      features => file.write(features.map(formatPlacemark).join('')),
+      features => {
+        features.forEach(feature => {
+          file.append(`<Placemark>${formatDetails(feature)}`);
+          appendKmlGeometry(file, feature);
+          file.append('</Placemark>\n');
+        });
+        return file.writePending();
+      },
       folderIds,
     );
   const filledFolders = job.folders.filter(node =>
     layer.folderIds.includes(node.folder.id),
   );
 
-  await file.write(`<Document>${formatLayerHeader(layer, id)}`);
+  file.append(`<Document>${formatLayerHeader(layer, id)}`);
   await writePlacemarks(
     layer.folderIds.filter(
       folderId => !filledFolders.some(node => node.folder.id === folderId),
@@ -168,7 +172,7 @@ async function writeLayer(
   let depth = 0;
   for (const {folder, ancestors} of job.folders) {
     if (filledFolders.some(node => isWithinFolder(node, folder.id))) {
-      await file.write(
+      file.append(
         `${'</Folder>\n'.repeat(depth - ancestors.length)}<Folder>${formatXmlElement('name', folder.name)}\n`,
       );
       depth = ancestors.length + 1;
@@ -177,14 +181,14 @@ async function writeLayer(
       }
     }
   }
-  await file.write(`${'</Folder>\n'.repeat(depth)}</Document>\n`);
+  file.append(`${'</Folder>\n'.repeat(depth)}</Document>\n`);
 }
 
 /** Each layer is a Document. Several are wrapped in one more. */
 async function writeKml(job: ExportJob, hasPhotos: boolean): Promise<void> {
-  const file = new OutputFile(job.services.files, job.outputPath);
+  const file = job.createTextFile(job.outputPath);
   const isWrapped = job.layers.length > 1;
-  await file.write(
+  file.append(
     XML_DECLARATION +
       KML_ROOT +
       (isWrapped ? `<Document>${formatXmlElement('name', job.name)}\n` : ''),
@@ -192,7 +196,7 @@ async function writeKml(job: ExportJob, hasPhotos: boolean): Promise<void> {
   for (const layer of job.layers) {
     await writeLayer(job, file, layer, hasPhotos);
   }
-  await file.write(`${isWrapped ? '</Document>\n' : ''}</kml>\n`);
+  file.append(`${isWrapped ? '</Document>\n' : ''}</kml>\n`);
   await file.flush();
 }
 

@@ -1,16 +1,12 @@
-import {Buffer} from 'buffer';
-
-import type {ExportFeature} from '@/database/features/exportQuery';
 import type {AttributeValue} from '@/models/attributeSchema';
 import {clamp} from '@/models/clamp';
 import {UserError} from '@/models/UserError';
 
-import type {ExportColumn} from '../export/ExportFormat';
+import type {ExportColumn, ExportFeature} from '../export/ExportFormat';
 import type {OutputFile} from '../export/OutputFile';
 import {encodeUtf8} from '../export/OutputFile';
 import {UniqueNames} from '../export/UniqueNames';
-import {NON_ASCII_PATTERN} from '../text/encodings';
-import {truncateUtf8} from '../truncateUtf8';
+import {countUtf8Bytes, truncateUtf8} from '../utf8Length';
 import {DBF_HEADER_TERMINATOR} from './fileLayout';
 import {MAX_FILE_BYTE_COUNT} from './ShpWriter';
 
@@ -19,7 +15,7 @@ export const MAX_TEXT_BYTE_COUNT = 254;
 const MAX_NAME_BYTE_COUNT = 10;
 const BLOCK_BYTE_COUNT = 32;
 const DBASE_III = 0x03;
-const END_OF_FILE = '\x1a';
+const END_OF_FILE = 0x1a;
 /** Readers take up to 9 digits as a 32-bit integer. */
 const MIN_INTEGER_WIDTH = 9;
 const DECIMAL_WIDTH = 24;
@@ -34,10 +30,7 @@ interface DbfLayout {
 }
 
 function formatText(text: string, width: number): string {
-  if (!NON_ASCII_PATTERN.test(text)) {
-    return text.length > width ? text.slice(0, width) : text.padEnd(width);
-  }
-  const byteCount = encodeUtf8(text).length;
+  const byteCount = countUtf8Bytes(text);
   return byteCount > width
     ? formatText(truncateUtf8(text, width), width)
     : text + ' '.repeat(width - byteCount);
@@ -71,7 +64,7 @@ function chooseLayout({type, maxByteCount}: ExportColumn): DbfLayout {
       return {
         typeLetter: 'D',
         width: 8,
-        formatValue: value => formatText(String(value).replace(/-/g, ''), 8),
+        formatValue: value => formatText(String(value).replaceAll('-', ''), 8),
       };
     case 'boolean':
       return {
@@ -95,7 +88,7 @@ export function listDbfNames(columns: ExportColumn[]): string[] {
   const uniqueNames = new UniqueNames({maxByteCount: MAX_NAME_BYTE_COUNT});
   const names = columns.map(({name}) => name.replace(/\p{Cc}/gu, '_') || '_');
   const fittingNames = names.map(name =>
-    Buffer.byteLength(name) <= MAX_NAME_BYTE_COUNT
+    countUtf8Bytes(name) <= MAX_NAME_BYTE_COUNT
       ? uniqueNames.claim(name)
       : null,
   );
@@ -144,11 +137,11 @@ export class DbfWriter {
             : layouts[index].formatValue(value);
       }
     }
-    await this.file.write(text);
+    await this.file.write(encodeUtf8(text));
   }
 
   async finish(): Promise<void> {
-    await this.file.write(END_OF_FILE);
+    await this.file.write(Uint8Array.of(END_OF_FILE));
     await this.file.overwriteHeader(this.encodeHeader());
   }
 

@@ -1,5 +1,12 @@
-import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
+import type {VertexSequence} from '@/models/wkbView';
+import {
+  countVertices,
+  createEmptyBounds,
+  extendBounds,
+  getViewedBytes,
+  XY_BYTE_COUNT,
+} from '@/models/wkbView';
 
 import type {OutputFile} from '../export/OutputFile';
 import {
@@ -14,8 +21,8 @@ const SHAPE_TYPE_CODES = {point: 1, line: 3, polygon: 5, multipoint: 8};
 
 export type ShapeType = keyof typeof SHAPE_TYPE_CODES;
 
-/** The runs of positions of one record: lines, wound rings, or one run of points. None makes a null shape. */
-export type ShapeParts = Position[][];
+/** The points, lines or wound rings of one record. None makes a null shape. */
+export type ShapeParts = VertexSequence[];
 
 export const MAX_FILE_BYTE_COUNT = 2 ** 31 - 1;
 const Z_CODE_OFFSET = 10;
@@ -24,26 +31,49 @@ const VERSION = 1000;
 /** The format's "no data" for a measure. */
 const NO_MEASURE = -1e39;
 
-function countVertices(parts: ShapeParts): number {
+/** Two views of the same bytes. */
+interface RecordBuffer {
+  bytes: Uint8Array;
+  view: DataView;
+}
+
+function countShapeVertices(parts: ShapeParts): number {
   let vertexCount = 0;
   for (let index = 0; index < parts.length; index++) {
-    vertexCount += parts[index].length;
+    vertexCount += countVertices(parts[index]);
   }
   return vertexCount;
+}
+
+/** Returns the offset that follows the pairs. WKB without heights has the layout of a shapefile's points. */
+function copyXyPairs(
+  part: VertexSequence,
+  records: RecordBuffer,
+  startOffset: number,
+): number {
+  const {view, start, end, stride} = part;
+  if (stride === XY_BYTE_COUNT) {
+    records.bytes.set(getViewedBytes(part), startOffset);
+    return startOffset + end - start;
+  }
+  let offset = startOffset;
+  for (let source = start; source < end; source += stride) {
+    records.view.setFloat64(offset, view.getFloat64(source, true), true);
+    records.view.setFloat64(
+      offset + 8,
+      view.getFloat64(source + 8, true),
+      true,
+    );
+    offset += XY_BYTE_COUNT;
+  }
+  return offset;
 }
 
 /** Writes the .shp and .shx files of one shape type. */
 export class ShpWriter {
   private readonly typeCode: number;
-  /** x and y minimum, x and y maximum, z minimum and maximum: the order of the file header. */
-  private readonly extent = [
-    Infinity,
-    Infinity,
-    -Infinity,
-    -Infinity,
-    Infinity,
-    -Infinity,
-  ];
+  private readonly bounds = createEmptyBounds();
+  private readonly heightRange = [Infinity, -Infinity];
   private byteCount = SHP_HEADER_BYTE_COUNT;
   private recordCount = 0;
 
@@ -72,7 +102,9 @@ export class ShpWriter {
     if (this.byteCount + batchByteCount > MAX_FILE_BYTE_COUNT) {
       throw new UserError('exporting:errors.shapefileTooLarge');
     }
-    const records = new DataView(new ArrayBuffer(batchByteCount));
+    const bytes = new Uint8Array(batchByteCount);
+    const view = new DataView(bytes.buffer);
+    const records = {bytes, view};
     const index = new DataView(
       new ArrayBuffer(shapes.length * INDEX_ENTRY_BYTE_COUNT),
     );
@@ -84,13 +116,13 @@ export class ShpWriter {
         (this.byteCount + offset) / 2,
       );
       index.setInt32(shapeIndex * INDEX_ENTRY_BYTE_COUNT + 4, wordCount);
-      records.setInt32(offset, ++this.recordCount);
-      records.setInt32(offset + 4, wordCount);
+      view.setInt32(offset, ++this.recordCount);
+      view.setInt32(offset + 4, wordCount);
       offset += RECORD_HEADER_BYTE_COUNT;
       if (parts.length > 0) {
-        records.setInt32(offset, this.typeCode, true);
+        view.setInt32(offset, this.typeCode, true);
         if (this.type === 'point') {
-          this.encodePoint(records, offset + 4, parts[0][0]);
+          this.encodePoint(records, offset + 4, parts[0]);
         } else {
           this.encodeParts(records, offset + 4, parts);
         }
@@ -98,7 +130,7 @@ export class ShpWriter {
       offset += wordCount * 2;
     });
     this.byteCount += batchByteCount;
-    await this.shp.write(new Uint8Array(records.buffer));
+    await this.shp.write(bytes);
     await this.shx.write(new Uint8Array(index.buffer));
   }
 
@@ -118,7 +150,7 @@ export class ShpWriter {
     if (this.type === 'point') {
       return this.hasZ ? 36 : 20;
     }
-    const vertexCount = countVertices(parts);
+    const vertexCount = countShapeVertices(parts);
     const partByteCount = this.type === 'multipoint' ? 0 : 4 + 4 * parts.length;
     return (
       40 +
@@ -128,101 +160,86 @@ export class ShpWriter {
     );
   }
 
-  private extendExtent(
-    minX: number,
-    minY: number,
-    maxX: number,
-    maxY: number,
-  ): void {
-    const {extent} = this;
-    extent[0] = Math.min(extent[0], minX);
-    extent[1] = Math.min(extent[1], minY);
-    extent[2] = Math.max(extent[2], maxX);
-    extent[3] = Math.max(extent[3], maxY);
-  }
-
   private extendHeightRange(minZ: number, maxZ: number): void {
-    this.extent[4] = Math.min(this.extent[4], minZ);
-    this.extent[5] = Math.max(this.extent[5], maxZ);
+    const {heightRange} = this;
+    heightRange[0] = Math.min(heightRange[0], minZ);
+    heightRange[1] = Math.max(heightRange[1], maxZ);
   }
 
   private encodePoint(
-    view: DataView,
+    records: RecordBuffer,
     offset: number,
-    position: Position,
+    point: VertexSequence,
   ): void {
-    view.setFloat64(offset, position[0], true);
-    view.setFloat64(offset + 8, position[1], true);
-    this.extendExtent(position[0], position[1], position[0], position[1]);
+    copyXyPairs(point, records, offset);
+    extendBounds(this.bounds, point);
     if (this.hasZ) {
-      view.setFloat64(offset + 16, position[2], true);
-      view.setFloat64(offset + 24, NO_MEASURE, true);
-      this.extendHeightRange(position[2], position[2]);
+      const z = point.view.getFloat64(point.start + XY_BYTE_COUNT, true);
+      records.view.setFloat64(offset + 16, z, true);
+      records.view.setFloat64(offset + 24, NO_MEASURE, true);
+      this.extendHeightRange(z, z);
     }
   }
 
   private encodeParts(
-    view: DataView,
+    records: RecordBuffer,
     boxOffset: number,
     parts: ShapeParts,
   ): void {
+    const {view} = records;
+    const partCount = this.type === 'multipoint' ? 0 : parts.length;
     let offset = boxOffset + 32;
-    if (this.type !== 'multipoint') {
-      view.setInt32(offset, parts.length, true);
+    if (partCount > 0) {
+      view.setInt32(offset, partCount, true);
       offset += 4;
     }
-    view.setInt32(offset, countVertices(parts), true);
+    view.setInt32(offset, countShapeVertices(parts), true);
     offset += 4;
-    let firstVertexIndex = 0;
-    for (const part of this.type === 'multipoint' ? [] : parts) {
+    for (let index = 0, firstVertexIndex = 0; index < partCount; index++) {
       view.setInt32(offset, firstVertexIndex, true);
-      firstVertexIndex += part.length;
+      firstVertexIndex += countVertices(parts[index]);
       offset += 4;
     }
-    let minX = Infinity;
-    let minY = Infinity;
-    let maxX = -Infinity;
-    let maxY = -Infinity;
-    for (const part of parts) {
-      for (let index = 0; index < part.length; index++, offset += 16) {
-        const x = part[index][0];
-        const y = part[index][1];
-        view.setFloat64(offset, x, true);
-        view.setFloat64(offset + 8, y, true);
-        minX = x < minX ? x : minX;
-        minY = y < minY ? y : minY;
-        maxX = x > maxX ? x : maxX;
-        maxY = y > maxY ? y : maxY;
-      }
+    const box = createEmptyBounds();
+    for (let index = 0; index < parts.length; index++) {
+      offset = copyXyPairs(parts[index], records, offset);
+      extendBounds(box, parts[index]);
     }
-    view.setFloat64(boxOffset, minX, true);
-    view.setFloat64(boxOffset + 8, minY, true);
-    view.setFloat64(boxOffset + 16, maxX, true);
-    view.setFloat64(boxOffset + 24, maxY, true);
-    this.extendExtent(minX, minY, maxX, maxY);
+    view.setFloat64(boxOffset, box[0], true);
+    view.setFloat64(boxOffset + 8, box[1], true);
+    view.setFloat64(boxOffset + 16, box[2], true);
+    view.setFloat64(boxOffset + 24, box[3], true);
+    // The box is two vertices: its minimum and its maximum corner.
+    extendBounds(this.bounds, {
+      view,
+      start: boxOffset,
+      end: boxOffset + 32,
+      stride: XY_BYTE_COUNT,
+    });
     if (this.hasZ) {
       this.encodeHeights(view, offset, parts);
     }
   }
 
   private encodeHeights(
-    view: DataView,
+    target: DataView,
     rangeOffset: number,
     parts: ShapeParts,
   ): void {
     let offset = rangeOffset + 16;
     let minZ = Infinity;
     let maxZ = -Infinity;
-    for (const part of parts) {
-      for (let index = 0; index < part.length; index++, offset += 8) {
-        const z = part[index][2];
-        view.setFloat64(offset, z, true);
+    for (const {view, start, end, stride} of parts) {
+      for (let source = start + XY_BYTE_COUNT; source < end; source += stride) {
+        const z = view.getFloat64(source, true);
+        target.setFloat64(offset, z, true);
+        offset += 8;
         minZ = z < minZ ? z : minZ;
         maxZ = z > maxZ ? z : maxZ;
       }
     }
-    view.setFloat64(rangeOffset, minZ, true);
-    view.setFloat64(rangeOffset + 8, maxZ, true);
+    target.setFloat64(rangeOffset, minZ, true);
+    target.setFloat64(rangeOffset + 8, maxZ, true);
     this.extendHeightRange(minZ, maxZ);
   }
 
@@ -232,7 +249,7 @@ export class ShpWriter {
     view.setInt32(24, fileByteCount / 2);
     view.setInt32(28, VERSION, true);
     view.setInt32(32, this.typeCode, true);
-    this.extent.forEach((value, index) =>
+    [...this.bounds, ...this.heightRange].forEach((value, index) =>
       view.setFloat64(36 + index * 8, Number.isFinite(value) ? value : 0, true),
     );
     return new Uint8Array(view.buffer);

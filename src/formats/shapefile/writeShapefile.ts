@@ -1,10 +1,11 @@
-import type {ExportFeature} from '@/database/features/exportQuery';
 import {hasStandardWkt, writeWkt} from '@/geodesy/wkt/writeWkt';
 import type {Geometry} from '@/models/geometry';
-import {listGeometryParts} from '@/models/geometry';
+import type {WkbView} from '@/models/wkbView';
+import {hasEveryHeight} from '@/models/wkbView';
 
 import type {
   ExportColumn,
+  ExportFeature,
   ExportFormat,
   ExportJob,
   ExportLayer,
@@ -18,7 +19,7 @@ import {
   reportRenamedColumns,
 } from '../export/losses';
 import {orientRings} from '../export/orientRings';
-import {encodeUtf8, OutputFile} from '../export/OutputFile';
+import {encodeUtf8} from '../export/OutputFile';
 import {UniqueNames} from '../export/UniqueNames';
 import {sanitizeFileName} from '../sanitizeFileName';
 import {
@@ -40,9 +41,16 @@ const SHAPE_TYPES: Record<Geometry['type'], ShapeType[]> = {
   GeometryCollection: ['multipoint', 'line', 'polygon'],
 };
 
+const PART_TYPES: Record<ShapeType, Geometry['type']> = {
+  point: 'Point',
+  multipoint: 'Point',
+  line: 'LineString',
+  polygon: 'Polygon',
+};
+
 /** Links are joined with semicolons. Those that do not fit one column continue in the next. */
-function listPhotoColumns({photosByFeatureId}: ExportLayer): ExportColumn[] {
-  const photoLists = [...photosByFeatureId.values()];
+function listPhotoColumns({photosByRowId}: ExportLayer): ExportColumn[] {
+  const photoLists = [...photosByRowId.values()];
   const linkByteCount = photoLists
     .flat()
     .reduce((count, {linkPath}) => Math.max(count, linkPath.length + 1), 1);
@@ -58,9 +66,9 @@ function listPhotoColumns({photosByFeatureId}: ExportLayer): ExportColumn[] {
       type: 'text',
       role: 'photos',
       maxByteCount: Math.min(maxPhotoCount, linksPerColumn) * linkByteCount,
-      getValue: ({id}) =>
-        photosByFeatureId
-          .get(id)
+      getValue: ({rowId}) =>
+        photosByRowId
+          .get(rowId)
           ?.slice(index * linksPerColumn, (index + 1) * linksPerColumn)
           .map(photo => photo.linkPath)
           .join(';'),
@@ -83,15 +91,15 @@ function listShapeTypes({geometryTypes}: ExportLayer): ShapeType[] {
   return types.size > 0 ? [...types] : ['point'];
 }
 
-function listShapeParts(geometry: Geometry, type: ShapeType): ShapeParts {
-  const {points, lines, polygons} = listGeometryParts(geometry);
+/** Returns those vertices of `geometry` that a shapefile of `type` holds. */
+function listShapeParts(geometry: WkbView, type: ShapeType): ShapeParts {
+  if (geometry.type !== PART_TYPES[type]) {
+    return geometry.members.flatMap(member => listShapeParts(member, type));
+  }
   if (type === 'polygon') {
-    return polygons.flatMap(rings => orientRings(rings, 'clockwise'));
+    orientRings(geometry.sequences, 'clockwise');
   }
-  if (type === 'line') {
-    return lines;
-  }
-  return points.length > 0 ? [points] : [];
+  return geometry.sequences;
 }
 
 /** The contents of one shapefile. The format cannot mark a missing height, so shapes without heights get their own. */
@@ -119,10 +127,6 @@ function listShapeGroups(layer: ExportLayer): ShapeGroup[] {
   );
 }
 
-function hasEveryHeight(parts: ShapeParts): boolean {
-  return parts.every(part => part.every(position => position.length > 2));
-}
-
 function formatFileName(layer: ExportLayer, {type, hasZ}: ShapeGroup): string {
   return [
     sanitizeFileName(layer.layer.name),
@@ -140,7 +144,7 @@ async function createShapefile(
   const {files} = job.services;
   const basePath = `${job.outputDirectory}/${name}`;
   const createFile = (extension: string) =>
-    new OutputFile(files, `${basePath}.${extension}`);
+    job.createFile(`${basePath}.${extension}`);
   const shp = new ShpWriter(createFile('shp'), createFile('shx'), type, hasZ);
   const dbf = new DbfWriter(
     createFile('dbf'),
@@ -172,7 +176,7 @@ async function writeLayer(
           : [];
         const isInGroup = feature.geometry
           ? parts.length > 0 &&
-            (!isSplit || hasEveryHeight(parts) === group.hasZ)
+            (!isSplit || parts.every(hasEveryHeight) === group.hasZ)
           : group === groups[0];
         if (isInGroup) {
           shapes.push(parts);
