@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   'lineclip',
   'lucide-react-native',
   'standard-navigation',
+  'saxen',
   'shpjs',
   'but-unzip',
   'parsedbf',

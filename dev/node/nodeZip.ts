@@ -74,7 +74,8 @@ export function createNodeZip(storage: NodeStorage): ZipService {
           }
         },
       ),
-    async compress(sourceDirectory, zipPath) {
+    async compress(sourceDirectory, zipPath, method) {
+      const compressionLevel = method === 'store' ? 0 : 1;
       const outputPath = storage.resolveWritable(zipPath);
       const zipFile = new yazl.ZipFile();
       const entryPaths = await readdir(
@@ -84,7 +85,7 @@ export function createNodeZip(storage: NodeStorage): ZipService {
       for (const entryPath of entryPaths.sort()) {
         const sourcePath = join(sourceDirectory, entryPath);
         if ((await stat(sourcePath)).isFile()) {
-          zipFile.addFile(sourcePath, entryPath, {compressionLevel: 1});
+          zipFile.addFile(sourcePath, entryPath, {compressionLevel});
         }
       }
       zipFile.end();

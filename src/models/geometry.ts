@@ -156,9 +156,22 @@ export function hasHeights(geometry: Geometry): boolean {
 
 /** A collection takes the class of its highest-dimensional member. */
 export function getGeometryClass(geometry: Geometry): GeometryClass {
-  const {lines, polygons} = listGeometryParts(geometry);
-  if (polygons.length > 0) {
-    return 'polygon';
+  switch (geometry.type) {
+    case 'Point':
+    case 'MultiPoint':
+      return 'point';
+    case 'LineString':
+    case 'MultiLineString':
+      return 'line';
+    case 'Polygon':
+    case 'MultiPolygon':
+      return 'polygon';
+    case 'GeometryCollection': {
+      const classes = geometry.geometries.map(getGeometryClass);
+      if (classes.includes('polygon')) {
+        return 'polygon';
+      }
+      return classes.includes('line') ? 'line' : 'point';
+    }
   }
-  return lines.length > 0 ? 'line' : 'point';
 }

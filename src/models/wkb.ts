@@ -1,5 +1,7 @@
 import type {Geometry, Position} from './geometry';
 import {hasHeights} from './geometry';
+import type {Steps} from './steps';
+import {runSteps, VERTICES_PER_STEP} from './steps';
 
 // ISO 13249-3 well-known binary. The type code of a geometry is its index here plus 1.
 export const GEOMETRY_TYPES = [
@@ -60,7 +62,15 @@ function countBytes(geometry: Geometry, positionByteCount: number): number {
   }
 }
 
-class WkbWriter {
+/** Positions, and the byte offset at which their coordinates belong. */
+interface PositionRun {
+  positions: Position[];
+  offset: number;
+}
+
+/** Writes the type codes and counts, and leaves room for the coordinates. */
+class WkbStructureWriter {
+  readonly runs: PositionRun[] = [];
   private offset = 0;
 
   constructor(
@@ -73,7 +83,7 @@ class WkbWriter {
     this.view.setUint8(this.offset++, 1);
     this.writeUint32(this.hasZ ? typeCode + DIMENSION_CODE_STEP : typeCode);
     if (geometry.type === 'Point') {
-      this.writePositions([geometry.coordinates]);
+      this.reservePositions([geometry.coordinates]);
     } else if (geometry.type === 'LineString') {
       this.writePositionArray(geometry.coordinates);
     } else if (geometry.type === 'Polygon') {
@@ -93,22 +103,12 @@ class WkbWriter {
 
   private writePositionArray(positions: Position[]): void {
     this.writeUint32(positions.length);
-    this.writePositions(positions);
+    this.reservePositions(positions);
   }
 
-  private writePositions(positions: Position[]): void {
-    const {view, hasZ} = this;
-    let {offset} = this;
-    for (let index = 0; index < positions.length; index++) {
-      const position = positions[index];
-      view.setFloat64(offset, position[0], true);
-      view.setFloat64(offset + 8, position[1], true);
-      if (hasZ) {
-        view.setFloat64(offset + 16, position[2] ?? NaN, true);
-      }
-      offset += hasZ ? 24 : 16;
-    }
-    this.offset = offset;
+  private reservePositions(positions: Position[]): void {
+    this.runs.push({positions, offset: this.offset});
+    this.offset += positions.length * (this.hasZ ? 24 : 16);
   }
 }
 
@@ -207,11 +207,34 @@ class WkbReader {
 }
 
 /** Writes little-endian WKB. If any position has a height, a missing height is written as NaN. */
-export function encodeWkb(geometry: Geometry): Uint8Array {
+export function* encodeWkbInSteps(geometry: Geometry): Steps<Uint8Array> {
   const hasZ = hasHeights(geometry);
-  const bytes = new Uint8Array(countBytes(geometry, hasZ ? 24 : 16));
-  new WkbWriter(new DataView(bytes.buffer), hasZ).writeGeometry(geometry);
-  return bytes;
+  const positionByteCount = hasZ ? 24 : 16;
+  const buffer = new ArrayBuffer(countBytes(geometry, positionByteCount));
+  const view = new DataView(buffer);
+  const writer = new WkbStructureWriter(view, hasZ);
+  writer.writeGeometry(geometry);
+  for (const run of writer.runs) {
+    const {positions} = run;
+    let {offset} = run;
+    for (let index = 0; index < positions.length; index++) {
+      const position = positions[index];
+      view.setFloat64(offset, position[0], true);
+      view.setFloat64(offset + 8, position[1], true);
+      if (hasZ) {
+        view.setFloat64(offset + 16, position[2] ?? NaN, true);
+      }
+      offset += positionByteCount;
+      if (index % VERTICES_PER_STEP === 0) {
+        yield;
+      }
+    }
+  }
+  return new Uint8Array(buffer);
+}
+
+export function encodeWkb(geometry: Geometry): Uint8Array {
+  return runSteps(encodeWkbInSteps(geometry));
 }
 
 /** Drops M values and NaN heights. Throws `RangeError` for truncated input or a curve type. */

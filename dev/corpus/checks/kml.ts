@@ -6,6 +6,7 @@ import type {SourceRaster} from '@/formats/import/ImportSource';
 import {ProblemLog} from '@/formats/import/ProblemLog';
 import type {Bounds, Position} from '@/models/geometry';
 import {listPositions} from '@/models/geometry';
+import {createTimeSlicer} from '@/models/task';
 
 import {copyIntoStorage} from '../../node/copyIntoStorage';
 import {openTemporaryStorage} from '../../node/openTemporaryStorage';
@@ -122,6 +123,7 @@ async function checkOverlays(
       choices: {},
       reportProblem: problemLog.createReporter(path),
       isSample: false,
+      slicer: createTimeSlicer(),
     });
     for (let isLast = false; !isLast;) {
       const batch = await reader.readBatch();

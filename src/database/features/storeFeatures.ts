@@ -1,6 +1,9 @@
 import type {Feature} from '@/models/feature';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
+import type {TimeSlicer} from '@/models/task';
 import {createTimeSlicer} from '@/models/task';
-import {encodeWkb} from '@/models/wkb';
+import {encodeWkbInSteps} from '@/models/wkb';
 import type {SqlValue} from '@/services/SqliteService';
 
 import type {Transaction} from '../AppDatabase';
@@ -62,27 +65,77 @@ function encodeFeatureRow(feature: StoredFeature): SqlValue[] {
   ];
 }
 
-async function insertGeometries(
-  transaction: Transaction,
-  features: StoredFeature[],
-): Promise<void> {
-  const slicer = createTimeSlicer();
+function* encodeFeatureRows(features: StoredFeature[]): Steps<SqlValue[][]> {
   const rows: SqlValue[][] = [];
-  for (const {rowId, geometry, observations, vertexTimes} of features) {
+  for (const feature of features) {
+    rows.push(encodeFeatureRow(feature));
+    yield;
+  }
+  return rows;
+}
+
+function* encodeGeometryRows(
+  features: StoredFeature[],
+  observationsByRowId: Map<number, string>,
+): Steps<SqlValue[][]> {
+  const rows: SqlValue[][] = [];
+  for (const {rowId, geometry, vertexTimes} of features) {
     if (geometry) {
       rows.push([
         rowId,
-        encodeWkb(geometry),
-        observations && (await encodeObservations(observations)),
+        yield* encodeWkbInSteps(geometry),
+        observationsByRowId.get(rowId) ?? null,
         vertexTimes && JSON.stringify(vertexTimes),
       ]);
     }
-    if (slicer.isSliceOver()) {
-      await slicer.yieldToEventLoop();
+  }
+  return rows;
+}
+
+async function insertGeometries(
+  transaction: Transaction,
+  features: StoredFeature[],
+  slicer = createTimeSlicer(),
+): Promise<void> {
+  const observationsByRowId = new Map<number, string>();
+  for (const {rowId, observations} of features) {
+    if (observations) {
+      observationsByRowId.set(rowId, await encodeObservations(observations));
     }
   }
-  const columns = ['rowId', 'wkb', 'observations', 'vertexTimes'];
-  await insertRows(transaction, 'featureGeometries', columns, rows);
+  await insertRows(
+    transaction,
+    'featureGeometries',
+    ['rowId', 'wkb', 'observations', 'vertexTimes'],
+    await runStepsInSlices(
+      encodeGeometryRows(features, observationsByRowId),
+      slicer,
+    ),
+  );
+}
+
+/** The row IDs from the result on stay free for the caller until `transaction` ends. */
+export async function getNextRowId(transaction: Transaction): Promise<number> {
+  const [sequence] = await transaction.execute<{seq: number}>(
+    "SELECT seq FROM sqlite_sequence WHERE name = 'features'",
+  );
+  return (sequence?.seq ?? 0) + 1;
+}
+
+/** Stores features that the caller has numbered from `getNextRowId`, without versioning. */
+export async function insertNumberedFeatures(
+  transaction: Transaction,
+  features: StoredFeature[],
+  slicer: TimeSlicer,
+): Promise<void> {
+  await insertRows(
+    transaction,
+    'features',
+    FEATURE_COLUMNS,
+    await runStepsInSlices(encodeFeatureRows(features), slicer),
+  );
+  await insertGeometries(transaction, features, slicer);
+  await addToSpatialIndex(transaction, features, slicer);
 }
 
 /** Stores features as they are, without versioning. Edits go through `editFeatures.ts`. */
@@ -90,22 +143,12 @@ export async function insertStoredFeatures(
   transaction: Transaction,
   features: Feature[],
 ): Promise<StoredFeature[]> {
-  const [sequence] = await transaction.execute<{seq: number}>(
-    "SELECT seq FROM sqlite_sequence WHERE name = 'features'",
-  );
-  const firstRowId = (sequence?.seq ?? 0) + 1;
+  const firstRowId = await getNextRowId(transaction);
   const stored = features.map((feature, index) => ({
     ...feature,
     rowId: firstRowId + index,
   }));
-  await insertRows(
-    transaction,
-    'features',
-    FEATURE_COLUMNS,
-    stored.map(encodeFeatureRow),
-  );
-  await insertGeometries(transaction, stored);
-  await addToSpatialIndex(transaction, stored);
+  await insertNumberedFeatures(transaction, stored, createTimeSlicer());
   return stored;
 }
 

@@ -1,11 +1,12 @@
-import {mergeBounds} from '@/models/geometry';
-import type {PartRecord} from '@/models/partRecord';
 import {
-  convertGridToWorld,
   encodePartRecords,
   simplifyPartRecord,
-} from '@/models/partRecord';
-import {mapInSlices} from '@/models/task';
+} from '@/models/encodePartRecords';
+import {mergeBounds} from '@/models/geometry';
+import {convertGridToWorld} from '@/models/partRecord';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
+import {createTimeSlicer} from '@/models/task';
 import type {Box} from '@/models/webMercator';
 import {unprojectBox} from '@/models/webMercator';
 import type {SqlValue} from '@/services/SqliteService';
@@ -35,10 +36,11 @@ const MAX_INLINE_WORD_COUNT = 128;
 /** The simplified copy's tolerance, as a fraction of the part's size. */
 const RELATIVE_TOLERANCE = 1 / 128;
 
-function listParts({geometry, deletedAt, rowId}: StoredFeature): PartRecord[] {
-  return geometry && deletedAt === null
-    ? encodePartRecords(geometry, rowId)
-    : [];
+interface IndexRows {
+  partRows: SqlValue[][];
+  detailRows: SqlValue[][];
+  /** In grid units, and null for a layer whose features have no parts. */
+  boxesByLayerId: Map<string, Box | null>;
 }
 
 function getBytes(words: Int32Array): Uint8Array {
@@ -85,26 +87,26 @@ export async function reportFeatureChanges(
   }
 }
 
-/** Indexes the features that have a geometry and are not deleted, and reports the change. */
-export async function addToSpatialIndex(
-  transaction: Transaction,
-  features: StoredFeature[],
-): Promise<void> {
+function* encodeIndexRows(features: StoredFeature[]): Steps<IndexRows> {
   const partRows: SqlValue[][] = [];
   const detailRows: SqlValue[][] = [];
   const boxesByLayerId = new Map<string, Box | null>();
-  await mapInSlices(features, feature => {
-    const {layerId, rowId, folderId} = feature;
-    const parts = listParts(feature);
+  for (const feature of features) {
+    const {layerId, rowId, folderId, geometry, deletedAt} = feature;
+    const parts =
+      geometry && deletedAt === null
+        ? yield* encodePartRecords(geometry, rowId)
+        : [];
     const styleOverride = encodeStyleOverride(feature);
     let layerBox = boxesByLayerId.get(layerId) ?? null;
-    parts.forEach(({box, words}, partIndex) => {
+    for (let partIndex = 0; partIndex < parts.length; partIndex++) {
+      const {box, words} = parts[partIndex];
       let tolerance = null;
       let inlineWords = words;
       if (words.length > MAX_INLINE_WORD_COUNT) {
-        tolerance =
-          Math.max(box[2] - box[0], box[3] - box[1]) * RELATIVE_TOLERANCE;
-        inlineWords = simplifyPartRecord(words, tolerance);
+        const size = Math.max(box[2] - box[0], box[3] - box[1]);
+        tolerance = Math.floor(size * RELATIVE_TOLERANCE);
+        inlineWords = yield* simplifyPartRecord(words, tolerance);
         detailRows.push([rowId, partIndex, getBytes(words)]);
       }
       layerBox = mergeBounds(layerBox, box);
@@ -122,9 +124,23 @@ export async function addToSpatialIndex(
         tolerance,
         getBytes(inlineWords),
       ]);
-    });
+      yield;
+    }
     boxesByLayerId.set(layerId, layerBox);
-  });
+  }
+  return {partRows, detailRows, boxesByLayerId};
+}
+
+/** Indexes the features that have a geometry and are not deleted, and reports the change. */
+export async function addToSpatialIndex(
+  transaction: Transaction,
+  features: StoredFeature[],
+  slicer = createTimeSlicer(),
+): Promise<void> {
+  const {partRows, detailRows, boxesByLayerId} = await runStepsInSlices(
+    encodeIndexRows(features),
+    slicer,
+  );
   await insertRows(transaction, 'featureParts', PART_COLUMNS, partRows);
   await insertRows(
     transaction,

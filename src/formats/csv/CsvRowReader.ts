@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import {UserError} from '@/models/UserError';
 
 import {checkRecordSize} from '../import/limits';
+import {normalizeLineBreaks} from '../text/normalizeLineBreaks';
 import type {TextChunkReader} from '../text/TextChunkReader';
 
 // DOS ends a text file with Ctrl-Z.
@@ -10,10 +11,6 @@ const END_OF_FILE_MARK = '\x1a';
 
 export function isBlankRow(row: string[]): boolean {
   return row.every(cell => cell === '');
-}
-
-export function normalizeLineBreaks(text: string): string {
-  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
 }
 
 /** Parses the complete rows of `text`. Cells are trimmed, and a run of spaces is one delimiter. */

@@ -1,7 +1,6 @@
 import {parseProjString} from '@/geodesy/projString';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry, Position} from '@/models/geometry';
-import {createTimeSlicer} from '@/models/task';
 
 import {findHeading} from '../import/columnNames';
 import type {
@@ -12,7 +11,7 @@ import type {
 } from '../import/ImportSource';
 import {getFileTitle} from '../import/InputFiles';
 import type {ReportProblem} from '../import/ProblemLog';
-import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {reportDamagedGeometry} from '../import/reportDamagedGeometry';
 import {UTF_8} from '../text/encodings';
 import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
 import {parseCellNumber} from './cellText';
@@ -69,9 +68,8 @@ async function inspectRows(
   rowReader: CsvRowReader,
   layout: CsvLayout,
   attributes: CsvAttributes,
-  {isSample, signal}: ReaderOptions,
+  {isSample, slicer}: ReaderOptions,
 ): Promise<void> {
-  const slicer = createTimeSlicer(signal);
   const readCoordinates = createCoordinateReader(layout.columns, layout);
   const maxChunkCount = isSample ? SAMPLE_CHUNK_COUNT : Infinity;
   for (
@@ -177,10 +175,11 @@ export async function openCsvReader(
       });
     };
     if (columns.geometry !== null) {
-      const cell = row[columns.geometry] ?? '';
-      skipDamagedGeometry(reportProblem, number, () =>
-        addFeature(parseGeometryText(cell)),
-      );
+      try {
+        addFeature(parseGeometryText(row[columns.geometry] ?? ''));
+      } catch (error) {
+        reportDamagedGeometry(error, reportProblem, number);
+      }
       return;
     }
     const isTotal = TOTAL_LABEL.test(row[0]);

@@ -18,7 +18,7 @@ import type {
 } from '../import/ImportSource';
 import type {InputFile} from '../import/InputFiles';
 import {getFileTitle} from '../import/InputFiles';
-import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {reportDamagedGeometry} from '../import/reportDamagedGeometry';
 import {decodeText, UTF_8} from '../text/encodings';
 import {readFileHead, TextChunkReader} from '../text/TextChunkReader';
 import {FeatureSplitter} from './FeatureSplitter';
@@ -180,9 +180,11 @@ export async function openGeoJsonReader(
         }
         if (!Array.isArray(item.features)) {
           const number = ++featureCount;
-          skipDamagedGeometry(reportProblem, number, () =>
-            features.push(readFeature(item, number)),
-          );
+          try {
+            features.push(readFeature(item, number));
+          } catch (error) {
+            reportDamagedGeometry(error, reportProblem, number);
+          }
         }
       }
       if (chunks.isAtEnd) {

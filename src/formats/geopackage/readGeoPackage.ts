@@ -12,15 +12,15 @@ import type {
   SourceReader,
 } from '../import/ImportSource';
 import {checkFeatureCount} from '../import/limits';
-import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {reportDamagedGeometry} from '../import/reportDamagedGeometry';
 import {decodeCurvedWkb} from './decodeCurvedWkb';
 
 const BLOB_HEADER_BYTE_COUNT = 8;
 const ENVELOPE_BYTE_COUNTS = [0, 32, 48, 48, 64];
 const EMPTY_GEOMETRY_FLAG = 0x10;
 const FIRST_BATCH_ROW_COUNT = 8;
-const MAX_BATCH_ROW_COUNT = 250;
-const BATCH_BYTE_COUNT = 65_536;
+const MAX_BATCH_ROW_COUNT = 1000;
+const BATCH_BYTE_COUNT = 262_144;
 
 export interface GeoPackageTable {
   name: string;
@@ -143,7 +143,7 @@ function selectExactValue({name}: TableColumn, index: number): string {
 export async function openGeoPackageReader(
   sql: SqlExecutor,
   table: GeoPackageTable,
-  {reportProblem}: ReaderOptions,
+  {reportProblem, slicer}: ReaderOptions,
 ): Promise<SourceReader> {
   if (table.measureFlag) {
     reportProblem('unstoredDetail', 'M');
@@ -230,7 +230,7 @@ export async function openGeoPackageReader(
         lastKey = row.rowKey;
         byteCount +=
           typeof row.geometry === 'object' ? (row.geometry?.length ?? 0) : 0;
-        skipDamagedGeometry(reportProblem, number, () => {
+        try {
           const values = columns.map((_, index) => readValue(row, index));
           features.push({
             layerIndex: 0,
@@ -238,7 +238,12 @@ export async function openGeoPackageReader(
             geometry: decodeGeometryBlob(row.geometry),
             values,
           });
-        });
+        } catch (error) {
+          reportDamagedGeometry(error, reportProblem, number);
+        }
+        if (slicer.isSliceOver()) {
+          await slicer.yieldToEventLoop();
+        }
       }
       const isLast = rows.length < batchRowCount;
       batchRowCount = Math.min(

@@ -1,18 +1,18 @@
 import type {Transaction} from '@/database/AppDatabase';
-import {insertStoredFeatures} from '@/database/features/storeFeatures';
+import type {StoredFeature} from '@/database/features/readFeatures';
+import {insertNumberedFeatures} from '@/database/features/storeFeatures';
 import {createLayer} from '@/database/layers';
 import {isInAreaOfUse} from '@/geodesy/systemProperties';
-import type {Feature} from '@/models/feature';
 import type {Geometry} from '@/models/geometry';
-import type {TimeSlicer} from '@/models/task';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
 
 import {cleanGeometry} from './cleanGeometry';
 import type {ConvertGeometry} from './createGeometryConverter';
 import {createGeometryConverter} from './createGeometryConverter';
-import type {SourceFeature, SourceReader} from './ImportSource';
+import type {ReaderOptions, SourceFeature, SourceReader} from './ImportSource';
 import type {SourcePreview} from './previewSource';
 import {STRAY_MARGIN_DEG} from './previewSource';
-import type {ReportProblem} from './ProblemLog';
 import type {StagedFolders} from './StagedFolders';
 import {StagedLayer} from './StagedLayer';
 
@@ -38,7 +38,7 @@ export class FeatureStager {
     private readonly staging: Staging,
     private readonly preview: SourcePreview,
     private readonly reader: SourceReader,
-    private readonly reportProblem: ReportProblem,
+    private readonly options: ReaderOptions,
   ) {
     if (!preview.system) {
       throw new Error(
@@ -78,38 +78,54 @@ export class FeatureStager {
     return stagedLayer;
   }
 
+  /** Returns the row ID after the last one that it has used. */
   async addFeatures(
     transaction: Transaction,
     sourceFeatures: SourceFeature[],
-    slicer: TimeSlicer,
-  ): Promise<void> {
-    const features: Feature[] = [];
-    for (const source of sourceFeatures) {
-      if (slicer.isSliceOver()) {
-        await slicer.yieldToEventLoop();
-      }
-      const geometry = source.geometry && cleanGeometry(source.geometry);
-      source.geometry = geometry && this.convertGeometry(geometry);
-      if (
-        geometry &&
-        (!source.geometry || this.isStrayPoint(source.geometry))
-      ) {
-        this.reportProblem('outOfRange', source.number);
-        continue;
-      }
+    firstRowId: number,
+  ): Promise<number> {
+    const {slicer} = this.options;
+    const sources = await runStepsInSlices(
+      this.convertGeometries(sourceFeatures),
+      slicer,
+    );
+    const features: StoredFeature[] = [];
+    for (const source of sources) {
       const layer =
         this.layersByIndex.get(source.layerIndex) ??
         (await this.addLayer(transaction, source.layerIndex));
-      const feature = layer.createFeature(source);
+      const feature = layer.createFeature(source, firstRowId + features.length);
       features.push(feature);
       if (source.photoReferences?.length) {
         this.addPhotos(feature.id, source.photoReferences);
       }
+      if (slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
     }
     await this.staging.folders.save(transaction);
-    if (features.length > 0) {
-      await insertStoredFeatures(transaction, features);
+    await insertNumberedFeatures(transaction, features, slicer);
+    return firstRowId + features.length;
+  }
+
+  /** Returns the features that are not out of range, with their geometries in WGS84. */
+  private *convertGeometries(sources: SourceFeature[]): Steps<SourceFeature[]> {
+    const converted: SourceFeature[] = [];
+    for (const source of sources) {
+      const geometry = source.geometry && cleanGeometry(source.geometry);
+      source.geometry = geometry;
+      if (
+        !geometry ||
+        ((yield* this.convertGeometry(geometry)) &&
+          !this.isStrayPoint(geometry))
+      ) {
+        converted.push(source);
+      } else {
+        this.options.reportProblem('outOfRange', source.number);
+      }
+      yield;
     }
+    return converted;
   }
 
   /** In a typed table, a point far outside the grid's area is a row of totals or a typing error. */
@@ -137,7 +153,7 @@ export class FeatureStager {
       if (path) {
         paths.add(path);
       } else {
-        this.reportProblem('missingPhoto', reference);
+        this.options.reportProblem('missingPhoto', reference);
       }
     }
     paths.forEach(sourcePath =>

@@ -5,6 +5,7 @@ import type {
 } from '@/models/coordinateSystem';
 import type {FeatureKind} from '@/models/feature';
 import type {Bounds, Geometry, GeometryClass} from '@/models/geometry';
+import type {TimeSlicer} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
 import type {GroundOverlayImage} from '@/tiles/overlays/createGroundOverlay';
 
@@ -50,7 +51,6 @@ export type SourceRaster = {layerIndex: number; bounds: Bounds | null} & (
   {type: 'overlay'; image: GroundOverlayImage} | {type: 'mbtiles'; path: string}
 );
 
-/** As much as can be read and stored within one time slice. */
 export interface SourceBatch {
   features: SourceFeature[];
   rasters?: SourceRaster[];
@@ -86,7 +86,8 @@ export interface ReaderOptions {
   reportProblem: ReportProblem;
   /** True for the preview, which must not wait for a pass over the whole file. */
   isSample: boolean;
-  signal?: AbortSignal;
+  /** Shared with the caller, so that reading and storing do not each take a slice of their own. */
+  slicer: TimeSlicer;
 }
 
 /** A file, or a table of a GeoPackage: data with one coordinate system and one encoding. */

@@ -1,8 +1,9 @@
 import type {Transaction} from '@/database/AppDatabase';
+import type {StoredFeature} from '@/database/features/readFeatures';
 import {layerTable} from '@/database/layers';
 import {schemaTable} from '@/database/schemas';
 import {convertAttributeToText} from '@/database/stagedImport';
-import type {Feature, FeatureKind} from '@/models/feature';
+import type {FeatureKind} from '@/models/feature';
 import type {GeometryClass} from '@/models/geometry';
 import {getGeometryClass} from '@/models/geometry';
 import {createIdSequence} from '@/models/id';
@@ -36,7 +37,7 @@ export class StagedLayer {
   }
 
   /** `source.geometry` is already in WGS84. */
-  createFeature(source: SourceFeature): Feature {
+  createFeature(source: SourceFeature, rowId: number): StoredFeature {
     const {layer} = this;
     const {geometry} = source;
     const attributes = this.attributes.readAttributes(source);
@@ -46,6 +47,7 @@ export class StagedLayer {
     }
     this.featureCount++;
     return {
+      rowId,
       id: this.createFeatureId(),
       projectId: layer.projectId,
       layerId: layer.id,

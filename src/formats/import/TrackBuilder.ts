@@ -2,6 +2,11 @@ import type {Geometry, Position} from '@/models/geometry';
 
 const HAS_TIME_ZONE = /(Z|[+-]\d\d(:?\d\d)?)$/;
 
+export interface TrackShape {
+  geometry: Geometry;
+  vertexTimes?: (number | null)[];
+}
+
 /** Parses an XML Schema dateTime. GPX and KML tracks are in UTC, also when they omit the zone. */
 export function parseTrackTime(text: string): number | null {
   const isoText = text.replace(' ', 'T');
@@ -34,7 +39,7 @@ export class TrackBuilder {
     }
   }
 
-  build(): {geometry: Geometry; vertexTimes?: (number | null)[]} {
+  build(): TrackShape {
     this.endSegment();
     return {
       geometry:

@@ -6,6 +6,8 @@ import {
   mergeBounds,
 } from '@/models/geometry';
 import type {Layer} from '@/models/layer';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
 import type {TimeSlicer} from '@/models/task';
 
 import type {ConvertGeometry} from './createGeometryConverter';
@@ -41,11 +43,10 @@ export function getLayerKind(
   return classes.size === 1 ? [...classes][0] : 'mixed';
 }
 
-async function convertForDrawing(
+function* convertForDrawing(
   features: SourceFeature[],
   convert: ConvertGeometry,
-  slicer: TimeSlicer,
-): Promise<Geometry[]> {
+): Steps<Geometry[]> {
   const step = Math.ceil(features.length / MAX_DRAWN_FEATURE_COUNT);
   const geometries: Geometry[] = [];
   let vertexCount = 0;
@@ -55,17 +56,14 @@ async function convertForDrawing(
     index += step
   ) {
     const {geometry} = features[index];
-    const converted = geometry && convert(geometry);
-    if (converted) {
-      geometries.push(converted);
-      vertexCount += listPositionArrays(converted).reduce(
+    if (geometry && (yield* convert(geometry))) {
+      geometries.push(geometry);
+      vertexCount += listPositionArrays(geometry).reduce(
         (total, positions) => total + positions.length,
         0,
       );
     }
-    if (slicer.isSliceOver()) {
-      await slicer.yieldToEventLoop();
-    }
+    yield;
   }
   return geometries;
 }
@@ -112,7 +110,7 @@ export async function previewLayers(
           .slice(0, PREVIEW_ROW_COUNT)
           .map(feature => ({name: feature.name, values: feature.values})),
         geometries: convert
-          ? await convertForDrawing(features, convert, slicer)
+          ? await runStepsInSlices(convertForDrawing(features, convert), slicer)
           : [],
         rasterBounds: rasters.reduce<Bounds | null>(
           (bounds, raster) => mergeBounds(bounds, raster.bounds),

@@ -10,8 +10,9 @@ import type {
   HeightReference,
   HeightUnit,
 } from '@/models/coordinateSystem';
-import type {Position} from '@/models/geometry';
+import type {Geometry, Position} from '@/models/geometry';
 import type {Project} from '@/models/project';
+import {runSteps} from '@/models/steps';
 import {createTimeSlicer} from '@/models/task';
 import {UserError} from '@/models/UserError';
 
@@ -75,8 +76,8 @@ function convertPositions(
 ): Position[] {
   const convert = createGeometryConverter(system, 'metre');
   return positions.flatMap(coordinates => {
-    const point = convert({type: 'Point', coordinates});
-    return point?.type === 'Point' ? [point.coordinates] : [];
+    const point: Geometry = {type: 'Point', coordinates};
+    return runSteps(convert(point)) ? [point.coordinates] : [];
   });
 }
 
@@ -137,13 +138,13 @@ async function readPreview(
 ): Promise<SourcePreview> {
   const problemLog = new ProblemLog();
   const reportProblem = problemLog.createReporter(source.name);
+  const slicer = createTimeSlicer(signal);
   const reader = await source.openReader({
     choices,
     reportProblem,
     isSample: true,
-    signal,
+    slicer,
   });
-  const slicer = createTimeSlicer(signal);
   const sample = await readSample(reader, slicer);
   const positions = listFirstPositions(sample);
 

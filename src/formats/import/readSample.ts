@@ -7,7 +7,7 @@ import type {SourceFeature, SourceRaster, SourceReader} from './ImportSource';
 
 // About 800 kB of text. A header that states the count makes a long sample pointless.
 const MAX_BATCH_COUNT = 24;
-const MAX_COUNTED_BATCH_COUNT = 4;
+const MAX_COUNTED_BATCH_COUNT = 2;
 const MAX_CHECKED_POSITION_COUNT = 200;
 
 export interface Sample {

@@ -1,4 +1,5 @@
 import type {Transaction} from '@/database/AppDatabase';
+import {getNextRowId} from '@/database/features/storeFeatures';
 import {pipelineWrites} from '@/database/pipelineWrites';
 import type {TaskOptions} from '@/models/task';
 import {createTimeSlicer} from '@/models/task';
@@ -11,8 +12,10 @@ import {checkFeatureCount} from './limits';
 import type {SourcePreview} from './previewSource';
 import type {ReportProblem} from './ProblemLog';
 
-// A commit waits for the disk, and an open transaction makes every other query wait.
-const TRANSACTION_DURATION_MS = 400;
+// A commit waits for the disk and writes every page that the transaction has touched, so few commits are
+// fastest. But an open transaction makes every other query wait.
+const CONTENDED_TRANSACTION_MS = 300;
+const MAX_TRANSACTION_MS = 4000;
 
 /** A source that has no open question, and the layers of it that the user unticked. */
 export interface ImportPlan {
@@ -33,38 +36,45 @@ export async function stageSource(
   reportProblem: ReportProblem,
   {signal, onProgress}: TaskOptions,
 ): Promise<RasterGroup | null> {
-  const reader = await preview.source.openReader({
+  const slicer = createTimeSlicer(signal);
+  const options = {
     choices: preview.choices,
     reportProblem,
     isSample: false,
-    signal,
-  });
-  const stager = new FeatureStager(staging, preview, reader, reportProblem);
+    slicer,
+  };
+  const reader = await preview.source.openReader(options);
+  const stager = new FeatureStager(staging, preview, reader, options);
   const isIncluded = ({layerIndex}: {layerIndex: number}) =>
     !excludedLayerIndexes.includes(layerIndex);
-  const slicer = createTimeSlicer(signal);
   const rasters: SourceRaster[] = [];
   let featureCount = 0;
   let isLast = false;
 
   async function stageBatches(transaction: Transaction): Promise<void> {
-    const deadline = Date.now() + TRANSACTION_DURATION_MS;
+    const startTime = Date.now();
+    const isCommitDue = () =>
+      Date.now() - startTime >=
+      (database.hasWaitingOperations
+        ? CONTENDED_TRANSACTION_MS
+        : MAX_TRANSACTION_MS);
+    let nextRowId = await getNextRowId(transaction);
     do {
       const batch = await reader.readBatch();
       isLast = batch.isLast;
       featureCount += batch.features.length;
       checkFeatureCount(featureCount);
       rasters.push(...(batch.rasters ?? []).filter(isIncluded));
-      await stager.addFeatures(
+      nextRowId = await stager.addFeatures(
         transaction,
         batch.features.filter(isIncluded),
-        slicer,
+        nextRowId,
       );
       onProgress?.(batch.fraction);
       if (slicer.isSliceOver()) {
         await slicer.yieldToEventLoop();
       }
-    } while (!isLast && Date.now() < deadline);
+    } while (!isLast && !isCommitDue());
   }
 
   if (reader.layers[0].declared) {

@@ -1,6 +1,8 @@
 import {WGS84} from '@/geodesy/systemProperties';
 import type {HeightReference} from '@/models/coordinateSystem';
 import {getExtension} from '@/models/filePath';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
 
 import type {
   ReaderOptions,
@@ -12,7 +14,7 @@ import type {
   SourceReader,
 } from '../import/ImportSource';
 import type {InputFile} from '../import/InputFiles';
-import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {reportDamagedGeometry} from '../import/reportDamagedGeometry';
 import type {XmlElement} from '../xml/XmlElement';
 import {findChild, getChildText} from '../xml/XmlElement';
 import {readXmlEncoding, XmlFileReader} from '../xml/XmlFileReader';
@@ -36,9 +38,10 @@ interface KmlDocument {
 }
 
 interface WaitingPlacemark {
+  element: XmlElement;
+  /** Still without its geometry, style and folder. */
   feature: SourceFeature;
   style: StyleReference;
-  parent: XmlElement | null;
   document: KmlDocument;
 }
 
@@ -97,9 +100,12 @@ export class KmlReader implements SourceReader {
           : await this.openNextDocument();
       await xml.parseChunk();
     }
-    const features = this.placemarks
-      .splice(0, this.countReadyPlacemarks())
-      .map(placemark => this.completeFeature(placemark));
+    const features = await runStepsInSlices(
+      this.completeFeatures(
+        this.placemarks.splice(0, this.countReadyPlacemarks()),
+      ),
+      this.options.slicer,
+    );
     const unreadCount =
       this.queue.length +
       this.unlinkedFiles.size +
@@ -126,17 +132,31 @@ export class KmlReader implements SourceReader {
     );
   }
 
-  private completeFeature({
-    feature,
-    style,
-    parent,
-    document,
-  }: WaitingPlacemark): SourceFeature {
-    feature.folderPath = listFolderNames(parent, document);
-    return Object.assign(
-      feature,
-      feature.geometry && this.styles.resolve(style, feature.geometry),
-    );
+  private *completeFeatures(
+    placemarks: WaitingPlacemark[],
+  ): Steps<SourceFeature[]> {
+    const features: SourceFeature[] = [];
+    for (const {element, feature, style, document} of placemarks) {
+      try {
+        const shape = yield* readPlacemarkShape(element);
+        feature.folderPath = listFolderNames(element.parent, document);
+        features.push(
+          Object.assign(
+            feature,
+            shape,
+            shape.geometry && this.styles.resolve(style, shape.geometry),
+          ),
+        );
+      } catch (error) {
+        reportDamagedGeometry(
+          error,
+          this.options.reportProblem,
+          feature.name || feature.number,
+        );
+      }
+      yield;
+    }
+    return features;
   }
 
   private async openNextDocument(): Promise<XmlFileReader> {
@@ -210,28 +230,24 @@ export class KmlReader implements SourceReader {
   }
 
   private addPlacemark(element: XmlElement, document: KmlDocument): void {
-    const number = ++this.placemarkCount;
-    const name = getChildText(element, 'name');
     const layerIndex = this.kmlLayers.getLayerIndex(element);
-    skipDamagedGeometry(this.options.reportProblem, name || number, () => {
-      const feature: SourceFeature = {
+    const {fieldList} = this.layers[layerIndex];
+    const {note, photoReferences} = parseDescription(
+      getChildText(element, 'description'),
+    );
+    this.placemarks.push({
+      element,
+      feature: {
         layerIndex,
-        number,
-        name,
-        values: readPlacemarkValues(
-          element,
-          this.schemas,
-          this.layers[layerIndex].fieldList,
-        ),
-        ...parseDescription(getChildText(element, 'description')),
-        ...readPlacemarkShape(element),
-      };
-      this.placemarks.push({
-        feature,
-        style: readStyleReference(element),
-        parent: element.parent,
-        document,
-      });
+        number: ++this.placemarkCount,
+        geometry: null,
+        values: readPlacemarkValues(element, this.schemas, fieldList),
+        name: getChildText(element, 'name'),
+        note,
+        photoReferences,
+      },
+      style: readStyleReference(element),
+      document,
     });
   }
 
@@ -242,7 +258,7 @@ export class KmlReader implements SourceReader {
       this.options.reportProblem('missingOverlay', href);
       return;
     }
-    skipDamagedGeometry(this.options.reportProblem, href, () => {
+    try {
       const overlay = readGroundOverlay(
         element,
         image.path,
@@ -253,7 +269,9 @@ export class KmlReader implements SourceReader {
         type: 'overlay',
         ...overlay,
       });
-    });
+    } catch (error) {
+      reportDamagedGeometry(error, this.options.reportProblem, href);
+    }
   }
 
   private followLink(element: XmlElement, document: KmlDocument): void {

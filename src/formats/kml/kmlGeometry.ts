@@ -1,96 +1,87 @@
 import type {Geometry, Position} from '@/models/geometry';
 import {listGeometryParts} from '@/models/geometry';
+import type {Steps} from '@/models/steps';
 
 import {cleanGeometry} from '../import/cleanGeometry';
 import type {SourceFeature} from '../import/ImportSource';
+import type {TrackShape} from '../import/TrackBuilder';
 import {parseTrackTime, TrackBuilder} from '../import/TrackBuilder';
 import type {XmlElement} from '../xml/XmlElement';
-import {findChild, getChildText, listChildren} from '../xml/XmlElement';
+import {getChildText, listChildren} from '../xml/XmlElement';
+import {parsePosition, readCoordinates} from './readCoordinates';
 
-function parsePosition(numbers: string[]): Position {
-  const lon = Number(numbers[0] || NaN);
-  const lat = Number(numbers[1] || NaN);
-  if (Number.isNaN(lon) || Number.isNaN(lat) || numbers[3]) {
-    throw new RangeError(`Invalid KML tuple "${numbers.join(',')}"`);
-  }
-  return numbers[2] ? [lon, lat, Number(numbers[2])] : [lon, lat];
-}
+// The last three are not KML, but converters from GML write them.
+const CONTAINER_NAMES = new Set([
+  'MultiGeometry',
+  'MultiTrack',
+  'MultiPoint',
+  'MultiLineString',
+  'MultiPolygon',
+]);
 
-/** Throws `RangeError` for a tuple that is not `lon,lat[,height]`. */
-export function readCoordinates(element: XmlElement | undefined): Position[] {
-  let text = getChildText(element, 'coordinates');
-  // Google Earth accepts spaces around the commas, so files have them.
-  if (text.includes(', ') || text.includes(' ,')) {
-    text = text.replace(/ *, */g, ',');
-  }
-  const hasOnlySpaces = !text.includes('\n') && !text.includes('\t');
-  return (hasOnlySpaces ? text.split(' ') : text.split(/\s+/))
-    .filter(tuple => tuple !== '')
-    .map(tuple => parsePosition(tuple.split(',')));
-}
-
-function readRings(polygon: XmlElement, boundaryName: string): Position[][] {
-  return listChildren(polygon, boundaryName)
-    .flatMap(boundary => listChildren(boundary, 'LinearRing'))
-    .map(readCoordinates);
-}
-
-function addTrackSegment(track: TrackBuilder, element: XmlElement): void {
-  const times = listChildren(element, 'when');
-  listChildren(element, 'coord').forEach((coord, index) => {
-    const text = coord.text.trim();
-    if (text !== '') {
-      track.addVertex(
-        parsePosition(text.split(/[\s,]+/)),
-        parseTrackTime(times[index]?.text.trim() ?? ''),
-      );
-    }
-  });
-  track.endSegment();
-}
-
-function readMembers(parent: XmlElement, track: TrackBuilder): Geometry[] {
-  return parent.children.flatMap((element): Geometry | Geometry[] => {
-    switch (element.name) {
-      case 'Point':
-        return readCoordinates(element).map(coordinates => ({
-          type: 'Point',
-          coordinates,
-        }));
-      case 'LineString':
-      case 'LinearRing':
-        return {type: 'LineString', coordinates: readCoordinates(element)};
-      case 'Polygon':
-        return {
-          type: 'Polygon',
-          coordinates: [
-            ...readRings(element, 'outerBoundaryIs'),
-            ...readRings(element, 'innerBoundaryIs'),
-          ],
-        };
-      case 'Model': {
-        const location = findChild(element, 'Location');
-        const numbers = ['longitude', 'latitude', 'altitude'].map(name =>
-          getChildText(location, name),
-        );
-        return location
-          ? {type: 'Point', coordinates: parsePosition(numbers)}
-          : [];
+function* readPolygon(polygon: XmlElement): Steps<Geometry> {
+  const rings: Position[][] = [];
+  for (const boundaryName of ['outerBoundaryIs', 'innerBoundaryIs']) {
+    for (const boundary of listChildren(polygon, boundaryName)) {
+      for (const ring of listChildren(boundary, 'LinearRing')) {
+        rings.push(yield* readCoordinates(ring));
       }
-      case 'Track':
-        addTrackSegment(track, element);
-        return [];
-      // The last three are not KML, but converters from GML write them.
-      case 'MultiGeometry':
-      case 'MultiTrack':
-      case 'MultiPoint':
-      case 'MultiLineString':
-      case 'MultiPolygon':
-        return readMembers(element, track);
-      default:
-        return [];
     }
-  });
+  }
+  return {type: 'Polygon', coordinates: rings};
+}
+
+function readLocation(location: XmlElement): Geometry {
+  const numbers = ['longitude', 'latitude', 'altitude'].map(name =>
+    getChildText(location, name),
+  );
+  return {type: 'Point', coordinates: parsePosition(numbers)};
+}
+
+function* readTrack(segments: XmlElement[]): Steps<TrackShape> {
+  const track = new TrackBuilder();
+  for (const segment of segments) {
+    const times = listChildren(segment, 'when');
+    for (const [index, coord] of listChildren(segment, 'coord').entries()) {
+      const text = coord.text.trim();
+      if (text !== '') {
+        track.addVertex(
+          parsePosition(text.split(/[\s,]+/)),
+          parseTrackTime(times[index]?.text.trim() ?? ''),
+        );
+      }
+      yield;
+    }
+    track.endSegment();
+  }
+  return track.build();
+}
+
+/** Adds the geometries inside `parent` to `members`, and its gx:Track elements to `trackSegments`. */
+function* collectMembers(
+  parent: XmlElement,
+  members: Geometry[],
+  trackSegments: XmlElement[],
+): Steps {
+  for (const element of parent.children) {
+    const {name} = element;
+    if (name === 'Point') {
+      for (const coordinates of yield* readCoordinates(element)) {
+        members.push({type: 'Point', coordinates});
+      }
+    } else if (name === 'LineString' || name === 'LinearRing') {
+      const coordinates = yield* readCoordinates(element);
+      members.push({type: 'LineString', coordinates});
+    } else if (name === 'Polygon') {
+      members.push(yield* readPolygon(element));
+    } else if (name === 'Model') {
+      members.push(...listChildren(element, 'Location').map(readLocation));
+    } else if (name === 'Track') {
+      trackSegments.push(element);
+    } else if (CONTAINER_NAMES.has(name)) {
+      yield* collectMembers(element, members, trackSegments);
+    }
+  }
 }
 
 /** Members of one class become a multi-part geometry, which every export format can hold. */
@@ -115,21 +106,24 @@ function combineMembers(members: Geometry[]): Geometry | null {
 }
 
 /** Throws `RangeError` for unreadable coordinates. */
-export function readPlacemarkShape(
+export function* readPlacemarkShape(
   placemark: XmlElement,
-): Pick<SourceFeature, 'geometry' | 'kind' | 'vertexTimes'> {
-  const track = new TrackBuilder();
-  const members = readMembers(placemark, track).flatMap(
-    member => cleanGeometry(member) ?? [],
-  );
-  const {geometry: trackGeometry, vertexTimes} = track.build();
-  if (!cleanGeometry(trackGeometry)) {
+): Steps<Pick<SourceFeature, 'geometry' | 'kind' | 'vertexTimes'>> {
+  const allMembers: Geometry[] = [];
+  const trackSegments: XmlElement[] = [];
+  yield* collectMembers(placemark, allMembers, trackSegments);
+  const members = allMembers
+    .map(cleanGeometry)
+    .filter(member => member !== null);
+  const track =
+    trackSegments.length > 0 ? yield* readTrack(trackSegments) : null;
+  if (!track || !cleanGeometry(track.geometry)) {
     return {geometry: combineMembers(members)};
   }
   // The track goes first, so that its times keep their vertex indexes.
   return {
-    geometry: combineMembers([trackGeometry, ...members]),
+    geometry: combineMembers([track.geometry, ...members]),
     kind: 'track',
-    vertexTimes,
+    vertexTimes: track.vertexTimes,
   };
 }

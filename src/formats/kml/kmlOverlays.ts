@@ -1,11 +1,12 @@
 import type {Bounds} from '@/models/geometry';
 import {computeBounds} from '@/models/geometry';
+import {runSteps} from '@/models/steps';
 import type {GroundOverlayImage} from '@/tiles/overlays/createGroundOverlay';
 
 import type {XmlElement} from '../xml/XmlElement';
 import {findChild, getChildText} from '../xml/XmlElement';
-import {readCoordinates} from './kmlGeometry';
 import {parseKmlColor} from './KmlStyles';
+import {readCoordinates} from './readCoordinates';
 
 const QUAD_CORNER_COUNT = 4;
 
@@ -25,7 +26,7 @@ export function findMinLodPixels(element: XmlElement | null): number | null {
 
 function readPlacement(overlay: XmlElement): GroundOverlayImage['placement'] {
   const box = findChild(overlay, 'LatLonBox');
-  const quad = readCoordinates(findChild(overlay, 'LatLonQuad'));
+  const quad = runSteps(readCoordinates(findChild(overlay, 'LatLonQuad')));
   if (quad.length >= QUAD_CORNER_COUNT) {
     return {
       quad: quad.slice(0, QUAD_CORNER_COUNT).map(corner => corner.slice(0, 2)),

@@ -9,7 +9,7 @@ import {createDataView} from './shapeRecords';
 const HEADER_BYTE_COUNT = 32;
 const DESCRIPTOR_BYTE_COUNT = 32;
 const NAME_BYTE_COUNT = 11;
-const MAX_BLOCK_BYTE_COUNT = 131_072;
+const MAX_BLOCK_BYTE_COUNT = 262_144;
 
 export interface DbfColumn {
   nameBytes: Uint8Array;

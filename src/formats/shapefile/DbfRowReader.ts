@@ -1,6 +1,6 @@
 import type {FieldValues} from '../import/FieldList';
 import {FieldList} from '../import/FieldList';
-import type {ReportProblem} from '../import/ProblemLog';
+import type {ReaderOptions} from '../import/ImportSource';
 import {NON_ASCII_PATTERN} from '../text/encodings';
 import {UndecodableTextError} from '../text/UndecodableTextError';
 import type {DbfColumn, DbfFile} from './DbfFile';
@@ -21,7 +21,7 @@ export class DbfRowReader {
     readonly dbf: DbfFile,
     readonly encoding: string,
     private readonly shpPath: string,
-    reportProblem: ReportProblem,
+    private readonly options: ReaderOptions,
   ) {
     for (const column of dbf.columns) {
       const name = this.decodeCell(column.nameBytes).trim();
@@ -30,7 +30,7 @@ export class DbfRowReader {
         this.fieldList.add(name, type);
         this.columns.push(column);
       } else {
-        reportProblem('binaryValue', name);
+        options.reportProblem('binaryValue', name);
       }
     }
   }
@@ -41,6 +41,7 @@ export class DbfRowReader {
     rowCount: number,
   ): Promise<(FieldValues | null)[]> {
     const {dbf, columns, decodeCell} = this;
+    const {slicer} = this.options;
     const block = await dbf.readBlock(startIndex, rowCount);
     const rows: (FieldValues | null)[] = [];
     for (let index = 0; index < rowCount; index++) {
@@ -52,6 +53,9 @@ export class DbfRowReader {
               readCellValue(block, offset, column, decodeCell),
             ),
       );
+      if (slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
     }
     // Cut characters without a single whole one mean that the encoding is wrong.
     if (

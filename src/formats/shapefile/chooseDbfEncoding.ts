@@ -1,5 +1,3 @@
-import {createTimeSlicer} from '@/models/task';
-
 import type {ReaderOptions} from '../import/ImportSource';
 import {NON_ASCII_PATTERN, UTF_8} from '../text/encodings';
 import {UndecodableTextError} from '../text/UndecodableTextError';
@@ -12,12 +10,12 @@ import {
 } from './dbfValues';
 import {findLanguageDriverEncoding} from './languageDrivers';
 
-const SAMPLE_BLOCK_COUNT = 8;
+const SAMPLE_BLOCK_COUNT = 4;
 
 /** Returns the bytes of a cell that shows that the text is not UTF-8, or null if it is. */
 async function findNonUtf8Cell(
   dbf: DbfFile,
-  {isSample, signal}: ReaderOptions,
+  {isSample, slicer}: ReaderOptions,
 ): Promise<Uint8Array | null> {
   const textColumns = dbf.columns.filter(
     column => getColumnType(column) === 'text',
@@ -39,7 +37,6 @@ async function findNonUtf8Cell(
     return '';
   };
   dbf.columns.forEach(column => inspectCell(column.nameBytes));
-  const slicer = createTimeSlicer(signal);
   for (
     let start = 0;
     start < rowCount && !found.invalid;
@@ -56,9 +53,9 @@ async function findNonUtf8Cell(
           readCellText(block, offset + column.offset, column, inspectCell),
         );
       }
-    }
-    if (slicer.isSliceOver()) {
-      await slicer.yieldToEventLoop();
+      if (slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
     }
   }
   // Latin-1 "café" also looks like UTF-8 cut inside a character, so a cut counts only beside whole ones.

@@ -1,5 +1,7 @@
 import type {Geometry, GeometryClass, Position} from '@/models/geometry';
 import {listPositionArrays} from '@/models/geometry';
+import type {Steps} from '@/models/steps';
+import {VERTICES_PER_STEP} from '@/models/steps';
 
 import {RECORD_HEADER_BYTE_COUNT, SHP_HEADER_BYTE_COUNT} from './fileLayout';
 import {groupRings} from './groupRings';
@@ -24,6 +26,8 @@ const RING = 5;
 const PART_COUNT_OFFSET = 36;
 const POINT_COUNT_OFFSET = 40;
 const PARTS_OFFSET = 44;
+// shpjs reads a record in one go, and these 16,000 vertices take it a few milliseconds.
+const MAX_LIBRARY_RECORD_BYTE_COUNT = 262_144;
 
 interface ShapeLibrary {
   parseShp(shp: DataView): (Geometry | null)[];
@@ -35,15 +39,19 @@ export function getShapeClass(shapeType: number): GeometryClass | null {
     : (CLASSES_BY_BASE_TYPE[shapeType % 10] ?? null);
 }
 
-/** Reads the parts of a record with heights that shpjs cannot: a MultiPatch, or one with an empty part. */
-function readPartsWithHeights(
-  view: DataView,
-  bytesPerPart: number,
-): Position[][] {
+function hasHeightValues(shapeType: number): boolean {
+  return shapeType === MULTI_PATCH || (shapeType > 10 && shapeType < 20);
+}
+
+/** Reads the parts of a record that shpjs cannot, or not without blocking. */
+function* readParts(view: DataView, shapeType: number): Steps<Position[][]> {
   const partCount = view.getInt32(PART_COUNT_OFFSET, true);
   const pointCount = view.getInt32(POINT_COUNT_OFFSET, true);
-  const pointsOffset = PARTS_OFFSET + partCount * bytesPerPart;
+  // A MultiPatch lists the types of its parts after their starts.
+  const pointsOffset =
+    PARTS_OFFSET + partCount * (shapeType === MULTI_PATCH ? 8 : 4);
   const heightsOffset = pointsOffset + pointCount * 16 + 16;
+  const hasZ = hasHeightValues(shapeType);
   const getPartStart = (part: number) =>
     part < partCount
       ? view.getInt32(PARTS_OFFSET + part * 4, true)
@@ -51,24 +59,26 @@ function readPartsWithHeights(
   const parts: Position[][] = [];
   for (let part = 0; part < partCount; part++) {
     const positions: Position[] = [];
-    for (
-      let point = getPartStart(part);
-      point < getPartStart(part + 1);
-      point++
-    ) {
-      positions.push([
-        view.getFloat64(pointsOffset + point * 16, true),
-        view.getFloat64(pointsOffset + point * 16 + 8, true),
-        view.getFloat64(heightsOffset + point * 8, true),
-      ]);
+    const partEnd = getPartStart(part + 1);
+    for (let point = getPartStart(part); point < partEnd; point++) {
+      const x = view.getFloat64(pointsOffset + point * 16, true);
+      const y = view.getFloat64(pointsOffset + point * 16 + 8, true);
+      positions.push(
+        hasZ
+          ? [x, y, view.getFloat64(heightsOffset + point * 8, true)]
+          : [x, y],
+      );
+      if (point % VERTICES_PER_STEP === 0) {
+        yield;
+      }
     }
     parts.push(positions);
   }
   return parts;
 }
 
-function readMultiPatch(view: DataView): Geometry {
-  const parts = readPartsWithHeights(view, 8);
+function* readMultiPatch(view: DataView): Steps<Geometry> {
+  const parts = yield* readParts(view, MULTI_PATCH);
   const polygons: Position[][][] = [];
   parts.forEach((part, partIndex) => {
     const partType = view.getInt32(
@@ -99,7 +109,7 @@ export class ShapeParser {
   private fileBytes = new Uint8Array(0);
 
   /** `record` starts at the shape type. Throws `RangeError` if it is damaged. */
-  parse(record: Uint8Array): Geometry | null {
+  *parse(record: Uint8Array): Steps<Geometry | null> {
     const view = createDataView(record);
     const shapeType = view.getInt32(0, true);
     const shapeClass = getShapeClass(shapeType);
@@ -107,7 +117,7 @@ export class ShapeParser {
       return null;
     }
     if (shapeType === MULTI_PATCH) {
-      return readMultiPatch(view);
+      return yield* readMultiPatch(view);
     }
     if (!shapeClass || shapeType > MULTI_PATCH) {
       throw new RangeError(`Unknown shapeType ${shapeType}`);
@@ -115,23 +125,34 @@ export class ShapeParser {
     if (shapeClass === 'point') {
       return this.parseWithLibrary(record, shapeType);
     }
-    // Rings are read as lines: shpjs assigns holes by bounding box and drops those it cannot place.
-    const lineType =
-      shapeClass === 'polygon' ? shapeType + POLYGON_TO_POLYLINE : shapeType;
-    const lines = this.parseWithLibrary(record, lineType);
-    let parts = lines ? listPositionArrays(lines) : [];
-    if (
-      parts[0]?.[0]?.length === 3 &&
-      parts.length < view.getInt32(PART_COUNT_OFFSET, true)
-    ) {
-      parts = readPartsWithHeights(view, 4).filter(part => part.length > 0);
-    }
+    const isLong = record.length > MAX_LIBRARY_RECORD_BYTE_COUNT;
+    // shpjs misplaces the heights that follow an empty part.
+    const mayHaveEmptyPart =
+      hasHeightValues(shapeType) && view.getInt32(PART_COUNT_OFFSET, true) > 1;
+    const parts =
+      isLong || mayHaveEmptyPart
+        ? (yield* readParts(view, shapeType)).filter(part => part.length > 0)
+        : this.parsePartsWithLibrary(record, shapeType);
     if (shapeClass === 'polygon') {
-      return groupRings(parts);
+      return yield* groupRings(parts);
     }
     return parts.length === 1
       ? {type: 'LineString', coordinates: parts[0]}
       : {type: 'MultiLineString', coordinates: parts};
+  }
+
+  /** Rings are read as lines: shpjs assigns holes by bounding box and drops those it cannot place. */
+  private parsePartsWithLibrary(
+    record: Uint8Array,
+    shapeType: number,
+  ): Position[][] {
+    const lines = this.parseWithLibrary(
+      record,
+      getShapeClass(shapeType) === 'polygon'
+        ? shapeType + POLYGON_TO_POLYLINE
+        : shapeType,
+    );
+    return lines ? listPositionArrays(lines) : [];
   }
 
   private parseWithLibrary(

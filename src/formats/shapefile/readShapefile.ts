@@ -1,7 +1,10 @@
 import {preloadCatalogue} from '@/geodesy/catalogue';
 import {createId} from '@/models/id';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
 import {UserError} from '@/models/UserError';
 
+import type {FieldValues} from '../import/FieldList';
 import {FieldList} from '../import/FieldList';
 import {identifyDeclaredSystem} from '../import/identifyDeclaredSystem';
 import type {
@@ -12,7 +15,7 @@ import type {
 } from '../import/ImportSource';
 import {getFileTitle} from '../import/InputFiles';
 import {checkFeatureCount} from '../import/limits';
-import {skipDamagedGeometry} from '../import/skipDamagedGeometry';
+import {reportDamagedGeometry} from '../import/reportDamagedGeometry';
 import {parseEncodingName} from '../text/encodings';
 import {readFileHead} from '../text/TextChunkReader';
 import {chooseDbfEncoding} from './chooseDbfEncoding';
@@ -29,7 +32,7 @@ import {
 
 const MAX_MEASURE_OFFSET = 92;
 const NO_DATA_LIMIT = -1e38;
-const MAX_BATCH_RECORD_COUNT = 250;
+const MAX_BATCH_RECORD_COUNT = 1000;
 
 async function readSidecarText(
   {storage, file, siblings}: SourceContext,
@@ -56,7 +59,7 @@ async function openRowReader(
     options.choices.encoding ??
     parseEncodingName(await readSidecarText(context, 'cpg')) ??
     (await chooseDbfEncoding(dbf, file.path, options));
-  return new DbfRowReader(dbf, encoding, file.path, options.reportProblem);
+  return new DbfRowReader(dbf, encoding, file.path, options);
 }
 
 /** The header's M range is 0 without M values, and below -1e38 when all are "no data". */
@@ -100,6 +103,29 @@ export async function openShapefileReader(
   const parser = new ShapeParser();
   let nextIndex = 0;
 
+  function* parseFeatures(
+    records: Uint8Array[],
+    rows: (FieldValues | null)[] | undefined,
+  ): Steps<SourceFeature[]> {
+    const features: SourceFeature[] = [];
+    for (let index = 0; index < records.length; index++) {
+      const number = ++nextIndex;
+      const values = rows ? rows[index] : [];
+      if (!values) {
+        options.reportProblem('deletedRow', number);
+        continue;
+      }
+      try {
+        const geometry = yield* parser.parse(records[index]);
+        features.push({layerIndex: 0, number, geometry, values});
+      } catch (error) {
+        reportDamagedGeometry(error, options.reportProblem, number);
+      }
+      yield;
+    }
+    return features;
+  }
+
   async function readFeatures(): Promise<SourceFeature[]> {
     const maxCount = Math.min(maxBatchCount, recordCount - nextIndex);
     const records = await readShapeRecords(
@@ -109,24 +135,7 @@ export async function openShapefileReader(
       maxCount,
     );
     const rows = await rowReader?.readRows(nextIndex, records.length);
-    const features: SourceFeature[] = [];
-    records.forEach((record, index) => {
-      const number = ++nextIndex;
-      const values = rows ? rows[index] : [];
-      if (!values) {
-        options.reportProblem('deletedRow', number);
-        return;
-      }
-      skipDamagedGeometry(options.reportProblem, number, () => {
-        features.push({
-          layerIndex: 0,
-          number,
-          geometry: parser.parse(record),
-          values,
-        });
-      });
-    });
-    return features;
+    return runStepsInSlices(parseFeatures(records, rows), options.slicer);
   }
 
   return {

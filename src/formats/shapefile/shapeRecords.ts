@@ -10,8 +10,8 @@ import {
 } from './fileLayout';
 
 const SHAPE_TYPE_BYTE_COUNT = 4;
-// About 4,000 vertices, which an interpreter reprojects and stores in one time slice.
-const MAX_SPAN_BYTE_COUNT = 65_536;
+// About 16,000 vertices.
+const MAX_SPAN_BYTE_COUNT = 262_144;
 
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

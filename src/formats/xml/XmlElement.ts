@@ -13,7 +13,14 @@ export function findChild(
   element: XmlElement | undefined,
   name: string,
 ): XmlElement | undefined {
-  return element?.children.find(child => child.name === name);
+  const children = element?.children ?? [];
+  // An indexed loop: this runs several times for each element of a file, on an interpreter.
+  for (let index = 0; index < children.length; index++) {
+    if (children[index].name === name) {
+      return children[index];
+    }
+  }
+  return undefined;
 }
 
 export function listChildren(

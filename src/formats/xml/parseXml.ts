@@ -1,15 +1,27 @@
-import {SaxesParser} from 'saxes';
+import {decodeXML} from 'entities';
+import type {GetContext} from 'saxen';
+import {Parser} from 'saxen';
 
 import {UserError} from '@/models/UserError';
 
+import {normalizeLineBreaks} from '../text/normalizeLineBreaks';
+import {restoreName, simplifyTags} from './simplifyTags';
 import type {XmlElement} from './XmlElement';
+import {XmlSplitter} from './XmlSplitter';
 
 const MAX_XML_DEPTH = 200;
+// `&nbsp;` is not an XML entity, but common in hand-edited descriptions.
+const UNKNOWN_ENTITY = /&(?!(amp|lt|gt|quot|apos|nbsp|#\d+|#x[\da-fA-F]+);)/;
+const CONTROL_CHARACTER = /[^\t\n -\uffff]/;
 
 export interface XmlParser {
   write(text: string): void;
   /** Returns the root element. Throws if the document is incomplete. */
   close(): XmlElement;
+}
+
+function countLineBreaks(text: string): number {
+  return text.split('\n').length - 1;
 }
 
 /**
@@ -20,32 +32,80 @@ export interface XmlParser {
 export function createXmlParser(
   consumeElement: (element: XmlElement) => boolean,
 ): XmlParser {
-  const parser = new SaxesParser();
-  // Not an XML entity, but common in hand-edited descriptions.
-  parser.ENTITIES.nbsp = '\u00a0';
+  const parser = new Parser();
+  const splitter = new XmlSplitter();
   let root: XmlElement | null = null;
   let current: XmlElement | null = null;
   let depth = 0;
-  let isAtStart = true;
+  let hasDoctype = false;
+  // Both describe the piece that is being parsed.
+  let firstLine = 1;
+  let hasEntities = false;
 
-  const createSyntaxError = (cause?: Error) =>
-    new UserError('importing:errors.xmlSyntax', {line: parser.line}, {cause});
-  const appendText = (text: string) => {
+  function throwSyntaxError(lineOffset: number, cause?: Error): never {
+    throw new UserError(
+      'importing:errors.xmlSyntax',
+      {line: firstLine + lineOffset},
+      {cause},
+    );
+  }
+
+  function decodeEntities(text: string, getContext: GetContext): string {
+    if (!text.includes('&')) {
+      return text;
+    }
+    if (UNKNOWN_ENTITY.test(text)) {
+      throwSyntaxError(getContext().line);
+    }
+    return decodeXML(text.replaceAll('&nbsp;', '\u00a0'));
+  }
+
+  function parsePiece(piece: string): void {
+    const text = normalizeLineBreaks(piece);
+    const controlIndex = text.search(CONTROL_CHARACTER);
+    if (controlIndex >= 0) {
+      throwSyntaxError(countLineBreaks(text.slice(0, controlIndex)));
+    }
+    hasEntities = text.includes('&');
+    parser.write(simplifyTags(text));
+    firstLine += countLineBreaks(text);
+  }
+
+  parser.on('error', (error, getContext) =>
+    throwSyntaxError(getContext().line, error),
+  );
+  parser.on('attention', () => {
+    hasDoctype = true;
+  });
+  parser.on('warn', (error, getContext) => {
+    // saxen takes the `]>` after a DOCTYPE's declarations for text outside the root.
+    if (root || !hasDoctype) {
+      throwSyntaxError(getContext().line, error);
+    }
+  });
+  parser.on('text', (text, _decode, getContext) => {
+    (current as XmlElement).text += decodeEntities(text, getContext);
+  });
+  parser.on('cdata', text => {
     if (current) {
       current.text += text;
     }
-  };
-  parser.on('error', error => {
-    throw createSyntaxError(error);
   });
-  parser.on('text', appendText);
-  parser.on('cdata', appendText);
-  parser.on('opentag', ({name, attributes}) => {
+  parser.on('openTag', (name, getAttributes, _decode, _isEmpty, getContext) => {
+    if (root && !current) {
+      throwSyntaxError(getContext().line);
+    }
     if (++depth > MAX_XML_DEPTH) {
       throw new UserError('importing:limits.xmlDepth', {limit: MAX_XML_DEPTH});
     }
+    const attributes = getAttributes();
+    if (hasEntities) {
+      for (const key of Object.keys(attributes)) {
+        attributes[key] = decodeEntities(attributes[key], getContext);
+      }
+    }
     current = {
-      name: name.slice(name.indexOf(':') + 1),
+      name: restoreName(name.slice(name.indexOf(':') + 1)),
       attributes,
       parent: current,
       children: [],
@@ -53,7 +113,7 @@ export function createXmlParser(
     };
     root ??= current;
   });
-  parser.on('closetag', () => {
+  parser.on('closeTag', () => {
     const element = current as XmlElement;
     current = element.parent;
     depth--;
@@ -63,18 +123,11 @@ export function createXmlParser(
   });
 
   return {
-    write(text) {
-      // Some servers and editors put blank lines before the XML declaration.
-      const content = isAtStart ? text.trimStart() : text;
-      isAtStart &&= content === '';
-      parser.write(content);
-    },
+    write: text => parsePiece(splitter.write(text)),
     close() {
-      parser.close();
-      if (!root) {
-        throw createSyntaxError();
-      }
-      return root;
+      parsePiece(splitter.close());
+      parser.end();
+      return root ?? throwSyntaxError(0);
     },
   };
 }

@@ -1,10 +1,12 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 
 import {colors} from '@/constants/theme';
+import {encodePartRecords} from '@/models/encodePartRecords';
 import type {Geometry} from '@/models/geometry';
 import {listGeometryParts} from '@/models/geometry';
 import type {PartRecord} from '@/models/partRecord';
-import {encodePartRecords, PART_CLASSES} from '@/models/partRecord';
+import {PART_CLASSES} from '@/models/partRecord';
+import {runSteps} from '@/models/steps';
 
 import type {Viewport} from '../camera';
 import {getNearestCopy, projectPosition} from '../camera';
@@ -33,7 +35,7 @@ export function projectGeometry(
   frame: Frame,
 ): {rings: Ring[]; isPolygon: boolean}[] {
   const records =
-    recordsByGeometry.get(geometry) ?? encodePartRecords(geometry);
+    recordsByGeometry.get(geometry) ?? runSteps(encodePartRecords(geometry));
   recordsByGeometry.set(geometry, records);
   return listWorldCopies(frame).flatMap(worldCopy => {
     const projector = new RecordProjector(worldCopy, TOLERANCE_PT);
