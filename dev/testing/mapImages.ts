@@ -6,8 +6,14 @@ import {
   convertViewToCamera,
   unprojectWrapped,
 } from '@/map/camera';
+import type {TileReader} from '@/map/rendering/RasterTileCache';
 import type {Position} from '@/models/geometry';
 import type {TileSource} from '@/models/tileSource';
+
+export const NO_TILES: TileReader = {
+  getTile: async () => null,
+  getCachedTile: async () => null,
+};
 
 export const TEST_TILE_SOURCE: TileSource = {
   id: 'test',

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
+import {useIsScreenActive} from '@/hooks/useIsScreenActive';
 import type {Position} from '@/models/geometry';
 
 import {unprojectWrapped} from './camera';
@@ -19,6 +20,8 @@ import {useMapCamera} from './hooks/useMapCamera';
 import {useMapGestures} from './hooks/useMapGestures';
 import {useMapRenderer} from './hooks/useMapRenderer';
 import {useMarkerState} from './hooks/useMarkerState';
+import type {RememberedViewProps} from './hooks/useRememberedView';
+import {useRememberedView} from './hooks/useRememberedView';
 import type {SceneContentProps} from './hooks/useSceneContent';
 import {useSceneContent} from './hooks/useSceneContent';
 import type {SceneOverlayProps} from './hooks/useSceneOverlay';
@@ -37,6 +40,7 @@ interface MapViewProps
   extends
     InitialCameraProps,
     ViewChangeProps,
+    RememberedViewProps,
     SceneContentProps,
     SceneOverlayProps,
     StrokeProps {
@@ -49,7 +53,6 @@ interface MapViewProps
   onHandleDrag?: (id: string, position: Position) => void;
   onHandleDragEnd?: (id: string, position: Position) => void;
   showsScaleBar?: boolean;
-  isFollowing?: boolean;
   /** Called with false when the user drags the map away. */
   onFollowingChange?: (isFollowing: boolean) => void;
 }
@@ -62,6 +65,7 @@ export function MapView({
 }: PropsWithChildren<MapViewProps>) {
   const {t} = useTranslation('mapView');
   const {handles = NO_HANDLES, isFollowing = false, insets} = props;
+  const isActive = useIsScreenActive();
   const [size, handleLayout] = useLayoutSize();
   const camera = useMapCamera(size);
   const {tracker, viewport} = camera;
@@ -69,13 +73,21 @@ export function MapView({
   const map = useCameraCommands(camera, size, insets, isReady);
   useImperativeHandle(ref, () => map, [map]);
   useViewChanges(tracker, props);
-  useFollowPosition(map, isFollowing && isReady);
+  useRememberedView(tracker, props, isActive);
+  useFollowPosition(map, isFollowing && isReady, isActive);
 
   const content = useSceneContent(props);
   const overlay = useSceneOverlay(props);
   const {showScene, ...scenePicture} = useScenePicture();
-  const renderer = useMapRenderer({tracker, size, content, overlay, showScene});
-  const markerState = useMarkerState(tracker);
+  const renderer = useMapRenderer({
+    tracker,
+    size,
+    content,
+    overlay,
+    isActive,
+    showScene,
+  });
+  const markerState = useMarkerState(tracker, isActive);
   const guidePoints = useGuidePoints(props.guidePositions);
   const extendStroke = useStroke(renderer, props);
 

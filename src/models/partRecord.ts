@@ -28,6 +28,12 @@ export function convertGridToWorld(gridCoordinate: number): number {
   return gridCoordinate / GRID_UNITS_PER_WORLD + 0.5;
 }
 
+/** Returns the box of whole grid units that holds `box`, which is in world coordinates. */
+export function convertToGridBox(box: Box): Box {
+  const [minX, minY, maxX, maxY] = box.map(convertWorldToGrid);
+  return [Math.floor(minX), Math.floor(minY), Math.ceil(maxX), Math.ceil(maxY)];
+}
+
 /** A blob need not be aligned to four bytes, so it is copied. */
 export function decodeRecordWords(bytes: Uint8Array | null): Int32Array {
   return new Int32Array(new Uint8Array(bytes ?? []).buffer);

@@ -1,4 +1,4 @@
-import {convertWorldToGrid} from '@/models/partRecord';
+import {convertToGridBox} from '@/models/partRecord';
 import type {Box} from '@/models/webMercator';
 import type {SqlValue} from '@/services/SqliteService';
 
@@ -21,12 +21,6 @@ export const PARTS_IN_BOX = `
 /** The complete record of a row of `parts` that has a tolerance. */
 export const DETAILED_RECORD =
   '(SELECT record FROM featurePartDetails WHERE rowId = parts.rowId AND partIndex = parts.partIndex)';
-
-/** Returns the box of whole grid units that holds `box`, which is in world coordinates. */
-export function convertToGridBox(box: Box): Box {
-  const [minX, minY, maxX, maxY] = box.map(convertWorldToGrid);
-  return [Math.floor(minX), Math.floor(minY), Math.ceil(maxX), Math.ceil(maxY)];
-}
 
 /** `box` is in world coordinates. */
 export function listPartsInBoxParameters(

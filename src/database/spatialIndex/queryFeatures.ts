@@ -1,6 +1,7 @@
 import type {Bounds} from '@/models/geometry';
 import {
   convertGridToWorld,
+  convertToGridBox,
   decodeRecordWords,
   isLineOutsideBox,
 } from '@/models/partRecord';
@@ -11,7 +12,6 @@ import type {SqlExecutor} from '@/services/SqliteService';
 import type {FeatureShape} from '../features/readFeatures';
 import {selectFeatureShapes} from '../features/readFeatures';
 import {
-  convertToGridBox,
   DETAILED_RECORD,
   listPartsInBoxParameters,
   PARTS_IN_BOX,

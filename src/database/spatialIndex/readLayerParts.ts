@@ -21,23 +21,18 @@ interface LayerPartsRequest {
   minimumBodySize: number;
   /** The largest simplification that may be used, in grid units. */
   tolerance: number;
-  /** The attribute to read for colour rules. */
-  ruleFieldKey: string | null;
 }
 
 export interface LayerParts {
   partCount: number;
   /** The records, one after another. */
   words: Int32Array;
-  /** In the order of the records; empty without `ruleFieldKey`. */
-  ruleValues: (AttributeValue | null)[];
   overridesByRowId: Record<number, StyleOverride | undefined>;
 }
 
 interface LayerPartsRow {
   partCount: number;
   records: Uint8Array | null;
-  ruleValues: string;
   overrides: string;
 }
 
@@ -53,8 +48,6 @@ export async function readLayerParts(
          WHEN max(maxX - minX, maxY - minY) < ?8 THEN substr(record, 1, ${HEADER_WORD_COUNT * Int32Array.BYTES_PER_ELEMENT})
          WHEN tolerance > ?9 THEN ${DETAILED_RECORD}
          ELSE record END, '') AS BLOB) AS records,
-       json_group_array(json((SELECT attributes -> ?10 FROM features WHERE rowId = parts.rowId)))
-         FILTER (WHERE ?10 IS NOT NULL) AS ruleValues,
        json_group_object(CAST(parts.rowId AS TEXT), json(styleOverride))
          FILTER (WHERE styleOverride IS NOT NULL) AS overrides
      ${PARTS_IN_BOX}`,
@@ -66,35 +59,29 @@ export async function readLayerParts(
       ),
       request.minimumBodySize,
       request.tolerance,
-      request.ruleFieldKey && toJsonPath(request.ruleFieldKey),
     ],
   );
   return {
     partCount: row.partCount,
     words: decodeRecordWords(row.records),
-    ruleValues: JSON.parse(row.ruleValues),
     overridesByRowId: JSON.parse(row.overrides),
   };
 }
 
-/** Returns the value of `labelField` by rowId, for the features that have one. */
-export async function readLabelValues(
+/** Returns the value of an attribute, or of `NAME_LABEL_FIELD`, for each of `rowIds`. */
+export async function readFieldValues(
   sql: SqlExecutor,
   rowIds: number[],
-  labelField: string,
-): Promise<Map<number, AttributeValue>> {
-  const rows = await sql.execute<{rowId: number; json: string | null}>(
-    `SELECT rowId, iif(?2, json_quote(name), attributes -> ?3) AS json
-     FROM features WHERE rowId IN (SELECT value FROM json_each(?1))`,
+  fieldKey: string,
+): Promise<(AttributeValue | null)[]> {
+  const [{json}] = await sql.execute<{json: string}>(
+    `SELECT json_group_array(json(iif(?2, json_quote(name), attributes -> ?3))) AS json
+     FROM json_each(?1) AS selected LEFT JOIN features ON features.rowId = selected.value`,
     [
       JSON.stringify(rowIds),
-      Number(labelField === NAME_LABEL_FIELD),
-      toJsonPath(labelField),
+      Number(fieldKey === NAME_LABEL_FIELD),
+      toJsonPath(fieldKey),
     ],
   );
-  return new Map(
-    rows.flatMap(({rowId, json}) =>
-      json === null || json === '""' ? [] : [[rowId, JSON.parse(json)]],
-    ),
-  );
+  return JSON.parse(json);
 }

@@ -20,7 +20,10 @@ interface MapCanvasProps extends Pick<
   guidePoints: SharedValue<Point[]>;
 }
 
-/** Every prop is a shared value, so React renders this once. A gesture only changes the scene's transform. */
+/**
+ * Every prop is a shared value, so React renders this once. A gesture only changes the scene's transform.
+ * A canvas is drawn again whole, so the position marker has its own.
+ */
 export const MapCanvas = memo(function MapCanvasContent({
   picture,
   recordedViewport,
@@ -42,12 +45,16 @@ export const MapCanvas = memo(function MapCanvasContent({
     ];
   });
   return (
-    <Canvas style={StyleSheet.absoluteFill}>
-      <Group transform={transform}>
-        <Picture picture={picture} />
-      </Group>
-      <GuideLines viewport={viewport} points={guidePoints} />
-      <PositionMarker viewport={viewport} state={markerState} />
-    </Canvas>
+    <>
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Group transform={transform}>
+          <Picture picture={picture} />
+        </Group>
+        <GuideLines viewport={viewport} points={guidePoints} />
+      </Canvas>
+      <Canvas style={StyleSheet.absoluteFill}>
+        <PositionMarker viewport={viewport} state={markerState} />
+      </Canvas>
+    </>
   );
 });

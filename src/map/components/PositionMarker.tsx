@@ -19,7 +19,6 @@ interface PositionMarkerProps {
   state: SharedValue<MarkerState | null>;
 }
 
-/** Apart from the scene's picture, so a new fix records nothing again. */
 export function PositionMarker({viewport, state}: PositionMarkerProps) {
   const transform = useDerivedValue(() => {
     const {x, y} = convertWorldToScreen(

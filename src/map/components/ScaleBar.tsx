@@ -1,6 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import {Text} from '@/components/Text';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
@@ -13,30 +17,35 @@ const MAX_WIDTH_PT = 110;
 const KILOMETRE = {label: 'km', size: 1000};
 const MILE = {label: 'mi', size: 5280};
 
+/** Renders again only when its distance changes. The bar's width changes without a React render. */
 export function ScaleBar({map}: {map: MapViewRef}) {
   const {t} = useTranslation('mapView');
   const {lengthUnitLabel, fromMetres} = useUnits();
   const {formatNumber} = useLocaleFormat();
-  const [metersPerPoint, setMetersPerPoint] = useState<number | null>(null);
-  // Three digits are finer than the bar shows, so panning seldom renders it again.
+  const unitsPerMetre = fromMetres(1);
+  const longUnit = lengthUnitLabel === 'm' ? KILOMETRE : MILE;
+  // In the user's length unit.
+  const [length, setLength] = useState<number | null>(null);
+  const widthPt = useSharedValue(0);
   useEffect(
     () =>
-      map.subscribe(() =>
-        setMetersPerPoint(Number(map.getMetersPerPoint().toPrecision(3))),
-      ),
-    [map],
+      map.subscribe(() => {
+        const unitsPerPoint = map.getMetersPerPoint() * unitsPerMetre;
+        const maxLength = unitsPerPoint * MAX_WIDTH_PT;
+        const unitSize = maxLength >= longUnit.size ? longUnit.size : 1;
+        const roundLength = chooseScaleLength(maxLength / unitSize) * unitSize;
+        widthPt.set(Math.round(roundLength / unitsPerPoint));
+        setLength(roundLength);
+      }),
+    [map, unitsPerMetre, longUnit, widthPt],
   );
-  if (metersPerPoint === null) {
+  const barStyle = useAnimatedStyle(() => ({width: widthPt.value}));
+  if (length === null) {
     return null;
   }
-  const unitsPerPoint = fromMetres(metersPerPoint);
-  const longUnit = lengthUnitLabel === 'm' ? KILOMETRE : MILE;
   const unit =
-    unitsPerPoint * MAX_WIDTH_PT >= longUnit.size
-      ? longUnit
-      : {label: lengthUnitLabel, size: 1};
-  const length = chooseScaleLength((unitsPerPoint * MAX_WIDTH_PT) / unit.size);
-  const distance = `${formatNumber(length)} ${unit.label}`;
+    length >= longUnit.size ? longUnit : {label: lengthUnitLabel, size: 1};
+  const distance = `${formatNumber(length / unit.size)} ${unit.label}`;
   return (
     <View
       accessible
@@ -48,10 +57,9 @@ export function ScaleBar({map}: {map: MapViewRef}) {
         className="pt-0.5 font-bold text-caption">
         {distance}
       </Text>
-      <View
-        className="h-1.5 border-x-2 border-b-2 border-ink"
-        style={{width: (length * unit.size) / unitsPerPoint}}
-      />
+      <Animated.View style={barStyle}>
+        <View className="h-1.5 border-x-2 border-b-2 border-ink" />
+      </Animated.View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import {useStore} from 'jotai';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {livePositionAtom} from '@/atoms/livePosition';
 import type {Position} from '@/models/geometry';
@@ -23,19 +23,28 @@ function computeScreenDistance(
   return Math.hypot(end.x - start.x, end.y - start.y) * getWorldScale(zoom);
 }
 
-export function useFollowPosition(map: MapViewRef, isFollowing: boolean): void {
+/** A map that is not active stays still, and catches up when it is active again. */
+export function useFollowPosition(
+  map: MapViewRef,
+  isFollowing: boolean,
+  isActive: boolean,
+): void {
   const store = useStore();
+  const followedCenterRef = useRef<Position | null>(null);
   useEffect(() => {
     if (!isFollowing) {
+      followedCenterRef.current = null;
+    }
+    if (!isFollowing || !isActive) {
       return undefined;
     }
-    let followedCenter: Position | null = null;
     const centerOnPosition = () => {
       const position = store.get(livePositionAtom);
       if (!position) {
         return;
       }
       const center = [position.lon, position.lat];
+      const followedCenter = followedCenterRef.current;
       const {zoom} = map.getView();
       if (
         !followedCenter ||
@@ -45,10 +54,10 @@ export function useFollowPosition(map: MapViewRef, isFollowing: boolean): void {
           center,
           !followedCenter && zoom < MIN_FOLLOW_ZOOM ? POSITION_ZOOM : undefined,
         );
-        followedCenter = center;
+        followedCenterRef.current = center;
       }
     };
     centerOnPosition();
     return store.sub(livePositionAtom, centerOnPosition);
-  }, [map, isFollowing, store]);
+  }, [map, isFollowing, isActive, store]);
 }

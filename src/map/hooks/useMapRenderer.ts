@@ -19,6 +19,8 @@ interface MapRendererInputs {
   size: Size | null;
   content: SceneContent | null;
   overlay: SceneOverlay;
+  /** A map under another screen, or in the background, draws and reads nothing. */
+  isActive: boolean;
   showScene: (picture: SkPicture, viewport: Viewport) => void;
 }
 
@@ -28,6 +30,7 @@ export function useMapRenderer({
   size,
   content,
   overlay,
+  isActive,
   showScene,
 }: MapRendererInputs): MapRenderer | null {
   const {database, tiles} = useRuntime();
@@ -61,13 +64,17 @@ export function useMapRenderer({
   }, [database, tiles, painter, showScene, showErrorToast]);
 
   useEffect(() => {
-    if (!renderer || !size || !hasContent) {
+    if (!renderer || !size || !hasContent || !isActive) {
       return undefined;
     }
-    return tracker.subscribe((camera, isSettled) =>
+    const unsubscribe = tracker.subscribe((camera, isSettled) =>
       renderer.setViewport({...camera, ...size}, isSettled),
     );
-  }, [renderer, tracker, size, hasContent]);
+    return () => {
+      unsubscribe();
+      renderer.pause();
+    };
+  }, [renderer, tracker, size, hasContent, isActive]);
 
   useEffect(() => {
     if (content) {

@@ -1,11 +1,11 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useStore} from 'jotai';
-import {useCallback} from 'react';
+import {useEffect} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useSharedValue} from 'react-native-reanimated';
 
 import {trueHeadingDegAtom} from '@/atoms/heading';
 import {livePositionAtom} from '@/atoms/livePosition';
+import {toRadians} from '@/models/angles';
 import type {LivePosition} from '@/models/fix';
 import {computeWorldLengthM} from '@/models/webMercator';
 
@@ -34,10 +34,9 @@ function createMarkerState(
     heading:
       headingDeg === null || position.isStale
         ? null
-        : (Math.round(headingDeg / HEADING_STEP_DEG) *
-            HEADING_STEP_DEG *
-            Math.PI) /
-          180,
+        : toRadians(
+            Math.round(headingDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG,
+          ),
     isStale: position.isStale,
   };
 }
@@ -62,35 +61,36 @@ function isChangeBelowThreshold(
   );
 }
 
-/** Passes the live position to the UI thread while the screen is in front, when the change would show. */
+/** Passes the live position to the UI thread while the map is active, when the change would show. */
 export function useMarkerState(
   tracker: CameraTracker,
+  isActive: boolean,
 ): SharedValue<MarkerState | null> {
   const store = useStore();
   const sharedState = useSharedValue<MarkerState | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      let shownState: MarkerState | null | undefined;
-      const updateState = () => {
-        const position = store.get(livePositionAtom);
-        const state =
-          position &&
-          createMarkerState(position, store.get(trueHeadingDegAtom));
-        if (
-          shownState === undefined ||
-          !isChangeBelowThreshold(state, shownState, tracker.camera?.zoom ?? 0)
-        ) {
-          shownState = state;
-          sharedState.set(state);
-        }
-      };
-      const subscriptions = [
-        store.sub(livePositionAtom, updateState),
-        store.sub(trueHeadingDegAtom, updateState),
-        tracker.subscribe(updateState),
-      ];
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
-    }, [store, sharedState, tracker]),
-  );
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    let shownState: MarkerState | null | undefined;
+    const updateState = () => {
+      const position = store.get(livePositionAtom);
+      const state =
+        position && createMarkerState(position, store.get(trueHeadingDegAtom));
+      if (
+        shownState === undefined ||
+        !isChangeBelowThreshold(state, shownState, tracker.camera?.zoom ?? 0)
+      ) {
+        shownState = state;
+        sharedState.set(state);
+      }
+    };
+    const subscriptions = [
+      store.sub(livePositionAtom, updateState),
+      store.sub(trueHeadingDegAtom, updateState),
+      tracker.subscribe(updateState),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [store, sharedState, tracker, isActive]);
   return sharedState;
 }

@@ -1,6 +1,5 @@
 import type {LayerParts} from '@/database/spatialIndex/readLayerParts';
-import type {LayerStyle} from '@/models/layerStyle';
-import {findRuleColor} from '@/models/layerStyle';
+import type {StyleOverride} from '@/models/layerStyle';
 import {HEADER_WORD_COUNT, PART_CLASSES} from '@/models/partRecord';
 import type {TimeSlicer} from '@/models/task';
 
@@ -9,24 +8,27 @@ import type {Frame} from './frame';
 import type {Ring} from './RecordProjector';
 import {RecordProjector, skipRecord} from './RecordProjector';
 
-const WORDS_PER_SLICE_CHECK = 2000;
-/** Specks are the cells of a grid of this size. The first part in a cell gives it its colour. */
 export const SPECK_SIZE_PT = 2.5;
+const WORDS_PER_SLICE_CHECK = 2000;
+const POINT_CLASS = PART_CLASSES.indexOf('point');
+const POLYGON_CLASS = PART_CLASSES.indexOf('polygon');
 
-export interface Outline {
+/** Where a part has no style of its own, its layer's applies. */
+interface DrawnPart extends Partial<StyleOverride> {
   rowId: number;
+}
+
+export interface Outline extends DrawnPart {
   isPolygon: boolean;
   rings: Ring[];
   sizePt: number;
-  fillColor: string;
-  strokeColor: string;
-  strokeWidth: number;
 }
 
-export interface PointPart extends Point {
-  rowId: number;
-  color: string;
-  icon: string | null;
+export interface PointPart extends DrawnPart, Point {}
+
+/** A cell of a grid over the frame. It stands for all the small parts in it, with the colour of the first. */
+export interface Speck extends DrawnPart, Point {
+  isPoint: boolean;
 }
 
 export interface DetailLimits {
@@ -37,58 +39,69 @@ export interface DetailLimits {
   isCrowded: boolean;
 }
 
-/** A layer's parts in the coordinates of one frame, with their styles resolved. */
+/** A layer's parts in the coordinates of one frame. */
 export class LayerGeometry {
   readonly outlines: Outline[] = [];
   readonly points: PointPart[] = [];
-  readonly specksByColor = new Map<string, Point[]>();
+  readonly specks: Speck[] = [];
   vertexCount = 0;
-  speckCount = 0;
   private readonly speckCells: Uint8Array;
-  private readonly speckColumnCount: number;
+  private readonly columnCount: number;
 
   constructor(
-    private readonly frame: Frame,
-    private readonly style: LayerStyle,
+    frame: Frame,
     private readonly hiddenRowId: number | null,
   ) {
-    this.speckColumnCount = Math.ceil(frame.width / SPECK_SIZE_PT);
+    this.columnCount = Math.ceil(frame.width / SPECK_SIZE_PT);
     this.speckCells = new Uint8Array(
-      this.speckColumnCount * Math.ceil(frame.height / SPECK_SIZE_PT),
+      this.columnCount * Math.ceil(frame.height / SPECK_SIZE_PT),
     );
   }
 
   /** `worldCopy` is the copy of the frame that `parts` were read for. */
   async addParts(
-    parts: LayerParts,
+    {words, overridesByRowId}: LayerParts,
     worldCopy: Frame,
-    limits: DetailLimits,
+    {minimumBodySize, tolerancePt, isCrowded}: DetailLimits,
     slicer: TimeSlicer,
   ): Promise<void> {
-    const {words, partCount} = parts;
-    const projector = new RecordProjector(worldCopy, limits.tolerancePt);
+    const {hiddenRowId, speckCells, columnCount} = this;
+    const projector = new RecordProjector(worldCopy, tolerancePt);
     const {originX, originY, pointsPerUnit} = projector;
-    const pointClass = PART_CLASSES.indexOf('point');
+    const cellsPerUnit = pointsPerUnit / SPECK_SIZE_PT;
     let offset = 0;
     let nextCheckOffset = WORDS_PER_SLICE_CHECK;
-    for (let partIndex = 0; partIndex < partCount; partIndex++) {
-      const isPoint = words[offset + 1] === pointClass;
-      const hasBody = !isPoint && words[offset + 4] >= limits.minimumBodySize;
-      if (words[offset] !== this.hiddenRowId) {
-        const x = (words[offset + 2] - originX) * pointsPerUnit;
-        const y = (words[offset + 3] - originY) * pointsPerUnit;
+    while (offset < words.length) {
+      const rowId = words[offset];
+      const isPoint = words[offset + 1] === POINT_CLASS;
+      const hasBody = !isPoint && words[offset + 4] >= minimumBodySize;
+      if (rowId !== hiddenRowId) {
+        const x = words[offset + 2] - originX;
+        const y = words[offset + 3] - originY;
         if (hasBody) {
-          this.addOutline(parts, partIndex, offset, projector);
-        } else if (isPoint && !limits.isCrowded) {
-          this.addPoint(parts, partIndex, offset, {x, y});
-        } else if (this.claimSpeckCell(x, y)) {
-          const layerColor = isPoint
-            ? this.style.fillColor
-            : this.style.strokeColor;
-          this.addSpeck(
-            this.findOwnColor(parts, partIndex, offset) ?? layerColor,
-            {x, y},
-          );
+          this.addOutline(words, offset, projector, overridesByRowId[rowId]);
+        } else if (isPoint && !isCrowded) {
+          this.points.push({
+            rowId,
+            x: x * pointsPerUnit,
+            y: y * pointsPerUnit,
+            ...overridesByRowId[rowId],
+          });
+        } else if (x >= 0 && y >= 0) {
+          const column = (x * cellsPerUnit) | 0;
+          const row = (y * cellsPerUnit) | 0;
+          // Below the frame, the index is beyond the array.
+          const cellIndex = row * columnCount + column;
+          if (speckCells[cellIndex] === 0 && column < columnCount) {
+            speckCells[cellIndex] = 1;
+            this.specks.push({
+              rowId,
+              isPoint,
+              x: (column + 0.5) * SPECK_SIZE_PT,
+              y: (row + 0.5) * SPECK_SIZE_PT,
+              color: overridesByRowId[rowId]?.color,
+            });
+          }
         }
       }
       offset = hasBody ? skipRecord(words, offset) : offset + HEADER_WORD_COUNT;
@@ -101,87 +114,29 @@ export class LayerGeometry {
     }
   }
 
-  private findOwnColor(
-    parts: LayerParts,
-    partIndex: number,
-    offset: number,
-  ): string | undefined {
-    return (
-      parts.overridesByRowId[parts.words[offset]]?.color ??
-      findRuleColor(this.style.colorRules, parts.ruleValues[partIndex])
-    );
-  }
-
   private addOutline(
-    parts: LayerParts,
-    partIndex: number,
+    words: Int32Array,
     offset: number,
     projector: RecordProjector,
+    override: StyleOverride | undefined,
   ): void {
-    const {words} = parts;
-    const isPolygon = PART_CLASSES[words[offset + 1]] === 'polygon';
+    const isPolygon = words[offset + 1] === POLYGON_CLASS;
     const rings = isPolygon
       ? projector.projectPolygon(words, offset)
       : projector.projectLine(words, offset);
     if (rings.length === 0) {
       return;
     }
-    const ownColor = this.findOwnColor(parts, partIndex, offset);
-    this.vertexCount += rings[0].length;
+    for (let index = 0; index < rings.length; index++) {
+      this.vertexCount += rings[index].length;
+    }
     this.outlines.push({
       rowId: words[offset],
       isPolygon,
       rings,
       sizePt: words[offset + 4] * projector.pointsPerUnit,
-      fillColor: ownColor ?? this.style.fillColor,
-      strokeColor: ownColor ?? this.style.strokeColor,
-      strokeWidth:
-        parts.overridesByRowId[words[offset]]?.strokeWidth ??
-        this.style.strokeWidth,
+      color: override?.color,
+      strokeWidth: override?.strokeWidth,
     });
-  }
-
-  private addPoint(
-    parts: LayerParts,
-    partIndex: number,
-    offset: number,
-    {x, y}: Point,
-  ): void {
-    const rowId = parts.words[offset];
-    const color =
-      this.findOwnColor(parts, partIndex, offset) ?? this.style.fillColor;
-    this.points.push({
-      x,
-      y,
-      rowId,
-      color,
-      icon: parts.overridesByRowId[rowId]?.icon ?? this.style.icon,
-    });
-  }
-
-  private claimSpeckCell(x: number, y: number): boolean {
-    if (x < 0 || y < 0 || x >= this.frame.width || y >= this.frame.height) {
-      return false;
-    }
-    const cell =
-      ((y / SPECK_SIZE_PT) | 0) * this.speckColumnCount +
-      ((x / SPECK_SIZE_PT) | 0);
-    const isFree = this.speckCells[cell] === 0;
-    this.speckCells[cell] = 1;
-    return isFree;
-  }
-
-  private addSpeck(color: string, {x, y}: Point): void {
-    const point = {
-      x: x - (x % SPECK_SIZE_PT) + SPECK_SIZE_PT / 2,
-      y: y - (y % SPECK_SIZE_PT) + SPECK_SIZE_PT / 2,
-    };
-    const specks = this.specksByColor.get(color);
-    if (specks) {
-      specks.push(point);
-    } else {
-      this.specksByColor.set(color, [point]);
-    }
-    this.speckCount++;
   }
 }

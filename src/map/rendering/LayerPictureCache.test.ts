@@ -1,10 +1,16 @@
-import {updateFeature} from '@/database/features/editFeatures';
+import {createFeatures, updateFeature} from '@/database/features/editFeatures';
+import {createLayer} from '@/database/layers';
+import type {Layer} from '@/models/layer';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import {createNodePainter} from '../../../dev/node/createNodePainter';
 import {addCleanup} from '../../../dev/testing/cleanup';
 import {createLayerWithFeatures} from '../../../dev/testing/createLayerWithFeatures';
-import {createTestViewport} from '../../../dev/testing/mapImages';
+import {
+  createTestViewport,
+  getPositionAt,
+} from '../../../dev/testing/mapImages';
+import {waitUntil} from '../../../dev/testing/waitUntil';
 import {panCamera} from '../camera';
 import {LayerPictureCache} from './LayerPictureCache';
 
@@ -77,4 +83,69 @@ it('records the layer again when the view leaves the recorded area', async () =>
   cache.setViewport(createTestViewport(16, [15.75, 50.59]), false);
   await waitForChange();
   expect(listLabels()).toEqual(['Far']);
+});
+
+describe('with two layers that together have too many markers', () => {
+  const POINT_COUNT = 120;
+
+  async function createCrowdedCache() {
+    const features = Array.from({length: POINT_COUNT}, (_, index) => ({
+      kind: 'waypoint' as const,
+      geometry: {
+        type: 'Point' as const,
+        coordinates: getPositionAt(VIEWPORT, index, 100),
+      },
+    }));
+    const {database, layer: lowerLayer} =
+      await createLayerWithFeatures(features);
+    const {projectId} = lowerLayer;
+    const upperLayer = await database.write(async transaction => {
+      const layer = await createLayer(transaction, projectId, {
+        name: 'Upper',
+        kind: 'point',
+      });
+      await createFeatures(
+        transaction,
+        projectId,
+        features.map(feature => ({...feature, layerId: layer.id})),
+      );
+      return layer;
+    });
+    const context = {
+      sql: database,
+      painter: await createNodePainter(),
+      pixelRatio: 1,
+    };
+    const cache = new LayerPictureCache(
+      context,
+      () => {},
+      error => {
+        throw error;
+      },
+    );
+    addCleanup(async () => cache.dispose());
+    cache.setViewport(VIEWPORT, true);
+    const countSymbols = async (layers: Layer[]) => {
+      cache.setLayers(
+        layers.map(layer => ({layer, hiddenFolderIds: [], hiddenRowId: null})),
+      );
+      await waitUntil(() => cache.isIdle());
+      return layers.map(layer => cache.getPicture(layer.id)?.symbols.length);
+    };
+    return {upperLayer, lowerLayer, countSymbols};
+  }
+
+  it('gives markers to the upper layer only', async () => {
+    const {upperLayer, lowerLayer, countSymbols} = await createCrowdedCache();
+    expect(await countSymbols([upperLayer, lowerLayer])).toEqual([
+      POINT_COUNT,
+      0,
+    ]);
+  });
+
+  it('gives markers to the lower layer once the upper one is hidden', async () => {
+    const {upperLayer, lowerLayer, countSymbols} = await createCrowdedCache();
+    await countSymbols([upperLayer, lowerLayer]);
+    expect(await countSymbols([lowerLayer])).toEqual([POINT_COUNT]);
+  });
 });

@@ -35,6 +35,7 @@ export class LayerPictureCache {
 
   constructor(
     private readonly context: RenderContext,
+    /** Called after each layer, and once more when the cache is idle again. */
     private readonly onChange: () => void,
     private readonly onError: (error: unknown) => void,
   ) {}
@@ -43,8 +44,17 @@ export class LayerPictureCache {
     return this.entries.get(layerId)?.current ?? null;
   }
 
+  /** False while a layer is being recorded. */
+  isIdle(): boolean {
+    return !this.isRefreshing;
+  }
+
+  /** `requests` are top first. */
   setLayers(requests: LayerRequest[]): void {
     const previousEntries = this.entries;
+    const hasSameLayers =
+      [...previousEntries.keys()].join() ===
+      requests.map(request => request.layer.id).join();
     this.entries = new Map();
     for (const request of requests) {
       const entry = previousEntries.get(request.layer.id) ?? {
@@ -52,7 +62,12 @@ export class LayerPictureCache {
         frame: null,
         current: null,
       };
-      if (JSON.stringify(entry.request) !== JSON.stringify(request)) {
+      const mayGainSymbols =
+        !hasSameLayers && entry.current?.exceedsSymbolLimit;
+      if (
+        mayGainSymbols ||
+        JSON.stringify(entry.request) !== JSON.stringify(request)
+      ) {
         entry.request = request;
         entry.frame = null;
       }
@@ -76,6 +91,11 @@ export class LayerPictureCache {
       this.recording?.controller.abort();
     }
     void this.refresh();
+  }
+
+  /** Starts no recording until the next `setViewport`. */
+  pause(): void {
+    this.viewport = null;
   }
 
   /** A change outside a layer's frame costs nothing. */
@@ -117,22 +137,37 @@ export class LayerPictureCache {
       return;
     }
     this.isRefreshing = true;
+    let hasChanged = false;
     let hasRecorded = true;
     while (hasRecorded) {
       hasRecorded = false;
+      let symbolCount = 0;
       // Each pass visits every layer, so none starves while the map keeps moving.
       for (const layerId of [...this.entries.keys()]) {
         const entry = this.entries.get(layerId);
         if (entry && this.viewport && this.isOutdated(entry, this.viewport)) {
-          await this.recordEntry(entry, createFrame(this.viewport, MARGIN_PT));
+          await this.recordEntry(
+            entry,
+            createFrame(this.viewport, MARGIN_PT),
+            symbolCount,
+          );
           hasRecorded = true;
+          hasChanged = true;
         }
+        symbolCount += entry?.current?.symbols.length ?? 0;
       }
     }
     this.isRefreshing = false;
+    if (hasChanged) {
+      this.onChange();
+    }
   }
 
-  private async recordEntry(entry: Entry, frame: Frame): Promise<void> {
+  private async recordEntry(
+    entry: Entry,
+    frame: Frame,
+    symbolCountAbove: number,
+  ): Promise<void> {
     const controller = new AbortController();
     this.recording = {entry, controller};
     entry.frame = frame;
@@ -141,6 +176,7 @@ export class LayerPictureCache {
         this.context,
         entry.request,
         frame,
+        symbolCountAbove,
         controller.signal,
       );
       if (this.entries.get(entry.request.layer.id) === entry) {

@@ -19,10 +19,13 @@ import type {MapSymbol} from './SymbolPlacer';
 
 /** The UI thread can move a scene this far before its edge shows. */
 const SCENE_MARGIN_PT = 112;
+/** After a shorter pan, the scene on screen still has most of its margin. */
+const MAX_SCENE_SHIFT_PT = 32;
 /** Changes within this time are drawn together. */
 const DRAW_DELAY_MS = 16;
 /** Tiles and layers arrive in bursts, so they wait longer. */
-const LOAD_DRAW_DELAY_MS = 60;
+const TILE_DRAW_DELAY_MS = 60;
+const LAYER_DRAW_DELAY_MS = 250;
 const RETRY_TAP_RADIUS_PT = 26;
 
 export interface MapRendererOptions extends RenderContext {
@@ -30,6 +33,17 @@ export interface MapRendererOptions extends RenderContext {
   /** The receiver disposes of the picture, which is in the screen coordinates of `viewport`. */
   onScene: (picture: SkPicture, viewport: Viewport) => void;
   onError: (error: unknown) => void;
+}
+
+function isShortPan(from: Viewport, to: Viewport): boolean {
+  return (
+    from.zoom === to.zoom &&
+    from.bearing === to.bearing &&
+    from.width === to.width &&
+    from.height === to.height &&
+    Math.hypot(to.x - from.x, to.y - from.y) * getWorldScale(to.zoom) <
+      MAX_SCENE_SHIFT_PT
+  );
 }
 
 /** Records a new scene whenever the view, the data or the overlay has changed, and never otherwise. */
@@ -40,29 +54,43 @@ export class MapRenderer {
   private overlay: SceneOverlay = {shapes: []};
   private stroke: MapShape | null = null;
   private viewport: Viewport | null = null;
+  /** The view of the scene on screen; null while that scene is outdated. */
+  private drawnViewport: Viewport | null = null;
   private isOnline = true;
   private retrySymbols: MapSymbol[] = [];
+  private drawDueTime = Infinity;
   private drawTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: MapRendererOptions) {
     this.layerCache = new LayerPictureCache(
       options,
-      () => this.scheduleDraw(LOAD_DRAW_DELAY_MS),
+      () => this.scheduleDraw(this.hasAllLayers() ? 0 : LAYER_DRAW_DELAY_MS),
       options.onError,
     );
     this.tileCache = new RasterTileCache(
       options.painter.skia,
       options.tiles,
-      () => this.scheduleDraw(LOAD_DRAW_DELAY_MS),
+      () => this.scheduleDraw(TILE_DRAW_DELAY_MS),
     );
   }
 
   setViewport(viewport: Viewport, isSettled: boolean): void {
-    if (JSON.stringify(viewport) !== JSON.stringify(this.viewport)) {
-      this.viewport = viewport;
+    this.viewport = viewport;
+    if (!this.drawnViewport || !isShortPan(this.drawnViewport, viewport)) {
       this.scheduleDraw();
     }
     this.layerCache.setViewport(viewport, isSettled);
+  }
+
+  /** Draws and reads nothing until the next `setViewport`. */
+  pause(): void {
+    this.viewport = null;
+    this.layerCache.pause();
+  }
+
+  /** False while a layer's picture is missing or outdated. */
+  hasAllLayers(): boolean {
+    return this.layerCache.isIdle();
   }
 
   setContent(content: SceneContent): void {
@@ -117,7 +145,7 @@ export class MapRenderer {
   }
 
   dispose(): void {
-    this.viewport = null;
+    this.pause();
     clearTimeout(this.drawTimer);
     this.layerCache.dispose();
     this.tileCache.dispose();
@@ -129,12 +157,18 @@ export class MapRenderer {
   }
 
   private scheduleDraw(delayMs = DRAW_DELAY_MS): void {
-    this.drawTimer ??= setTimeout(() => {
-      this.drawTimer = undefined;
-      if (this.viewport) {
-        this.draw(this.viewport);
-      }
-    }, delayMs);
+    this.drawnViewport = null;
+    const dueTime = Date.now() + delayMs;
+    if (dueTime < this.drawDueTime) {
+      this.drawDueTime = dueTime;
+      clearTimeout(this.drawTimer);
+      this.drawTimer = setTimeout(() => {
+        this.drawDueTime = Infinity;
+        if (this.viewport) {
+          this.draw(this.viewport);
+        }
+      }, delayMs);
+    }
   }
 
   private listRetrySymbols(tiles: RasterTile[]): MapSymbol[] {
@@ -167,6 +201,7 @@ export class MapRenderer {
         getLayerPicture: layerId => this.layerCache.getPicture(layerId),
       }),
     );
+    this.drawnViewport = viewport;
     onScene(picture, viewport);
   }
 }

@@ -12,7 +12,7 @@ import {
   BLEND_SOURCE,
   CAP_ROUND,
   CAP_SQUARE,
-  JOIN_BEVEL,
+  JOIN_MITER,
   JOIN_ROUND,
   STYLE_STROKE,
 } from '@/services/skiaConstants';
@@ -22,6 +22,8 @@ import type {Size} from '../camera';
 const MAX_PAINT_COUNT = 200;
 const MAX_SPRITE_COUNT = 1000;
 export const DASH_INTERVALS_PT = [7, 6];
+/** Corners sharper than 60° are bevelled. */
+const MITER_LIMIT = 2;
 const LABEL_STYLE = {fontFamilies: [fonts.bold], fontSize: 13};
 const LABEL_HALO_WIDTH_PT = 3.5;
 const MAX_LABEL_WIDTH_PT = 160;
@@ -32,6 +34,8 @@ export interface PaintOptions {
   /** Makes it a stroke. */
   width?: number;
   isDashed?: boolean;
+  /** Mitred joins in place of round ones. */
+  hasSharpCorners?: boolean;
   /** Turns anti-aliasing off. */
   hasHardEdges?: boolean;
   /** Overwrites pixels, with no anti-aliasing or blending. That is several times faster on the CPU. */
@@ -70,7 +74,7 @@ export class Painter {
   }
 
   getPaint(options: PaintOptions): SkPaint {
-    const key = `${options.color}/${options.opacity}/${options.width}/${options.isDashed}/${options.hasHardEdges}/${options.isAliased}`;
+    const key = `${options.color}/${options.opacity}/${options.width}/${options.isDashed}/${options.hasSharpCorners}/${options.hasHardEdges}/${options.isAliased}`;
     let paint = this.paints.get(key);
     if (!paint) {
       paint = this.createPaint(options);
@@ -151,6 +155,7 @@ export class Painter {
     opacity = 1,
     width,
     isDashed,
+    hasSharpCorners,
     hasHardEdges,
     isAliased,
   }: PaintOptions): SkPaint {
@@ -164,7 +169,10 @@ export class Painter {
     if (width !== undefined) {
       paint.setStyle(STYLE_STROKE);
       paint.setStrokeWidth(width);
-      paint.setStrokeJoin(isAliased ? JOIN_BEVEL : JOIN_ROUND);
+      paint.setStrokeJoin(
+        hasSharpCorners || isAliased ? JOIN_MITER : JOIN_ROUND,
+      );
+      paint.setStrokeMiter(MITER_LIMIT);
       paint.setStrokeCap(isAliased ? CAP_SQUARE : CAP_ROUND);
     }
     if (isDashed) {

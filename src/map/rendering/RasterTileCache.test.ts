@@ -1,3 +1,5 @@
+import {encodeImage, renderImage} from '@/tiles/warpImages';
+
 import {createNodeGraphics} from '../../../dev/node/nodeGraphics';
 import {TEST_TILE_SOURCE} from '../../../dev/testing/mapImages';
 import type {TileReader} from './RasterTileCache';
@@ -56,4 +58,27 @@ it('requests a failed tile again only after a retry', async () => {
   cache.retry();
   cache.setVisibleTiles([TILE]);
   expect(getTile).toHaveBeenCalledTimes(2);
+});
+
+describe('with 300 tiles loaded', () => {
+  const tiles = Array.from({length: 300}, (_, x) => ({...TILE, x}));
+  const countImages = () => tiles.filter(tile => cache.getImage(tile)).length;
+
+  beforeEach(async () => {
+    const skia = await createNodeGraphics().loadSkia();
+    const bytes = encodeImage(renderImage(skia, 1, 1, () => {}));
+    await requestTile(async () => bytes);
+    cache.setVisibleTiles(tiles);
+    await cache.waitForRequests();
+  });
+
+  it('keeps all that are on screen', () => {
+    cache.setVisibleTiles(tiles);
+    expect(countImages()).toBe(300);
+  });
+
+  it('keeps 192 of those that left the screen', () => {
+    cache.setVisibleTiles([]);
+    expect(countImages()).toBe(192);
+  });
 });

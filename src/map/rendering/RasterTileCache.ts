@@ -1,5 +1,4 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import {LRUCache} from 'lru-cache';
 
 import {isRemoteSource} from '@/models/tileSource';
 import type {SkiaApi} from '@/services/GraphicsService';
@@ -9,8 +8,8 @@ import {decodeImage} from '@/tiles/warpImages';
 import type {RasterTile} from './rasterTiles';
 import {getTileKey, listAncestors} from './rasterTiles';
 
-/** A decoded tile takes 256 kB. */
-const MAX_IMAGE_COUNT = 256;
+/** Besides those on screen. A decoded tile takes 256 kB. */
+const MAX_SPARE_IMAGE_COUNT = 192;
 const RETRY_DELAY_MS = 15_000;
 
 export type TileReader = Pick<TileManager, 'getTile' | 'getCachedTile'>;
@@ -25,10 +24,8 @@ interface TileRequest {
 
 /** Holds decoded tiles, loads those on screen and cancels the requests of those that left it. */
 export class RasterTileCache {
-  private readonly images = new LRUCache<string, SkImage>({
-    max: MAX_IMAGE_COUNT,
-    dispose: image => image.dispose(),
-  });
+  /** Least recently used first. */
+  private readonly images = new Map<string, SkImage>();
   private readonly requests = new Map<string, TileRequest>();
   private readonly ancestorReads = new Map<string, Promise<boolean>>();
 
@@ -41,7 +38,13 @@ export class RasterTileCache {
   ) {}
 
   getImage(tile: RasterTile): SkImage | undefined {
-    return this.images.get(getTileKey(tile));
+    const key = getTileKey(tile);
+    const image = this.images.get(key);
+    if (image) {
+      this.images.delete(key);
+      this.images.set(key, image);
+    }
+    return image;
   }
 
   /** True once the tile has failed, or has not arrived in `RETRY_DELAY_MS`. */
@@ -52,6 +55,13 @@ export class RasterTileCache {
   setVisibleTiles(tiles: RasterTile[]): void {
     const visibleKeys = new Set(tiles.map(getTileKey));
     this.cancelRequests(key => !visibleKeys.has(key));
+    // Evicting a tile on screen would load it again, without end.
+    const spareKeys = [...this.images.keys()].filter(
+      key => !visibleKeys.has(key),
+    );
+    spareKeys
+      .slice(0, -MAX_SPARE_IMAGE_COUNT)
+      .forEach(key => this.evictImage(key));
     for (const tile of tiles) {
       const key = getTileKey(tile);
       if (!this.images.has(key) && !this.requests.has(key)) {
@@ -72,7 +82,12 @@ export class RasterTileCache {
   dispose(): void {
     this.isDisposed = true;
     this.cancelRequests(() => true);
-    this.images.clear();
+    [...this.images.keys()].forEach(key => this.evictImage(key));
+  }
+
+  private evictImage(key: string): void {
+    this.images.get(key)?.dispose();
+    this.images.delete(key);
   }
 
   private cancelRequests(
@@ -155,9 +170,12 @@ export class RasterTileCache {
     if (!bytes || this.isDisposed) {
       return false;
     }
-    this.images.set(getTileKey(tile), decodeImage(this.skia, bytes));
+    const key = getTileKey(tile);
+    const image = decodeImage(this.skia, bytes);
+    this.evictImage(key);
+    this.images.set(key, image);
     // With its request gone, the tile loads again if the cache evicts it.
-    this.requests.delete(getTileKey(tile));
+    this.requests.delete(key);
     this.onChange();
     return true;
   }

@@ -1,6 +1,7 @@
 import {clipPolygon, clipPolyline} from 'lineclip';
 
 import {
+  convertToGridBox,
   convertWorldToGrid,
   GRID_UNITS_PER_WORLD,
   HEADER_WORD_COUNT,
@@ -42,34 +43,25 @@ export class RecordProjector {
   readonly originX: number;
   readonly originY: number;
   private readonly clipBox: Box;
+  /** `clipBox` and the tolerance in whole grid units, so that rejecting a vertex needs no projection. */
+  private readonly gridClipBox: Box;
+  private readonly squaredTolerance: number;
 
   /** A vertex within `tolerancePt` of the previous one is dropped. */
-  constructor(
-    frame: Frame,
-    private readonly tolerancePt: number,
-  ) {
+  constructor(frame: Frame, tolerancePt: number) {
     this.pointsPerUnit = frame.scale / GRID_UNITS_PER_WORLD;
     this.originX = convertWorldToGrid(frame.box[0]);
     this.originY = convertWorldToGrid(frame.box[1]);
     this.clipBox = expandBox([0, 0, frame.width, frame.height], CLIP_MARGIN_PT);
-  }
-
-  private projectCenter(words: Int32Array, offset: number): Vertex {
-    return [
-      (words[offset + 2] - this.originX) * this.pointsPerUnit,
-      (words[offset + 3] - this.originY) * this.pointsPerUnit,
-    ];
+    this.gridClipBox = convertToGridBox(
+      expandBox(frame.box, CLIP_MARGIN_PT / frame.scale),
+    );
+    this.squaredTolerance = Math.round((tolerancePt / this.pointsPerUnit) ** 2);
   }
 
   /** `box` is in grid units. */
-  intersects([minX, minY, maxX, maxY]: Box): boolean {
-    const {originX, originY, pointsPerUnit} = this;
-    return intersectsBox(this.clipBox, [
-      (minX - originX) * pointsPerUnit,
-      (minY - originY) * pointsPerUnit,
-      (maxX - originX) * pointsPerUnit,
-      (maxY - originY) * pointsPerUnit,
-    ]);
+  intersects(box: Box): boolean {
+    return intersectsBox(this.gridClipBox, box);
   }
 
   /** Returns the pieces of the line that lie in the frame. */
@@ -103,25 +95,25 @@ export class RecordProjector {
   }
 
   private isInside(words: Int32Array, offset: number): boolean {
-    const center = this.projectCenter(words, offset);
-    const radius = (words[offset + 4] * this.pointsPerUnit) / 2;
-    const {clipBox} = this;
+    const {gridClipBox} = this;
+    const x = words[offset + 2];
+    const y = words[offset + 3];
+    const radius = words[offset + 4] >> 1;
     return (
-      center[0] - radius > clipBox[0] &&
-      center[1] - radius > clipBox[1] &&
-      center[0] + radius < clipBox[2] &&
-      center[1] + radius < clipBox[3]
+      x - radius > gridClipBox[0] &&
+      y - radius > gridClipBox[1] &&
+      x + radius < gridClipBox[2] &&
+      y + radius < gridClipBox[3]
     );
   }
 
   /** This loop runs for every vertex of a frame, on an interpreter, so it calls nothing. */
   private projectRing(words: Int32Array, ringOffset: number): Ring {
-    const {originX, originY, pointsPerUnit, clipBox} = this;
-    const squaredTolerance = this.tolerancePt * this.tolerancePt;
-    const minX = clipBox[0];
-    const minY = clipBox[1];
-    const maxX = clipBox[2];
-    const maxY = clipBox[3];
+    const {originX, originY, pointsPerUnit, squaredTolerance} = this;
+    const minX = this.gridClipBox[0];
+    const minY = this.gridClipBox[1];
+    const maxX = this.gridClipBox[2];
+    const maxY = this.gridClipBox[3];
     const lastOffset = ringOffset + words[ringOffset] * 2 - 1;
     const ring: Ring = [];
     let lastX = Infinity;
@@ -130,24 +122,27 @@ export class RecordProjector {
     let lastCode = 0;
     let secondLastCode = 0;
     for (let offset = ringOffset + 1; offset <= lastOffset; offset += 2) {
-      const x = (words[offset] - originX) * pointsPerUnit;
-      const y = (words[offset + 1] - originY) * pointsPerUnit;
+      const x = words[offset];
+      const y = words[offset + 1];
+      const deltaX = x - lastX;
+      const deltaY = y - lastY;
       if (
-        (x - lastX) * (x - lastX) + (y - lastY) * (y - lastY) <
-          squaredTolerance &&
+        deltaX * deltaX + deltaY * deltaY < squaredTolerance &&
         offset < lastOffset
       ) {
         continue;
       }
       const code =
         (x < minX ? 1 : x > maxX ? 2 : 0) | (y < minY ? 4 : y > maxY ? 8 : 0);
+      const vertex: Vertex = [
+        (x - originX) * pointsPerUnit,
+        (y - originY) * pointsPerUnit,
+      ];
       if (code & lastCode & secondLastCode) {
         // Of three vertices beyond the same side, the middle one changes nothing inside the frame.
-        const middle = ring[ring.length - 1];
-        middle[0] = x;
-        middle[1] = y;
+        ring[ring.length - 1] = vertex;
       } else {
-        ring.push([x, y]);
+        ring.push(vertex);
         secondLastCode = lastCode;
       }
       lastCode = code;

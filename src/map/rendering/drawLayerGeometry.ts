@@ -1,13 +1,16 @@
 import type {SkCanvas, SkPath} from '@shopify/react-native-skia';
 
 import {colors} from '@/constants/theme';
+import type {LayerStyle} from '@/models/layerStyle';
 import type {TimeSlicer} from '@/models/task';
 import {MODE_POINTS} from '@/services/skiaConstants';
 
 import {createPath, getHaloOptions} from './drawRings';
-import type {LayerGeometry, Outline} from './LayerGeometry';
+import type {Outline, PointPart, Speck} from './LayerGeometry';
 import {SPECK_SIZE_PT} from './LayerGeometry';
 import type {Painter, PaintOptions} from './Painter';
+import type {PreparedLayer} from './prepareLayer';
+import {simplifyRing} from './simplifyRing';
 
 /** A full stroke and its halo would hide a smaller outline, so it gets a thin stroke. */
 const MIN_FULL_STROKE_SIZE_PT = 20;
@@ -18,15 +21,12 @@ const HAIRLINE_WIDTH = 0;
 const DOT_RADIUS_PT = 3;
 const MAX_RINGS_PER_PATH = 24;
 const MAX_VERTICES_PER_PATH = 400;
-const SPECKS_PER_CALL = 4000;
+const SPECKS_PER_BATCH = 4000;
 
-export interface LayerDrawing {
+interface LayerDrawing {
   canvas: SkCanvas;
   painter: Painter;
   slicer: TimeSlicer;
-  fillOpacity: number;
-  /** The canvas is the layer's own bitmap. Strokes are thin, and paints overwrite pixels. */
-  isDense: boolean;
 }
 
 function needsHairline({isPolygon, sizePt}: Outline): boolean {
@@ -37,8 +37,7 @@ function hasSameStyle(first: Outline, second: Outline): boolean {
   return (
     first.isPolygon === second.isPolygon &&
     needsHairline(first) === needsHairline(second) &&
-    first.fillColor === second.fillColor &&
-    first.strokeColor === second.strokeColor &&
+    first.color === second.color &&
     first.strokeWidth === second.strokeWidth
   );
 }
@@ -65,57 +64,63 @@ function mergeOutlines(outlines: Outline[]): Outline[] {
   return batches;
 }
 
-/** All fills, then all halos, then all strokes, so that no feature covers the edge of its neighbour. */
-function listPasses({
-  fillOpacity,
-  isDense,
-}: LayerDrawing): ((outline: Outline) => PaintOptions | null)[] {
-  const isThin = (outline: Outline) =>
-    isDense || (outline.isPolygon && outline.sizePt < MIN_FULL_STROKE_SIZE_PT);
-  const getStrokeWidth = (outline: Outline) => {
-    if (isDense && needsHairline(outline)) {
-      return HAIRLINE_WIDTH;
-    }
-    return isThin(outline)
-      ? Math.min(outline.strokeWidth, THIN_STROKE_WIDTH_PT)
-      : outline.strokeWidth;
+/** Returns the paints of the fill, the halo and the stroke. In a dense layer they overwrite the pixels of its own bitmap. */
+function listPaints(
+  outline: Outline,
+  {fillColor, fillOpacity, strokeColor, strokeWidth}: LayerStyle,
+  isDense: boolean,
+): (PaintOptions | null)[] {
+  const {isPolygon, sizePt, color} = outline;
+  const isThin = isDense || (isPolygon && sizePt < MIN_FULL_STROKE_SIZE_PT);
+  const fullWidth = outline.strokeWidth ?? strokeWidth;
+  const thinWidth =
+    isDense && needsHairline(outline)
+      ? HAIRLINE_WIDTH
+      : Math.min(fullWidth, THIN_STROKE_WIDTH_PT);
+  const fill = {
+    color: color ?? fillColor,
+    opacity: fillOpacity,
+    isAliased: isDense,
+    // The halo covers the edge.
+    hasHardEdges: !isThin,
   };
   return [
-    outline =>
-      outline.isPolygon && fillOpacity > 0
-        ? {color: outline.fillColor, opacity: fillOpacity, isAliased: isDense}
-        : null,
-    outline => (isThin(outline) ? null : getHaloOptions(outline.strokeWidth)),
-    outline => ({
-      color: outline.strokeColor,
-      width: getStrokeWidth(outline),
+    isPolygon && fillOpacity > 0 ? fill : null,
+    isThin ? null : {...getHaloOptions(fullWidth), hasSharpCorners: isPolygon},
+    {
+      color: color ?? strokeColor,
+      width: isThin ? thinWidth : fullWidth,
       isAliased: isDense,
-    }),
+      hasSharpCorners: isPolygon,
+    },
   ];
 }
 
+/** Draws all fills, then all halos, then all strokes, so that no feature covers the edge of its neighbour. */
 async function drawOutlines(
-  drawing: LayerDrawing,
-  allOutlines: Outline[],
+  {canvas, painter, slicer}: LayerDrawing,
+  {geometry, style, isDense}: PreparedLayer,
 ): Promise<void> {
-  const {canvas, painter, slicer, isDense} = drawing;
-  const outlines = isDense ? mergeOutlines(allOutlines) : allOutlines;
+  const outlines = isDense
+    ? mergeOutlines(geometry.outlines)
+    : geometry.outlines;
+  const paints = outlines.map(outline => listPaints(outline, style, isDense));
   const paths: SkPath[] = [];
   try {
-    for (const getPaintOptions of listPasses(drawing)) {
+    for (const passIndex of [0, 1, 2]) {
       for (let index = 0; index < outlines.length; index++) {
-        const outline = outlines[index];
-        const options = getPaintOptions(outline);
-        paths[index] ??= createPath(
-          painter.skia,
-          outline.rings,
-          outline.isPolygon,
-        );
+        const {rings, isPolygon} = outlines[index];
+        const options = paints[index][passIndex];
         if (options) {
+          paths[index] ??= createPath(
+            painter.skia,
+            isDense ? rings.map(simplifyRing) : rings,
+            isPolygon,
+          );
           canvas.drawPath(paths[index], painter.getPaint(options));
-        }
-        if (slicer.isSliceOver()) {
-          await slicer.yieldToEventLoop();
+          if (slicer.isSliceOver()) {
+            await slicer.yieldToEventLoop();
+          }
         }
       }
     }
@@ -124,39 +129,65 @@ async function drawOutlines(
   }
 }
 
-/** Draws everything but markers and labels. With `drawsPoints`, points are drawn as small dots. */
+function drawSpecks(
+  {canvas, painter}: LayerDrawing,
+  specks: Speck[],
+  {fillColor, strokeColor}: LayerStyle,
+): void {
+  const specksByColor: Record<string, Speck[]> = {};
+  for (let index = 0; index < specks.length; index++) {
+    const speck = specks[index];
+    const color = speck.color ?? (speck.isPoint ? fillColor : strokeColor);
+    (specksByColor[color] ??= []).push(speck);
+  }
+  for (const [color, group] of Object.entries(specksByColor)) {
+    canvas.drawPoints(
+      MODE_POINTS,
+      group,
+      painter.getPaint({color, width: SPECK_SIZE_PT, isAliased: true}),
+    );
+  }
+}
+
+function drawDot(
+  {canvas, painter}: LayerDrawing,
+  {x, y, color}: PointPart,
+  {fillColor}: LayerStyle,
+): void {
+  canvas.drawCircle(
+    x,
+    y,
+    DOT_RADIUS_PT + 1,
+    painter.getPaint({color: colors.white}),
+  );
+  canvas.drawCircle(
+    x,
+    y,
+    DOT_RADIUS_PT,
+    painter.getPaint({color: color ?? fillColor}),
+  );
+}
+
+/** Draws everything but markers and labels. Points without a marker are drawn as small dots. */
 export async function drawLayerGeometry(
   drawing: LayerDrawing,
-  geometry: LayerGeometry,
-  drawsPoints: boolean,
+  layer: PreparedLayer,
 ): Promise<void> {
-  const {canvas, painter, slicer} = drawing;
-  await drawOutlines(drawing, geometry.outlines);
-  for (const [color, specks] of geometry.specksByColor) {
-    for (let start = 0; start < specks.length; start += SPECKS_PER_CALL) {
-      const paint = painter.getPaint({
-        color,
-        width: SPECK_SIZE_PT,
-        isAliased: true,
-      });
-      canvas.drawPoints(
-        MODE_POINTS,
-        specks.slice(start, start + SPECKS_PER_CALL),
-        paint,
-      );
-      if (slicer.isSliceOver()) {
-        await slicer.yieldToEventLoop();
-      }
+  const {slicer} = drawing;
+  const {specks, points} = layer.geometry;
+  await drawOutlines(drawing, layer);
+  for (let start = 0; start < specks.length; start += SPECKS_PER_BATCH) {
+    drawSpecks(
+      drawing,
+      specks.slice(start, start + SPECKS_PER_BATCH),
+      layer.style,
+    );
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop();
     }
   }
-  for (const {x, y, color} of drawsPoints ? geometry.points : []) {
-    canvas.drawCircle(
-      x,
-      y,
-      DOT_RADIUS_PT + 1,
-      painter.getPaint({color: colors.white}),
-    );
-    canvas.drawCircle(x, y, DOT_RADIUS_PT, painter.getPaint({color}));
+  for (const point of layer.hasMarkers ? [] : points) {
+    drawDot(drawing, point, layer.style);
     if (slicer.isSliceOver()) {
       await slicer.yieldToEventLoop();
     }

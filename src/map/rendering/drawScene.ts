@@ -47,8 +47,11 @@ export interface Scene extends SceneContent, SceneOverlay {
   getLayerPicture: (layerId: string) => LayerPicture | null | undefined;
 }
 
+/** Top first, the order in which layers get room for their symbols. */
 export function listLayerRequests({layers}: SceneContent): LayerRequest[] {
-  return layers.flatMap(layer => ('request' in layer ? layer.request : []));
+  return layers
+    .flatMap(layer => ('request' in layer ? layer.request : []))
+    .reverse();
 }
 
 export function listSceneSources({

@@ -1,7 +1,8 @@
 import i18next from 'i18next';
 
-import {readLabelValues} from '@/database/spatialIndex/readLayerParts';
+import {readFieldValues} from '@/database/spatialIndex/readLayerParts';
 import type {AttributeValue} from '@/models/attributeSchema';
+import type {LayerStyle} from '@/models/layerStyle';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {Frame} from './frame';
@@ -13,7 +14,9 @@ import type {MapSymbol} from './SymbolPlacer';
 
 const MAX_LABEL_LENGTH = 60;
 
-function formatLabel(value: AttributeValue | undefined): string | undefined {
+function formatLabel(
+  value: AttributeValue | null | undefined,
+): string | undefined {
   if (typeof value === 'boolean') {
     return i18next.t(value ? 'yes' : 'no');
   }
@@ -28,25 +31,28 @@ function formatLabel(value: AttributeValue | undefined): string | undefined {
 export async function listLayerSymbols(
   sql: SqlExecutor,
   frame: Frame,
-  labelField: string | null,
+  {labelField, fillColor, icon: layerIcon}: LayerStyle,
   points: PointPart[],
   outlines: Outline[],
 ): Promise<MapSymbol[]> {
   const rowIds = [...points, ...outlines].map(part => part.rowId);
   const values =
     labelField === null || rowIds.length === 0
-      ? new Map<number, AttributeValue>()
-      : await readLabelValues(sql, rowIds, labelField);
+      ? []
+      : await readFieldValues(sql, rowIds, labelField);
+  const valuesByRowId = new Map(
+    values.map((value, index) => [rowIds[index], value]),
+  );
   const takeLabel = (rowId: number) => {
-    const label = formatLabel(values.get(rowId));
-    values.delete(rowId);
+    const label = formatLabel(valuesByRowId.get(rowId));
+    valuesByRowId.delete(rowId);
     return label;
   };
   const pointSymbols = [...points]
     .sort((first, second) => second.rowId - first.rowId)
     .map(({x, y, rowId, color, icon}) => ({
       ...convertFrameToWorld(frame, [x, y]),
-      marker: getPointMarker(color, icon),
+      marker: getPointMarker(color ?? fillColor, icon ?? layerIcon),
       label: takeLabel(rowId),
     }));
   // The largest part of a multi-part feature takes its label.

@@ -1,10 +1,12 @@
 import {readLayerParts} from '@/database/spatialIndex/readLayerParts';
 import type {Layer} from '@/models/layer';
+import type {LayerStyle} from '@/models/layerStyle';
 import {GRID_UNITS_PER_WORLD} from '@/models/partRecord';
 import type {TimeSlicer} from '@/models/task';
 import {expandBox} from '@/models/webMercator';
 import type {SqlExecutor} from '@/services/SqliteService';
 
+import {applyColorRules} from './applyColorRules';
 import type {Frame} from './frame';
 import {listWorldCopies} from './frame';
 import {LayerGeometry} from './LayerGeometry';
@@ -15,7 +17,7 @@ const MIN_OUTLINE_SIZE_PT = 3;
 const MIN_LABELLED_SIZE_PT = 36;
 const STORED_TOLERANCE_PT = 0.5;
 const FINE_TOLERANCE_PT = 1;
-const CROWDED_TOLERANCE_PT = 2;
+const CROWDED_TOLERANCE_PT = 1.5;
 /** A feature just outside the frame can reach into it with its stroke or marker. */
 const READ_MARGIN_PT = 6;
 
@@ -23,6 +25,8 @@ const READ_MARGIN_PT = 6;
 const SCREEN_AREA_PT2 = 360 * 780;
 const MAX_MARKER_COUNT = 200;
 const MAX_LABEL_COUNT = 120;
+/** Of all layers together, since every scene places them without yielding. */
+const MAX_SCENE_SYMBOL_COUNT = 250;
 const CROWDED_PART_COUNT = 1000;
 const DENSE_VERTEX_COUNT = 8000;
 
@@ -34,9 +38,12 @@ export interface LayerRequest {
 
 export interface PreparedLayer {
   geometry: LayerGeometry;
+  style: LayerStyle;
   symbols: MapSymbol[];
   /** Whether the points are among the symbols. */
   hasMarkers: boolean;
+  /** The layers above have left no room for this one's symbols. */
+  exceedsSymbolLimit: boolean;
   /** Too heavy for the GPU to replay at each frame of a gesture. */
   isDense: boolean;
 }
@@ -47,6 +54,7 @@ export async function prepareLayer(
   {layer, hiddenFolderIds, hiddenRowId}: LayerRequest,
   frame: Frame,
   slicer: TimeSlicer,
+  symbolCountAbove: number,
 ): Promise<PreparedLayer> {
   const {style} = layer;
   const screenCount = Math.max(
@@ -55,7 +63,7 @@ export async function prepareLayer(
   );
   const unitsPerPoint = GRID_UNITS_PER_WORLD / frame.scale;
   const minimumBodySize = Math.ceil(MIN_OUTLINE_SIZE_PT * unitsPerPoint);
-  const geometry = new LayerGeometry(frame, style, hiddenRowId);
+  const geometry = new LayerGeometry(frame, hiddenRowId);
   for (const worldCopy of listWorldCopies(frame)) {
     const parts = await readLayerParts(sql, {
       layerId: layer.id,
@@ -63,7 +71,6 @@ export async function prepareLayer(
       hiddenFolderIds,
       minimumBodySize,
       tolerance: STORED_TOLERANCE_PT * unitsPerPoint,
-      ruleFieldKey: style.colorRules?.fieldKey ?? null,
     });
     const isCrowded = parts.partCount > CROWDED_PART_COUNT * screenCount;
     const tolerancePt = isCrowded ? CROWDED_TOLERANCE_PT : FINE_TOLERANCE_PT;
@@ -74,23 +81,35 @@ export async function prepareLayer(
       slicer,
     );
   }
-  const {points, outlines, vertexCount, speckCount} = geometry;
-  const isDense = vertexCount + speckCount > DENSE_VERTEX_COUNT * screenCount;
-  const hasMarkers = points.length <= MAX_MARKER_COUNT * screenCount;
-  const markedPoints = hasMarkers ? points : [];
+  if (style.colorRules) {
+    await applyColorRules(sql, geometry, style.colorRules, slicer);
+  }
+  const {points, outlines, specks, vertexCount} = geometry;
+  const isDense =
+    vertexCount + specks.length > DENSE_VERTEX_COUNT * screenCount;
+  const hasFewPoints = points.length <= MAX_MARKER_COUNT * screenCount;
+  const markedPoints = hasFewPoints ? points : [];
   const largeOutlines = outlines.filter(
     outline => outline.sizePt >= MIN_LABELLED_SIZE_PT,
   );
   const hasLabels =
     outlines.length <= CROWDED_PART_COUNT * screenCount &&
     markedPoints.length + largeOutlines.length <= MAX_LABEL_COUNT * screenCount;
-  const labelField = hasLabels ? style.labelField : null;
   const symbols = await listLayerSymbols(
     sql,
     frame,
-    labelField,
+    hasLabels ? style : {...style, labelField: null},
     markedPoints,
     largeOutlines,
   );
-  return {geometry, symbols, hasMarkers, isDense};
+  const exceedsSymbolLimit =
+    symbolCountAbove + symbols.length > MAX_SCENE_SYMBOL_COUNT * screenCount;
+  return {
+    geometry,
+    style,
+    symbols: exceedsSymbolLimit ? [] : symbols,
+    hasMarkers: hasFewPoints && !exceedsSymbolLimit,
+    exceedsSymbolLimit,
+    isDense,
+  };
 }

@@ -26,6 +26,7 @@ export interface LayerPicture {
   frame: Frame;
   picture: SkPicture;
   symbols: MapSymbol[];
+  exceedsSymbolLimit: boolean;
 }
 
 type DrawLayer = (canvas: SkCanvas) => Promise<void>;
@@ -61,16 +62,19 @@ export async function recordLayer(
   context: RenderContext,
   request: LayerRequest,
   frame: Frame,
+  symbolCountAbove: number,
   signal?: AbortSignal,
 ): Promise<LayerPicture> {
   const {sql, painter} = context;
   const slicer = createTimeSlicer(signal);
-  const {geometry, symbols, hasMarkers, isDense} = await prepareLayer(
+  const layer = await prepareLayer(
     sql,
     request,
     frame,
     slicer,
+    symbolCountAbove,
   );
+  const {symbols, exceedsSymbolLimit, isDense} = layer;
   // Shaping text is slow, and drawing a scene cannot yield.
   for (const {label} of symbols) {
     if (label) {
@@ -80,13 +84,8 @@ export async function recordLayer(
       await slicer.yieldToEventLoop();
     }
   }
-  const {fillOpacity} = request.layer.style;
   const draw: DrawLayer = canvas =>
-    drawLayerGeometry(
-      {canvas, painter, slicer, fillOpacity, isDense},
-      geometry,
-      !hasMarkers,
-    );
+    drawLayerGeometry({canvas, painter, slicer}, layer);
   const recording = painter.beginRecording();
   try {
     await (isDense
@@ -96,5 +95,5 @@ export async function recordLayer(
     recording.finish().dispose();
     throw error;
   }
-  return {frame, symbols, picture: recording.finish()};
+  return {frame, symbols, exceedsSymbolLimit, picture: recording.finish()};
 }

@@ -42,11 +42,12 @@ export async function renderMapImage(
   const surface = createScaledSurface(painter.skia, viewport, pixelRatio);
   try {
     tileCache.setVisibleTiles(listSceneTiles(scene, viewport, 0));
+    const frame = createFrame(viewport, 0);
+    let symbolCount = 0;
     for (const request of listLayerRequests(scene)) {
-      pictures.set(
-        request.layer.id,
-        await recordLayer(context, request, createFrame(viewport, 0)),
-      );
+      const recorded = await recordLayer(context, request, frame, symbolCount);
+      pictures.set(request.layer.id, recorded);
+      symbolCount += recorded.symbols.length;
     }
     const hasPendingTiles = !(await waitForTiles(tileCache));
     const canvas = surface.getCanvas();
