@@ -30,15 +30,15 @@ async function chooseLayerAction(
 
 function listLayerNames(page: Page): Promise<string[]> {
   return page
-    .getByRole('switch', {name: /^Show /})
-    .evaluateAll(switches =>
-      switches
+    .getByRole('img', {name: /^Drag to reorder /})
+    .evaluateAll(grips =>
+      grips
         .sort(
           (first, second) =>
             first.getBoundingClientRect().top -
             second.getBoundingClientRect().top,
         )
-        .map(element => element.ariaLabel!.replace('Show ', '')),
+        .map(grip => grip.ariaLabel!.replace('Drag to reorder ', '')),
     );
 }
 
@@ -74,6 +74,7 @@ test('colour rules from a field reach the legend and the map', async ({
 test('a dragged layer keeps its new position', async ({page}) => {
   await openSampleMap(page);
   await getButton(page, 'Layers').click();
+  await getButton(page, 'Layer order').click();
   const grip = page.getByRole('img', {name: 'Drag to reorder Stands'});
   // The list ignores a press until it has measured its rows.
   await expect(async () => {
@@ -88,8 +89,9 @@ test('a dragged layer keeps its new position', async ({page}) => {
     }).toPass({timeout: 8000});
   }).toPass();
   await page.mouse.up();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Layers').click();
+  await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await getButton(page, 'Layer order').click();
   await expect
     .poll(() => listLayerNames(page))
     .toEqual(['Stands', 'Poles', 'Power line']);

@@ -6,7 +6,9 @@ import type {Page} from '@playwright/test';
 import {
   getButton,
   getField,
+  getText,
   loadSampleProject,
+  updatePhone,
   openApp,
   openProject,
   pickFiles,
@@ -16,6 +18,7 @@ import {openArchive, openOtherPhone, shareProject} from '../support/archive';
 import {writeInputFiles} from '../support/import';
 import {showFeature} from '../support/map';
 import {closeSheet, pressButtons, test} from './support/capture';
+import {interceptStorage} from './support/interceptStorage';
 
 const PROJECT_NAME = 'North ridge line';
 
@@ -39,12 +42,34 @@ async function corruptDatabase(page: Page): Promise<void> {
   await writeFile(path, 'not a database'.repeat(1000));
 }
 
+test('start-up', async ({page, capture}) => {
+  const projectQuery = /FROM projects ORDER BY updatedAt/;
+  const storage = await interceptStorage(page);
+  storage.hold(/^openDatabase$/);
+  await page.reload();
+  await page.locator('svg').waitFor();
+  await capture('splash');
+  storage.release();
+  storage.hold(projectQuery);
+  await page.getByRole('progressbar').waitFor();
+  await capture('loading');
+  storage.fail(projectQuery);
+  await openApp(page);
+  await getButton(page, 'Try again').waitFor();
+  await capture('error');
+});
+
 test('list', async ({page, capture}) => {
   await capture('empty');
   await pressButtons(page, 'New project');
   await capture('new');
+  const storage = await interceptStorage(page);
   await loadSampleProject(page);
   await capture('list');
+  storage.hold(/^compress$/);
+  await pressButtons(page, `Share ${PROJECT_NAME}`);
+  await capture('share-progress');
+  storage.release();
   await pressButtons(page, 'Actions for Plot A');
   await capture('actions');
   await pressButtons(page, 'Delete');
@@ -60,6 +85,11 @@ test('backup and recovery', async ({page, capture}) => {
   await loadSampleProject(page);
   await pressButtons(page, 'Back up');
   await capture('backup');
+  await updatePhone(page, {isDiskFull: true});
+  await pressButtons(page, 'Create backup');
+  await page.getByRole('alert').waitFor();
+  await capture('backup-disk-full');
+  await updatePhone(page, {isDiskFull: false});
   const backupPath = await receiveSharedFile(
     page,
     getButton(page, 'Create backup'),
@@ -67,6 +97,7 @@ test('backup and recovery', async ({page, capture}) => {
   await pressButtons(page, 'Back');
   await openArchive(page, backupPath);
   await getButton(page, 'Restore this backup').waitFor();
+  await getText(page, 'Backup created').waitFor({state: 'hidden'});
   await capture('restore');
   await pressButtons(page, 'Restore this backup');
   await capture('restore-confirm');
@@ -76,7 +107,7 @@ test('backup and recovery', async ({page, capture}) => {
     page,
     (await writeInputFiles({'notes.txt': 'Pole 41 leans.'}))[0],
   );
-  await getButton(page, 'Close').waitFor();
+  await getButton(page, 'Choose other files').waitFor();
   await capture('archive-error');
   await corruptDatabase(page);
   await openApp(page);
@@ -84,6 +115,8 @@ test('backup and recovery', async ({page, capture}) => {
   await pickFiles(page, getButton(page, 'Restore a backup'), [backupPath]);
   await getButton(page, 'Restore this backup').waitFor();
   await capture('recovery-restore');
+  await pressButtons(page, 'Restore this backup', 'Replace and restore');
+  await getButton(page, `Open ${PROJECT_NAME}`).waitFor();
 });
 
 test('sharing and merging', async ({page, browser, capture}) => {

@@ -9,6 +9,9 @@ test('settings', async ({page, capture}) => {
   await pressButtons(page, 'Language');
   await capture('language');
   await closeSheet(page);
+  await pressButtons(page, 'Orientation');
+  await capture('orientation');
+  await closeSheet(page);
   await pressButtons(page, 'Storage');
   await capture('storage');
   await pressButtons(page, 'Back', 'About');
@@ -22,4 +25,11 @@ test('settings', async ({page, capture}) => {
   await getField(page, 'proj4 definition').fill('+proj=utm +ellps=bessel');
   await pressButtons(page, 'Test');
   await capture('definition-error');
+  await getField(page, 'proj4 definition').fill(
+    '+proj=utm +zone=33 +ellps=bessel',
+  );
+  await pressButtons(page, 'Test');
+  await capture('definition-tested');
+  await pressButtons(page, 'Save');
+  await capture('grid');
 });

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
-import {useMemo} from 'react';
+import i18next from 'i18next';
 import {useTranslation} from 'react-i18next';
 
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
 const DAYS_PER_WEEK = 7;
+const MS_PER_MINUTE = 60_000;
 
 /** Times are Unix milliseconds. */
 export interface LocaleFormat {
@@ -20,7 +21,6 @@ export interface LocaleFormat {
 }
 
 function createLocaleFormat(language: string, t: TFunction): LocaleFormat {
-  // Constructing an Intl formatter is slow on Hermes.
   const numberFormats = new Map<number | undefined, Intl.NumberFormat>();
   const formatNumber = (value: number, fractionDigitCount?: number) => {
     const format =
@@ -32,12 +32,18 @@ function createLocaleFormat(language: string, t: TFunction): LocaleFormat {
     numberFormats.set(fractionDigitCount, format);
     return format.format(value);
   };
+  // A formatter keeps the time zone of its creation, so this one is given the local day as a UTC day.
+  const dateFormat = new Intl.DateTimeFormat(language, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
   const formatDate = (time: number) =>
-    new Date(time).toLocaleDateString(language, {
-      day: 'numeric',
-      month: 'short',
-      year: 'numeric',
-    });
+    dateFormat.format(
+      time - new Date(time).getTimezoneOffset() * MS_PER_MINUTE,
+    );
+  const percentFormat = new Intl.NumberFormat(language, {style: 'percent'});
   const formatTime = (time: number) =>
     new Date(time).toLocaleTimeString(language, {
       hour: '2-digit',
@@ -48,8 +54,7 @@ function createLocaleFormat(language: string, t: TFunction): LocaleFormat {
     formatDate,
     formatTime,
     formatDateTime: time => `${formatDate(time)}, ${formatTime(time)}`,
-    formatPercent: fraction =>
-      fraction.toLocaleString(language, {style: 'percent'}),
+    formatPercent: fraction => percentFormat.format(fraction),
     formatByteCount(byteCount) {
       const exponent = Math.min(
         Math.floor(Math.log10(Math.max(byteCount, 1)) / 3),
@@ -80,10 +85,17 @@ function createLocaleFormat(language: string, t: TFunction): LocaleFormat {
   };
 }
 
+// Constructing an Intl formatter is slow on Hermes, so all components share them.
+const formatsByLanguage = new Map<string, LocaleFormat>();
+
+function getLocaleFormat(language: string): LocaleFormat {
+  const format =
+    formatsByLanguage.get(language) ??
+    createLocaleFormat(language, i18next.getFixedT(language));
+  formatsByLanguage.set(language, format);
+  return format;
+}
+
 export function useLocaleFormat(): LocaleFormat {
-  const {t, i18n} = useTranslation();
-  return useMemo(
-    () => createLocaleFormat(i18n.language, t),
-    [i18n.language, t],
-  );
+  return getLocaleFormat(useTranslation().i18n.language);
 }

@@ -11,7 +11,12 @@ import {useRuntime} from './useRuntime';
 
 interface StoredQueryOptions<Data> extends Pick<
   UseQueryOptions<Data>,
-  'enabled' | 'subscribed' | 'placeholderData' | 'gcTime' | 'refetchInterval'
+  | 'enabled'
+  | 'subscribed'
+  | 'placeholderData'
+  | 'gcTime'
+  | 'refetchInterval'
+  | 'select'
 > {
   queryKey: QueryKey;
   /** The query runs again after each commit that changes one of these tables. */

@@ -2,7 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ModalProps} from 'react-native';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -21,7 +23,19 @@ import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
-import {useIsShortWindow} from '@/hooks/useIsShortWindow';
+import {useIsTablet} from '@/hooks/useIsTablet';
+import {useOrientationLock} from '@/hooks/useOrientationLock';
+import type {OrientationLock} from '@/models/orientation';
+
+// iOS turns a modal by its own list, whatever the screen below allows.
+const MODAL_ORIENTATIONS: Record<
+  OrientationLock,
+  ModalProps['supportedOrientations']
+> = {
+  default: ['portrait', 'landscape'],
+  portrait_up: ['portrait'],
+  landscape: ['landscape'],
+};
 
 export interface SheetProps {
   isVisible: boolean;
@@ -37,7 +51,7 @@ interface BottomSheetProps extends SheetProps {
   onClosed?: () => void;
 }
 
-/** The content is mounted only while the sheet is open, and has no side margin of its own. */
+/** On a tablet it is a centred dialog. The content is mounted only while the sheet is open, and has no side margin of its own. */
 export function BottomSheet({
   isVisible,
   onClose,
@@ -50,13 +64,15 @@ export function BottomSheet({
   const {t} = useTranslation();
   const {top, bottom, left, right} = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const isShortWindow = useIsShortWindow();
-  // On a phone in landscape, a footer under the content would leave it no room above the keyboard.
-  const hasSideFooter = Boolean(footer) && isLandscape && isShortWindow;
+  const isTablet = useIsTablet();
+  const isPhoneInLandscape = isLandscape && !isTablet;
+  const orientationLock = useOrientationLock();
+  // A footer under the content would leave it no room above the keyboard.
+  const hasSideFooter = Boolean(footer) && isPhoneInLandscape;
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isKeyboardVisible ? 0 : bottom;
   // A landscape keyboard leaves about 180 dp, which the focused field and the footer need.
-  const isHeaderHidden = isLandscape && isKeyboardVisible;
+  const isHeaderHidden = isPhoneInLandscape && isKeyboardVisible;
 
   // Android's Modal has no onDismiss.
   const wasVisibleRef = useRef(isVisible);
@@ -75,31 +91,37 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={MODAL_ORIENTATIONS[orientationLock]}
       onRequestClose={onClose}
       onDismiss={onClosed}>
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View
-            className="flex-1 justify-end bg-scrim"
+            className={mergeClassNames(
+              'flex-1 bg-scrim',
+              isTablet ? 'justify-center pb-10' : 'justify-end',
+            )}
             style={{
               paddingTop: top + 16,
+
               paddingHorizontal: Math.max(left, right),
             }}>
             <Pressable
               aria-hidden
               focusable={false}
               className="absolute inset-0"
-              onPress={onClose}
+              // The iOS decimal keypad has no key that hides it.
+              onPress={isKeyboardVisible ? Keyboard.dismiss : onClose}
             />
             <View
               className={mergeClassNames(
                 'w-full max-w-xl shrink self-center rounded-t-sheet bg-white',
                 isTall && 'flex-1',
-                hasSideFooter && 'max-w-3xl',
+                isTablet && 'rounded-b-sheet pb-1',
+                isPhoneInLandscape && 'max-w-3xl',
                 isHeaderHidden && 'pt-2',
               )}
-              style={{paddingBottom: bottomInset}}>
+              style={isTablet ? undefined : {paddingBottom: bottomInset}}>
               <View
                 className={mergeClassNames(
                   'flex-row items-center pb-1 pe-2 ps-5 pt-3',

@@ -1,9 +1,8 @@
 import type {NavigationAction} from '@react-navigation/native';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {ConfirmSheet} from './ConfirmSheet';
+import {ConfirmDiscardSheet} from './ConfirmDiscardSheet';
 
 interface DiscardChangesSheetProps {
   /** Must have rendered as false before the screen navigates away after a save. */
@@ -16,21 +15,15 @@ export function DiscardChangesSheet({
   hasChanges,
   onDiscard,
 }: DiscardChangesSheetProps) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
   usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
   return (
-    <ConfirmSheet
+    <ConfirmDiscardSheet
       isVisible={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
-      isDestructive
       onConfirm={() => {
         onDiscard?.();
         if (blockedAction) {

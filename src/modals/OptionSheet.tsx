@@ -2,10 +2,10 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {NoMatches} from '@/components/feedback/NoMatches';
 import type {Option} from '@/components/fields/Option';
 import {SearchField} from '@/components/fields/SearchField';
 import {CheckRow} from '@/components/rows/CheckRow';
-import {Text} from '@/components/Text';
 import {matchesSearch} from '@/models/searchText';
 
 import type {SheetProps} from './BottomSheet';
@@ -13,6 +13,8 @@ import {BottomSheet} from './BottomSheet';
 import {useActionAfterClose} from './useActionAfterClose';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
+/** How many options a long list shows above the chosen one when it opens. */
+const LEADING_OPTION_COUNT = 2;
 
 interface OptionSheetProps<Value> extends SheetProps {
   title: string;
@@ -32,6 +34,11 @@ export function OptionSheet<Value>({
   const [query, setQuery] = useState('');
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+  const initialIndex = Math.max(
+    0,
+    options.findIndex(option => option.value === value) - LEADING_OPTION_COUNT,
+  );
+
   const renderOption = (option: Option<Value>) => (
     <CheckRow
       key={String(option.value)}
@@ -59,6 +66,11 @@ export function OptionSheet<Value>({
             onChangeText={setQuery}
           />
           <FlashList
+            // Each search starts at its first match.
+            key={query}
+            initialScrollIndex={query === '' ? initialIndex : undefined}
+            maintainVisibleContentPosition={{disabled: true}}
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             data={options.filter(option =>
               matchesSearch(
@@ -67,11 +79,7 @@ export function OptionSheet<Value>({
               ),
             )}
             renderItem={({item}) => renderOption(item)}
-            ListEmptyComponent={
-              <Text className="p-5 text-center text-secondary">
-                {t('noMatches', {query})}
-              </Text>
-            }
+            ListEmptyComponent={<NoMatches query={query} />}
           />
         </>
       ) : (

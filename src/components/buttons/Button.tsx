@@ -49,6 +49,7 @@ export function Button({
   const {container, color} = VARIANTS[variant];
   const contentColor = isDisabled ? colors.secondary : color;
   const isFilled = variant !== 'text' && variant !== 'dangerText';
+  const hasIcon = Icon !== undefined && !isBusy;
   return (
     <Pressable
       role="button"
@@ -63,10 +64,14 @@ export function Button({
         className,
       )}>
       {isBusy && <ActivityIndicator color={contentColor} />}
-      {Icon && !isBusy && <Icon size={22} color={contentColor} />}
+      {hasIcon && <Icon size={22} color={contentColor} />}
       <Text
         maxFontSizeMultiplier={1.5}
-        className="shrink text-center font-semibold text-button"
+        className={mergeClassNames(
+          'shrink font-semibold text-button',
+          // A wrapped label stays beside its icon, and a link in line with the text above it.
+          isFilled && !hasIcon && 'text-center',
+        )}
         style={{color: contentColor}}>
         {label}
       </Text>

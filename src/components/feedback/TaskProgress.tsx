@@ -1,24 +1,26 @@
+import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {Text} from '@/components/Text';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import type {TaskControls} from '@/hooks/useTask';
 
 import {ProgressBar} from './ProgressBar';
 
 interface TaskProgressProps {
   label: string;
-  fraction: number;
-  onCancel: () => void;
+  task: TaskControls;
 }
 
 /** Takes the place of the main action while its job runs. */
-export function TaskProgress({label, fraction, onCancel}: TaskProgressProps) {
+export function TaskProgress({label, task}: TaskProgressProps) {
+  const fraction = useAtomValue(task.progressAtom);
   const {t} = useTranslation();
   const {formatPercent} = useLocaleFormat();
   return (
-    <View className="grow gap-3">
+    <View className="gap-3">
       <View className="flex-row justify-between gap-3">
         <Text className="flex-1 font-semibold">{label}</Text>
         <Text className="font-semibold text-secondary">
@@ -29,7 +31,7 @@ export function TaskProgress({label, fraction, onCancel}: TaskProgressProps) {
       <Button
         variant="secondary"
         label={t('actions.cancel')}
-        onPress={onCancel}
+        onPress={task.cancel}
       />
     </View>
   );

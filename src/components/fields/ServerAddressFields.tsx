@@ -82,7 +82,7 @@ export function ServerAddressFields({
     <View>
       <TextField
         {...textProps}
-        className="px-5"
+        className="px-5 pt-2"
         multiline
         submitBehavior="blurAndSubmit"
         inputMode="url"

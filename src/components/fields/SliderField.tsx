@@ -21,6 +21,11 @@ interface SliderFieldProps {
   onChangeEnd?: (value: number) => void;
 }
 
+/** Removes the floating-point error of a fractional step, such as 0.699999988. */
+function roundValue(value: number): number {
+  return Number(value.toFixed(6));
+}
+
 /** The step buttons make an exact value reachable in gloves. */
 export function SliderField({
   label,
@@ -34,7 +39,7 @@ export function SliderField({
 }: SliderFieldProps) {
   const {t} = useTranslation();
   const changeByStep = (direction: 1 | -1) => {
-    const steppedValue = Number((value + direction * step).toFixed(6));
+    const steppedValue = roundValue(value + direction * step);
     const nextValue = clamp(steppedValue, minimum, maximum);
     onChange(nextValue);
     onChangeEnd?.(nextValue);
@@ -59,8 +64,10 @@ export function SliderField({
             minimumValue={minimum}
             maximumValue={maximum}
             step={step}
-            onValueChange={onChange}
-            onSlidingComplete={onChangeEnd}
+            onValueChange={nextValue => onChange(roundValue(nextValue))}
+            onSlidingComplete={nextValue =>
+              onChangeEnd?.(roundValue(nextValue))
+            }
             minimumTrackTintColor={colors.brand}
             maximumTrackTintColor={colors.outline}
             thumbTintColor={colors.brand}

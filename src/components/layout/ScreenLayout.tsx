@@ -4,15 +4,19 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsTablet} from '@/hooks/useIsTablet';
 
+import {ActionPanel} from './ActionPanel';
 import type {AppBarProps} from './AppBar';
 import {AppBar} from './AppBar';
 
 interface ScreenLayoutProps extends Partial<AppBarProps> {
   /** Replaces the standard app bar. */
   header?: ReactNode;
-  /** The main actions: under the content in portrait and beside it in landscape. */
+  /** The main actions: under the content, or at the bottom of the side panel. */
   footer?: ReactNode;
+  /** A map or summary that fills the side panel above the footer. It is not rendered in portrait. */
+  aside?: ReactNode;
   /** Turn off when the content is a list or scrolls by itself. */
   isScrollable?: boolean;
   /** Lets a table, map or multi-column layout use a wide screen entirely. */
@@ -27,6 +31,7 @@ export function ScreenLayout({
   actions,
   header,
   footer,
+  aside,
   isScrollable = true,
   isFullWidth = false,
   className,
@@ -34,6 +39,9 @@ export function ScreenLayout({
 }: PropsWithChildren<ScreenLayoutProps>) {
   const {top, bottom, left, right} = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const isTablet = useIsTablet();
+  // A phone in landscape lacks the height for a footer. A tablet needs a panel only for an aside.
+  const hasSidePanel = isLandscape && Boolean(aside || (footer && !isTablet));
   const widthClassName = isFullWidth
     ? 'w-full'
     : 'w-full max-w-3xl self-center';
@@ -47,13 +55,13 @@ export function ScreenLayout({
         paddingHorizontal: Math.max(left, right),
       }}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {title === undefined ? (
-          header
-        ) : (
-          <AppBar title={title} subtitle={subtitle} actions={actions} />
-        )}
-        <View className={mergeClassNames('flex-1', isLandscape && 'flex-row')}>
+        <View className={mergeClassNames('flex-1', hasSidePanel && 'flex-row')}>
           <View className="flex-1">
+            {title === undefined ? (
+              header
+            ) : (
+              <AppBar title={title} subtitle={subtitle} actions={actions} />
+            )}
             {isScrollable ? (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
@@ -64,15 +72,11 @@ export function ScreenLayout({
               <View className={`flex-1 ${widthClassName}`}>{children}</View>
             )}
           </View>
-          {footer ? (
-            <View
-              className={mergeClassNames(
-                'gap-2 border-divider px-5 py-3',
-                isLandscape ? 'w-72 justify-end border-s' : 'border-t',
-              )}>
+          {(hasSidePanel || Boolean(footer)) && (
+            <ActionPanel isAtSide={hasSidePanel} aside={aside}>
               {footer}
-            </View>
-          ) : null}
+            </ActionPanel>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>

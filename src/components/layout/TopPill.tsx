@@ -25,7 +25,7 @@ export function TopPill({
 }: TopPillProps) {
   return (
     <Pressable
-      role="button"
+      role={onPress ? 'button' : 'heading'}
       aria-label={label}
       disabled={!onPress}
       onPress={onPress}

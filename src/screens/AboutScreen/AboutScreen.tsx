@@ -1,13 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {BottomSheet} from '@/modals/BottomSheet';
+import {useItemSheet} from '@/modals/useItemSheet';
 
 import {AboutHeader} from './components/AboutHeader';
+import {AppIdentity} from './components/AppIdentity';
 
 interface LicensedPackage {
   name: string;
@@ -19,9 +21,17 @@ export function AboutScreen() {
   const {t} = useTranslation('about');
   // Required here so that the licence texts are not loaded at start-up.
   const packages: LicensedPackage[] = require('@/assets/licenses.json');
-  const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
+  const {itemId, openSheet, sheetProps} = useItemSheet();
+  const openPackage = packages.find(({name}) => name === itemId);
   return (
-    <ScreenLayout title={t('title')} isScrollable={false}>
+    <ScreenLayout
+      title={t('title')}
+      isScrollable={false}
+      aside={
+        <ScrollView contentContainerClassName="grow">
+          <AppIdentity />
+        </ScrollView>
+      }>
       <FlashList
         data={packages}
         keyExtractor={item => item.name}
@@ -30,14 +40,11 @@ export function AboutScreen() {
           <Row
             label={item.name}
             description={item.license}
-            onPress={() => setOpenPackage(item)}
+            onPress={() => openSheet(item.name)}
           />
         )}
       />
-      <BottomSheet
-        isVisible={openPackage !== null}
-        onClose={() => setOpenPackage(null)}
-        title={openPackage?.name ?? ''}>
+      <BottomSheet {...sheetProps} title={openPackage?.name ?? ''}>
         <Text className="px-5 text-small">{openPackage?.text}</Text>
       </BottomSheet>
     </ScreenLayout>

@@ -1,12 +1,11 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MapIcon from 'lucide-react-native/icons/map';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sigma from 'lucide-react-native/icons/sigma';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {LAST_BACKUP_SETTING} from '@/archive/createBackup';
 import {Button} from '@/components/buttons/Button';
 import {Notice} from '@/components/feedback/Notice';
 import {QueryView} from '@/components/feedback/QueryView';
@@ -16,26 +15,23 @@ import {CheckRow} from '@/components/rows/CheckRow';
 import {Row} from '@/components/rows/Row';
 import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useArchivePicker} from '@/hooks/useArchivePicker';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
-import {useSetting} from '@/hooks/useSetting';
 import {describeError} from '@/locales/translateMessage';
 
+import {LastBackupCard} from './components/LastBackupCard';
 import {useBackup, useBackupSizes} from './hooks/useBackup';
 
 export function BackupScreen() {
   const {t} = useTranslation('archive');
-  const {formatAge, formatByteCount} = useLocaleFormat();
-  const {value: lastBackupAt} = useSetting(LAST_BACKUP_SETTING);
+  const {formatByteCount} = useLocaleFormat();
+  const isLandscape = useIsLandscape();
   const [includesTiles, setIncludesTiles] = useState(true);
   const sizesQuery = useBackupSizes();
   const backup = useBackup();
   const pickArchive = useArchivePicker();
   const footer = backup.isPending ? (
-    <TaskProgress
-      label={t('backup.creating')}
-      fraction={backup.progress}
-      onCancel={backup.cancel}
-    />
+    <TaskProgress label={t('backup.creating')} task={backup} />
   ) : (
     <>
       {backup.failure && (
@@ -48,18 +44,11 @@ export function BackupScreen() {
     </>
   );
   return (
-    <ScreenLayout title={t('backup.title')} footer={footer}>
-      <Notice
-        className="mx-5 my-2"
-        tone={lastBackupAt === null ? 'warning' : 'success'}
-        icon={lastBackupAt === null ? ShieldAlert : ShieldCheck}
-        title={
-          lastBackupAt === null
-            ? t('backup.never')
-            : t('backup.last', {age: formatAge(lastBackupAt)})
-        }
-        message={t('backup.intro')}
-      />
+    <ScreenLayout
+      title={t('backup.title')}
+      aside={<LastBackupCard isAside />}
+      footer={footer}>
+      {!isLandscape && <LastBackupCard />}
       <QueryView query={sizesQuery}>
         {({surveyByteCount, tileByteCount, freeByteCount}) => (
           <>
@@ -78,12 +67,14 @@ export function BackupScreen() {
               onPress={() => setIncludesTiles(!includesTiles)}
             />
             <Row
+              icon={Sigma}
               label={t('backup.total')}
               value={formatByteCount(
                 surveyByteCount + (includesTiles ? tileByteCount : 0),
               )}
             />
             <Row
+              icon={HardDrive}
               label={t('backup.free')}
               value={formatByteCount(freeByteCount)}
             />

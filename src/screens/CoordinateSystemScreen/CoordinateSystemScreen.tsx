@@ -29,7 +29,10 @@ export function CoordinateSystemScreen({
   const position = livePosition ?? projectCenter;
   const {lastGrid, selectDisplay, selectGrid} = useDisplayChoice(projectId);
   return (
-    <ScreenLayout title={t('title')} subtitle={projectQuery.data?.name}>
+    <ScreenLayout
+      title={t('title')}
+      subtitle={projectQuery.data?.name}
+      isFullWidth>
       <QueryView query={projectQuery}>
         {({crsDisplay: display}) => (
           <Columns

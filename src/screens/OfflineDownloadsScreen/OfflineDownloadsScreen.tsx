@@ -6,6 +6,8 @@ import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {QueryView} from '@/components/feedback/QueryView';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {useRegionOutlines} from '@/hooks/useRegionOutlines';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {RegionList} from './components/RegionList';
@@ -22,6 +24,7 @@ export function OfflineDownloadsScreen({
   const {t} = useTranslation('downloads');
   const {projectId} = route.params;
   const regions = useListedRegions();
+  const outlines = useRegionOutlines();
   return (
     <ScreenLayout
       title={t('title')}
@@ -33,6 +36,13 @@ export function OfflineDownloadsScreen({
         />
       }
       isScrollable={false}
+      aside={
+        <MapThumbnail
+          projectId={projectId}
+          shapes={outlines}
+          className="flex-1 rounded-button"
+        />
+      }
       footer={
         <Button
           icon={Download}

@@ -1,19 +1,20 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {BackupContents} from '@/components/backup/BackupContents';
+import {BackupSummary} from '@/components/backup/BackupSummary';
 import {RestoreButton} from '@/components/backup/RestoreButton';
-import {EmptyState} from '@/components/feedback/EmptyState';
+import {Button} from '@/components/buttons/Button';
 import {ListSkeleton} from '@/components/feedback/ListSkeleton';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useUnpackedArchive} from '@/hooks/useUnpackedArchive';
-import {describeError} from '@/locales/translateMessage';
 import type {ScreenProps} from '@/navigation/routes';
 import type {LocalDocument} from '@/services/DocumentService';
 
+import {ArchiveFailure} from './components/ArchiveFailure';
 import {ReceivedProject} from './components/ReceivedProject';
 
 export interface OpenArchiveScreenParams {
@@ -24,33 +25,16 @@ export function OpenArchiveScreen({
   route,
   navigation,
 }: ScreenProps<'OpenArchive'>) {
-  const {t} = useTranslation(['archive', 'common']);
+  const {t} = useTranslation('archive');
   const {services, restart} = useRuntime();
   const {document} = route.params;
-  const {
-    data: archive,
-    failure,
-    progress,
-    mutate: unpack,
-  } = useUnpackedArchive(services);
+  const unpacking = useUnpackedArchive(services);
+  const {data: archive, failure, mutate: unpack} = unpacking;
 
   useEffect(() => unpack(document), [unpack, document]);
 
   if (failure) {
-    return (
-      <ScreenLayout title={t('open.title')} isScrollable={false}>
-        <EmptyState
-          icon={FileX}
-          tone="danger"
-          title={t('open.failedTitle')}
-          message={describeError(failure)}
-          action={{
-            label: t('common:actions.close'),
-            onPress: navigation.goBack,
-          }}
-        />
-      </ScreenLayout>
-    );
+    return <ArchiveFailure document={document} error={failure} />;
   }
   if (!archive) {
     return (
@@ -60,8 +44,7 @@ export function OpenArchiveScreen({
         footer={
           <TaskProgress
             label={t('open.checking')}
-            fraction={progress}
-            onCancel={navigation.goBack}
+            task={{...unpacking, cancel: navigation.goBack}}
           />
         }>
         <ListSkeleton />
@@ -76,10 +59,18 @@ export function OpenArchiveScreen({
   return (
     <ScreenLayout
       title={t('restore.title')}
+      aside={<BackupSummary backup={archive} isAside />}
       footer={
         <RestoreButton services={services} backup={archive} restart={restart} />
       }>
       <BackupContents services={services} backup={archive} />
+      <Button
+        variant="text"
+        className="mx-2 mt-2 self-start"
+        icon={DatabaseBackup}
+        label={t('restore.backUpFirst')}
+        onPress={() => navigation.push('Backup')}
+      />
     </ScreenLayout>
   );
 }

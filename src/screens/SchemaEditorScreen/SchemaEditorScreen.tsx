@@ -10,6 +10,7 @@ import type {AttributeField} from '@/models/attributeSchema';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {FieldList} from './components/FieldList';
+import {FormPreview} from './components/FormPreview';
 import {FieldSheet} from './modals/FieldSheet';
 
 export interface SchemaEditorScreenParams {
@@ -30,6 +31,11 @@ export function SchemaEditorScreen({route}: ScreenProps<'SchemaEditor'>) {
     <ScreenLayout
       title={t('title')}
       subtitle={query.data?.layer.name}
+      aside={
+        query.data?.fields.length ? (
+          <FormPreview fields={query.data.fields} />
+        ) : null
+      }
       footer={
         query.data?.layer.isLocked === false && (
           <Button

@@ -18,7 +18,7 @@ export function SettingsScreen({route}: ScreenProps<'Settings'>) {
   const {t} = useTranslation('settings');
   const {projectId} = route.params;
   return (
-    <ScreenLayout title={t('title')}>
+    <ScreenLayout title={t('title')} isFullWidth>
       <Columns
         first={
           <>

@@ -25,7 +25,7 @@ export function StorageScreen() {
     onSuccess: () => query.refetch(),
   });
   return (
-    <ScreenLayout title={t('storage.title')}>
+    <ScreenLayout title={t('storage.title')} isFullWidth>
       <QueryView query={query}>
         {({projects, tileByteCount, cacheByteCount, freeByteCount}) => (
           <Columns

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {BrandMark} from '@/components/BrandMark';
 import {Row} from '@/components/rows/Row';
 import {SectionHeader} from '@/components/rows/SectionHeader';
-import {Text} from '@/components/Text';
-import {APP_VERSION} from '@/constants/app';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+
+import {AppIdentity} from './AppIdentity';
 
 const DATA_CREDITS = [
   {name: 'Natural Earth', use: 'outline'},
@@ -15,19 +14,11 @@ const DATA_CREDITS = [
 ] as const;
 
 export function AboutHeader() {
-  const {t} = useTranslation(['about', 'common']);
+  const {t} = useTranslation('about');
+  const isLandscape = useIsLandscape();
   return (
     <>
-      <View className="items-center gap-1 px-5 pt-4">
-        <View className="mb-2 h-20 w-20 items-center justify-center overflow-hidden rounded-sheet bg-brand">
-          <BrandMark size={112} />
-        </View>
-        <Text className="font-bold text-title">{t('common:appName')}</Text>
-        <Text className="text-secondary">
-          {t('version', {version: APP_VERSION})}
-        </Text>
-        <Text className="mt-2 text-center text-secondary">{t('privacy')}</Text>
-      </View>
+      {!isLandscape && <AppIdentity />}
       <SectionHeader title={t('data')} />
       {DATA_CREDITS.map(({name, use}) => (
         <Row key={use} label={name} description={t(`credits.${use}`)} />

@@ -27,13 +27,16 @@ export function AddressStep({
   const {t} = useTranslation(['baseMaps', 'common']);
   const {http} = useRuntime().services;
   const {handleSubmit, formState} = useFormContext<ServerAddressValues>();
-  const connection = useTask((values: ServerAddressValues, {signal}) => {
-    const credentials = createCredentials(
-      getEnteredLogin(values),
-      values.address,
-    );
-    return connectServer({http, credentials, signal}, values.address);
-  }, onConnected);
+  const connection = useTask(
+    (values: ServerAddressValues, {signal}) => {
+      const credentials = createCredentials(
+        getEnteredLogin(values),
+        values.address,
+      );
+      return connectServer({http, credentials, signal}, values.address);
+    },
+    {onSuccess: onConnected},
+  );
   return (
     <ScreenLayout
       title={t('server.title')}

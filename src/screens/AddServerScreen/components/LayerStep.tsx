@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {usePreventRemove} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useMutation} from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,9 +7,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
+import {NoMatches} from '@/components/feedback/NoMatches';
 import {SearchField} from '@/components/fields/SearchField';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
-import {Text} from '@/components/Text';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useRuntime} from '@/hooks/useRuntime';
 import {matchesSearch} from '@/models/searchText';
 import type {MapServer} from '@/tiles/services/connectServer';
@@ -26,14 +27,15 @@ interface LayerStepProps {
 
 export function LayerStep({projectId, server, onChangeServer}: LayerStepProps) {
   const {t} = useTranslation(['baseMaps', 'common']);
-  const navigation = useNavigation();
   const runtime = useRuntime();
   const [query, setQuery] = useState('');
   const [chosenLayers, setChosenLayers] = useState<ServerLayer[]>([]);
   const addition = useMutation({
     mutationFn: () => addServerLayers(runtime, projectId, server, chosenLayers),
-    onSuccess: () => navigation.goBack(),
   });
+  // Back returns to the address, which keeps what was typed.
+  usePreventRemove(!addition.isSuccess, onChangeServer);
+  useLeaveScreen(addition.isSuccess);
   const toggleLayer = (layer: ServerLayer) =>
     setChosenLayers(layers =>
       layers.includes(layer)
@@ -86,11 +88,7 @@ export function LayerStep({projectId, server, onChangeServer}: LayerStepProps) {
             onToggle={() => toggleLayer(item)}
           />
         )}
-        ListEmptyComponent={
-          <Text className="p-5 text-center text-secondary">
-            {t('common:noMatches', {query})}
-          </Text>
-        }
+        ListEmptyComponent={<NoMatches query={query} />}
       />
     </ScreenLayout>
   );

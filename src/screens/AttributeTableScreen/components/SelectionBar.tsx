@@ -43,14 +43,10 @@ export function SelectionBar({layer, layers, selection}: SelectionBarProps) {
   if (count === 0) {
     return null;
   }
-  if (task.isPending && task.progress > 0) {
+  if (task.hasProgress) {
     return (
       <View className="border-t border-outline px-5 py-3">
-        <TaskProgress
-          label={t('common:featureCount', {count})}
-          fraction={task.progress}
-          onCancel={task.cancel}
-        />
+        <TaskProgress label={t('common:featureCount', {count})} task={task} />
       </View>
     );
   }

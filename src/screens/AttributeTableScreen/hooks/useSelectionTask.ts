@@ -1,9 +1,7 @@
-import {useEffect} from 'react';
-
 import {listFeatureIds} from '@/database/features/tableQuery';
 import {useRuntime} from '@/hooks/useRuntime';
+import type {Task} from '@/hooks/useTask';
 import {useTask} from '@/hooks/useTask';
-import {useToast} from '@/hooks/useToast';
 import type {TaskOptions} from '@/models/task';
 
 type SelectionAction = (featureIds: string[], options: TaskOptions) => unknown;
@@ -11,16 +9,11 @@ type SelectionAction = (featureIds: string[], options: TaskOptions) => unknown;
 /** Runs an action on the selected features, with progress and cancellation. A failure shows a toast. */
 export function useSelectionTask(
   selectedRowIds: number[],
-): ReturnType<typeof useTask<unknown, SelectionAction>> {
+): Task<unknown, SelectionAction> {
   const {database} = useRuntime();
-  const {showErrorToast} = useToast();
-  const task = useTask(async (action: SelectionAction, options) =>
-    action(await listFeatureIds(database, selectedRowIds), options),
+  return useTask(
+    async (action: SelectionAction, options) =>
+      action(await listFeatureIds(database, selectedRowIds), options),
+    {showsErrorToast: true},
   );
-  useEffect(() => {
-    if (task.failure) {
-      showErrorToast(task.failure);
-    }
-  }, [showErrorToast, task.failure]);
-  return task;
 }

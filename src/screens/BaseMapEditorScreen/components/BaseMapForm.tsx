@@ -1,6 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -11,6 +9,8 @@ import {
   ServerAddressFields,
 } from '@/components/fields/ServerAddressFields';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useRuntime} from '@/hooks/useRuntime';
 import {describeError} from '@/locales/translateMessage';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
@@ -40,8 +40,9 @@ export function BaseMapForm({
   initialValues,
 }: BaseMapFormProps) {
   const {t} = useTranslation(['baseMaps', 'common']);
-  const navigation = useNavigation();
   const runtime = useRuntime();
+  const isLandscape = useIsLandscape();
+
   const form = useForm({defaultValues: initialValues, mode: 'onTouched'});
   const {isDirty, dirtyFields} = form.formState;
   const {
@@ -64,16 +65,13 @@ export function BaseMapForm({
       ),
   });
 
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useLeaveScreen(isSuccess);
 
   return (
     <FormProvider {...form}>
       <ScreenLayout
         title={title}
+        aside={<TestTile projectId={projectId} isAside />}
         footer={
           <Button
             label={t('common:actions.save')}
@@ -93,7 +91,7 @@ export function BaseMapForm({
               message={t('editor.keepsDownloads')}
             />
           )}
-          <TestTile projectId={projectId} />
+          {!isLandscape && <TestTile projectId={projectId} />}
         </ServerAddressFields>
         <BaseMapDetailFields />
         <DiscardChangesSheet hasChanges={isDirty && !isSuccess} />

@@ -8,6 +8,7 @@ import {match, P} from 'ts-pattern';
 
 import {Button} from '@/components/buttons/Button';
 import {Badge} from '@/components/feedback/Badge';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {TileImage} from '@/components/TileImage';
 import {colors} from '@/constants/theme';
@@ -16,7 +17,13 @@ import {describeError} from '@/locales/translateMessage';
 import type {BaseMapValues} from '../hooks/useEditedBaseMap';
 import {useTestTile} from '../hooks/useTestTile';
 
-export function TestTile({projectId}: {projectId: string}) {
+interface TestTileProps {
+  projectId: string;
+  /** Fills the side panel, with the tile above its status. */
+  isAside?: boolean;
+}
+
+export function TestTile({projectId, isAside = false}: TestTileProps) {
   const {t} = useTranslation(['baseMaps', 'common']);
   const query = useTestTile(projectId, useWatch() as BaseMapValues);
   const describe = (text: string) => (
@@ -54,11 +61,22 @@ export function TestTile({projectId}: {projectId: string}) {
       describe(isSuccess ? t('editor.testEmpty') : t('editor.testPrompt')),
     ]);
   return (
-    <View className="mx-5 mt-4 flex-row items-center gap-3 rounded-card border border-divider p-2">
-      <View className="h-24 w-24 items-center justify-center overflow-hidden rounded-input bg-page">
+    <View
+      className={
+        isAside
+          ? 'flex-1 gap-2'
+          : 'mx-5 mt-4 flex-row items-center gap-3 rounded-card border border-divider p-2'
+      }>
+      <View
+        className={mergeClassNames(
+          'items-center justify-center overflow-hidden rounded-input',
+          isAside ? 'flex-1 bg-divider' : 'h-24 w-24 bg-page',
+        )}>
         {picture}
       </View>
-      <View aria-live="polite" className="flex-1 items-start gap-1">
+      <View
+        aria-live="polite"
+        className={mergeClassNames('items-start gap-1', !isAside && 'flex-1')}>
         <Text className="font-semibold">{t('editor.testTile')}</Text>
         {status}
       </View>

@@ -1,4 +1,4 @@
-import {hashKey, useMutation} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,6 +15,8 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {useTask} from '@/hooks/useTask';
 import {describeError} from '@/locales/translateMessage';
 import {getBaseName} from '@/models/filePath';
+
+import {hashSelection} from '../hashSelection';
 
 interface ExportFooterProps {
   request: ExportRequest;
@@ -39,18 +41,14 @@ export function ExportFooter({
   const task = useTask(
     (taskRequest: ExportRequest, options) =>
       exportFeatures(runtime, taskRequest, options),
-    file => shareFile(file),
+    {onSuccess: file => shareFile(file)},
   );
   if (task.isPending) {
-    return (
-      <TaskProgress
-        label={t('progress')}
-        fraction={task.progress}
-        onCancel={task.cancel}
-      />
-    );
+    return <TaskProgress label={t('progress')} task={task} />;
   }
-  const isResultCurrent = hashKey([task.variables]) === hashKey([request]);
+  const isResultCurrent =
+    task.variables !== undefined &&
+    hashSelection(task.variables) === hashSelection(request);
   if (isResultCurrent && task.isSuccess) {
     return (
       <>

@@ -1,7 +1,10 @@
+import FileOutput from 'lucide-react-native/icons/file-output';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@/components/feedback/Notice';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {EXPORT_FORMATS} from '@/formats/export/exportFormats';
 import {planExport} from '@/formats/export/planExport';
 import {describeError} from '@/locales/translateMessage';
 
@@ -14,6 +17,7 @@ import {ExportReport} from './ExportReport';
 import {FeatureSection} from './FeatureSection';
 import {FileSection} from './FileSection';
 import {HeightsRow} from './HeightsRow';
+import {SourceList} from './SourceList';
 
 interface ExportFormProps {
   sources: ExportSources;
@@ -47,6 +51,15 @@ export function ExportForm({
     <ScreenLayout
       title={t('title')}
       subtitle={projectName}
+      isScrollable={false}
+      aside={
+        <SummaryCard
+          isAside
+          icon={FileOutput}
+          title={EXPORT_FORMATS[format].title}
+          details={[t(`formats.${format}`)]}
+        />
+      }
       footer={
         error ? (
           <Notice
@@ -63,9 +76,17 @@ export function ExportForm({
           />
         )
       }>
-      <FileSection choice={fileChoice} />
-      <HeightsRow layers={plan?.layers ?? []} format={format} />
-      <FeatureSection sources={sources} choice={featureChoice} />
+      <SourceList
+        sources={sources}
+        choice={featureChoice}
+        header={
+          <>
+            <FileSection choice={fileChoice} />
+            <HeightsRow layers={plan?.layers ?? []} format={format} />
+            <FeatureSection choice={featureChoice} />
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

@@ -13,6 +13,8 @@ import type {ExportFormatName} from '@/formats/export/exportFormats';
 import {EXPORT_FORMATS} from '@/formats/export/exportFormats';
 import {BottomSheet} from '@/modals/BottomSheet';
 
+const MAX_LAYER_NAME_COUNT = 5;
+
 interface ExportReportProps {
   plan: ExportPlan;
   format: ExportFormatName;
@@ -20,10 +22,18 @@ interface ExportReportProps {
 
 /** Says beside the Export button whether the format holds everything, and opens the list of what it does not. */
 export function ExportReport({plan, format}: ExportReportProps) {
-  const {t} = useTranslation('exporting');
+  const {t} = useTranslation(['exporting', 'archive']);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {title} = EXPORT_FORMATS[format];
   const losses = describeExportLosses(plan, format);
+  const listLayerNames = (names: string[]) => {
+    const omittedCount = names.length - MAX_LAYER_NAME_COUNT;
+    const text = names.slice(0, MAX_LAYER_NAME_COUNT).join(', ');
+    return omittedCount > 0
+      ? `${text} ${t('archive:merge.moreItems', {count: omittedCount})}`
+      : text;
+  };
+
   if (plan.featureCount === 0) {
     return <Notice tone="info" message={t('nothingSelected')} />;
   }
@@ -55,7 +65,7 @@ export function ExportReport({plan, format}: ExportReportProps) {
             <Notice
               key={message}
               tone="warning"
-              title={layerNames?.join(', ')}
+              title={layerNames && listLayerNames(layerNames)}
               message={message}
             />
           ))}

@@ -9,7 +9,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Row} from '@/components/rows/Row';
-import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 
 // The names of formats are the same in every language.
@@ -27,10 +26,6 @@ export function FormatList() {
   const {t} = useTranslation('importing');
   return (
     <>
-      <View className="gap-1 px-5 pb-3 pt-4">
-        <Text className="font-bold text-readout">{t('start.title')}</Text>
-        <Text className="text-secondary">{t('start.message')}</Text>
-      </View>
       {FORMATS.map(({key, name, Icon}) => (
         <Row
           key={key}
@@ -38,7 +33,7 @@ export function FormatList() {
           description={t(`start.${key}`)}
           hasDivider={false}
           leading={
-            <View className="h-11 w-11 items-center justify-center rounded-input bg-brand-tint">
+            <View className="h-11 w-11 items-center justify-center rounded-input bg-page">
               <Icon size={22} color={colors.brand} />
             </View>
           }

@@ -1,12 +1,14 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {ListSkeleton} from '@/components/feedback/ListSkeleton';
 import {Skeleton} from '@/components/feedback/Skeleton';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import type {LocalDocument} from '@/services/DocumentService';
 
 import {useImportSession} from '../hooks/useImportSession';
@@ -30,6 +32,13 @@ export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
     ?.map(document => document.name)
     .join(', ');
 
+  const isLandscape = useIsLandscape();
+  const introduction = {
+    icon: FileInput,
+    title: t('start.title'),
+    details: [t('start.message')],
+  };
+
   if (opening.data) {
     return (
       <ImportReview
@@ -46,15 +55,7 @@ export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
       <ScreenLayout
         title={t('title')}
         subtitle={fileNames}
-        footer={
-          <View>
-            <TaskProgress
-              label={t('reading')}
-              fraction={opening.progress}
-              onCancel={opening.cancel}
-            />
-          </View>
-        }>
+        footer={<TaskProgress label={t('reading')} task={opening} />}>
         <Skeleton className="mx-5 mb-4 mt-2 h-48 rounded-card" />
         <ListSkeleton />
       </ScreenLayout>
@@ -72,6 +73,7 @@ export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
   return (
     <ScreenLayout
       title={t('title')}
+      aside={<SummaryCard {...introduction} isAside />}
       footer={
         <Button
           icon={FolderOpen}
@@ -80,6 +82,7 @@ export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
           onPress={pickFiles}
         />
       }>
+      {!isLandscape && <SummaryCard {...introduction} />}
       <FormatList />
     </ScreenLayout>
   );

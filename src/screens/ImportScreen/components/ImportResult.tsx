@@ -1,18 +1,19 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
-import {LayerSymbol} from '@/components/features/LayerSymbol';
+import {LayerSummaryRow} from '@/components/features/LayerSummaryRow';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Row} from '@/components/rows/Row';
 import {SectionHeader} from '@/components/rows/SectionHeader';
-import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {ImportSummary} from '@/formats/import/runImport';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {MapThumbnail} from '@/map/MapThumbnail';
 
 import {ProblemList} from './ProblemList';
@@ -28,8 +29,9 @@ export function ImportResult({
   summary,
   fileNames,
 }: ImportResultProps) {
-  const {t} = useTranslation(['importing', 'common']);
+  const {t} = useTranslation('importing');
   const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
   const {layers, baseMapName, photoCount, bounds, problems} = summary;
   const showOnMap = () =>
     navigation.dispatch(
@@ -42,6 +44,14 @@ export function ImportResult({
     <ScreenLayout
       title={t('title')}
       subtitle={fileNames}
+      isScrollable={false}
+      aside={
+        <MapThumbnail
+          projectId={projectId}
+          bounds={bounds}
+          className="flex-1 rounded-button"
+        />
+      }
       footer={
         <Button
           icon={MapIcon}
@@ -49,57 +59,63 @@ export function ImportResult({
           onPress={showOnMap}
         />
       }>
-      <View className="mx-5 mt-2 overflow-hidden rounded-card border border-divider">
-        {bounds && (
-          <MapThumbnail
-            projectId={projectId}
-            bounds={bounds}
-            className="h-44"
-          />
+      <FlashList
+        data={layers}
+        keyExtractor={({layer}) => layer.id}
+        renderItem={({item}) => (
+          <LayerSummaryRow layer={item.layer} featureCount={item.count} />
         )}
-        <View className="flex-row items-center gap-3 bg-success-tint p-4">
-          <CircleCheck size={28} color={colors.success} />
-          <View className="flex-1">
-            <Text role="heading" className="font-bold text-header text-success">
-              {t('summary.title')}
-            </Text>
-            {problems.length === 0 && (
-              <Text className="text-small">{t('summary.nothingSkipped')}</Text>
+        ListHeaderComponent={
+          <>
+            <SummaryCard
+              icon={Check}
+              tone="success"
+              title={t('summary.title')}
+              details={
+                problems.length === 0 ? [t('summary.nothingSkipped')] : []
+              }
+            />
+            {bounds && !isLandscape && (
+              <MapThumbnail
+                projectId={projectId}
+                bounds={bounds}
+                className="mx-5 mt-1 h-44 rounded-card"
+              />
             )}
-          </View>
-        </View>
-      </View>
-      <SectionHeader title={t('summary.added')} />
-      {layers.map(({layer, count}) => (
-        <Row
-          key={layer.id}
-          label={layer.name}
-          description={
-            layer.kind === 'raster'
-              ? t('raster')
-              : t('common:featureCount', {count})
-          }
-          leading={<LayerSymbol layer={layer} />}
-        />
-      ))}
-      {baseMapName !== null && (
-        <Row
-          label={baseMapName}
-          description={t('summary.baseMap')}
-          leading={
-            <MapIcon size={32} strokeWidth={1.5} color={colors.secondary} />
-          }
-        />
-      )}
-      {photoCount > 0 && (
-        <Row
-          label={t('summary.photoCount', {count: photoCount})}
-          leading={
-            <Camera size={32} strokeWidth={1.5} color={colors.secondary} />
-          }
-        />
-      )}
-      <ProblemList title={t('summary.skipped')} problems={problems} />
+            <ProblemList title={t('summary.skipped')} problems={problems} />
+            <SectionHeader title={t('summary.added')} />
+          </>
+        }
+        ListFooterComponent={
+          <>
+            {baseMapName !== null && (
+              <Row
+                label={baseMapName}
+                description={t('summary.baseMap')}
+                leading={
+                  <MapIcon
+                    size={32}
+                    strokeWidth={1.5}
+                    color={colors.secondary}
+                  />
+                }
+              />
+            )}
+            {photoCount > 0 && (
+              <Row
+                label={t('summary.photoCount', {count: photoCount})}
+                leading={
+                  <Camera
+                    size={32}
+                    strokeWidth={1.5}
+                    color={colors.secondary}
+                  />
+                }
+              />
+            )}{' '}
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

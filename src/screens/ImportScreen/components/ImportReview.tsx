@@ -37,8 +37,14 @@ export function ImportReview({
   onPickFiles,
 }: ImportReviewProps) {
   const {t} = useTranslation('importing');
-  const {plans, isUpdating, changeChoices, toggleLayer, askForEncoding} =
-    useImportPlans(opened);
+  const {
+    plans,
+    isUpdating,
+    changeChoices,
+    toggleLayer,
+    toggleAllLayers,
+    askForEncoding,
+  } = useImportPlans(opened);
   const {run, failure, problems} = useImportRun(
     projectId,
     opened.session,
@@ -74,13 +80,7 @@ export function ImportReview({
     );
   }
   const actionArea = run.isPending ? (
-    <View>
-      <TaskProgress
-        label={t('importing')}
-        fraction={run.progress}
-        onCancel={run.cancel}
-      />
-    </View>
+    <TaskProgress label={t('importing')} task={run} />
   ) : (
     <>
       {failure && (
@@ -111,42 +111,45 @@ export function ImportReview({
           />
         )
       }
-      footer={
-        <>
-          {isLandscape && askingIndex < 0 && (
-            <PreviewMap
-              projectId={projectId}
-              plans={plans}
-              className="flex-1"
-            />
-          )}
-          {actionArea}
-        </>
-      }>
+      isScrollable={false}
+      aside={
+        <PreviewMap projectId={projectId} plans={plans} className="flex-1" />
+      }
+      footer={actionArea}>
       <View
         pointerEvents={run.isPending || isUpdating ? 'none' : 'auto'}
-        className={run.isPending ? 'opacity-50' : 'opacity-100'}>
-        {askingIndex >= 0 ? (
-          <QuestionCard
-            preview={plans[askingIndex].preview}
-            onChange={changes => changeChoices(askingIndex, changes)}
-          />
-        ) : (
-          !isLandscape && (
-            <PreviewMap
-              projectId={projectId}
-              plans={plans}
-              className="mx-5 mt-2 h-48"
-            />
-          )
-        )}
-        <LayerChecklist plans={plans} onToggle={toggleLayer} />
-        <SourceDetails
+        className={run.isPending ? 'flex-1 opacity-50' : 'flex-1 opacity-100'}>
+        <LayerChecklist
           plans={plans}
-          askingIndex={askingIndex}
-          onChange={changeChoices}
+          onToggle={toggleLayer}
+          onToggleAll={toggleAllLayers}
+          header={
+            askingIndex >= 0 ? (
+              <QuestionCard
+                preview={plans[askingIndex].preview}
+                onChange={changes => changeChoices(askingIndex, changes)}
+              />
+            ) : (
+              !isLandscape && (
+                <PreviewMap
+                  projectId={projectId}
+                  plans={plans}
+                  className="mx-5 mt-2 h-48"
+                />
+              )
+            )
+          }
+          footer={
+            <>
+              <SourceDetails
+                plans={plans}
+                askingIndex={askingIndex}
+                onChange={changeChoices}
+              />
+              <ProblemList title={t('willBeSkipped')} problems={problems} />
+            </>
+          }
         />
-        <ProblemList title={t('willBeSkipped')} problems={problems} />
       </View>
     </ScreenLayout>
   );

@@ -58,9 +58,10 @@ interface PreviewMapProps {
   className: string;
 }
 
+/** Keeps its size without shapes, so that unticking the last layer does not move the list. */
 export function PreviewMap({projectId, plans, className}: PreviewMapProps) {
   const shapes = useMemo(() => createShapes(plans), [plans]);
-  return shapes.length === 0 ? null : (
+  return (
     <MapThumbnail
       projectId={projectId}
       shapes={shapes}

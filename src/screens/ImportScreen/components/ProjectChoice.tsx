@@ -28,7 +28,8 @@ export function ProjectChoice({documents, onChoose}: ProjectChoiceProps) {
   });
   const fileName = documents[0]?.name ?? '';
   const newName =
-    removeExtension(fileName).slice(0, PROJECT_NAME_MAX_LENGTH) || t('title');
+    removeExtension(fileName).slice(0, PROJECT_NAME_MAX_LENGTH).trim() ||
+    t('title');
   const creation = useStoredMutation(
     transaction => createProject(transaction, newName),
     project => onChoose(project.id),

@@ -10,6 +10,7 @@ import {
 import type {ImportPlan} from '@/formats/import/stageSource';
 import type {UndecodableTextError} from '@/formats/text/UndecodableTextError';
 
+import {listLayerIndexes} from '../includedLayers';
 import type {OpenedImport} from './useImportSession';
 
 /** The files of one delivery share their system and encoding, so one answer serves all that ask. */
@@ -75,6 +76,13 @@ export function useImportPlans({initialPreviews, projectSystem}: OpenedImport) {
           : [...excluded, layerIndex],
       });
     },
+    toggleAllLayers: (isIncluded: boolean) =>
+      setPlans(current =>
+        current.map(({preview}) => ({
+          preview,
+          excludedLayerIndexes: isIncluded ? [] : listLayerIndexes(preview),
+        })),
+      ),
     /** For text that fails only during the import, beyond the preview's sample. */
     askForEncoding(error: UndecodableTextError) {
       const planIndex = plans.findIndex(

@@ -15,6 +15,8 @@ import type {SqlExecutor} from '@/services/SqliteService';
 
 const MAX_SHOWN_FEATURE_COUNT = 12;
 const SURROUNDINGS_M = 40;
+/** Keeps the markers and labels at the edge of the bounds inside the preview. */
+const INSETS = {top: 16, bottom: 0, left: 0, right: 0};
 
 /** A small layer is shown whole. Of a large one, the first feature is shown close enough to judge its symbol. */
 async function readPreviewBounds(
@@ -56,6 +58,7 @@ export function StylePreview({
           projectId={layer.projectId}
           initialBounds={bounds.data}
           previewLayer={previewLayer}
+          insets={INSETS}
           showsScaleBar={false}
         />
       )}

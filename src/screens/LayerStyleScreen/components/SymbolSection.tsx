@@ -45,9 +45,7 @@ export function SymbolSection({
           minimum={0}
           maximum={1}
           step={0.1}
-          onChange={value =>
-            onChange({fillOpacity: Math.round(value * 10) / 10})
-          }
+          onChange={fillOpacity => onChange({fillOpacity})}
         />
       )}
       {kind !== 'point' && (

@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useController, useForm} from 'react-hook-form';
 
 import {layerTable} from '@/database/layers';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {Layer} from '@/models/layer';
 import type {LayerStyle} from '@/models/layerStyle';
@@ -20,7 +19,6 @@ interface StyleForm extends StyleControls {
 
 /** Holds the edited style, and leaves the screen after saving it. */
 export function useStyleForm(layer: Layer): StyleForm {
-  const navigation = useNavigation();
   const {control, formState, getValues} = useForm({
     defaultValues: {style: layer.style},
   });
@@ -28,11 +26,7 @@ export function useStyleForm(layer: Layer): StyleForm {
   const saving = useStoredMutation(transaction =>
     layerTable.update(transaction, layer.id, getValues()),
   );
-  useEffect(() => {
-    if (saving.isSuccess) {
-      navigation.goBack();
-    }
-  }, [saving.isSuccess, navigation]);
+  useLeaveScreen(saving.isSuccess);
   return {
     style: field.value,
     onChange: changes => field.onChange({...getValues('style'), ...changes}),

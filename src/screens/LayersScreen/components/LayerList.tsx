@@ -1,91 +1,105 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {FlashList} from '@shopify/flash-list';
 import LayersIcon from 'lucide-react-native/icons/layers';
-import {useState} from 'react';
+import MapIcon from 'lucide-react-native/icons/map';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {AnimatedRef} from 'react-native-reanimated';
-import type Animated from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
+import {IconButton} from '@/components/buttons/IconButton';
+import {NoMatches} from '@/components/feedback/NoMatches';
 import {Notice} from '@/components/feedback/Notice';
-import {moveLayer} from '@/database/layerOrder';
+import {SearchField} from '@/components/fields/SearchField';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useLayerFeatureCounts} from '@/hooks/useLayers';
-import {useStoredMutation} from '@/hooks/useStoredMutation';
+import {useItemSheet} from '@/modals/useItemSheet';
 import type {Layer} from '@/models/layer';
+import {matchesSearch} from '@/models/searchText';
 
+import {useMoveLayer} from '../hooks/useMoveLayer';
 import {LayerSheet} from '../modals/LayerSheet';
+import {BaseMapList} from './BaseMapList';
 import {LayerRow} from './LayerRow';
+
+const MAX_LAYER_COUNT_WITHOUT_SEARCH = 10;
 
 interface LayerListProps {
   projectId: string;
-  /** Bottom first. The list shows the top layer first. */
+  /** Bottom first. The list shows the top layer first, and the base maps last. */
   layers: Layer[];
-  scrollRef: AnimatedRef<Animated.ScrollView>;
 }
 
-export function LayerList({projectId, layers, scrollRef}: LayerListProps) {
-  const {t} = useTranslation('layers');
+export function LayerList({projectId, layers}: LayerListProps) {
+  const {t} = useTranslation(['layers', 'baseMaps']);
   const {data: featureCounts} = useLayerFeatureCounts(projectId);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const {mutate: move} = useStoredMutation(
-    (transaction, {layerId, index}: {layerId: string; index: number}) =>
-      moveLayer(transaction, projectId, layerId, index),
-  );
-  if (layers.length === 0) {
-    return (
-      <Notice
-        className="mx-5 mt-2"
-        tone="info"
-        icon={LayersIcon}
-        title={t('emptyTitle')}
-        message={t('emptyMessage')}
-      />
-    );
-  }
-  const selectedIndex = layers.findIndex(layer => layer.id === selectedId);
+  const moveLayer = useMoveLayer(projectId);
+  const {itemId, openSheet, sheetProps} = useItemSheet();
+  const listRef = useRef<FlashListRef<Layer>>(null);
+  const [query, setQuery] = useState('');
+  const isSearchable =
+    layers.length > MAX_LAYER_COUNT_WITHOUT_SEARCH || query !== '';
+  const selectedIndex = layers.findIndex(layer => layer.id === itemId);
   const selectedLayer: Layer | undefined = layers[selectedIndex];
-  const topIndex = layers.length - 1;
-  const openLayer = (layer: Layer) => {
-    setSelectedId(layer.id);
-    setIsSheetVisible(true);
-  };
+
   return (
-    <View>
-      <Sortable.Grid
-        customHandle
-        data={[...layers].reverse()}
-        scrollableRef={scrollRef}
-        overDrag="vertical"
-        dragActivationDelay={0}
-        // By default, moving 5 points before the next frame cancels the drag.
-        dragActivationFailOffset={Infinity}
-        activeItemScale={1.02}
-        itemEntering={null}
-        itemExiting={null}
+    <>
+      {isSearchable && (
+        <View className="flex-row items-center gap-1 pe-2 ps-5 pt-1">
+          <SearchField
+            className="flex-1"
+            label={t('baseMaps:server.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <IconButton
+            icon={MapIcon}
+            label={t('baseMaps:title')}
+            onPress={() => listRef.current?.scrollToEnd({animated: false})}
+          />
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        data={layers.filter(({name}) => matchesSearch(name, query)).reverse()}
+        keyExtractor={layer => layer.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item}) => (
           <LayerRow
             layer={item}
             featureCount={featureCounts?.[item.id]}
-            onPress={() => openLayer(item)}
+            onPress={() => openSheet(item.id)}
           />
         )}
-        onDragEnd={({key, toIndex}) =>
-          move({layerId: key, index: topIndex - toIndex})
+        ListHeaderComponent={<SectionHeader title={t('projectLayers')} />}
+        ListEmptyComponent={
+          query === '' ? (
+            <Notice
+              className="mx-5 mt-2"
+              tone="info"
+              icon={LayersIcon}
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            />
+          ) : (
+            <NoMatches query={query} />
+          )
         }
+        ListFooterComponent={<BaseMapList projectId={projectId} />}
       />
       {selectedLayer && (
         <LayerSheet
+          {...sheetProps}
           key={selectedLayer.id}
           layer={selectedLayer}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
-          canMoveUp={selectedIndex < topIndex}
+          canMoveUp={selectedIndex < layers.length - 1}
           canMoveDown={selectedIndex > 0}
           onMove={step =>
-            move({layerId: selectedLayer.id, index: selectedIndex + step})
+            moveLayer({layerId: selectedLayer.id, index: selectedIndex + step})
           }
         />
       )}
-    </View>
+    </>
   );
 }

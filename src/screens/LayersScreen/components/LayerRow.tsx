@@ -1,10 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {mergeClassNames} from '@/components/mergeClassNames';
@@ -39,25 +37,16 @@ export function LayerRow({layer, featureCount, onPress}: LayerRowProps) {
     .join(' · ');
   const VisibilityIcon = isVisible ? Eye : EyeOff;
   return (
-    <View className="flex-row items-center bg-white pe-2">
-      <Sortable.Handle>
-        <View
-          accessible
-          role="img"
-          aria-label={t('reorder', {name})}
-          className="h-16 w-12 items-center justify-center ps-2">
-          <GripVertical size={22} color={colors.inputBorder} />
-        </View>
-      </Sortable.Handle>
+    <View className="flex-row items-center pe-2">
       <Pressable
         role="button"
         aria-label={name}
         accessibilityHint={summary}
         onPress={() => onPress()}
-        className="min-h-[68px] flex-1 flex-row items-center gap-3 py-2.5 active:opacity-60">
+        className="min-h-[68px] flex-1 flex-row items-center gap-3 py-2.5 ps-5 active:bg-page">
         <View
           className={mergeClassNames(
-            'h-11 w-11 items-center justify-center rounded-input bg-page',
+            'h-12 w-12 items-center justify-center rounded-input bg-page',
             !isVisible && 'opacity-40',
           )}>
           <LayerSymbol layer={layer} />

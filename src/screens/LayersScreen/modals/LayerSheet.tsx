@@ -9,10 +9,9 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
-import {SliderField} from '@/components/fields/SliderField';
+import {Columns} from '@/components/layout/Columns';
 import {Row} from '@/components/rows/Row';
 import {SwitchRow} from '@/components/rows/SwitchRow';
-import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {NameSheet} from '@/modals/NameSheet';
@@ -20,6 +19,7 @@ import {useActionAfterClose} from '@/modals/useActionAfterClose';
 import type {Layer} from '@/models/layer';
 import {isFeatureLayer} from '@/models/layer';
 
+import {OpacityField} from '../components/OpacityField';
 import {useLayerActions} from '../hooks/useLayerActions';
 import {useUpdateLayer} from '../hooks/useUpdateLayer';
 
@@ -39,76 +39,75 @@ export function LayerSheet({
   ...sheetProps
 }: LayerSheetProps) {
   const {t} = useTranslation(['layers', 'common']);
-  const {formatPercent} = useLocaleFormat();
+
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
   const {links, deleteLayer} = useLayerActions(layer);
   const update = useUpdateLayer(layer.id);
-  const [opacity, setOpacity] = useState(layer.opacity);
+
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <>
       <BottomSheet {...sheetProps} title={layer.name} onClosed={onClosed}>
-        <View className="gap-1 px-5 pb-2 pt-1">
-          <SliderField
-            label={t('opacity')}
-            valueText={formatPercent(opacity)}
-            value={opacity}
-            minimum={0.1}
-            maximum={1}
-            step={0.1}
-            onChange={setOpacity}
-            onChangeEnd={value =>
-              update.mutate({opacity: Math.round(value * 10) / 10})
-            }
-          />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              className="min-h-12 grow"
-              icon={ArrowUp}
-              label={t('moveUp')}
-              isDisabled={!canMoveUp}
-              onPress={() => onMove(1)}
+        <Columns
+          first={links.map(link => (
+            <Row
+              key={link.label}
+              {...link}
+              onPress={() => closeThenRun(link.onPress)}
             />
-            <Button
-              variant="secondary"
-              className="min-h-12 grow"
-              icon={ArrowDown}
-              label={t('moveDown')}
-              isDisabled={!canMoveDown}
-              onPress={() => onMove(-1)}
-            />
-          </ButtonRow>
-        </View>
-        {links.map(link => (
-          <Row
-            key={link.label}
-            {...link}
-            onPress={() => closeThenRun(link.onPress)}
-          />
-        ))}
-        {isFeatureLayer(layer) && (
-          <SwitchRow
-            icon={Lock}
-            label={t('lock')}
-            isOn={layer.isLocked}
-            onChange={isLocked => update.mutate({isLocked})}
-          />
-        )}
-        <Row
-          icon={Pencil}
-          label={t('common:actions.rename')}
-          trailing={null}
-          onPress={() => closeThenRun(() => setIsRenaming(true))}
-        />
-        <Row
-          isDestructive
-          icon={Trash}
-          label={t('delete')}
-          trailing={null}
-          hasDivider={false}
-          isDisabled={layer.isLocked}
-          onPress={() => closeThenRun(deleteLayer)}
+          ))}
+          second={
+            <>
+              <View className="gap-1 px-5 pb-2 pt-3">
+                <OpacityField
+                  label={t('opacity')}
+                  opacity={layer.opacity}
+                  onChange={opacity => update.mutate({opacity})}
+                />
+                <ButtonRow>
+                  <Button
+                    variant="secondary"
+                    className="min-h-12 grow"
+                    icon={ArrowUp}
+                    label={t('moveUp')}
+                    isDisabled={!canMoveUp}
+                    onPress={() => onMove(1)}
+                  />
+                  <Button
+                    variant="secondary"
+                    className="min-h-12 grow"
+                    icon={ArrowDown}
+                    label={t('moveDown')}
+                    isDisabled={!canMoveDown}
+                    onPress={() => onMove(-1)}
+                  />
+                </ButtonRow>
+              </View>
+              {isFeatureLayer(layer) && (
+                <SwitchRow
+                  icon={Lock}
+                  label={t('lock')}
+                  isOn={layer.isLocked}
+                  onChange={isLocked => update.mutate({isLocked})}
+                />
+              )}
+              <Row
+                icon={Pencil}
+                label={t('common:actions.rename')}
+                trailing={null}
+                onPress={() => closeThenRun(() => setIsRenaming(true))}
+              />
+              <Row
+                isDestructive
+                icon={Trash}
+                label={t('delete')}
+                trailing={null}
+                hasDivider={false}
+                isDisabled={layer.isLocked}
+                onPress={() => closeThenRun(deleteLayer)}
+              />
+            </>
+          }
         />
       </BottomSheet>
       <NameSheet

@@ -1,9 +1,11 @@
 import {useAtomValue} from 'jotai';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {regionUpdatesAtom} from '@/atoms/tiles';
+import {IconButton} from '@/components/buttons/IconButton';
 import {Notice} from '@/components/feedback/Notice';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
@@ -12,18 +14,23 @@ import {translateMessage} from '@/locales/translateMessage';
 import {MapThumbnail} from '@/map/MapThumbnail';
 
 import type {ListedRegion} from '../hooks/useListedRegions';
-import {RegionMenu} from './RegionMenu';
 import {RegionProgressRow} from './RegionProgressRow';
 import {RegionStateBadge} from './RegionStateBadge';
 
 const OUTLINE_STYLE = {color: colors.brand, width: 2, fillOpacity: 0.2};
 
+interface RegionCardProps extends ListedRegion {
+  projectId: string;
+  onOpenMenu: () => void;
+}
+
 export function RegionCard({
   projectId,
   region: storedRegion,
   sourceName,
-}: ListedRegion & {projectId: string}) {
-  const {t} = useTranslation('downloads');
+  onOpenMenu,
+}: RegionCardProps) {
+  const {t} = useTranslation(['downloads', 'baseMaps']);
   const {formatByteCount} = useLocaleFormat();
   const region = {
     ...storedRegion,
@@ -39,31 +46,35 @@ export function RegionCard({
     <View
       role="group"
       aria-label={region.name}
-      className="mx-5 my-1.5 gap-2 rounded-card border border-divider p-3">
-      <View className="flex-row items-start gap-3">
+      className="mx-5 my-1.5 gap-2.5 rounded-card border border-divider p-3">
+      <View className="flex-row items-center gap-3">
         <MapThumbnail
           projectId={projectId}
           shapes={shapes}
           showsFeatures={false}
-          className="h-20 w-20 rounded-input"
+          className="h-16 w-16 rounded-input"
         />
-        <View className="flex-1 items-start">
+        <View className="flex-1">
           <Text numberOfLines={2} className="font-semibold text-button">
             {region.name}
           </Text>
-          <Text className="mb-1.5 text-small text-secondary">{details}</Text>
-          <View className="-me-8 flex-row flex-wrap items-center gap-x-2 gap-y-1 self-stretch">
-            <RegionStateBadge state={region.state} />
-            {region.byteCount > 0 && (
-              <Text className="font-semibold text-small text-secondary">
-                {formatByteCount(region.byteCount)}
-              </Text>
-            )}
-          </View>
+          <Text className="text-small text-secondary">{details}</Text>
         </View>
-        <View className="-me-2 -ms-3 -mt-2">
-          <RegionMenu projectId={projectId} region={region} />
-        </View>
+        <IconButton
+          className="-me-2 -ms-3"
+          icon={EllipsisVertical}
+          label={t('baseMaps:menu', {name: region.name})}
+          color={colors.secondary}
+          onPress={onOpenMenu}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <RegionStateBadge state={region.state} />
+        {region.byteCount > 0 && (
+          <Text className="font-semibold text-small text-secondary">
+            {formatByteCount(region.byteCount)}
+          </Text>
+        )}
       </View>
       {failure && (
         <Notice

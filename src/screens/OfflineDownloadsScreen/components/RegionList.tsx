@@ -3,8 +3,10 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '@/components/feedback/EmptyState';
+import {useItemSheet} from '@/modals/useItemSheet';
 
 import type {ListedRegion} from '../hooks/useListedRegions';
+import {RegionMenu} from '../modals/RegionMenu';
 import {RegionCard} from './RegionCard';
 
 interface RegionListProps {
@@ -14,6 +16,8 @@ interface RegionListProps {
 
 export function RegionList({projectId, items}: RegionListProps) {
   const {t} = useTranslation('downloads');
+  const {itemId, openSheet, sheetProps} = useItemSheet();
+  const menuRegion = items.find(({region}) => region.id === itemId)?.region;
   if (items.length === 0) {
     return (
       <EmptyState
@@ -24,12 +28,22 @@ export function RegionList({projectId, items}: RegionListProps) {
     );
   }
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      data={items}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyExtractor={item => item.region.id}
-      renderItem={({item}) => <RegionCard projectId={projectId} {...item} />}
-    />
+    <>
+      <FlashList
+        data={items}
+        maintainVisibleContentPosition={{disabled: true}}
+        keyExtractor={item => item.region.id}
+        renderItem={({item}) => (
+          <RegionCard
+            {...item}
+            projectId={projectId}
+            onOpenMenu={() => openSheet(item.region.id)}
+          />
+        )}
+      />
+      {menuRegion && (
+        <RegionMenu {...sheetProps} projectId={projectId} region={menuRegion} />
+      )}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {MergeChoices} from '@/archive/merge/applyMerge';
@@ -18,17 +18,20 @@ import {EmptyState} from '@/components/feedback/EmptyState';
 import {Notice} from '@/components/feedback/Notice';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useTask} from '@/hooks/useTask';
 import {useToast} from '@/hooks/useToast';
 import {describeError} from '@/locales/translateMessage';
+import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {Project} from '@/models/project';
 
+import {describeMergeItem} from '../describeMergeItem';
 import {useShowProject} from '../hooks/useShowProject';
 import {countGroupItems, listGroupItems, MERGE_GROUPS} from '../mergeGroups';
 import {ConflictCard} from './ConflictCard';
-import {MergeItemRow} from './MergeItemRow';
+import {MergeMap} from './MergeMap';
 import {MergeSummary} from './MergeSummary';
 
 interface MergeReviewProps {
@@ -49,15 +52,22 @@ export function MergeReview({archive, project, preview}: MergeReviewProps) {
   const [choices, setChoices] = useState<MergeChoices>({});
   const merging = useTask(
     (_: void, options) => mergeArchive(runtime, archive, choices, options),
-    () => {
-      if (firstGroup) {
-        showUndoToast(t('merge.done', {name: project.name}), () =>
-          undoLastMerge(runtime, project.id),
-        );
-      }
-      showProject(project.id);
+    {
+      onSuccess() {
+        if (firstGroup) {
+          showUndoToast(t('merge.done', {name: project.name}), () =>
+            undoLastMerge(runtime, project.id),
+          );
+        }
+      },
     },
   );
+  // After the render that lifts the guard against leaving the screen.
+  useEffect(() => {
+    if (merging.isSuccess) {
+      showProject(project.id);
+    }
+  }, [merging.isSuccess, showProject, project.id]);
 
   const chooseSide = (conflicts: MergeConflict[], side: MergeSide) =>
     setChoices({
@@ -72,25 +82,23 @@ export function MergeReview({archive, project, preview}: MergeReviewProps) {
         onChoose={side => chooseSide([item], side)}
       />
     ) : (
-      <MergeItemRow item={item} />
+      <Row {...describeMergeItem(item)} />
     );
   const items = listGroupItems(preview, group);
   const unlistedCount = countGroupItems(preview, group) - items.length;
   const unresolvedCount =
     preview.conflicts.length - Object.keys(choices).length;
   const footer = merging.isPending ? (
-    <TaskProgress
-      label={t('merge.merging')}
-      fraction={merging.progress}
-      onCancel={merging.cancel}
-    />
+    <TaskProgress label={t('merge.merging')} task={merging} />
   ) : (
     <>
       {merging.failure && (
         <Notice tone="danger" message={describeError(merging.failure)} />
       )}
       {unresolvedCount > 0 && (
-        <Text className="font-semibold text-small text-warning">
+        <Text
+          maxFontSizeMultiplier={1.5}
+          className="font-semibold text-small text-warning">
           {t('merge.unresolved', {count: unresolvedCount})}
         </Text>
       )}
@@ -107,6 +115,13 @@ export function MergeReview({archive, project, preview}: MergeReviewProps) {
       title={t('merge.title')}
       subtitle={project.name}
       isScrollable={false}
+      aside={
+        <MergeMap
+          className="flex-1 rounded-button"
+          projectId={project.id}
+          preview={preview}
+        />
+      }
       footer={footer}>
       {firstGroup ? (
         <FlashList
@@ -140,6 +155,9 @@ export function MergeReview({archive, project, preview}: MergeReviewProps) {
           message={t('merge.nothingMessage')}
         />
       )}
+      <DiscardChangesSheet
+        hasChanges={Object.keys(choices).length > 0 && !merging.isSuccess}
+      />
     </ScreenLayout>
   );
 }

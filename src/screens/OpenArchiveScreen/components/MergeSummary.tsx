@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
@@ -8,21 +7,13 @@ import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {Chip} from '@/components/buttons/Chip';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
-import {MapThumbnail} from '@/map/MapThumbnail';
-import type {MapShape} from '@/map/types';
-import type {Feature} from '@/models/feature';
 
 import type {MergeGroup} from '../mergeGroups';
-import {
-  countGroupItems,
-  GROUP_COLORS,
-  listGroupItems,
-  MERGE_GROUPS,
-} from '../mergeGroups';
-
-const MAX_SHAPE_COUNT_PER_GROUP = 500;
+import {countGroupItems, GROUP_COLORS, MERGE_GROUPS} from '../mergeGroups';
+import {MergeMap} from './MergeMap';
 
 interface MergeSummaryProps {
   projectId: string;
@@ -30,25 +21,6 @@ interface MergeSummaryProps {
   group: MergeGroup;
   onSelectGroup: (group: MergeGroup) => void;
   onChooseAll: (side: MergeSide) => void;
-}
-
-function listShapes(preview: MergePreview): MapShape[] {
-  return MERGE_GROUPS.flatMap(group =>
-    listGroupItems(preview, group)
-      .slice(0, MAX_SHAPE_COUNT_PER_GROUP)
-      .flatMap(({entity}, index) => {
-        const {geometry} = entity as Partial<Feature>;
-        return geometry
-          ? [
-              {
-                id: `${group}/${index}`,
-                geometry,
-                style: {color: GROUP_COLORS[group], fillOpacity: 0.25},
-              },
-            ]
-          : [];
-      }),
-  );
 }
 
 /** The changes on a map, above a tab for each group whose figure has the group's map colour. */
@@ -62,18 +34,17 @@ export function MergeSummary({
   const {t} = useTranslation('archive');
   const {formatNumber} = useLocaleFormat();
   const isShortWindow = useIsShortWindow();
-  const shapes = useMemo(() => listShapes(preview), [preview]);
+  const isLandscape = useIsLandscape();
   return (
     <View className="gap-3 px-5 pb-2 pt-1">
-      {shapes.length > 0 && (
-        <MapThumbnail
+      {!isLandscape && (
+        <MergeMap
           className={mergeClassNames(
             'rounded-card',
             isShortWindow ? 'h-24' : 'h-44',
           )}
           projectId={projectId}
-          shapes={shapes}
-          showsFeatures={false}
+          preview={preview}
         />
       )}
       <View role="tablist" className="flex-row flex-wrap gap-1.5">

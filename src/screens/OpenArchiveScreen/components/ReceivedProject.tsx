@@ -1,8 +1,7 @@
+import {FlashList} from '@shopify/flash-list';
 import Copy from 'lucide-react-native/icons/copy';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {
   addArchiveAsCopy,
@@ -11,25 +10,22 @@ import {
 } from '@/archive/receiveProject';
 import type {UnpackedArchive} from '@/archive/unpackArchive';
 import {Button} from '@/components/buttons/Button';
+import {LayerSummaryRow} from '@/components/features/LayerSummaryRow';
 import {Notice} from '@/components/feedback/Notice';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
-import {Row} from '@/components/rows/Row';
-import {Text} from '@/components/Text';
-import {colors} from '@/constants/theme';
+import {SectionHeader} from '@/components/rows/SectionHeader';
 import {projectTable} from '@/database/projects';
-import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
 import {useTask} from '@/hooks/useTask';
-import {useToast} from '@/hooks/useToast';
 import {describeError} from '@/locales/translateMessage';
 import {PROJECT_NAME_MAX_LENGTH} from '@/models/project';
-import {sumByteCounts} from '@/models/sumByteCounts';
-import {CancellationError} from '@/models/task';
 
 import {useShowProject} from '../hooks/useShowProject';
 import {MergeReview} from './MergeReview';
+import {ProjectSummaryCard} from './ProjectSummaryCard';
 
 interface ReceivedProjectProps {
   archive: UnpackedArchive;
@@ -38,11 +34,11 @@ interface ReceivedProjectProps {
 }
 
 export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
-  const {t} = useTranslation(['archive', 'common']);
+  const {t} = useTranslation(['archive', 'layers']);
   const runtime = useRuntime();
   const showProject = useShowProject();
-  const {showErrorToast} = useToast();
-  const {formatDateTime, formatByteCount} = useLocaleFormat();
+
+  const isLandscape = useIsLandscape();
   const [project] = archive.projects;
   const {data: localProject} = useStoredQuery({
     queryKey: ['existingProject', project.id],
@@ -51,27 +47,21 @@ export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
   });
   const adding = useTask(
     (_: void, options) => mergeArchive(runtime, archive, {}, options),
-    showProject,
+    {onSuccess: showProject},
   );
   const comparing = useTask((_: void, options) =>
     previewArchiveMerge(runtime, archive, options),
   );
-  const copying = useTask((_: void, options) => {
-    const name = t('open.copyName', {name: project.name}).slice(
-      0,
-      PROJECT_NAME_MAX_LENGTH,
-    );
-    return addArchiveAsCopy(runtime, archive, name, options);
-  }, showProject);
-  const keepBoth = () =>
-    copying.mutate(undefined, {
-      onError(error) {
-        if (!(error instanceof CancellationError)) {
-          showErrorToast(error);
-        }
-        onReopen();
-      },
-    });
+  const copying = useTask(
+    (_: void, options) => {
+      const name = t('open.copyName', {name: project.name}).slice(
+        0,
+        PROJECT_NAME_MAX_LENGTH,
+      );
+      return addArchiveAsCopy(runtime, archive, name, options);
+    },
+    {onSuccess: showProject, showsErrorToast: true},
+  );
 
   if (comparing.data && localProject) {
     return (
@@ -85,63 +75,73 @@ export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
 
   const runningTask = [adding, comparing, copying].find(task => task.isPending);
   const failure = adding.failure ?? comparing.failure;
-  const footer = runningTask ? (
-    <TaskProgress
-      label={t(runningTask === comparing ? 'merge.comparing' : 'open.adding')}
-      fraction={runningTask.progress}
-      onCancel={runningTask.cancel}
-    />
+  const actions = localProject ? (
+    <>
+      <Button
+        icon={GitMerge}
+        label={t('open.merge')}
+        onPress={comparing.mutate}
+      />
+      <Button
+        variant="secondary"
+        icon={Copy}
+        label={t('open.keepBoth')}
+        onPress={() => copying.mutate(undefined, {onError: onReopen})}
+      />
+    </>
   ) : (
-    localProject === null && (
-      <Button label={t('open.add')} onPress={adding.mutate} />
-    )
+    <Button
+      label={t('open.add')}
+      isBusy={localProject === undefined}
+      onPress={adding.mutate}
+    />
   );
+
   return (
-    <ScreenLayout title={t('open.title')} footer={footer}>
-      <View className="mx-5 my-3 flex-row items-center gap-4 rounded-card bg-page p-4">
-        <View className="h-14 w-14 items-center justify-center rounded-full bg-brand">
-          <MapIcon size={28} color={colors.white} />
-        </View>
-        <View className="flex-1">
-          <Text className="font-bold text-header">{project.name}</Text>
-          <Text className="text-small text-secondary">
-            {`${t('common:featureCount', {count: project.featureCount})} · ${formatByteCount(sumByteCounts(archive.manifest.files))}`}
-          </Text>
-          <Text className="text-small text-secondary">
-            {t('open.sharedAt', {
-              date: formatDateTime(archive.manifest.createdAt),
-            })}
-          </Text>
-        </View>
-      </View>
-      {failure && (
-        <Notice
-          className="mx-5 mb-3"
-          tone="danger"
-          message={describeError(failure)}
-        />
-      )}
-      {localProject && !runningTask && (
-        <>
-          <Notice
-            className="mx-5 mb-2"
-            tone="info"
-            message={t('open.exists', {name: localProject.name})}
+    <ScreenLayout
+      title={t('open.title')}
+      isScrollable={false}
+      aside={<ProjectSummaryCard archive={archive} isAside />}
+      footer={
+        runningTask ? (
+          <TaskProgress
+            label={t(
+              runningTask === comparing ? 'merge.comparing' : 'open.adding',
+            )}
+            task={runningTask}
           />
-          <Row
-            icon={GitMerge}
-            label={t('open.merge')}
-            description={t('open.mergeHint')}
-            onPress={comparing.mutate}
-          />
-          <Row
-            icon={Copy}
-            label={t('open.keepBoth')}
-            description={t('open.keepBothHint')}
-            onPress={keepBoth}
-          />
-        </>
-      )}
+        ) : (
+          <>
+            {failure && (
+              <Notice tone="danger" message={describeError(failure)} />
+            )}
+            {actions}
+          </>
+        )
+      }>
+      <FlashList
+        data={archive.layers}
+        keyExtractor={layer => layer.id}
+        renderItem={({item}) => (
+          <LayerSummaryRow layer={item} featureCount={item.featureCount} />
+        )}
+        ListHeaderComponent={
+          <>
+            {!isLandscape && <ProjectSummaryCard archive={archive} />}
+            {localProject && (
+              <Notice
+                className="mx-5 mt-2"
+                tone="neutral"
+                title={t('open.exists', {name: localProject.name})}
+                message={`${t('open.merge')}: ${t('open.mergeHint')}\n${t('open.keepBoth')}: ${t('open.keepBothHint')}`}
+              />
+            )}
+            {archive.layers.length > 0 && (
+              <SectionHeader title={t('layers:title')} />
+            )}
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

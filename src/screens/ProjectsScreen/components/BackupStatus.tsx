@@ -17,13 +17,15 @@ export function BackupStatus() {
   const {formatAge} = useLocaleFormat();
   const {value: lastBackupAt} = useSetting(LAST_BACKUP_SETTING);
   return (
-    <View className="-me-3 -mt-2 flex-row items-center gap-2">
+    <View className="-me-3 -mb-1 -mt-2 flex-row items-center gap-2">
       {lastBackupAt === null ? (
         <ShieldAlert size={20} color={colors.warning} />
       ) : (
         <ShieldCheck size={20} color={colors.success} />
       )}
-      <Text className="flex-1 text-small text-secondary">
+      <Text
+        maxFontSizeMultiplier={1.5}
+        className="flex-1 text-small text-secondary">
         {lastBackupAt === null
           ? t('backup.never')
           : t('backup.last', {age: formatAge(lastBackupAt)})}

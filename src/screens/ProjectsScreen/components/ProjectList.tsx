@@ -6,12 +6,15 @@ import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '@/components/feedback/EmptyState';
 import type {ProjectSummary} from '@/database/projects';
+import {useItemSheet} from '@/modals/useItemSheet';
 import {matchesSearch} from '@/models/searchText';
 
+import {useProjectSharing} from '../hooks/useProjectSharing';
+import {ProjectMenu} from '../modals/ProjectMenu';
 import {ProjectCard} from './ProjectCard';
 import {SurveyIllustration} from './SurveyIllustration';
 
-const MIN_CARD_WIDTH = 250;
+const MIN_CARD_WIDTH = 320;
 
 interface ProjectListProps {
   projects: ProjectSummary[];
@@ -21,6 +24,9 @@ interface ProjectListProps {
 export function ProjectList({projects, searchQuery}: ProjectListProps) {
   const {t} = useTranslation(['projects', 'common']);
   const [width, setWidth] = useState(0);
+  const sharing = useProjectSharing();
+  const {itemId, openSheet, sheetProps} = useItemSheet();
+  const menuProject = projects.find(project => project.id === itemId);
   const matchingProjects = projects.filter(project =>
     matchesSearch(project.name, searchQuery),
   );
@@ -33,28 +39,44 @@ export function ProjectList({projects, searchQuery}: ProjectListProps) {
       />
     );
   }
-  if (matchingProjects.length === 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('common:noMatches', {query: searchQuery})}
-        message={t('noMatchesMessage')}
-      />
-    );
-  }
+
   return (
     <View
       className="flex-1"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <FlashList
-        data={matchingProjects}
-        numColumns={Math.max(1, Math.floor(width / MIN_CARD_WIDTH))}
-        keyExtractor={project => project.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={styles.content}
-        renderItem={({item}) => <ProjectCard key={item.id} project={item} />}
-      />
+      {matchingProjects.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('common:noMatches', {query: searchQuery})}
+          message={t('noMatchesMessage')}
+        />
+      ) : (
+        <FlashList
+          data={matchingProjects}
+          numColumns={Math.max(1, Math.floor(width / MIN_CARD_WIDTH))}
+          keyExtractor={project => project.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{disabled: true}}
+          contentContainerStyle={styles.content}
+          renderItem={({item}) => (
+            // Without the key, a recycled card shows the previous project's map until its own is drawn.
+            <ProjectCard
+              key={item.id}
+              project={item}
+              sharing={sharing}
+              onOpenMenu={() => openSheet(item.id)}
+            />
+          )}
+        />
+      )}
+      {menuProject && (
+        <ProjectMenu
+          {...sheetProps}
+          key={menuProject.id}
+          project={menuProject}
+          sharing={sharing}
+        />
+      )}
     </View>
   );
 }

@@ -6,8 +6,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {IconButton} from '@/components/buttons/IconButton';
 import {createProject} from '@/database/projects';
 import {useArchivePicker} from '@/hooks/useArchivePicker';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {useRuntime} from '@/hooks/useRuntime';
 
 import {ProjectNameSheet} from '../modals/ProjectNameSheet';
@@ -18,6 +20,7 @@ export function ProjectsFooter({hasProjects}: {hasProjects: boolean}) {
   const navigation = useNavigation();
   const {database} = useRuntime();
   const pickArchive = useArchivePicker();
+  const isNarrow = useIsNarrow();
   const [isNaming, setIsNaming] = useState(false);
   const createAndOpenProject = async (name: string) => {
     const project = await database.write(transaction =>
@@ -41,7 +44,11 @@ export function ProjectsFooter({hasProjects}: {hasProjects: boolean}) {
         <>
           <BackupStatus />
           <ButtonRow>
-            <Button {...openProps} className="grow" label={t('open')} />
+            {isNarrow ? (
+              <IconButton {...openProps} variant="outlined" label={t('open')} />
+            ) : (
+              <Button {...openProps} className="grow" label={t('open')} />
+            )}
             <Button {...newProjectProps} className="grow-[4]" />
           </ButtonRow>
         </>

@@ -1,30 +1,26 @@
-import {useEffect} from 'react';
-
 import {createProjectArchive} from '@/archive/createProjectArchive';
 import {ARCHIVE_MIME_TYPE} from '@/archive/manifest';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {Task} from '@/hooks/useTask';
 import {useTask} from '@/hooks/useTask';
-import {useToast} from '@/hooks/useToast';
 
-export function useProjectSharing(
-  projectId: string,
-): Task<boolean, {includesTiles: boolean}> {
+interface ShareRequest {
+  projectId: string;
+  includesTiles: boolean;
+}
+
+export type ProjectSharing = Task<boolean, ShareRequest>;
+
+export function useProjectSharing(): ProjectSharing {
   const runtime = useRuntime();
-  const {showErrorToast} = useToast();
-  const task = useTask(
-    async ({includesTiles}: {includesTiles: boolean}, options) => {
+  return useTask(
+    async ({projectId, includesTiles}: ShareRequest, options) => {
       const path = await createProjectArchive(runtime, projectId, {
         ...options,
         includesTiles,
       });
       return runtime.services.documents.share(path, ARCHIVE_MIME_TYPE);
     },
+    {showsErrorToast: true},
   );
-  useEffect(() => {
-    if (task.failure) {
-      showErrorToast(task.failure);
-    }
-  }, [task.failure, showErrorToast]);
-  return task;
 }

@@ -41,7 +41,7 @@ export function DeleteProjectSheet({
       message={t('delete.message')}
       confirmLabel={t('delete.confirm')}
       isDestructive
-      isConfirmDisabled={typedName.trim() !== project.name}
+      isConfirmDisabled={typedName.trim() !== project.name.trim()}
       onConfirm={deletion.mutate}>
       <TextField
         label={t('name')}

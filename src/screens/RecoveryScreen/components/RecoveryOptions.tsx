@@ -1,15 +1,20 @@
 import {useMutation} from '@tanstack/react-query';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {packDatabaseFiles} from '@/archive/packDatabaseFiles';
 import {BackupContents} from '@/components/backup/BackupContents';
+import {BackupSummary} from '@/components/backup/BackupSummary';
 import {RestoreButton} from '@/components/backup/RestoreButton';
 import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {Notice} from '@/components/feedback/Notice';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Text} from '@/components/Text';
 import type {RestartApp} from '@/hooks/useAppStartUp';
 import {useUnpackedArchive} from '@/hooks/useUnpackedArchive';
 import {describeError} from '@/locales/translateMessage';
@@ -44,19 +49,28 @@ export function RecoveryOptions({
   if (unpacking.data?.manifest.kind === 'backup') {
     return (
       <ScreenLayout
-        footer={
-          <>
-            <RestoreButton
-              services={services}
-              backup={unpacking.data}
-              restart={restart}
-            />
-            <Button
-              variant="secondary"
+        header={
+          <View className="flex-row items-center gap-1 px-2 py-1">
+            <IconButton
+              icon={X}
               label={t('common:actions.cancel')}
               onPress={unpacking.reset}
             />
-          </>
+            <Text
+              role="heading"
+              maxFontSizeMultiplier={1.4}
+              className="flex-1 font-semibold text-header">
+              {t('restore.title')}
+            </Text>
+          </View>
+        }
+        aside={<BackupSummary backup={unpacking.data} isAside />}
+        footer={
+          <RestoreButton
+            services={services}
+            backup={unpacking.data}
+            restart={restart}
+          />
         }>
         <BackupContents services={services} backup={unpacking.data} />
       </ScreenLayout>
@@ -103,11 +117,7 @@ export function RecoveryOptions({
       isScrollable={false}
       footer={
         unpacking.isPending ? (
-          <TaskProgress
-            label={t('open.checking')}
-            fraction={unpacking.progress}
-            onCancel={unpacking.cancel}
-          />
+          <TaskProgress label={t('open.checking')} task={unpacking} />
         ) : (
           actions
         )

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 
 import {useRuntime} from '@/hooks/useRuntime';
+import type {Task} from '@/hooks/useTask';
 import {useTask} from '@/hooks/useTask';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {FieldDefinition, ValueCounts} from '@/survey/forms/editSchema';
@@ -20,7 +21,7 @@ export interface PendingFieldChange extends ValueCounts {
 }
 
 interface FieldChangeState {
-  task: ReturnType<typeof useTask<void, FieldChange>>;
+  task: Task<void, FieldChange>;
   isCounting: boolean;
   /** The latest change that needed a confirmation. */
   pendingChange: PendingFieldChange | undefined;
@@ -50,7 +51,7 @@ export function useFieldChange(
           ]);
         }
       }),
-    onSaved,
+    {onSuccess: onSaved},
   );
   const counting = useMutation({
     async mutationFn(definition: FieldChange): Promise<PendingFieldChange> {

@@ -13,7 +13,7 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {describeError} from '@/locales/translateMessage';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
-import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {ConfirmDiscardSheet} from '@/modals/ConfirmDiscardSheet';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {Layer} from '@/models/layer';
 
@@ -99,12 +99,8 @@ export function FieldSheet({
           {task.failure && (
             <Notice tone="danger" message={describeError(task.failure)} />
           )}
-          {task.isPending && task.progress > 0 ? (
-            <TaskProgress
-              label={t('updatingValues')}
-              fraction={task.progress}
-              onCancel={task.cancel}
-            />
+          {task.hasProgress ? (
+            <TaskProgress label={t('updatingValues')} task={task} />
           ) : (
             <Button
               label={t('common:actions.save')}
@@ -139,14 +135,9 @@ export function FieldSheet({
           onConfirm={() => task.mutate(pendingChange.definition)}
         />
       )}
-      <ConfirmSheet
+      <ConfirmDiscardSheet
         isVisible={isDiscarding}
         onClose={() => setIsDiscarding(false)}
-        title={t('common:discard.title')}
-        message={t('common:discard.message')}
-        confirmLabel={t('common:discard.confirm')}
-        cancelLabel={t('common:discard.cancel')}
-        isDestructive
         onConfirm={onClose}
       />
     </BottomSheet>

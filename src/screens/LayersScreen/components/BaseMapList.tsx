@@ -5,29 +5,27 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
-import {SliderField} from '@/components/fields/SliderField';
 import {CheckRow} from '@/components/rows/CheckRow';
 import {SectionHeader} from '@/components/rows/SectionHeader';
 import {colors} from '@/constants/theme';
 import {getBaseMapSetting} from '@/database/tileSources';
-import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRasterSources} from '@/hooks/useRasterSources';
 import {useSetting} from '@/hooks/useSetting';
 import {AddBaseMapSheet} from '@/modals/AddBaseMapSheet';
 
 import {BaseMapRow} from './BaseMapRow';
+import {OpacityField} from './OpacityField';
 
-/** The base-map section of the Layers screen. */
 export function BaseMapList({projectId}: {projectId: string}) {
   const {t} = useTranslation('baseMaps');
-  const {formatPercent} = useLocaleFormat();
+
   const {baseMaps, baseMap} = useRasterSources(projectId);
   const {value: choice, setValue: setChoice} = useSetting(
     getBaseMapSetting(projectId),
   );
-  const [draggedOpacity, setDraggedOpacity] = useState<number | null>(null);
+
   const [isAdding, setIsAdding] = useState(false);
-  const opacity = draggedOpacity ?? choice.opacity;
+
   return (
     <View>
       <SectionHeader title={t('title')} />
@@ -59,23 +57,16 @@ export function BaseMapList({projectId}: {projectId: string}) {
       </View>
       {baseMap && (
         <View className="px-5 pt-3">
-          <SliderField
+          <OpacityField
             label={t('opacity')}
-            valueText={formatPercent(opacity)}
-            value={opacity}
-            minimum={0.1}
-            maximum={1}
-            step={0.1}
-            onChange={setDraggedOpacity}
-            onChangeEnd={value =>
-              setChoice({...choice, opacity: Math.min(1, value)})
-            }
+            opacity={choice.opacity}
+            onChange={opacity => setChoice({...choice, opacity})}
           />
         </View>
       )}
       <Button
         variant="text"
-        className="mx-2 mt-1 self-start"
+        className="mx-2 mb-4 mt-1 self-start"
         icon={Plus}
         label={t('add')}
         onPress={() => setIsAdding(true)}

@@ -1,6 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,28 +8,33 @@ import {useTranslation} from 'react-i18next';
 
 import {undoLastMerge} from '@/archive/merge/undoLastMerge';
 import {createProjectFromTemplate} from '@/archive/receiveProject';
-import {IconButton} from '@/components/buttons/IconButton';
 import {UndoIcon} from '@/components/directionalIcons';
 import {updateProject} from '@/database/projects';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useToast} from '@/hooks/useToast';
 import {ActionSheet} from '@/modals/ActionSheet';
+import type {SheetProps} from '@/modals/BottomSheet';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import type {Project} from '@/models/project';
 
 import {useLastMergeTime} from '../hooks/useLastMergeTime';
-import {DeleteProjectSheet} from '../modals/DeleteProjectSheet';
-import {ProjectNameSheet} from '../modals/ProjectNameSheet';
+import type {ProjectSharing} from '../hooks/useProjectSharing';
+import {DeleteProjectSheet} from './DeleteProjectSheet';
+import {ProjectNameSheet} from './ProjectNameSheet';
 
-type SheetName = 'actions' | 'rename' | 'template' | 'undoMerge' | 'delete';
+type SheetName = 'rename' | 'template' | 'undoMerge' | 'delete';
 
-interface ProjectMenuProps {
+interface ProjectMenuProps extends SheetProps {
   project: Project;
-  onShareWithTiles: () => void;
+  sharing: ProjectSharing;
 }
 
-export function ProjectMenu({project, onShareWithTiles}: ProjectMenuProps) {
+export function ProjectMenu({
+  project,
+  sharing,
+  ...sheetProps
+}: ProjectMenuProps) {
   const {t} = useTranslation(['projects', 'archive', 'common']);
   const runtime = useRuntime();
   const {formatDateTime} = useLocaleFormat();
@@ -58,13 +62,8 @@ export function ProjectMenu({project, onShareWithTiles}: ProjectMenuProps) {
         ];
   return (
     <>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('projectActions', {name: project.name})}
-        onPress={() => setOpenSheet('actions')}
-      />
       <ActionSheet
-        {...getSheetProps('actions')}
+        {...sheetProps}
         title={project.name}
         actions={[
           {
@@ -75,7 +74,9 @@ export function ProjectMenu({project, onShareWithTiles}: ProjectMenuProps) {
           {
             label: t('archive:share.withTiles'),
             icon: MapIcon,
-            onPress: onShareWithTiles,
+            isDisabled: sharing.isPending,
+            onPress: () =>
+              sharing.mutate({projectId: project.id, includesTiles: true}),
           },
           {
             label: t('archive:template.action'),

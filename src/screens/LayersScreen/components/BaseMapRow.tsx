@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,12 +9,10 @@ import {IconButton} from '@/components/buttons/IconButton';
 import {CheckRow} from '@/components/rows/CheckRow';
 import {colors} from '@/constants/theme';
 import {useRuntime} from '@/hooks/useRuntime';
-import {ActionSheet} from '@/modals/ActionSheet';
-import {ConfirmSheet} from '@/modals/ConfirmSheet';
-import {NameSheet} from '@/modals/NameSheet';
+import {ItemMenu} from '@/modals/ItemMenu';
 import type {TileSource} from '@/models/tileSource';
 import {deleteBaseMap, renameBaseMap} from '@/tiles/editBaseMaps';
-import {getSourceUrl, getHost} from '@/tiles/urls';
+import {getHost, getSourceUrl} from '@/tiles/urls';
 
 import {BaseMapThumbnail} from './BaseMapThumbnail';
 
@@ -35,23 +32,19 @@ export function BaseMapRow({
   const {t} = useTranslation(['baseMaps', 'common']);
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const [sheet, setSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const deletion = useMutation({
     mutationFn: () => deleteBaseMap(runtime, source.id),
   });
-  const closeSheet = () => setSheet(null);
+
   const {name} = source;
   const url = getSourceUrl(source.definition);
-  const editAction = url
-    ? {
-        label: t('common:actions.edit'),
-        onPress: () =>
-          navigation.navigate('BaseMapEditor', {
-            projectId,
-            sourceId: source.id,
-          }),
-      }
-    : {label: t('common:actions.rename'), onPress: () => setSheet('rename')};
+  const editAction = {
+    label: t('common:actions.edit'),
+    icon: Pencil,
+    onPress: () =>
+      navigation.navigate('BaseMapEditor', {projectId, sourceId: source.id}),
+  };
   return (
     <>
       <CheckRow
@@ -66,41 +59,22 @@ export function BaseMapRow({
             icon={EllipsisVertical}
             label={t('menu', {name})}
             color={colors.secondary}
-            onPress={() => setSheet('menu')}
+            onPress={() => setIsMenuVisible(true)}
           />
         }
       />
-      <ActionSheet
-        isVisible={sheet === 'menu'}
-        onClose={closeSheet}
-        title={name}
-        actions={[
-          {...editAction, icon: Pencil},
-          {
-            label: t('common:actions.delete'),
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => setSheet('delete'),
-          },
-        ]}
-      />
-      <NameSheet
-        isVisible={sheet === 'rename'}
-        onClose={closeSheet}
-        title={t('common:actions.rename')}
-        label={t('name')}
-        submitLabel={t('common:actions.save')}
-        initialName={name}
-        onSubmit={newName => renameBaseMap(runtime, source.id, newName)}
-      />
-      <ConfirmSheet
-        isVisible={sheet === 'delete'}
-        onClose={closeSheet}
-        title={t('deleteTitle', {name})}
-        message={t('deleteMessage')}
-        confirmLabel={t('common:actions.delete')}
-        isDestructive
-        onConfirm={deletion.mutate}
+      <ItemMenu
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        name={name}
+        actions={url ? [editAction] : []}
+        deleteMessage={t('deleteMessage')}
+        onRename={
+          url
+            ? undefined
+            : newName => renameBaseMap(runtime, source.id, newName)
+        }
+        onDelete={deletion.mutate}
       />
     </>
   );

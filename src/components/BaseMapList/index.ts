@@ -1,1 +1,0 @@
-export {BaseMapList} from './BaseMapList';
