@@ -2,6 +2,8 @@ import type {CanvasKit, Surface} from 'canvaskit-wasm';
 
 import type {GraphicsService, SkiaApi} from '@/services/GraphicsService';
 
+import {runOnSameThread} from '../standIns/runOnSameThread';
+
 const BYTES_PER_PIXEL = 4;
 
 /** A phone's surfaces have premultiplied alpha. CanvasKit's own do not, which makes Skia blend by another, slower routine. */
@@ -54,5 +56,8 @@ let skiaPromise: Promise<SkiaApi> | undefined;
 
 /** Skia's API on CanvasKit, which rasterises on the CPU. */
 export function createNodeGraphics(): GraphicsService {
-  return {loadSkia: () => (skiaPromise ??= loadSkia())};
+  return {
+    loadSkia: () => (skiaPromise ??= loadSkia()),
+    runInBackground: runOnSameThread,
+  };
 }

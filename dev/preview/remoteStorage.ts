@@ -1,9 +1,10 @@
 import {decode, encode} from '@msgpack/msgpack';
+import {Skia} from '@shopify/react-native-skia';
 
-import {createGraphicsService} from '@/device/graphics';
 import type {StorageContext} from '@/runtime/AppContext';
 
 import type {StorageReply} from '../server/storageProtocol';
+import {runOnSameThread} from '../standIns/runOnSameThread';
 import type {Simulator} from '../standIns/Simulator';
 
 type CallMethod = <Result>(
@@ -82,7 +83,7 @@ export async function connectRemoteStorage({
       computeSha256: forwardMethod('computeSha256'),
       getFreeByteCount: forwardMethod('getFreeByteCount'),
     },
-    graphics: createGraphicsService(),
+    graphics: {loadSkia: async () => Skia, runInBackground: runOnSameThread},
     zip: {
       listEntries: forwardMethod('listEntries'),
       extract: forwardMethod('extract'),

@@ -42,11 +42,11 @@ export function createSurface(
   width: number,
   height: number,
 ): SkSurface {
+  'worklet';
   const surface = skia.Surface.Make(width, height);
   if (!surface) {
     throw new Error(`Skia could not allocate a ${width} x ${height} surface`);
   }
-  surface.getCanvas().clear(skia.Color('transparent'));
   return surface;
 }
 
@@ -57,6 +57,7 @@ export function renderImage(
   height: number,
   drawContent: (canvas: SkCanvas) => void,
 ): SkImage {
+  'worklet';
   const surface = createSurface(skia, width, height);
   try {
     drawContent(surface.getCanvas());
@@ -72,6 +73,7 @@ export function encodeImage(
   format?: ImageFormat,
   quality?: number,
 ): Uint8Array {
+  'worklet';
   try {
     return image.encodeToBytes(format, quality);
   } finally {

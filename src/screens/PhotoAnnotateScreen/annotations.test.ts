@@ -11,7 +11,8 @@ const HEIGHT = 1200;
 
 /** Annotates a grey photo, and returns the decoded copy. */
 async function annotatePhoto(annotations: Annotation[]) {
-  const skia = await createNodeGraphics().loadSkia();
+  const graphics = createNodeGraphics();
+  const skia = await graphics.loadSkia();
   const surface = skia.Surface.Make(WIDTH, HEIGHT)!;
   surface.getCanvas().clear(skia.Color('#808080'));
   const fontProvider = skia.TypefaceFontProvider.Make();
@@ -22,7 +23,8 @@ async function annotatePhoto(annotations: Annotation[]) {
     skia.Typeface.MakeFreeTypeFaceFromData(fontData)!,
     fonts.bold,
   );
-  const bytes = flattenAnnotations(
+  const bytes = await flattenAnnotations(
+    graphics,
     {skia, fontProvider, image: surface.makeImageSnapshot()},
     annotations,
   );

@@ -1,19 +1,21 @@
 import type {
   SkCanvas,
   SkImage,
+  SkPicture,
   SkPoint,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
 import {colors, fonts} from '@/constants/theme';
 import {clamp} from '@/models/clamp';
-import type {SkiaApi} from '@/services/GraphicsService';
+import type {GraphicsService, SkiaApi} from '@/services/GraphicsService';
 import {
   CAP_ROUND,
   FORMAT_JPEG,
   JOIN_ROUND,
   STYLE_STROKE,
 } from '@/services/skiaConstants';
+import {encodeImage, renderImage} from '@/tiles/warpImages';
 
 export const PEN_COLORS = {
   red: '#FF2D20',
@@ -122,29 +124,47 @@ export function drawAnnotations(
   }
 }
 
+function encodeFlattenedPhoto(
+  skia: SkiaApi,
+  image: SkImage,
+  drawing: SkPicture,
+): Uint8Array {
+  'worklet';
+  // A CPU surface: a photo can exceed the GPU's texture size.
+  const flattenedImage = renderImage(
+    skia,
+    image.width(),
+    image.height(),
+    canvas => {
+      // JPEG has no transparency.
+      canvas.clear(skia.Color('white'));
+      canvas.drawImage(image, 0, 0);
+      canvas.drawPicture(drawing);
+    },
+  );
+  return encodeImage(flattenedImage, FORMAT_JPEG, JPEG_QUALITY);
+}
+
 /** Returns a JPEG of the photo with its annotations, at the photo's full resolution. */
-export function flattenAnnotations(
+export async function flattenAnnotations(
+  graphics: GraphicsService,
   context: AnnotationContext,
   annotations: Annotation[],
-): Uint8Array {
+): Promise<Uint8Array> {
   const {skia, image} = context;
-  // A CPU surface: a photo can exceed the GPU's texture size.
-  const surface = skia.Surface.Make(image.width(), image.height());
-  if (!surface) {
-    throw new Error(
-      `Cannot allocate a surface of ${image.width()} x ${image.height()} pixels`,
-    );
-  }
-  const canvas = surface.getCanvas();
-  // JPEG has no transparency.
-  canvas.clear(skia.Color(colors.white));
-  canvas.drawImage(image, 0, 0);
-  drawAnnotations(context, canvas, annotations);
-  const snapshot = surface.makeImageSnapshot();
+  const recorder = skia.PictureRecorder();
+  const bounds = skia.XYWHRect(0, 0, image.width(), image.height());
+  drawAnnotations(context, recorder.beginRecording(bounds), annotations);
+  const drawing = recorder.finishRecordingAsPicture();
+  recorder.dispose();
   try {
-    return snapshot.encodeToBytes(FORMAT_JPEG, JPEG_QUALITY);
+    return await graphics.runInBackground(
+      encodeFlattenedPhoto,
+      skia,
+      image,
+      drawing,
+    );
   } finally {
-    snapshot.dispose();
-    surface.dispose();
+    drawing.dispose();
   }
 }

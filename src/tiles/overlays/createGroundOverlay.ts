@@ -92,7 +92,7 @@ async function storeImage(
     }
     const fullZoom = roundUpToTileZoom(getZoomForPixelCount(quad, pixelCount));
     let storedFraction = 0;
-    await splitImage(skia, image, bytes, async piece => {
+    await splitImage(services.graphics, image, bytes, async piece => {
       // Level 0 is drawn from one zoom below its full resolution, each further level at one zoom.
       const levelZoom = fullZoom - 1 - piece.level;
       await insertPiece(overlayFile, {

@@ -1,7 +1,7 @@
-import type {SkImage} from '@shopify/react-native-skia';
+import type {ImageFormat, SkImage} from '@shopify/react-native-skia';
 
 import {detectImageFormat} from '@/models/imageFormat';
-import type {SkiaApi} from '@/services/GraphicsService';
+import type {GraphicsService, SkiaApi} from '@/services/GraphicsService';
 import {
   FILTER_LINEAR,
   FORMAT_JPEG,
@@ -47,6 +47,7 @@ function listCells(image: SkImage, cellSize: number): Cell[] {
 }
 
 function cropImage(skia: SkiaApi, image: SkImage, cell: Cell): SkImage {
+  'worklet';
   return renderImage(skia, cell.width, cell.height, canvas =>
     canvas.drawImage(image, -cell.x, -cell.y),
   );
@@ -54,6 +55,7 @@ function cropImage(skia: SkiaApi, image: SkImage, cell: Cell): SkImage {
 
 /** Disposes of `image`. */
 function halveImage(skia: SkiaApi, image: SkImage): SkImage {
+  'worklet';
   const width = Math.ceil(image.width() / 2);
   const height = Math.ceil(image.height() / 2);
   const halvedImage = renderImage(skia, width, height, canvas =>
@@ -69,12 +71,22 @@ function halveImage(skia: SkiaApi, image: SkImage): SkImage {
   return halvedImage;
 }
 
+function encodePiece(
+  skia: SkiaApi,
+  image: SkImage,
+  cell: Cell,
+  format: ImageFormat | undefined,
+): Uint8Array {
+  'worklet';
+  return encodeImage(cropImage(skia, image, cell), format, JPEG_QUALITY);
+}
+
 /**
  * Cuts `image`, which was decoded from `bytes`, into a pyramid of small pieces,
  * so that drawing it never needs all of it in memory again.
  */
 export async function splitImage(
-  skia: SkiaApi,
+  graphics: GraphicsService,
   image: SkImage,
   bytes: Uint8Array,
   storePiece: (piece: ImagePiece) => Promise<void>,
@@ -83,20 +95,35 @@ export async function splitImage(
     const edges = {left: 0, top: 0, right: 1, bottom: 1};
     return storePiece({bytes, level: 0, isCoarsest: true, ...edges});
   }
+  const skia = await graphics.loadSkia();
   const format = detectImageFormat(bytes) === 'jpg' ? FORMAT_JPEG : undefined;
   for (const block of listCells(image, BLOCK_SIZE)) {
-    let levelImage = cropImage(skia, image, block);
+    let levelImage = await graphics.runInBackground(
+      cropImage,
+      skia,
+      image,
+      block,
+    );
     try {
       for (let level = 0; level < LEVEL_COUNT; level++) {
         if (level > 0) {
-          levelImage = halveImage(skia, levelImage);
+          levelImage = await graphics.runInBackground(
+            halveImage,
+            skia,
+            levelImage,
+          );
         }
         const scaleX = block.width / levelImage.width();
         const scaleY = block.height / levelImage.height();
         for (const cell of listCells(levelImage, PIECE_SIZE)) {
-          const pieceImage = cropImage(skia, levelImage, cell);
           await storePiece({
-            bytes: encodeImage(pieceImage, format, JPEG_QUALITY),
+            bytes: await graphics.runInBackground(
+              encodePiece,
+              skia,
+              levelImage,
+              cell,
+              format,
+            ),
             level,
             isCoarsest: level === LEVEL_COUNT - 1,
             left: (block.x + cell.x * scaleX) / image.width(),

@@ -4,7 +4,6 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {useRuntime} from '@/hooks/useRuntime';
-import {createTimeSlicer} from '@/models/task';
 import {attachPhotoFile} from '@/photos/addFormPhoto';
 import type {FormPhoto} from '@/photos/photoEdits';
 import {createTemporaryDirectory} from '@/runtime/storagePaths';
@@ -22,15 +21,13 @@ export function useSaveAnnotations(
 ): UseMutationResult<void, Error, Annotation[]> {
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const {files} = runtime.services;
+  const {files, graphics} = runtime.services;
   const saving = useMutation({
     async mutationFn(annotations: Annotation[]) {
-      // Encoding blocks, so the busy state renders first.
-      await createTimeSlicer().yieldToEventLoop();
       const directory = await createTemporaryDirectory(files);
       const path = `${directory}/annotated.jpg`;
       try {
-        const bytes = flattenAnnotations(context, annotations);
+        const bytes = await flattenAnnotations(graphics, context, annotations);
         for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
           await files.appendFile(
             path,
