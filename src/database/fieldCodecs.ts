@@ -3,7 +3,7 @@ import type {
   Attributes,
   AttributeSchema,
 } from '@/models/attributeSchema';
-import type {Feature} from '@/models/feature';
+import type {Feature, FeatureFields} from '@/models/feature';
 import {isRecord} from '@/models/isRecord';
 
 /** An entity's independently versioned values, by field name. */
@@ -28,11 +28,16 @@ export function areValuesEqual(first: unknown, second: unknown): boolean {
   if (first === second) {
     return true;
   }
-  return isRecord(first) && isRecord(second)
-    ? Object.keys({...first, ...second}).every(key =>
-        areValuesEqual(first[key], second[key]),
-      )
-    : JSON.stringify(first) === JSON.stringify(second);
+  if (typeof first !== 'object' || typeof second !== 'object') {
+    return false;
+  }
+  if (!isRecord(first) || !isRecord(second)) {
+    return JSON.stringify(first) === JSON.stringify(second);
+  }
+  return (
+    Object.keys(first).every(key => areValuesEqual(first[key], second[key])) &&
+    Object.keys(second).every(key => key in first || second[key] === undefined)
+  );
 }
 
 function omitKeys(entity: object, keys: string[]): FieldValues {
@@ -56,7 +61,8 @@ function extractPrefixed(
 ): {prefixed: FieldValues; others: FieldValues} {
   const prefixed: FieldValues = {};
   const others: FieldValues = {};
-  for (const [field, value] of Object.entries(values)) {
+  for (const field in values) {
+    const value = values[field];
     if (!field.startsWith(prefix)) {
       others[field] = value;
     } else if (value !== undefined) {
@@ -80,25 +86,38 @@ export type GeometryFieldValue = Pick<
   'geometry' | 'observations' | 'vertexTimes' | 'radiusM'
 >;
 
+type VersionedFeatureField =
+  | Exclude<keyof FeatureFields, keyof GeometryFieldValue | 'attributes'>
+  | 'geometry'
+  | 'deletedAt';
+
 /** Each attribute is its own field. A geometry and everything measured with it are one. */
 export const FEATURE_FIELD_CODEC: FieldCodec<Feature> = {
-  splitFields: ({
-    attributes,
-    geometry,
-    observations,
-    vertexTimes,
-    radiusM,
-    ...columns
-  }) => ({
-    ...omitKeys(columns, []),
-    ...addPrefix(ATTRIBUTE_FIELD_PREFIX, Object.entries(attributes)),
-    geometry: {
-      geometry,
-      observations,
-      vertexTimes,
-      radiusM,
-    } satisfies GeometryFieldValue,
-  }),
+  // Written out, since a merge splits every edited feature and rest properties are slow on an interpreter.
+  splitFields(feature) {
+    const {attributes, geometry, observations, vertexTimes, radiusM} = feature;
+    const values: FieldValues = {
+      layerId: feature.layerId,
+      folderId: feature.folderId,
+      deletedAt: feature.deletedAt,
+      kind: feature.kind,
+      name: feature.name,
+      note: feature.note,
+      icon: feature.icon,
+      color: feature.color,
+      strokeWidth: feature.strokeWidth,
+      geometry: {
+        geometry,
+        observations,
+        vertexTimes,
+        radiusM,
+      } satisfies GeometryFieldValue,
+    } satisfies Record<VersionedFeatureField, unknown>;
+    for (const key in attributes) {
+      values[ATTRIBUTE_FIELD_PREFIX + key] = attributes[key];
+    }
+    return values;
+  },
   joinFields(feature, {geometry, ...values}) {
     const {prefixed, others} = extractPrefixed(ATTRIBUTE_FIELD_PREFIX, values);
     return {

@@ -40,7 +40,7 @@ async function moveContents(
   {featureIds, childFolderIds}: FolderContents,
   folderId: string | null,
 ): Promise<void> {
-  await editFeaturesInBulk(transaction, featureIds, () => ({folderId}));
+  await editFeaturesInBulk(transaction, featureIds, {folderId});
   for (const id of childFolderIds) {
     await folderTable.update(transaction, id, {parentId: folderId});
   }

@@ -23,7 +23,7 @@ export function useDeleteFeatures(): DeleteFeatures {
     options?: TaskOptions,
   ) =>
     database.write(transaction =>
-      editFeaturesInBulk(transaction, ids, () => ({deletedAt}), options),
+      editFeaturesInBulk(transaction, ids, {deletedAt}, options),
     );
   return async (ids, options) => {
     try {

@@ -7,6 +7,7 @@ import {
   beginUndoLog,
   finishUndoLog,
 } from '@/database/replication/mergeUndoLog';
+import type {Reference} from '@/database/replication/references';
 import {
   clearDanglingReferences,
   findExistingIds,
@@ -17,6 +18,7 @@ import {getDeletedAt, storeReplicas} from '@/database/replication/replicas';
 import type {ReplicatedTable} from '@/database/replication/ReplicatedTable';
 import {copyUnknownTombstones} from '@/database/replication/tombstones';
 import type {TaskOptions} from '@/models/task';
+import {mapInSlices} from '@/models/task';
 import {UserError} from '@/models/UserError';
 
 import {breakFolderCycles} from './breakFolderCycles';
@@ -51,10 +53,10 @@ function mergePair(
 /** An entity whose layer or feature has been purged on this phone cannot get a row, so it becomes a tombstone. */
 async function replaceOrphans(
   transaction: Transaction,
+  references: Reference[],
   table: ReplicatedTable,
   changes: MergedChange[],
 ): Promise<void> {
-  const references = await listReferences(transaction);
   for (const {column, parentTableName} of references.filter(
     each => each.isRequired && each.table === table,
   )) {
@@ -95,6 +97,7 @@ export async function applyMerge(
 ): Promise<void> {
   const {projectId, archive} = sources;
   const isUndoable = (await projectTable.find(transaction, projectId)) !== null;
+  const references = await listReferences(transaction);
   let hasChanges = false;
   await transaction.execute('PRAGMA defer_foreign_keys = ON');
 
@@ -102,8 +105,10 @@ export async function applyMerge(
     {...sources, local: transaction},
     options,
     async (table, pairs) => {
-      const mergedChanges = pairs.map(pair => mergePair(table, pair, choices));
-      await replaceOrphans(transaction, table, mergedChanges);
+      const mergedChanges = await mapInSlices(pairs, pair =>
+        mergePair(table, pair, choices),
+      );
+      await replaceOrphans(transaction, references, table, mergedChanges);
       const changes = mergedChanges.filter(
         change => change.conflicts.length > 0 || isEffective(change),
       );

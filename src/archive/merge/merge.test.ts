@@ -222,6 +222,16 @@ describe('undo', () => {
     expect((await office.getFeature(addedId)).note).toBe('checked');
   });
 
+  it('keeps the geometry of a feature whose note it takes back', async () => {
+    const {office, crew, poleId, projectId, shareFromCrew} =
+      await createOfficeAndCrew();
+    const expectedFeature = await office.getFeature(poleId);
+    await crew.editFeature(poleId, {note: 'rotten'});
+    await office.merge(await shareFromCrew());
+    await undoLastMerge(office, projectId);
+    expect(await office.getFeature(poleId)).toEqual(expectedFeature);
+  });
+
   it('lets the same archive be merged again', async () => {
     const {office, crew, poleId, projectId, shareFromCrew} =
       await createOfficeAndCrew();

@@ -93,10 +93,10 @@ function mergeDeletion({
 function mergeValues(
   codec: FieldCodec<SharedEntity>,
   pair: ReplicaPair,
+  localValues: FieldValues,
 ): Record<string, FieldOutcome> {
   const outcomes: Record<string, FieldOutcome> = {};
   if (pair.local.entity && pair.incoming.entity) {
-    const localValues = codec.splitFields(pair.local.entity);
     const incomingValues = codec.splitFields(pair.incoming.entity);
     for (const field of Object.keys(pair.incoming.versions)) {
       outcomes[field] = mergeField(codec, pair, {
@@ -126,7 +126,10 @@ export function mergeReplicas(
   const baseValues = codec.splitFields(baseEntity);
   const values: FieldValues = {...baseValues};
   const conflicts: FieldConflict[] = [];
-  for (const [field, outcome] of Object.entries(mergeValues(codec, pair))) {
+  const outcomes = mergeValues(codec, pair, baseValues);
+  const mergedFields = Object.keys(outcomes);
+  for (const field of mergedFields) {
+    const outcome = outcomes[field];
     if ('conflict' in outcome) {
       conflicts.push(outcome.conflict);
       const {localValue, incomingValue} = outcome.conflict;
@@ -157,7 +160,9 @@ export function mergeReplicas(
           ...baseReplica.versions,
           [DELETION_FIELD]: joinedVersions[DELETION_FIELD] ?? {},
         };
-  const entity = areValuesEqual(values, baseValues)
+  const entity = mergedFields.every(field =>
+    areValuesEqual(values[field], baseValues[field]),
+  )
     ? baseEntity
     : {...codec.joinFields(baseEntity, values), updatedAt: Date.now()};
   return {replica: {entity, tombstone: null, versions}, conflicts};

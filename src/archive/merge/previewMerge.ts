@@ -4,6 +4,7 @@ import {getDeletedAt, isKnown} from '@/database/replication/replicas';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {SharedEntity} from '@/models/sharedEntity';
 import type {TaskOptions} from '@/models/task';
+import {createTimeSlicer} from '@/models/task';
 
 import type {FieldConflict} from './mergeReplicas';
 import {mergeReplicas} from './mergeReplicas';
@@ -63,8 +64,12 @@ export async function previewMerge(
     conflicts: [],
   };
   const {names, fieldsByKey} = await readProjectNames(sources);
-  await visitMergePages(sources, options, (table, pairs) => {
+  const slicer = createTimeSlicer();
+  await visitMergePages(sources, options, async (table, pairs) => {
     for (const pair of pairs) {
+      if (slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
       const {replica, conflicts} = mergeReplicas(
         table.codec,
         pair,

@@ -2,14 +2,14 @@ import type {Transaction} from '@/database/AppDatabase';
 import {markProjectEdited} from '@/database/fieldVersions';
 import {
   clearUndoLog,
-  listUndoEntries,
+  listUndoChanges,
 } from '@/database/replication/mergeUndoLog';
 import {
   findReferencedIds,
   listReferences,
 } from '@/database/replication/references';
 import type {ReplicaChange} from '@/database/replication/replicas';
-import {readReplicas, storeReplicas} from '@/database/replication/replicas';
+import {storeReplicas} from '@/database/replication/replicas';
 import type {ReplicatedTable} from '@/database/replication/ReplicatedTable';
 import {REPLICATED_TABLES} from '@/database/replication/replicatedTables';
 import type {StorageContext} from '@/runtime/AppContext';
@@ -42,31 +42,19 @@ async function revertRows(
   projectId: string,
 ): Promise<void> {
   for (const table of [...REPLICATED_TABLES].reverse()) {
-    let entries = await listUndoEntries(transaction, projectId, table, '');
-    while (entries.length > 0) {
-      const ids = entries.map(entry => entry.id);
-      const currentReplicas = await readReplicas(
-        transaction,
-        projectId,
-        table,
-        ids,
-      );
-      const changes = entries.map(({id, replica}, index) => ({
-        id,
-        previous: currentReplicas[index],
-        next: replica,
-      }));
+    let changes = await listUndoChanges(transaction, projectId, table, '');
+    while (changes.length > 0) {
       await storeReplicas(
         transaction,
         projectId,
         table,
         await omitReferencedRemovals(transaction, table, changes),
       );
-      entries = await listUndoEntries(
+      changes = await listUndoChanges(
         transaction,
         projectId,
         table,
-        ids[ids.length - 1],
+        changes[changes.length - 1].id,
       );
     }
   }

@@ -27,10 +27,7 @@ export interface IdentifiedPair extends ReplicaPair {
 export async function visitMergePages(
   {projectId, archive, local, localDatabasePath}: MergeSources,
   {signal, onProgress}: TaskOptions,
-  visitPage: (
-    table: ReplicatedTable,
-    pairs: IdentifiedPair[],
-  ) => Promise<void> | void,
+  visitPage: (table: ReplicatedTable, pairs: IdentifiedPair[]) => Promise<void>,
 ): Promise<void> {
   await findMergeCandidates(archive, localDatabasePath, projectId);
   const candidateCount = await countMergeCandidates(archive);
@@ -40,13 +37,14 @@ export async function visitMergePages(
     while (candidates.length > 0) {
       throwIfCancelled(signal);
       const ids = candidates.map(candidate => candidate.id);
-      const localReplicas = await readReplicas(local, projectId, table, ids);
+      // The archive comes first, so that it is read while the previous page is still being stored.
       const incomingReplicas = await readReplicas(
         archive,
         projectId,
         table,
         ids,
       );
+      const localReplicas = await readReplicas(local, projectId, table, ids);
       await visitPage(
         table,
         candidates.map((candidate, index) => ({

@@ -1,7 +1,7 @@
 import {createTestStorage} from '../../../dev/testing/createTestStorage';
 import {createLayer} from '../layers';
 import {createProject, listProjectSummaries} from '../projects';
-import {createFeatures, updateFeature, updateFeatures} from './editFeatures';
+import {createFeatures, updateFeature} from './editFeatures';
 import {getFeature} from './readFeatures';
 
 async function createPole() {
@@ -51,7 +51,7 @@ it('counts the edits of each attribute separately', async () => {
 it('leaves a deleted feature out of the project count', async () => {
   const {database, pole} = await createPole();
   await database.write(transaction =>
-    updateFeatures(transaction, [pole.id], {deletedAt: Date.now()}),
+    updateFeature(transaction, pole.id, {deletedAt: Date.now()}),
   );
   expect(await listProjectSummaries(database)).toMatchObject([
     {featureCount: 0},

@@ -5,33 +5,12 @@ import type {Transaction} from '../AppDatabase';
 import {FEATURE_FIELD_CODEC, listEditedFields} from '../fieldCodecs';
 import {markProjectEdited, recordFieldEdits} from '../fieldVersions';
 import type {StoredFeature} from './readFeatures';
-import {getFeature, listFeaturesById} from './readFeatures';
-import {insertStoredFeatures, replaceStoredFeature} from './storeFeatures';
+import {getFeature} from './readFeatures';
+import {insertStoredFeatures, replaceStoredFeatures} from './storeFeatures';
 
 export type FeatureChanges = Partial<
   FeatureFields & Pick<Feature, 'deletedAt'>
 >;
-
-async function applyChanges(
-  transaction: Transaction,
-  current: StoredFeature,
-  changes: FeatureChanges,
-): Promise<StoredFeature> {
-  const updated = {...current, ...changes, updatedAt: Date.now()};
-  const editedFields = listEditedFields(FEATURE_FIELD_CODEC, current, updated);
-  if (editedFields.length === 0) {
-    return current;
-  }
-  await replaceStoredFeature(transaction, current, updated);
-  await recordFieldEdits(
-    transaction,
-    current.projectId,
-    [current.id],
-    editedFields,
-  );
-  await markProjectEdited(transaction, current.projectId);
-  return updated;
-}
 
 export async function createFeatures(
   transaction: Transaction,
@@ -69,16 +48,14 @@ export async function updateFeature(
   id: string,
   changes: FeatureChanges,
 ): Promise<StoredFeature> {
-  return applyChanges(transaction, await getFeature(transaction, id), changes);
-}
-
-/** Applies the same changes to each feature. `{deletedAt: Date.now()}` deletes and `{deletedAt: null}` restores. */
-export async function updateFeatures(
-  transaction: Transaction,
-  ids: string[],
-  changes: FeatureChanges,
-): Promise<void> {
-  for (const feature of await listFeaturesById(transaction, ids)) {
-    await applyChanges(transaction, feature, changes);
+  const previous = await getFeature(transaction, id);
+  const next = {...previous, ...changes, updatedAt: Date.now()};
+  const editedFields = listEditedFields(FEATURE_FIELD_CODEC, previous, next);
+  if (editedFields.length === 0) {
+    return previous;
   }
+  await replaceStoredFeatures(transaction, [{previous, next}]);
+  await recordFieldEdits(transaction, next.projectId, [id], editedFields);
+  await markProjectEdited(transaction, next.projectId);
+  return next;
 }

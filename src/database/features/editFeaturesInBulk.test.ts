@@ -11,7 +11,7 @@ async function deleteManyFeatures() {
   const ids = fixture.features.map(feature => feature.id);
   const setDeletedAt = (deletedAt: number | null) =>
     fixture.database.write(transaction =>
-      editFeaturesInBulk(transaction, ids, () => ({deletedAt})),
+      editFeaturesInBulk(transaction, ids, {deletedAt}),
     );
   await setDeletedAt(1);
   return {...fixture, setDeletedAt};
@@ -38,7 +38,7 @@ it('draws moved features in their new layer only', async () => {
     createLayer(transaction, projectId, {name: 'Masts', kind: 'point'}),
   );
   await database.write(transaction =>
-    editFeaturesInBulk(transaction, [features[0].id], () => ({layerId})),
+    editFeaturesInBulk(transaction, [features[0].id], {layerId}),
   );
   expect(await getLayerBounds(database, layer.id)).toBeNull();
   expect(await getLayerBounds(database, layerId)).toEqual(expectedBounds);
@@ -50,6 +50,22 @@ it('restores deleted features exactly', async () => {
   expect(await listFeatures()).toEqual(
     features.map(feature => ({...feature, updatedAt: expect.any(Number)})),
   );
+});
+
+it('keeps the other attributes exactly when it rewrites one', async () => {
+  const attributes = {a: 0.30000000000000004, b: 'Ż"\\', c: 1};
+  const {database, features, listFeatures} = await createFormLayer(
+    [],
+    [{attributes}],
+  );
+  await database.write(transaction =>
+    editFeaturesInBulk(transaction, [features[0].id], {
+      mapAttributes: previous => ({...previous, c: 2}),
+    }),
+  );
+  expect(await listFeatures()).toMatchObject([
+    {attributes: {...attributes, c: 2}},
+  ]);
 });
 
 it('versions only the edited field of each feature', async () => {

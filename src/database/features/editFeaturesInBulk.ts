@@ -1,8 +1,11 @@
+import type {Attributes} from '@/models/attributeSchema';
 import type {Feature} from '@/models/feature';
 import type {TaskOptions} from '@/models/task';
 import {throwIfCancelled} from '@/models/task';
+import type {SqlValue} from '@/services/SqliteService';
 
 import type {Transaction} from '../AppDatabase';
+import {ID_LIST_CLAUSE} from '../EntityTable';
 import {ATTRIBUTE_FIELD_PREFIX} from '../fieldCodecs';
 import {markProjectEdited, recordFieldEdits} from '../fieldVersions';
 import {
@@ -11,133 +14,137 @@ import {
   removeFromSpatialIndex,
   reportFeatureChanges,
 } from '../spatialIndex/updateSpatialIndex';
-import {listFeaturesById} from './readFeatures';
+import {selectFeatureShapes} from './readFeatures';
 
-const BATCH_SIZE = 500;
-const PLAIN_FIELDS = ['layerId', 'folderId', 'deletedAt'] as const;
+const BATCH_SIZE = 1000;
+const COLUMNS = ['layerId', 'folderId', 'deletedAt'] as const;
+const ROW_ID_LIST_CLAUSE =
+  'WHERE features.rowId IN (SELECT value FROM json_each(?))';
 
-type BulkFields = Pick<Feature, (typeof PLAIN_FIELDS)[number] | 'attributes'>;
+type Column = (typeof COLUMNS)[number];
 
-interface BulkRow extends BulkFields, Pick<Feature, 'id' | 'projectId'> {
-  rowId: number;
-}
-
-interface BulkEdit {
-  previous: BulkRow;
-  next: BulkRow;
-}
-
-/** Leaves out the geometry, whose decoding would take most of the time. */
-async function readBulkRows(
-  transaction: Transaction,
-  ids: string[],
-): Promise<BulkRow[]> {
-  const [{rows}] = await transaction.execute<{rows: string}>(
-    `SELECT json_group_array(json_object('rowId', features.rowId, 'id', features.id, 'projectId', projectId,
-       'layerId', layerId, 'folderId', folderId, 'deletedAt', features.deletedAt, 'attributes', json(attributes))) AS rows
-     FROM features JOIN layers ON layers.id = layerId WHERE features.id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
-  );
-  return JSON.parse(rows);
-}
-
-function groupIdsByEditedField(edits: BulkEdit[]): Map<string, string[]> {
-  const idsByField = new Map<string, string[]>();
-  for (const {previous, next} of edits) {
-    const fields: string[] = PLAIN_FIELDS.filter(
-      field => previous[field] !== next[field],
-    );
-    if (previous.attributes !== next.attributes) {
-      for (const key in {...previous.attributes, ...next.attributes}) {
-        if (previous.attributes[key] !== next.attributes[key]) {
-          fields.push(ATTRIBUTE_FIELD_PREFIX + key);
-        }
-      }
-    }
-    for (const field of fields) {
-      const ids = idsByField.get(field) ?? [];
-      ids.push(next.id);
-      idsByField.set(field, ids);
-    }
-  }
-  return idsByField;
+export interface BulkChanges extends Partial<Pick<Feature, Column>> {
+  mapAttributes?: (attributes: Attributes) => Attributes;
 }
 
 async function updateIndex(
   transaction: Transaction,
-  edits: BulkEdit[],
+  rowIds: number[],
+  column: Column,
+  value: SqlValue,
 ): Promise<void> {
-  const deletedRowIds: number[] = [];
-  const restoredIds: string[] = [];
-  const movedRowIds: number[] = [];
-  for (const {previous, next} of edits) {
-    if (next.deletedAt !== null) {
-      deletedRowIds.push(next.rowId);
-    } else if (previous.deletedAt !== null) {
-      restoredIds.push(next.id);
-    } else if (
-      previous.layerId !== next.layerId ||
-      previous.folderId !== next.folderId
-    ) {
-      movedRowIds.push(next.rowId);
-    }
+  if (column !== 'deletedAt') {
+    await moveInSpatialIndex(transaction, rowIds);
+  } else if (value !== null) {
+    await removeFromSpatialIndex(transaction, rowIds);
+  } else {
+    await addToSpatialIndex(
+      transaction,
+      await selectFeatureShapes(transaction, ROW_ID_LIST_CLAUSE, [
+        JSON.stringify(rowIds),
+      ]),
+    );
   }
-  await removeFromSpatialIndex(transaction, deletedRowIds);
-  await moveInSpatialIndex(transaction, movedRowIds);
-  await addToSpatialIndex(
-    transaction,
-    await listFeaturesById(transaction, restoredIds),
-  );
 }
 
-async function storeEdits(
+async function setColumn(
   transaction: Transaction,
-  edits: BulkEdit[],
+  projectId: string,
+  ids: string[],
+  column: Column,
+  value: SqlValue,
 ): Promise<void> {
-  const rows = edits.map(({next}) => [
-    next.rowId,
-    next.layerId,
-    next.folderId,
-    next.deletedAt,
-    next.attributes,
+  const [changed] = await transaction.execute<{rowIds: string; ids: string}>(
+    `SELECT json_group_array(rowId) AS rowIds, json_group_array(id) AS ids
+     FROM features ${ID_LIST_CLAUSE} AND ${column} IS NOT ?`,
+    [JSON.stringify(ids), value],
+  );
+  const rowIds: number[] = JSON.parse(changed.rowIds);
+  await reportFeatureChanges(transaction, rowIds);
+  await transaction.execute(
+    `UPDATE features SET updatedAt = ?, ${column} = ? ${ROW_ID_LIST_CLAUSE}`,
+    [Date.now(), value, changed.rowIds],
+  );
+  await updateIndex(transaction, rowIds, column, value);
+  await recordFieldEdits(transaction, projectId, JSON.parse(changed.ids), [
+    column,
   ]);
+}
+
+async function rewriteAttributes(
+  transaction: Transaction,
+  projectId: string,
+  ids: string[],
+  mapAttributes: (attributes: Attributes) => Attributes,
+): Promise<void> {
+  const [{json}] = await transaction.execute<{json: string}>(
+    `SELECT json_group_array(json_array(rowId, id, json(attributes))) AS json FROM features ${ID_LIST_CLAUSE}`,
+    [JSON.stringify(ids)],
+  );
+  const rows: [rowId: number, id: string, Attributes][] = JSON.parse(json);
+  const attributesByRowId: Record<number, Attributes> = {};
+  const idsByEditedKey = new Map<string, string[]>();
+  for (const [rowId, id, previous] of rows) {
+    const next = mapAttributes(previous);
+    for (const key in {...previous, ...next}) {
+      if (previous[key] !== next[key]) {
+        const editedIds = idsByEditedKey.get(key) ?? [];
+        editedIds.push(id);
+        idsByEditedKey.set(key, editedIds);
+        attributesByRowId[rowId] = next;
+      }
+    }
+  }
+  await transaction.execute(
+    'UPDATE features SET updatedAt = ?, attributes = value FROM json_each(?) WHERE features.rowId = CAST(key AS INTEGER)',
+    [Date.now(), JSON.stringify(attributesByRowId)],
+  );
   await reportFeatureChanges(
     transaction,
-    edits.map(edit => edit.previous.rowId),
+    Object.keys(attributesByRowId).map(Number),
   );
-  await transaction.execute(
-    `UPDATE features SET updatedAt = ?, layerId = value ->> 1, folderId = value ->> 2,
-       deletedAt = value ->> 3, attributes = value -> 4
-     FROM json_each(?) WHERE features.rowId = value ->> 0`,
-    [Date.now(), JSON.stringify(rows)],
+  for (const [key, editedIds] of idsByEditedKey) {
+    await recordFieldEdits(transaction, projectId, editedIds, [
+      ATTRIBUTE_FIELD_PREFIX + key,
+    ]);
+  }
+}
+
+async function editBatch(
+  transaction: Transaction,
+  ids: string[],
+  changes: BulkChanges,
+): Promise<void> {
+  const [layer] = await transaction.execute<{projectId: string}>(
+    `SELECT projectId FROM layers WHERE id = (SELECT layerId FROM features ${ID_LIST_CLAUSE})`,
+    [JSON.stringify(ids)],
   );
-  await updateIndex(transaction, edits);
-  const {projectId} = edits[0].next;
-  for (const [field, ids] of groupIdsByEditedField(edits)) {
-    await recordFieldEdits(transaction, projectId, ids, [field]);
+  if (!layer) {
+    return;
+  }
+  const {projectId} = layer;
+  for (const column of COLUMNS) {
+    const value = changes[column];
+    if (value !== undefined) {
+      await setColumn(transaction, projectId, ids, column, value);
+    }
+  }
+  if (changes.mapAttributes) {
+    await rewriteAttributes(transaction, projectId, ids, changes.mapAttributes);
   }
   await markProjectEdited(transaction, projectId);
 }
 
-/** A versioned edit of any number of one project's features, a batch to a statement. */
+/** A versioned edit of any number of one project's features. It reads a geometry only to restore its feature. */
 export async function editFeaturesInBulk(
   transaction: Transaction,
   ids: string[],
-  getChanges: (feature: BulkFields) => Partial<BulkFields>,
+  changes: BulkChanges,
   {signal, onProgress}: TaskOptions = {},
 ): Promise<void> {
   for (let start = 0; start < ids.length; start += BATCH_SIZE) {
     throwIfCancelled(signal);
     onProgress?.(start / ids.length);
-    const rows = await readBulkRows(
-      transaction,
-      ids.slice(start, start + BATCH_SIZE),
-    );
-    if (rows.length > 0) {
-      await storeEdits(
-        transaction,
-        rows.map(row => ({previous: row, next: {...row, ...getChanges(row)}})),
-      );
-    }
+    await editBatch(transaction, ids.slice(start, start + BATCH_SIZE), changes);
   }
 }

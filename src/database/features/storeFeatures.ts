@@ -34,7 +34,11 @@ const FEATURE_COLUMNS = [
   'attributes',
 ];
 
-const GEOMETRY_FIELDS = ['geometry', 'observations', 'vertexTimes'] as const;
+export const GEOMETRY_FIELDS = [
+  'geometry',
+  'observations',
+  'vertexTimes',
+] as const;
 const INDEXED_FIELDS = [
   'geometry',
   'layerId',
@@ -152,29 +156,42 @@ export async function insertStoredFeatures(
   return stored;
 }
 
-/** Overwrites `previous` with `next`, without versioning. Both have the same `rowId`. */
-export async function replaceStoredFeature(
+/** Overwrites each `previous` with its `next`, without versioning. Both have the same `rowId`. */
+export async function replaceStoredFeatures(
   transaction: Transaction,
-  previous: StoredFeature,
-  next: StoredFeature,
+  replacements: {previous: StoredFeature; next: StoredFeature}[],
 ): Promise<void> {
-  const {rowId} = next;
-  const values = encodeFeatureRow(next).slice(2);
-  const assignments = FEATURE_COLUMNS.slice(2).map(column => `${column} = ?`);
-  const isChanged = (field: keyof Feature) => previous[field] !== next[field];
-  await reportFeatureChanges(transaction, [rowId]);
-  await transaction.execute(
-    `UPDATE features SET ${assignments.join(', ')} WHERE rowId = ?`,
-    [...values, rowId],
+  const listChanged = (fields: readonly (keyof Feature)[]) =>
+    replacements
+      .filter(({previous, next}) =>
+        fields.some(field => previous[field] !== next[field]),
+      )
+      .map(({next}) => next);
+  const listRowIds = (features: StoredFeature[]) =>
+    features.map(feature => feature.rowId);
+  const features = replacements.map(({next}) => next);
+  const assignments = FEATURE_COLUMNS.slice(2).map(
+    column => `${column} = excluded.${column}`,
   );
-  if (GEOMETRY_FIELDS.some(isChanged)) {
-    await transaction.execute('DELETE FROM featureGeometries WHERE rowId = ?', [
-      rowId,
-    ]);
-    await insertGeometries(transaction, [next]);
+  await reportFeatureChanges(transaction, listRowIds(features));
+  await insertRows(
+    transaction,
+    'features',
+    FEATURE_COLUMNS,
+    features.map(encodeFeatureRow),
+    `ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`,
+  );
+  const reshapedFeatures = listChanged(GEOMETRY_FIELDS);
+  if (reshapedFeatures.length > 0) {
+    await transaction.execute(
+      'DELETE FROM featureGeometries WHERE rowId IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(listRowIds(reshapedFeatures))],
+    );
+    await insertGeometries(transaction, reshapedFeatures);
   }
-  if (INDEXED_FIELDS.some(isChanged)) {
-    await removeFromSpatialIndex(transaction, [rowId]);
-    await addToSpatialIndex(transaction, [next]);
+  const redrawnFeatures = listChanged(INDEXED_FIELDS);
+  if (redrawnFeatures.length > 0) {
+    await removeFromSpatialIndex(transaction, listRowIds(redrawnFeatures));
+    await addToSpatialIndex(transaction, redrawnFeatures);
   }
 }

@@ -17,12 +17,13 @@ export interface ReplicatedTable<Entity extends SharedEntity = SharedEntity> {
   insert(transaction: Transaction, entities: Entity[]): Promise<unknown>;
   replace(
     transaction: Transaction,
-    previous: Entity,
-    next: Entity,
+    replacements: {previous: Entity; next: Entity}[],
   ): Promise<void>;
   remove(transaction: Transaction, ids: string[]): Promise<void>;
   /** The columns that name a file or a directory, relative to the project directory. */
   pathColumns: string[];
+  /** The properties that can hold megabytes. */
+  largeProperties: readonly string[];
 }
 
 export function createReplicatedTable<Entity extends SharedEntity>(
@@ -33,10 +34,15 @@ export function createReplicatedTable<Entity extends SharedEntity>(
     name: rows.name,
     codec: fieldCodec,
     pathColumns,
+    largeProperties: [],
     getProjectCondition: () => 'projectId = ?1',
     read: (sql, ids) => rows.select(sql, ID_LIST_CLAUSE, [JSON.stringify(ids)]),
     insert: (transaction, entities) => rows.insertAll(transaction, entities),
-    replace: (transaction, _previous, next) => rows.update(transaction, next),
+    async replace(transaction, replacements) {
+      for (const {next} of replacements) {
+        await rows.update(transaction, next);
+      }
+    },
     remove: (transaction, ids) => rows.deleteAll(transaction, ids),
   };
 }

@@ -6,6 +6,9 @@ import {REPLICA_PAGE_SIZE} from './replicas';
 import type {ReplicatedTable} from './ReplicatedTable';
 import {REPLICATED_TABLES} from './replicatedTables';
 
+/** Of geometries and observations. A page is in memory twice, and one long track has 10 MB. */
+const MAX_PAGE_BYTE_COUNT = 1_000_000;
+
 /** An entity that a merge may change. Work is an edit, a creation, or either of them in a child. */
 export interface MergeCandidate {
   cursor: number;
@@ -107,25 +110,39 @@ export async function countMergeCandidates(
   return candidateCount;
 }
 
+type CandidateRow = [
+  cursor: number,
+  id: string,
+  localWorkFlag: number,
+  incomingWorkFlag: number,
+  byteCount: number,
+];
+
+/** Returns the table's next page of candidates. */
 export async function listMergeCandidates(
   archive: SqlExecutor,
   table: ReplicatedTable,
   afterCursor: number,
 ): Promise<MergeCandidate[]> {
-  const rows = await archive.execute<{
-    cursor: number;
-    id: string;
-    localFlag: number;
-    incomingFlag: number;
-  }>(
-    `SELECT cursor, id, id IN localWork AS localFlag, id IN incomingWork AS incomingFlag
-     FROM candidates WHERE tableName = ? AND cursor > ? ORDER BY cursor LIMIT ?`,
-    [table.name, afterCursor, REPLICA_PAGE_SIZE],
+  const [{json}] = await archive.execute<{json: string}>(
+    `SELECT json_group_array(json_array(cursor, id, id IN localWork, id IN incomingWork, coalesce((
+       SELECT length(wkb) + coalesce(octet_length(observations), 0)
+       FROM features JOIN featureGeometries USING (rowId) WHERE features.id = page.id), 0))) AS json
+     FROM (SELECT * FROM candidates WHERE cursor > ?1 AND cursor <= ?1 + ?2 AND tableName = ?3 ORDER BY cursor) AS page`,
+    [afterCursor, REPLICA_PAGE_SIZE, table.name],
   );
-  return rows.map(({cursor, id, localFlag, incomingFlag}) => ({
-    cursor,
-    id,
-    hasLocalWork: localFlag === 1,
-    hasIncomingWork: incomingFlag === 1,
-  }));
+  const rows: CandidateRow[] = JSON.parse(json);
+  const candidates: MergeCandidate[] = [];
+  let byteCount = 0;
+  while (candidates.length < rows.length && byteCount < MAX_PAGE_BYTE_COUNT) {
+    const row = rows[candidates.length];
+    candidates.push({
+      cursor: row[0],
+      id: row[1],
+      hasLocalWork: row[2] === 1,
+      hasIncomingWork: row[3] === 1,
+    });
+    byteCount += row[4];
+  }
+  return candidates;
 }

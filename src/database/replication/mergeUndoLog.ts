@@ -1,9 +1,15 @@
+import {mapInSlices} from '@/models/task';
 import type {SqlExecutor} from '@/services/SqliteService';
 
 import type {Transaction} from '../AppDatabase';
 import {insertRows} from '../insertRows';
 import type {Replica, ReplicaChange} from './replicas';
-import {createUnknownReplica, isKnown, REPLICA_PAGE_SIZE} from './replicas';
+import {
+  createUnknownReplica,
+  isKnown,
+  readReplicas,
+  REPLICA_PAGE_SIZE,
+} from './replicas';
 import type {ReplicatedTable} from './ReplicatedTable';
 
 export async function listLastMergeTimes(
@@ -47,33 +53,50 @@ export async function finishUndoLog(
   );
 }
 
+/** Leaves out the large values that the merge keeps, such as the geometry of a renamed track. */
+function encodePreviousState(
+  {largeProperties}: ReplicatedTable,
+  {previous, next}: ReplicaChange,
+): string | null {
+  if (!previous.entity || !next.entity) {
+    return isKnown(previous) ? JSON.stringify(previous) : null;
+  }
+  const entity: Record<string, unknown> = {...previous.entity};
+  for (const property of largeProperties) {
+    if (entity[property] === Reflect.get(next.entity, property)) {
+      entity[property] = undefined;
+    }
+  }
+  return JSON.stringify({...previous, entity});
+}
+
 export async function appendToUndoLog(
   transaction: Transaction,
   projectId: string,
   table: ReplicatedTable,
-  changes: Pick<ReplicaChange, 'id' | 'previous'>[],
+  changes: ReplicaChange[],
 ): Promise<void> {
   await insertRows(
     transaction,
     'mergeUndoEntries',
     ['projectId', 'tableName', 'entityId', 'previousState'],
-    changes.map(({id, previous}) => [
+    await mapInSlices(changes, change => [
       projectId,
       table.name,
-      id,
-      isKnown(previous) ? JSON.stringify(previous) : null,
+      change.id,
+      encodePreviousState(table, change),
     ]),
     'ON CONFLICT DO NOTHING',
   );
 }
 
-/** Returns one page of the states before the merge, without the entities that were edited after it. */
-export async function listUndoEntries(
+/** Returns one page of the changes that undo the merge, without the entities that were edited after it. */
+export async function listUndoChanges(
   sql: SqlExecutor,
   projectId: string,
   table: ReplicatedTable,
   afterId: string,
-): Promise<{id: string; replica: Replica}[]> {
+): Promise<ReplicaChange[]> {
   const rows = await sql.execute<{
     entityId: string;
     previousState: string | null;
@@ -86,11 +109,19 @@ export async function listUndoEntries(
      ORDER BY entityId LIMIT ?4`,
     [projectId, table.name, afterId, REPLICA_PAGE_SIZE],
   );
-  return rows.map(({entityId, previousState}) => ({
-    id: entityId,
-    replica:
+  const replicas = await readReplicas(
+    sql,
+    projectId,
+    table,
+    rows.map(row => row.entityId),
+  );
+  return rows.map(({entityId, previousState}, index) => {
+    const current = replicas[index];
+    const restored: Replica =
       previousState === null
         ? createUnknownReplica()
-        : JSON.parse(previousState),
-  }));
+        : JSON.parse(previousState);
+    const entity = restored.entity && {...current.entity, ...restored.entity};
+    return {id: entityId, previous: current, next: {...restored, entity}};
+  });
 }

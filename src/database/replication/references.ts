@@ -15,25 +15,23 @@ export interface Reference {
 
 /** Reads the references from the schema, in the order of `REPLICATED_TABLES`. */
 export async function listReferences(sql: SqlExecutor): Promise<Reference[]> {
-  const references: Reference[] = [];
-  for (const table of REPLICATED_TABLES) {
-    const foreignKeys = await sql.execute<{
-      table: string;
-      from: string;
-      on_delete: string;
-    }>(`PRAGMA foreign_key_list(${table.name})`);
-    for (const foreignKey of foreignKeys.filter(
-      key => key.table !== 'projects',
-    )) {
-      references.push({
-        table,
-        column: foreignKey.from,
-        parentTableName: foreignKey.table,
-        isRequired: foreignKey.on_delete === 'CASCADE',
-      });
-    }
-  }
-  return references;
+  const foreignKeys = await sql.execute<{
+    tableIndex: number;
+    table: string;
+    from: string;
+    on_delete: string;
+  }>(
+    `SELECT replicated.key AS tableIndex, "table", "from", on_delete
+     FROM json_each(?) AS replicated, pragma_foreign_key_list(replicated.value, 'main')
+     WHERE "table" <> 'projects' ORDER BY tableIndex`,
+    [JSON.stringify(REPLICATED_TABLES.map(table => table.name))],
+  );
+  return foreignKeys.map(foreignKey => ({
+    table: REPLICATED_TABLES[foreignKey.tableIndex],
+    column: foreignKey.from,
+    parentTableName: foreignKey.table,
+    isRequired: foreignKey.on_delete === 'CASCADE',
+  }));
 }
 
 /** Returns those of `ids` that have a row. */

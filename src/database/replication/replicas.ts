@@ -92,12 +92,13 @@ async function storeEntities(
   table: ReplicatedTable,
   changes: ReplicaChange[],
 ): Promise<void> {
+  const replacements: {previous: SharedEntity; next: SharedEntity}[] = [];
   const insertedEntities: SharedEntity[] = [];
   const removedIds: string[] = [];
   for (const {id, previous, next} of changes) {
     if (previous.entity && next.entity) {
       if (previous.entity !== next.entity) {
-        await table.replace(transaction, previous.entity, next.entity);
+        replacements.push({previous: previous.entity, next: next.entity});
       }
     } else if (next.entity) {
       insertedEntities.push(next.entity);
@@ -105,7 +106,12 @@ async function storeEntities(
       removedIds.push(id);
     }
   }
-  await table.insert(transaction, insertedEntities);
+  if (replacements.length > 0) {
+    await table.replace(transaction, replacements);
+  }
+  if (insertedEntities.length > 0) {
+    await table.insert(transaction, insertedEntities);
+  }
   if (removedIds.length > 0) {
     await table.remove(transaction, removedIds);
   }
@@ -120,7 +126,11 @@ export async function storeReplicas(
   await storeEntities(transaction, table, changes);
   const tombstoneRows: SqlValue[][] = [];
   const versionRows: SqlValue[][] = [];
-  for (const {id, next} of changes) {
+  const versionedIds: string[] = [];
+  for (const {id, previous, next} of changes) {
+    if (previous.tombstone || Object.keys(previous.versions).length > 0) {
+      versionedIds.push(id);
+    }
     if (next.tombstone) {
       tombstoneRows.push([projectId, id, next.tombstone.deletedAt]);
     }
@@ -128,18 +138,14 @@ export async function storeReplicas(
       versionRows.push([projectId, id, field, JSON.stringify(vector)]);
     }
   }
-  const parameters = [
-    projectId,
-    JSON.stringify(changes.map(change => change.id)),
-  ];
-  await transaction.execute(
-    `DELETE FROM tombstones ${ENTITY_LIST_CLAUSE}`,
-    parameters,
-  );
-  await transaction.execute(
-    `DELETE FROM fieldVersions ${ENTITY_LIST_CLAUSE}`,
-    parameters,
-  );
+  if (versionedIds.length > 0) {
+    for (const tableName of ['tombstones', 'fieldVersions']) {
+      await transaction.execute(
+        `DELETE FROM ${tableName} ${ENTITY_LIST_CLAUSE}`,
+        [projectId, JSON.stringify(versionedIds)],
+      );
+    }
+  }
   await insertRows(
     transaction,
     'tombstones',

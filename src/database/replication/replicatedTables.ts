@@ -8,8 +8,9 @@ import {ID_LIST_CLAUSE} from '../EntityTable';
 import type {StoredFeature} from '../features/readFeatures';
 import {listFeaturesById} from '../features/readFeatures';
 import {
+  GEOMETRY_FIELDS,
   insertStoredFeatures,
-  replaceStoredFeature,
+  replaceStoredFeatures,
 } from '../features/storeFeatures';
 import {createPlainFieldCodec, FEATURE_FIELD_CODEC} from '../fieldCodecs';
 import {folderTable} from '../folders';
@@ -33,6 +34,7 @@ const replicatedProjects: ReplicatedTable<Project & SharedEntity> = {
   name: 'projects',
   codec: createPlainFieldCodec(),
   pathColumns: [],
+  largeProperties: [],
   getProjectCondition: () => 'id = ?1',
   async read(sql, ids) {
     const projects = await projectTable.select(sql, ID_LIST_CLAUSE, [
@@ -46,8 +48,11 @@ const replicatedProjects: ReplicatedTable<Project & SharedEntity> = {
   },
   insert: (transaction, projects) =>
     projectTable.insertAll(transaction, projects),
-  replace: (transaction, _previous, next) =>
-    projectTable.update(transaction, next),
+  async replace(transaction, replacements) {
+    for (const {next} of replacements) {
+      await projectTable.update(transaction, next);
+    }
+  },
   remove: (transaction, ids) => projectTable.deleteAll(transaction, ids),
 };
 
@@ -55,6 +60,7 @@ export const replicatedFeatures: ReplicatedTable<StoredFeature> = {
   name: 'features',
   codec: FEATURE_FIELD_CODEC,
   pathColumns: [],
+  largeProperties: GEOMETRY_FIELDS,
   getProjectCondition: databaseName =>
     `layerId IN (SELECT id FROM ${databaseName}.layers WHERE projectId = ?1)`,
   async read(sql, ids) {
@@ -67,11 +73,14 @@ export const replicatedFeatures: ReplicatedTable<StoredFeature> = {
     return features;
   },
   insert: insertStoredFeatures,
-  replace: (transaction, previous, next) =>
-    replaceStoredFeature(transaction, previous, {
-      ...next,
-      rowId: previous.rowId,
-    }),
+  replace: (transaction, replacements) =>
+    replaceStoredFeatures(
+      transaction,
+      replacements.map(({previous, next}) => ({
+        previous,
+        next: {...next, rowId: previous.rowId},
+      })),
+    ),
   async remove(transaction, ids) {
     const parameters = [JSON.stringify(ids)];
     const [{json}] = await transaction.execute<{json: string}>(

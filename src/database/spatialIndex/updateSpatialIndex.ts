@@ -12,7 +12,7 @@ import {unprojectBox} from '@/models/webMercator';
 import type {SqlValue} from '@/services/SqliteService';
 
 import type {Transaction} from '../AppDatabase';
-import type {StoredFeature} from '../features/readFeatures';
+import type {FeatureShape} from '../features/readFeatures';
 import {insertRows} from '../insertRows';
 import {computeCellKey} from './gridCells';
 
@@ -51,7 +51,7 @@ function encodeStyleOverride({
   color,
   icon,
   strokeWidth,
-}: StoredFeature): string | null {
+}: FeatureShape): string | null {
   return color === null && icon === null && strokeWidth === null
     ? null
     : JSON.stringify({color, icon, strokeWidth});
@@ -87,7 +87,7 @@ export async function reportFeatureChanges(
   }
 }
 
-function* encodeIndexRows(features: StoredFeature[]): Steps<IndexRows> {
+function* encodeIndexRows(features: FeatureShape[]): Steps<IndexRows> {
   const partRows: SqlValue[][] = [];
   const detailRows: SqlValue[][] = [];
   const boxesByLayerId = new Map<string, Box | null>();
@@ -134,7 +134,7 @@ function* encodeIndexRows(features: StoredFeature[]): Steps<IndexRows> {
 /** Indexes the features that have a geometry and are not deleted, and reports the change. */
 export async function addToSpatialIndex(
   transaction: Transaction,
-  features: StoredFeature[],
+  features: FeatureShape[],
   slicer = createTimeSlicer(),
 ): Promise<void> {
   const {partRows, detailRows, boxesByLayerId} = await runStepsInSlices(

@@ -69,14 +69,15 @@ export async function moveFeaturesToLayer(
   await editFeaturesInBulk(
     transaction,
     featureIds,
-    ({attributes}) => ({
+    {
       layerId: target.id,
-      attributes: Object.fromEntries(
-        [...targetKeys]
-          .filter(([key]) => attributes[key] !== undefined)
-          .map(([key, targetKey]) => [targetKey, attributes[key]]),
-      ),
-    }),
+      mapAttributes: attributes =>
+        Object.fromEntries(
+          [...targetKeys]
+            .filter(([key]) => attributes[key] !== undefined)
+            .map(([key, targetKey]) => [targetKey, attributes[key]]),
+        ),
+    },
     options,
   );
 }

@@ -75,7 +75,7 @@ export function MoveSheet({
         projectId={layer.projectId}
         onSelect={folderId =>
           startMove((transaction, ids, options) =>
-            editFeaturesInBulk(transaction, ids, () => ({folderId}), options),
+            editFeaturesInBulk(transaction, ids, {folderId}, options),
           )
         }
       />

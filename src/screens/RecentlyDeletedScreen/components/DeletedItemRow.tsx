@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {RETENTION_DAY_COUNT} from '@/database/recentlyDeleted';
 import {Button} from '@/components/buttons/Button';
 import {Row} from '@/components/rows/Row';
-import {updateFeatures} from '@/database/features/editFeatures';
+import {editFeaturesInBulk} from '@/database/features/editFeaturesInBulk';
 import {layerTable} from '@/database/layers';
 import type {DeletedItem} from '@/database/recentlyDeleted';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
@@ -20,7 +20,7 @@ export function DeletedItemRow({item}: {item: DeletedItem}) {
     transaction =>
       item.type === 'layer'
         ? layerTable.restore(transaction, item.id)
-        : updateFeatures(transaction, [item.id], {deletedAt: null}),
+        : editFeaturesInBulk(transaction, [item.id], {deletedAt: null}),
     () => showToast(t('deleted.restored', {name})),
   );
   const remainingDayCount = Math.max(
