@@ -1,3 +1,4 @@
+import {describeError} from '@/locales/translateMessage';
 import {atom} from 'jotai/vanilla';
 
 export interface Toast {
@@ -7,3 +8,8 @@ export interface Toast {
 }
 
 export const toastAtom = atom<Toast | null>(null);
+
+/** Write an error to show it as the toast. */
+export const errorToastAtom = atom(null, (_get, set, error: unknown) =>
+  set(toastAtom, {message: describeError(error), tone: 'error'}),
+);

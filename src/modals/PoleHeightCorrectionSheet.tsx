@@ -1,17 +1,17 @@
-import {Controller, useForm} from 'react-hook-form';
+import {LengthField} from '@/components/fields/LengthField';
+import {useLengthText} from '@/hooks/useLengthText';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {Notice} from '@/components/feedback/Notice';
-import {NumberField} from '@/components/fields/NumberField';
 import {Text} from '@/components/Text';
 import {listFeaturesById} from '@/database/features/readFeatures';
 import {
   correctPoleHeight,
   listPoleHeightsM,
 } from '@/gnss/heights/correctPoleHeight';
-import {useLengthInput} from '@/hooks/useLengthInput';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
@@ -33,10 +33,12 @@ export function PoleHeightCorrectionSheet({
 }: PoleHeightCorrectionSheetProps) {
   const {t} = useTranslation('gnss');
   const {database} = useRuntime();
-  const {formatHeight} = useUnits();
+  const {formatHeight, formatLength} = useUnits();
   const {showUndoToast} = useToast();
-  const input = useLengthInput(MAX_POLE_HEIGHT_M);
-  const {control, handleSubmit, reset} = useForm({defaultValues: {height: ''}});
+  const {parseLengthText} = useLengthText();
+  const {control, handleSubmit, reset, watch} = useForm({
+    defaultValues: {height: ''},
+  });
   const {data: recordedHeightsM} = useStoredQuery({
     queryKey: ['poleHeights', featureIds],
     tables: ['features'],
@@ -53,7 +55,7 @@ export function PoleHeightCorrectionSheet({
     },
   );
   const describeShift = (text: string) => {
-    const poleHeightM = input.parseText(text);
+    const poleHeightM = parseLengthText(text);
     if (poleHeightM === null || recordedHeightsM?.length !== 1) {
       return undefined;
     }
@@ -73,7 +75,7 @@ export function PoleHeightCorrectionSheet({
           isDisabled={!recordedHeightsM?.length}
           isBusy={correction.isPending}
           onPress={handleSubmit(({height}) =>
-            correction.mutate(input.parseText(height)!),
+            correction.mutate(parseLengthText(height)!),
           )}
         />
       }>
@@ -92,20 +94,16 @@ export function PoleHeightCorrectionSheet({
                 .join(' · '),
             })}
           </Text>
-          <Controller
+          <LengthField
             control={control}
             name="height"
-            rules={{validate: input.validate}}
-            render={({field, fieldState}) => (
-              <NumberField
-                label={t('poleCorrection.actualHeight')}
-                unit={input.unit}
-                value={field.value}
-                hint={describeShift(field.value)}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-              />
-            )}
+            label={t('poleCorrection.actualHeight')}
+            hint={describeShift(watch('height'))}
+            minimumM={0}
+            maximumM={MAX_POLE_HEIGHT_M}
+            errorMessage={t('errors.length', {
+              max: formatLength(MAX_POLE_HEIGHT_M, 0),
+            })}
           />
         </View>
       )}

@@ -1,3 +1,4 @@
+import {FloatingChip} from '../buttons/FloatingChip';
 import {useNavigation} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
@@ -5,7 +6,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {isOnlineAtom} from '@/atoms/network';
 import {tileErrorsAtom} from '@/atoms/tiles';
@@ -15,10 +15,9 @@ import {useProjectSources} from '@/hooks/useRasterSources';
 import {AddBaseMapSheet} from '@/modals/AddBaseMapSheet';
 import type {TileSource} from '@/models/tileSource';
 
-import {StatusChip} from './StatusChip';
 import {TileErrorSheet} from './TileErrorSheet';
 
-/** Lies over the map, and says when it is offline, has no base map or cannot get tiles. */
+/** Chips for a wrapping row over the map. They say when it is offline, has no base map or cannot get tiles. */
 export function MapStatusChips({projectId}: {projectId: string}) {
   const {t} = useTranslation('baseMaps');
   const navigation = useNavigation();
@@ -44,26 +43,26 @@ export function MapStatusChips({projectId}: {projectId: string}) {
     setIsShowingFailures(true);
   };
   return (
-    <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
+    <>
       {!isOnline && (
-        <StatusChip
-          label={t('status.offline')}
+        <FloatingChip
+          text={t('status.offline')}
           icon={WifiOff}
           color={colors.ink}
           onPress={() => navigation.navigate('OfflineDownloads', {projectId})}
         />
       )}
       {isOnline && currentFailures.length > 0 && (
-        <StatusChip
-          label={t('status.tileError')}
+        <FloatingChip
+          text={t('status.tileError')}
           icon={TriangleAlert}
           color={colors.danger}
           onPress={showFailures}
         />
       )}
       {sources?.baseMaps.length === 0 && (
-        <StatusChip
-          label={t('add')}
+        <FloatingChip
+          text={t('add')}
           icon={Plus}
           color={colors.brand}
           onPress={() => setIsAdding(true)}
@@ -79,6 +78,6 @@ export function MapStatusChips({projectId}: {projectId: string}) {
         isVisible={isShowingFailures}
         onClose={() => setIsShowingFailures(false)}
       />
-    </View>
+    </>
   );
 }

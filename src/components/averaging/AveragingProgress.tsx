@@ -1,3 +1,4 @@
+import {formatDuration} from '@/survey/formatDuration';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,11 +15,6 @@ import {useUnits} from '@/hooks/useUnits';
 
 import {MeanPosition} from './MeanPosition';
 import {ScatterPlot} from './ScatterPlot';
-
-function formatTimer(elapsedMs: number): string {
-  const seconds = Math.floor(elapsedMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export function AveragingProgress({averaging}: {averaging: Averaging}) {
   const {t} = useTranslation('gnss');
@@ -50,7 +46,7 @@ export function AveragingProgress({averaging}: {averaging: Averaging}) {
           />
           <Readout
             label={t('averaging.time')}
-            value={formatTimer(elapsedMs)}
+            value={formatDuration(elapsedMs)}
             className="grow"
           />
           <Readout

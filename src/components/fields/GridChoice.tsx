@@ -6,16 +6,19 @@ import {mergeClassNames} from '@/components/mergeClassNames';
 interface GridChoiceProps {
   label: string;
   isSelected: boolean;
+  isOnDark?: boolean;
   onPress: () => void;
 }
 
-/** One round cell of an icon or colour grid. */
+/** One round cell of an icon, colour or pen grid. */
 export function GridChoice({
   label,
   isSelected,
+  isOnDark = false,
   onPress,
   children,
 }: PropsWithChildren<GridChoiceProps>) {
+  const selectedClassName = isOnDark ? 'border-white' : 'border-ink';
   return (
     <Pressable
       role="radio"
@@ -23,8 +26,8 @@ export function GridChoice({
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'h-[50px] w-[50px] items-center justify-center rounded-full border-[3px] active:opacity-70',
-        isSelected ? 'border-ink' : 'border-transparent',
+        'h-12 w-12 items-center justify-center rounded-full border-[3px] active:opacity-70',
+        isSelected ? selectedClassName : 'border-transparent',
       )}>
       {children}
     </Pressable>

@@ -1,39 +1,45 @@
+import type {TextFieldProps} from './TextField';
+import {useLengthText} from '@/hooks/useLengthText';
 import type {Control, FieldPathByValue, FieldValues} from 'react-hook-form';
 import {useController} from 'react-hook-form';
 
 import {useUnits} from '@/hooks/useUnits';
-import {parseDecimal} from '@/models/parseDecimal';
 
 import {NumberField} from './NumberField';
 
-interface LengthFieldProps<Values extends FieldValues> {
+interface LengthFieldProps<Values extends FieldValues> extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'className' | 'autoFocus' | 'onSubmitEditing'
+> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
-  label: string;
-  hint?: string;
   minimumM?: number;
   maximumM?: number;
+  /** Accepts empty text. */
+  isOptional?: boolean;
   /** Shown for text that is not a number within the limits. */
   errorMessage: string;
 }
 
-/** A required length, typed in the user's unit. The form holds the text. */
+/** A length typed in the user's unit. The form holds the text; convert it with `useLengthText`. */
 export function LengthField<Values extends FieldValues>({
   control,
   name,
   minimumM = -Infinity,
   maximumM = Infinity,
+  isOptional = false,
   errorMessage,
   ...fieldProps
 }: LengthFieldProps<Values>) {
-  const {lengthUnitLabel, toMetres} = useUnits();
+  const {lengthUnitLabel} = useUnits();
+  const {parseLengthText} = useLengthText();
   const validateText = (text: string) => {
-    const length = parseDecimal(text);
-    const isInRange =
-      length !== null &&
-      toMetres(length) >= minimumM &&
-      toMetres(length) <= maximumM;
-    return isInRange || errorMessage;
+    const lengthM = parseLengthText(text);
+    const isValid =
+      lengthM === null
+        ? isOptional && text.trim() === ''
+        : lengthM >= minimumM && lengthM <= maximumM;
+    return isValid || errorMessage;
   };
   const {field, fieldState} = useController({
     control,
@@ -43,6 +49,7 @@ export function LengthField<Values extends FieldValues>({
   return (
     <NumberField
       {...fieldProps}
+      ref={field.ref}
       selectTextOnFocus
       isSigned={minimumM < 0}
       unit={lengthUnitLabel}

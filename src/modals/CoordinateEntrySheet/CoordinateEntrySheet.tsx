@@ -1,24 +1,24 @@
-import {Controller} from 'react-hook-form';
+import {LengthField} from '@/components/fields/LengthField';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
-import {NumberField} from '@/components/fields/NumberField';
 import {OptionRow} from '@/components/rows/OptionRow';
 import {listEntryFields} from '@/geodesy/coordinateEntry';
 import {LENGTH_LABELS} from '@/geodesy/createUnitFormat';
 import {getLinearUnit} from '@/geodesy/systemProperties';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
-import {useUnits} from '@/hooks/useUnits';
 import {WORLDWIDE_FORMATS} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
-import {parseDecimal} from '@/models/parseDecimal';
 
 import type {SheetProps} from '../BottomSheet';
 import {BottomSheet} from '../BottomSheet';
 import {useActionAfterClose} from '../useActionAfterClose';
 import {CoordinateField} from './CoordinateField';
 import {useCoordinateEntry} from './useCoordinateEntry';
+
+/** Two fields share a row in a wide sheet. */
+const FIELD_CLASS_NAME = 'grow basis-52';
 
 interface CoordinateEntrySheetProps extends SheetProps {
   projectId: string;
@@ -38,7 +38,7 @@ export function CoordinateEntrySheet({
   ...sheetProps
 }: CoordinateEntrySheetProps) {
   const {t} = useTranslation(['coordinates', 'common']);
-  const {lengthUnitLabel} = useUnits();
+
   const {display: projectDisplay, systemName} = useCoordinateFormat(projectId);
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
   const {control, display, changeDisplay, submit} = useCoordinateEntry({
@@ -76,35 +76,23 @@ export function CoordinateEntrySheet({
           changeDisplay(format === 'grid' ? projectDisplay : {format})
         }
       />
-      <View className="gap-3 px-5 pt-3">
+      <View className="flex-row flex-wrap gap-3 px-5 pt-3">
         {listEntryFields(display).map(name => (
           <CoordinateField
             key={name}
             control={control}
             name={name}
+            className={FIELD_CLASS_NAME}
             unitLabel={gridUnit ? LENGTH_LABELS[gridUnit] : undefined}
           />
         ))}
-        <Controller
+        <LengthField
           control={control}
           name="height"
-          defaultValue=""
-          rules={{
-            validate: text =>
-              text.trim() === '' ||
-              parseDecimal(text) !== null ||
-              t('entry.invalidNumber'),
-          }}
-          render={({field, fieldState}) => (
-            <NumberField
-              label={t('entry.height')}
-              unit={lengthUnitLabel}
-              isSigned
-              value={field.value}
-              error={fieldState.error?.message}
-              onChangeText={field.onChange}
-            />
-          )}
+          className={FIELD_CLASS_NAME}
+          label={t('entry.height')}
+          isOptional
+          errorMessage={t('entry.invalidNumber')}
         />
       </View>
     </BottomSheet>

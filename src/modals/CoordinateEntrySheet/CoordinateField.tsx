@@ -20,12 +20,14 @@ interface CoordinateFieldProps {
   control: Control<EntryValues>;
   name: EntryField;
   unitLabel?: string;
+  className: string;
 }
 
 export function CoordinateField({
   control,
   name,
   unitLabel,
+  className,
 }: CoordinateFieldProps) {
   const {t} = useTranslation('coordinates');
   const example = TEXT_EXAMPLES[name];
@@ -41,6 +43,7 @@ export function CoordinateField({
     },
   });
   const fieldProps = {
+    className,
     label: t(`entry.fields.${name}`),
     value: field.value ?? '',
     error: fieldState.error?.message,

@@ -1,3 +1,4 @@
+import {useLengthText} from '@/hooks/useLengthText';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useForm} from 'react-hook-form';
@@ -12,10 +13,8 @@ import {
 } from '@/geodesy/coordinateEntry';
 import {formatUtmZone, getUtmZone} from '@/geodesy/utm';
 import {useRuntime} from '@/hooks/useRuntime';
-import {useUnits} from '@/hooks/useUnits';
 import type {CoordinateDisplay} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';
-import {parseDecimal} from '@/models/parseDecimal';
 
 export type EntryValues = EntryTexts & {height: string};
 
@@ -42,9 +41,9 @@ export function useCoordinateEntry({
 }: CoordinateEntryOptions): CoordinateEntry {
   const {t} = useTranslation('coordinates');
   const {store} = useRuntime();
-  const {toMetres, fromMetres} = useUnits();
+  const {formatLengthText, parseLengthText} = useLengthText();
   const {control, handleSubmit, getValues, reset, setError} =
-    useForm<EntryValues>();
+    useForm<EntryValues>({defaultValues: {height: ''}});
   const [shown, setShown] = useState<{
     display: CoordinateDisplay;
     position: Position | null;
@@ -56,7 +55,7 @@ export function useCoordinateEntry({
   const initialHeightText =
     initialPosition?.[2] === undefined
       ? ''
-      : fromMetres(initialPosition[2]).toFixed(3);
+      : formatLengthText(initialPosition[2]);
 
   const showPosition = (
     position: Position | null,
@@ -95,8 +94,8 @@ export function useCoordinateEntry({
     if (text === initialHeightText) {
       return initialPosition?.slice(2) ?? [];
     }
-    const height = parseDecimal(text);
-    return height === null ? [] : [toMetres(height)];
+    const heightM = parseLengthText(text);
+    return heightM === null ? [] : [heightM];
   };
 
   return {

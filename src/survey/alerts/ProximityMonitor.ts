@@ -1,15 +1,14 @@
+import {errorToastAtom} from '@/atoms/toast';
 import i18next from 'i18next';
 import pLimit from 'p-limit';
 
 import {activeProjectIdAtom} from '@/atoms/activeProject';
 import {firedAlertsAtom} from '@/atoms/firedAlerts';
-import {toastAtom} from '@/atoms/toast';
 import {ALERT_TABLES, listAlerts} from '@/database/alerts';
 import {readSetting} from '@/database/settings';
 import {createUnitFormat} from '@/geodesy/createUnitFormat';
 import {UNITS_SETTING} from '@/geodesy/units';
 import type {GnssController} from '@/gnss/GnssController';
-import {describeError} from '@/locales/translateMessage';
 import type {Position} from '@/models/geometry';
 import type {AppContext, Controller} from '@/runtime/AppContext';
 import type {BackgroundWork} from '@/runtime/BackgroundWork';
@@ -59,10 +58,7 @@ export class ProximityMonitor implements Controller {
 
   private schedule(task: () => Promise<void>): void {
     this.enqueue(task).catch(error =>
-      this.context.store.set(toastAtom, {
-        message: describeError(error),
-        tone: 'error',
-      }),
+      this.context.store.set(errorToastAtom, error),
     );
   }
 

@@ -1,9 +1,8 @@
+import {errorToastAtom} from '@/atoms/toast';
 import {atom} from 'jotai/vanilla';
 
-import {toastAtom} from '@/atoms/toast';
 import {listFeaturesById} from '@/database/features/readFeatures';
 import {readSetting, writeSetting} from '@/database/settings';
-import {describeError} from '@/locales/translateMessage';
 import {UserError} from '@/models/UserError';
 import type {AppContext} from '@/runtime/AppContext';
 
@@ -187,7 +186,6 @@ export class DrawingSession {
   }
 
   private reportError(error: unknown): void {
-    const message = describeError(error);
-    this.context.store.set(toastAtom, {message, tone: 'error'});
+    this.context.store.set(errorToastAtom, error);
   }
 }

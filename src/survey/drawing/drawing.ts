@@ -52,6 +52,10 @@ export function createDrawing(toolName: ToolName): Drawing {
   };
 }
 
+export function createWaypointDrawing(vertex: Vertex): Drawing {
+  return {...createDrawing('waypoint'), shape: {paths: [{vertices: [vertex]}]}};
+}
+
 function selectToolName(feature: Feature, geometry: Geometry): ToolName {
   const {kind, radiusM} = feature;
   switch (getGeometryClass(geometry)) {

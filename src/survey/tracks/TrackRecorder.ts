@@ -1,6 +1,6 @@
+import {errorToastAtom} from '@/atoms/toast';
 import pLimit from 'p-limit';
 
-import {toastAtom} from '@/atoms/toast';
 import {trackProgressAtom, trackRecordingAtom} from '@/atoms/track';
 import {
   insertTrackPoints,
@@ -8,7 +8,6 @@ import {
   trackRecordingTable,
 } from '@/database/tracks';
 import type {GnssController} from '@/gnss/GnssController';
-import {describeError} from '@/locales/translateMessage';
 import {createId} from '@/models/id';
 import type {MeasuredPosition} from '@/models/observation';
 import type {TrackInterval, TrackPoint, TrackRecording} from '@/models/track';
@@ -228,7 +227,6 @@ export class TrackRecorder implements Controller {
   }
 
   private reportError(error: unknown): void {
-    const message = describeError(error);
-    this.context.store.set(toastAtom, {message, tone: 'error'});
+    this.context.store.set(errorToastAtom, error);
   }
 }

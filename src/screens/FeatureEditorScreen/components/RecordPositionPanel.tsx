@@ -5,8 +5,6 @@ import {Button} from '@/components/buttons/Button';
 import {FixBadge} from '@/components/position/FixBadge';
 import {Text} from '@/components/Text';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
-import {useRuntime} from '@/hooks/useRuntime';
-import {useToast} from '@/hooks/useToast';
 import type {MeasuredPosition} from '@/models/observation';
 
 interface RecordPositionPanelProps {
@@ -19,15 +17,11 @@ export function RecordPositionPanel({
   onRecord,
 }: RecordPositionPanelProps) {
   const {t} = useTranslation('editor');
-  const {feedback} = useRuntime().services;
-  const {showErrorToast} = useToast();
-  const {blockedReason, capturePosition} = usePositionCapture(projectId);
-  const recordPosition = () => {
-    try {
-      onRecord(capturePosition());
-      feedback.vibrate('record');
-    } catch (error) {
-      showErrorToast(error);
+  const {blockedReason, recordPosition} = usePositionCapture(projectId);
+  const placeFeature = () => {
+    const measured = recordPosition();
+    if (measured) {
+      onRecord(measured);
     }
   };
   return (
@@ -43,7 +37,7 @@ export function RecordPositionPanel({
         icon={MapPinPlus}
         label={t('recordPosition')}
         isDisabled={blockedReason !== null}
-        onPress={recordPosition}
+        onPress={placeFeature}
       />
     </>
   );

@@ -1,9 +1,9 @@
+import {shareTextFile} from '@/runtime/shareTextFile';
 import {useMutation} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {useEffect, useState} from 'react';
 
 import {useRuntime} from '@/hooks/useRuntime';
-import {createShareDirectory} from '@/runtime/storagePaths';
 
 const VISIBLE_LINE_COUNT = 60;
 const UPDATE_INTERVAL_MS = 500;
@@ -35,14 +35,12 @@ export function useNmeaLog(isVisible: boolean): NmeaLogView {
   }, [gnss, isVisible, pausedLog]);
 
   const saving = useMutation({
-    async mutationFn() {
-      const {files, documents} = services;
-      const text = `${(pausedLog ?? gnss.log.listLatest()).join('\r\n')}\r\n`;
-      const directory = await createShareDirectory(files);
-      const path = `${directory}/gnss-${dayjs().format('YYYYMMDD-HHmmss')}.nmea`;
-      await files.writeFile(path, new TextEncoder().encode(text));
-      await documents.share(path, 'text/plain');
-    },
+    mutationFn: () =>
+      shareTextFile(services, {
+        name: `gnss-${dayjs().format('YYYYMMDD-HHmmss')}.nmea`,
+        mimeType: 'text/plain',
+        text: `${(pausedLog ?? gnss.log.listLatest()).join('\r\n')}\r\n`,
+      }),
   });
 
   return {

@@ -1,8 +1,9 @@
+import {createFeatureDraft} from '@/survey/drawing/saveDrawing';
+import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import {useNavigation} from '@react-navigation/native';
 
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {MeasuredPosition} from '@/models/observation';
-import {ensureCaptureLayer} from '@/survey/drawing/ensureCaptureLayer';
 
 /** Returns the function that opens the form of a new waypoint at a measured position. */
 export function useOpenWaypointDraft(
@@ -11,20 +12,14 @@ export function useOpenWaypointDraft(
 ): (measured: MeasuredPosition) => void {
   const navigation = useNavigation();
   return useStoredMutation(
-    (transaction, _measured: MeasuredPosition) =>
-      ensureCaptureLayer(transaction, projectId, 'point'),
-    (layer, {position, observation}) => {
-      navigation.navigate('FeatureEditor', {
+    (transaction, measured: MeasuredPosition) =>
+      createFeatureDraft(
+        transaction,
         projectId,
-        subject: {
-          draft: {
-            layerId: layer.id,
-            kind: 'waypoint',
-            geometry: {type: 'Point', coordinates: position},
-            observations: {0: observation},
-          },
-        },
-      });
+        createWaypointDrawing(measured),
+      ),
+    draft => {
+      navigation.navigate('FeatureEditor', {projectId, subject: {draft}});
       onOpened();
     },
   ).mutate;

@@ -1,20 +1,24 @@
+import {LengthField} from '@/components/fields/LengthField';
+import {useLengthText} from '@/hooks/useLengthText';
+import {useUnits} from '@/hooks/useUnits';
 import {useEffect, useEffectEvent} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
-import {NumberField} from '@/components/fields/NumberField';
 import {SwitchRow} from '@/components/rows/SwitchRow';
 import {saveAntenna} from '@/database/receivers';
-import {useLengthInput} from '@/hooks/useLengthInput';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import type {Antenna} from '@/models/receiver';
 import {MAX_PHASE_CENTER_OFFSET_M, MAX_POLE_HEIGHT_M} from '@/models/receiver';
 
-const LENGTH_FIELDS = ['poleHeight', 'phaseCenterOffset'] as const;
+const LENGTH_FIELDS = [
+  {name: 'poleHeight', maximumM: MAX_POLE_HEIGHT_M},
+  {name: 'phaseCenterOffset', maximumM: MAX_PHASE_CENTER_OFFSET_M},
+] as const;
 
 interface AntennaSheetProps extends SheetProps {
   /** Null for the phone's own receiver. */
@@ -28,25 +32,19 @@ export function AntennaSheet({
   ...sheetProps
 }: AntennaSheetProps) {
   const {t} = useTranslation(['gnss', 'common']);
-  const inputs = {
-    poleHeight: useLengthInput(MAX_POLE_HEIGHT_M),
-    phaseCenterOffset: useLengthInput(MAX_PHASE_CENTER_OFFSET_M),
-  };
+  const {formatLength} = useUnits();
+  const {formatLengthText, parseLengthText} = useLengthText();
   const storedValues = {
-    poleHeight: inputs.poleHeight.formatText(antenna.poleHeightM),
-    phaseCenterOffset: inputs.phaseCenterOffset.formatText(
-      antenna.phaseCenterOffsetM,
-    ),
+    poleHeight: formatLengthText(antenna.poleHeightM),
+    phaseCenterOffset: formatLengthText(antenna.phaseCenterOffsetM),
     reportsPoleTip: antenna.reportsPoleTip,
   };
   const {control, handleSubmit, reset} = useForm({defaultValues: storedValues});
   const saving = useStoredMutation(
     (transaction, values: typeof storedValues) =>
       saveAntenna(transaction, receiverId, {
-        poleHeightM: inputs.poleHeight.parseText(values.poleHeight)!,
-        phaseCenterOffsetM: inputs.phaseCenterOffset.parseText(
-          values.phaseCenterOffset,
-        )!,
+        poleHeightM: parseLengthText(values.poleHeight)!,
+        phaseCenterOffsetM: parseLengthText(values.phaseCenterOffset)!,
         reportsPoleTip: values.reportsPoleTip,
       }),
     sheetProps.onClose,
@@ -70,24 +68,18 @@ export function AntennaSheet({
           onPress={handleSubmit(values => saving.mutate(values))}
         />
       }>
-      <View className="gap-4 px-5 pb-2">
-        {LENGTH_FIELDS.map(name => (
-          <Controller
+      <View className="flex-row flex-wrap gap-4 px-5 pb-2">
+        {LENGTH_FIELDS.map(({name, maximumM}) => (
+          <LengthField
             key={name}
             control={control}
             name={name}
-            rules={{validate: inputs[name].validate}}
-            render={({field, fieldState}) => (
-              <NumberField
-                selectTextOnFocus
-                label={t(`heights.${name}`)}
-                hint={t(`heights.${name}Hint`)}
-                unit={inputs[name].unit}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-              />
-            )}
+            className="grow basis-52"
+            label={t(`heights.${name}`)}
+            hint={t(`heights.${name}Hint`)}
+            minimumM={0}
+            maximumM={maximumM}
+            errorMessage={t('errors.length', {max: formatLength(maximumM, 0)})}
           />
         ))}
       </View>

@@ -1,3 +1,4 @@
+import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -11,7 +12,6 @@ import {View} from 'react-native';
 import {createDrawing} from '@/survey/drawing/drawing';
 
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
-import {useRecordPosition} from '../hooks/useRecordPosition';
 import {useMapState} from '../mapState';
 import {ToolbarButton} from './ToolbarButton';
 
@@ -27,7 +27,7 @@ export function Toolbar({className, onOpenSheet}: ToolbarProps) {
   const navigation = useNavigation();
   const {projectId, session, panelAtom} = useMapState();
   const setPanel = useSetAtom(panelAtom);
-  const recordPosition = useRecordPosition();
+  const {recordPosition} = usePositionCapture(projectId);
   const createWaypoint = useCreateWaypoint();
   const addWaypoint = () => {
     const measured = recordPosition();

@@ -1,6 +1,6 @@
+import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import {useSetAtom} from 'jotai';
 
-import {createDrawing} from '@/survey/drawing/drawing';
 import type {Vertex} from '@/survey/drawing/shape';
 
 import {TOOLBAR_PANEL, useMapState} from '../mapState';
@@ -12,9 +12,6 @@ export function useCreateWaypoint(): (vertex: Vertex) => void {
   const openForm = useOpenForm();
   return vertex => {
     setPanel(TOOLBAR_PANEL);
-    openForm({
-      ...createDrawing('waypoint'),
-      shape: {paths: [{vertices: [vertex]}]},
-    });
+    openForm(createWaypointDrawing(vertex));
   };
 }

@@ -1,13 +1,13 @@
+import {LengthField} from '@/components/fields/LengthField';
+import {useLengthText} from '@/hooks/useLengthText';
 import {useEffect} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
-import {NumberField} from '@/components/fields/NumberField';
 import {useUnits} from '@/hooks/useUnits';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
-import {parseDecimal} from '@/models/parseDecimal';
 
 interface LengthSheetProps extends SheetProps {
   title: string;
@@ -29,39 +29,20 @@ export function LengthSheet({
   ...sheetProps
 }: LengthSheetProps) {
   const {t} = useTranslation(['tools', 'common']);
-  const {lengthUnitLabel, toMetres, fromMetres, formatLength} = useUnits();
+  const {formatLength} = useUnits();
+  const {formatLengthText, parseLengthText} = useLengthText();
   const {control, handleSubmit, reset} = useForm({defaultValues: {text: ''}});
   const initialText =
-    initialValueM === undefined
-      ? ''
-      : String(Number(fromMetres(initialValueM).toFixed(3)));
+    initialValueM === undefined ? '' : formatLengthText(initialValueM);
   useEffect(() => {
     if (sheetProps.isVisible) {
       reset({text: initialText});
     }
   }, [sheetProps.isVisible, initialText, reset]);
 
-  const parseMetres = (text: string) => {
-    const value = parseDecimal(text);
-    return value === null ? null : toMetres(value);
-  };
-  const validateText = (text: string) => {
-    const valueM = parseMetres(text);
-    const isValid =
-      valueM === null
-        ? isOptional && text.trim() === ''
-        : valueM >= minimum && valueM <= maximum;
-    return (
-      isValid ||
-      t('errors.outOfRange', {
-        minimum: formatLength(minimum),
-        maximum: formatLength(maximum),
-      })
-    );
-  };
   const submit = handleSubmit(({text}) => {
     if (text !== initialText) {
-      onSubmit(parseMetres(text));
+      onSubmit(parseLengthText(text));
     }
     sheetProps.onClose();
   });
@@ -69,24 +50,20 @@ export function LengthSheet({
     <BottomSheet
       {...sheetProps}
       footer={<Button label={t('common:actions.done')} onPress={submit} />}>
-      <Controller
+      <LengthField
         control={control}
         name="text"
-        rules={{validate: validateText}}
-        render={({field, fieldState}) => (
-          <NumberField
-            className="px-5"
-            autoFocus
-            selectTextOnFocus
-            label={label}
-            unit={lengthUnitLabel}
-            isSigned={minimum < 0}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => submit()}
-          />
-        )}
+        className="px-5"
+        autoFocus
+        label={label}
+        minimumM={minimum}
+        maximumM={maximum}
+        isOptional={isOptional}
+        errorMessage={t('errors.outOfRange', {
+          minimum: formatLength(minimum),
+          maximum: formatLength(maximum),
+        })}
+        onSubmitEditing={() => submit()}
       />
     </BottomSheet>
   );

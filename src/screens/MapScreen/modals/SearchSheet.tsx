@@ -1,3 +1,5 @@
+import {EmptyState} from '@/components/feedback/EmptyState';
+import Search from 'lucide-react-native/icons/search';
 import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,19 +26,27 @@ export function SearchSheet(sheetProps: SheetProps) {
         value={query}
         onChangeText={setQuery}
       />
-      <SearchResults
-        query={query.trim()}
-        onSelectFeature={feature => {
-          sheetProps.onClose();
-          showFeature(feature);
-        }}
-        onSelectPosition={position => {
-          const [lon, lat] = position;
-          sheetProps.onClose();
-          setPanel({type: 'coordinates', position});
-          showBounds([lon, lat, lon, lat]);
-        }}
-      />
+      {query.trim() === '' ? (
+        <EmptyState
+          icon={Search}
+          title={t('search.emptyTitle')}
+          message={t('search.help')}
+        />
+      ) : (
+        <SearchResults
+          query={query.trim()}
+          onSelectFeature={feature => {
+            sheetProps.onClose();
+            showFeature(feature);
+          }}
+          onSelectPosition={position => {
+            const [lon, lat] = position;
+            sheetProps.onClose();
+            setPanel({type: 'coordinates', position});
+            showBounds([lon, lat, lon, lat]);
+          }}
+        />
+      )}
     </BottomSheet>
   );
 }

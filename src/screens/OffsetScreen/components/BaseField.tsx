@@ -9,8 +9,6 @@ import {useTranslation} from 'react-i18next';
 import {SelectField} from '@/components/fields/SelectField';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
-import {useRuntime} from '@/hooks/useRuntime';
-import {useToast} from '@/hooks/useToast';
 import type {SheetAction} from '@/modals/ActionSheet';
 import {ActionSheet} from '@/modals/ActionSheet';
 import {AveragingSheet} from '@/modals/AveragingSheet';
@@ -43,10 +41,10 @@ export function BaseField({
   onChange,
 }: BaseFieldProps) {
   const {t} = useTranslation('stakeout');
-  const {feedback} = useRuntime().services;
+
   const {formatTime} = useLocaleFormat();
-  const {showErrorToast} = useToast();
-  const {blockedReason, capturePosition} = usePositionCapture(projectId);
+
+  const {blockedReason, recordPosition} = usePositionCapture(projectId);
   const [vertices, setVertices] = useState(initialBases);
   const [openSheet, setOpenSheet] = useState<
     'source' | 'averaging' | 'feature' | 'vertex' | 'typed' | null
@@ -61,11 +59,9 @@ export function BaseField({
     onChange({name, position});
   };
   const measureBase = () => {
-    try {
-      selectMeasured(capturePosition());
-      feedback.vibrate('record');
-    } catch (captureError) {
-      showErrorToast(captureError);
+    const measured = recordPosition();
+    if (measured) {
+      selectMeasured(measured);
     }
   };
   const selectFeature = (feature: Feature) => {

@@ -1,3 +1,5 @@
+import {createFeatureDraft} from '@/survey/drawing/saveDrawing';
+import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import type {NavigationAction} from '@react-navigation/native';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
@@ -6,7 +8,6 @@ import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useToast} from '@/hooks/useToast';
 import type {Position} from '@/models/geometry';
 import type {RouteParams} from '@/navigation/routes';
-import {ensureCaptureLayer} from '@/survey/drawing/ensureCaptureLayer';
 import {selectCoordinatesTarget} from '@/survey/stakeout/session';
 
 import type {OffsetSolution} from './useOffsetSolution';
@@ -33,21 +34,19 @@ export function useOffsetActions(
   }, [exitAction, navigation]);
 
   const creation = useStoredMutation(
-    (transaction, _coordinates: Position) =>
-      ensureCaptureLayer(transaction, projectId, 'point'),
-    (layer, coordinates) => {
-      const params: RouteParams['FeatureEditor'] = {
+    (transaction, point: Position) =>
+      createFeatureDraft(
+        transaction,
         projectId,
-        subject: {
-          draft: {
-            layerId: layer.id,
-            kind: 'waypoint',
-            geometry: {type: 'Point', coordinates},
-          },
-        },
-      };
-      setExitAction(StackActions.replace('FeatureEditor', params));
-    },
+        createWaypointDrawing({position: point}),
+      ),
+    draft =>
+      setExitAction(
+        StackActions.replace('FeatureEditor', {
+          projectId,
+          subject: {draft},
+        } satisfies RouteParams['FeatureEditor']),
+      ),
   );
   const staking = useStoredMutation(
     (transaction, coordinates: Position) =>

@@ -1,3 +1,4 @@
+import {GridChoice} from '@/components/fields/GridChoice';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +8,6 @@ import {colors} from '@/constants/theme';
 
 import type {Pen} from '../annotations';
 import {PEN_COLORS} from '../annotations';
-import {ToolChoice} from './ToolChoice';
 
 export type Tool = 'pen' | 'text';
 
@@ -46,13 +46,14 @@ export function PenControls({
           aria-label={t('tool')}
           className="flex-row gap-2">
           {TOOLS.map(([name, Icon]) => (
-            <ToolChoice
+            <GridChoice
+              isOnDark
               key={name}
               label={t(name)}
               isSelected={tool === name}
               onPress={() => onToolChange(name)}>
               <Icon size={22} color={colors.white} />
-            </ToolChoice>
+            </GridChoice>
           ))}
         </View>
         <View
@@ -60,7 +61,8 @@ export function PenControls({
           aria-label={t('width')}
           className="flex-row gap-2">
           {WIDTH_SAMPLES.map(([width, heightClassName]) => (
-            <ToolChoice
+            <GridChoice
+              isOnDark
               key={width}
               label={t(`widths.${width}`)}
               isSelected={pen.width === width}
@@ -68,7 +70,7 @@ export function PenControls({
               <View
                 className={`w-6 rounded-full bg-white ${heightClassName}`}
               />
-            </ToolChoice>
+            </GridChoice>
           ))}
         </View>
       </View>
@@ -77,7 +79,8 @@ export function PenControls({
         aria-label={t('color')}
         className="flex-row justify-between">
         {COLOR_NAMES.map(color => (
-          <ToolChoice
+          <GridChoice
+            isOnDark
             key={color}
             label={t(`colors.${color}`)}
             isSelected={pen.color === color}
@@ -86,7 +89,7 @@ export function PenControls({
               className="h-9 w-9 rounded-full border border-input-border"
               style={{backgroundColor: PEN_COLORS[color]}}
             />
-          </ToolChoice>
+          </GridChoice>
         ))}
       </View>
     </>

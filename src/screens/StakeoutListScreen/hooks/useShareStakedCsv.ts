@@ -1,3 +1,4 @@
+import {shareTextFile} from '@/runtime/shareTextFile';
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
@@ -7,16 +8,15 @@ import {readSetting} from '@/database/settings';
 import {sanitizeFileName} from '@/formats/sanitizeFileName';
 import {UNITS_SETTING} from '@/geodesy/units';
 import {useRuntime} from '@/hooks/useRuntime';
-import {createShareDirectory} from '@/runtime/storagePaths';
 import {formatStakedCsv} from '@/survey/stakeout/formatStakedCsv';
 import type {StakedResult} from '@/survey/stakeout/stakedResult';
 
 export function useShareStakedCsv(
   projectId: string,
-): UseMutationResult<boolean, Error, StakedResult[]> {
+): UseMutationResult<void, Error, StakedResult[]> {
   const {t} = useTranslation('stakeout');
   const {database, services} = useRuntime();
-  const {files, documents} = services;
+
   return useMutation({
     async mutationFn(results) {
       const project = await projectTable.get(database, projectId);
@@ -27,9 +27,11 @@ export function useShareStakedCsv(
         units.length,
       );
       const name = sanitizeFileName(`${project.name} - ${t('stakedPoints')}`);
-      const path = `${await createShareDirectory(files)}/${name}.csv`;
-      await files.writeFile(path, new TextEncoder().encode(text));
-      return documents.share(path, 'text/csv');
+      await shareTextFile(services, {
+        name: `${name}.csv`,
+        mimeType: 'text/csv',
+        text,
+      });
     },
   });
 }

@@ -12,7 +12,6 @@ import {Text} from '@/components/Text';
 import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
-import {useToast} from '@/hooks/useToast';
 import {useUnits} from '@/hooks/useUnits';
 import {AveragingSheet} from '@/modals/AveragingSheet';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
@@ -43,8 +42,8 @@ export function StakeoutActions({
   const navigation = useNavigation();
   const {formatLength, formatAccuracy} = useUnits();
   const isNarrow = useIsNarrow();
-  const {showErrorToast} = useToast();
-  const {blockedReason, capturePosition} = usePositionCapture(projectId);
+
+  const {blockedReason, recordPosition} = usePositionCapture(projectId);
   const saving = useSaveStakedPoint(projectId, job, preferences);
   const [measurement, setMeasurement] = useState<Measurement | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -64,10 +63,9 @@ export function StakeoutActions({
     }
   };
   const measurePoint = () => {
-    try {
-      saveOrConfirm(capturePosition());
-    } catch (error) {
-      showErrorToast(error);
+    const measured = recordPosition();
+    if (measured) {
+      saveOrConfirm(measured);
     }
   };
   const openOffset = () =>
@@ -114,7 +112,7 @@ export function StakeoutActions({
         <Button
           variant="capture"
           className="flex-1 px-2"
-          icon={MapPinCheck}
+          icon={isNarrow ? undefined : MapPinCheck}
           label={t('save')}
           isDisabled={blockedReason !== null}
           isBusy={saving.isPending}

@@ -36,7 +36,7 @@ export function useSaveStakedPoint(
   {toleranceM, order}: StakeoutPreferences,
 ): UseMutationResult<SavedPoint, Error, Measurement> {
   const {t} = useTranslation('stakeout');
-  const {database, services} = useRuntime();
+  const {database} = useRuntime();
   const {showUndoToast} = useToast();
   const {formatHeight} = useUnits();
   const findNextTarget = useNextTarget(job, order);
@@ -62,7 +62,6 @@ export function useSaveStakedPoint(
       return {name, featureId, isLast: !nextTarget && job.targets.length > 1};
     },
     ({name, featureId, isLast}, {target}) => {
-      services.feedback.vibrate('record');
       showUndoToast(t(isLast ? 'savedLast' : 'saved', {name}), () =>
         database.write(async transaction => {
           await updateFeature(transaction, featureId, {deletedAt: Date.now()});

@@ -1,3 +1,4 @@
+import {formatDuration} from '@/survey/formatDuration';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,7 +12,6 @@ import type {HeightReference} from '@/models/coordinateSystem';
 import type {Feature} from '@/models/feature';
 import {listPositions} from '@/models/geometry';
 
-import {formatDuration} from '../../formatDuration';
 import {CoordinateReadout} from '../CoordinateReadout';
 import {ReadoutRow} from '../ReadoutRow';
 

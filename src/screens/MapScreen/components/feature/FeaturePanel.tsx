@@ -1,3 +1,4 @@
+import {FeatureSymbol} from '@/components/features/FeatureSymbol';
 import {keepPreviousData} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
 import {useEffect} from 'react';
@@ -21,7 +22,6 @@ import {PanelHeader} from '../PanelHeader';
 import {FeatureActions} from './FeatureActions';
 import {FeatureMeasurements} from './FeatureMeasurements';
 import {FeatureMenu} from './FeatureMenu';
-import {FeatureSymbol} from './FeatureSymbol';
 
 export function FeaturePanel({selection}: {selection: FeatureSelection}) {
   const {t} = useTranslation(['map', 'common']);

@@ -1,3 +1,4 @@
+import {usePositionCapture} from '@/hooks/usePositionCapture';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Magnet from 'lucide-react-native/icons/magnet';
@@ -16,7 +17,6 @@ import {SNAPPING_SETTING} from '@/survey/snapping/snapToFeatures';
 
 import {useMapActions} from '../../hooks/useMapActions';
 import {usePlaceVertex} from '../../hooks/usePlaceVertex';
-import {useRecordPosition} from '../../hooks/useRecordPosition';
 import {useMapState} from '../../mapState';
 import type {DrawingProps} from './ToolPanel';
 
@@ -25,7 +25,7 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
   const {t} = useTranslation('tools');
   const {projectId, mapRef} = useMapState();
   const snapping = useSetting(SNAPPING_SETTING);
-  const recordPosition = useRecordPosition();
+  const {recordPosition} = usePositionCapture(projectId);
   const {centerOn} = useMapActions();
   const {placeVertex} = usePlaceVertex();
   const [openSheet, setOpenSheet] = useState<'type' | 'average' | null>(null);

@@ -1,3 +1,4 @@
+import {useRecordingStatus} from '../../hooks/useRecordingStatus';
 import {useMutation} from '@tanstack/react-query';
 import {useAtomValue, useSetAtom} from 'jotai';
 import Pause from 'lucide-react-native/icons/pause';
@@ -45,6 +46,7 @@ export function RecordingPanel({recording}: {recording: TrackRecording}) {
   const [openSheet, setOpenSheet] = useState<'finish' | 'discard' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const {isPaused} = recording;
+  const {status, icon: StatusIcon, color} = useRecordingStatus(recording);
   const pause = useMutation({mutationFn: () => tracks.setPaused(!isPaused)});
   const discard = useMutation({
     mutationFn: () => tracks.discardTrack(),
@@ -59,7 +61,8 @@ export function RecordingPanel({recording}: {recording: TrackRecording}) {
     <MapPanel
       header={
         <PanelHeader
-          title={isPaused ? t('paused') : t('recording')}
+          title={status}
+          leading={<StatusIcon size={28} color={color} />}
           subtitle={
             recording.projectId === projectId
               ? t('pointCount', {count: pointCount})

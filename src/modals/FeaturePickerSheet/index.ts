@@ -1,0 +1,1 @@
+export {FeaturePickerSheet} from './FeaturePickerSheet';
