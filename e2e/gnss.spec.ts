@@ -231,3 +231,23 @@ test('corrects the pole height of a recorded point', async ({page}) => {
   await showFeature(page, 'Corner 1');
   await expect(getText(page, '412.56 m')).toBeVisible();
 });
+
+test('keeps a typed pole height when the phone is turned', async ({page}) => {
+  const {width, height} = page.viewportSize()!;
+  await openGnssScreen(page);
+  await getButton(page, 'Antenna height').click();
+  await getField(page, 'Pole height').fill('1.85');
+  await page.setViewportSize({width: height, height: width});
+  
+  await getButton(page, 'Save').click();
+  await expect(getText(page, '1.850 m')).toBeVisible();
+  await page.setViewportSize({width, height});
+});
+
+test('asks before Back discards a running average', async ({page}) => {
+  await openGnssScreen(page);
+  await openGnssTab(page, 'Average');
+  await getButton(page, 'Start averaging').click();
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'Discard your changes?')).toBeVisible();
+});

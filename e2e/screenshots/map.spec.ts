@@ -1,13 +1,7 @@
 import {getField} from '../support/app';
 import {connectSimulatedReceiver} from '../support/gnss';
 import type {MapOffset} from '../support/map';
-import {
-  dragOnMap,
-  openMoreItem,
-  openTool,
-  showFeature,
-  tapMap,
-} from '../support/map';
+import {dragOnMap, openTool, showFeature, tapMap} from '../support/map';
 import {movePole} from '../support/stakeout';
 import {closeSheet, openSampleMap, pressButtons, test} from './support/capture';
 
@@ -34,18 +28,22 @@ test('browsing', async ({page, capture}) => {
   await capture('more');
   await closeSheet(page);
   await pressButtons(page, 'Search the map');
-  await getField(page, 'Name, value or coordinates').fill('wood');
+  await capture('search-empty');
+  const searchField = getField(page, 'Name, value or coordinates');
+  await searchField.fill('wood');
   await capture('search');
+  await searchField.fill('50.5892, 14.7505');
+  await pressButtons(page, 'Go to coordinates');
+  await capture('coordinates');
+  await pressButtons(page, 'Back', /^Active layer/);
+  await capture('active-layer');
   await closeSheet(page);
-  await openMoreItem(page, 'Recently deleted');
-  await capture('deleted-empty');
-  await pressButtons(page, 'Back');
+  await showFeature(page, 'Stand 14');
+  await capture('feature-area');
   await showFeature(page, 'P-043');
   await capture('feature');
   await pressButtons(page, 'Actions for P-043', 'Delete');
   await capture('undo');
-  await openMoreItem(page, 'Recently deleted');
-  await capture('deleted');
 });
 
 test('drawing', async ({page, capture}) => {
@@ -55,6 +53,11 @@ test('drawing', async ({page, capture}) => {
     await tapMap(page, corner);
   }
   await capture('area');
+  await pressButtons(page, 'Show all');
+  await capture('area-actions');
+  await pressButtons(page, 'Edit points');
+  await capture('vertex');
+  await pressButtons(page, 'Done');
   await pressButtons(page, 'Type');
   await capture('type-coordinates');
   await closeSheet(page);
@@ -74,9 +77,14 @@ test('drawing', async ({page, capture}) => {
   await openTool(page, 'Sketch');
   await dragOnMap(page, CORNERS);
   await capture('sketch');
-  await pressButtons(page, 'Back', 'Discard', 'Track');
+});
+
+test('track', async ({page, capture}) => {
+  await pressButtons(page, 'Track');
   await capture('track-new');
   await pressButtons(page, 'Start track');
   await movePole(page, 40, 110);
   await capture('track');
+  await pressButtons(page, 'Pause', 'Close');
+  await capture('track-paused');
 });

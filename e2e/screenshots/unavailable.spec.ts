@@ -1,10 +1,17 @@
-import {createProject, updatePhone} from '../support/app';
+import {openGnssTab} from '../support/gnss';
+import {updateSurvey} from '../support/stakeout';
+import {showFeature} from '../support/map';
+import {
+  loadSampleProject,
+  openProject,
+  createProject,
+  updatePhone,
+} from '../support/app';
 import {getChoice} from '../support/forms';
-import {openMoreItem} from '../support/map';
-import {pressButtons, test} from './support/capture';
+import {closeSheet, pressButtons, test} from './support/capture';
 
-test('offline and without permissions', async ({page, capture}) => {
-  await updatePhone(page, {
+test.beforeEach(({page}) =>
+  updatePhone(page, {
     isOffline: true,
     permissions: {
       location: 'blocked',
@@ -12,21 +19,37 @@ test('offline and without permissions', async ({page, capture}) => {
       camera: 'blocked',
       notifications: 'blocked',
     },
-  });
+  }),
+);
+
+test('recording offline and without permissions', async ({page, capture}) => {
   await createProject(page, 'Plot A');
   await capture('map');
+  await pressButtons(page, 'Track');
+  await capture('track');
+  await pressButtons(page, 'Close', 'Waypoint');
+  await capture('waypoint');
+  await pressButtons(page, 'Add point', 'Camera');
+  await capture('camera');
+});
+
+test('guidance without a position or a compass', async ({page, capture}) => {
+  await loadSampleProject(page);
+  await openProject(page, 'Plot A');
   await pressButtons(page, /^GNSS: /);
   await capture('gnss');
+  await openGnssTab(page, 'Receiver');
+  await pressButtons(page, 'Add a receiver');
+  await capture('bluetooth');
+  await closeSheet(page);
   await pressButtons(page, 'Back');
-  await openMoreItem(page, 'Compass and AR');
+  await showFeature(page, 'Corner 1');
+  await pressButtons(page, 'Form');
+  await capture('locked');
+  await pressButtons(page, 'Back', 'Stake out');
+  await capture('stakeout');
+  await pressButtons(page, 'Back', 'Compass');
+  await updateSurvey(page, {isCompassMissing: true});
   await getChoice(page, 'AR camera').click();
   await capture('ar');
-  for (const [stateName, itemName] of [
-    ['table-empty', 'Attribute table'],
-    ['export-empty', 'Export'],
-  ]) {
-    await pressButtons(page, 'Back');
-    await openMoreItem(page, itemName);
-    await capture(stateName);
-  }
 });

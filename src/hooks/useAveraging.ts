@@ -1,3 +1,4 @@
+import {useKeepScreenAwake} from './useKeepScreenAwake';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {z} from 'zod';
 
@@ -101,6 +102,8 @@ export function useAveraging(projectId: string): Averaging {
     };
     return stopSampling;
   }, [averager, isFinished, gnss, store, services]);
+
+  useKeepScreenAwake(averager !== null);
 
   const restartWith = (nextAverager: PositionAverager | null) => {
     setAverager(nextAverager);

@@ -1,3 +1,5 @@
+import {ConfirmDiscardSheet} from './ConfirmDiscardSheet';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AveragingButtons} from '@/components/averaging/AveragingButtons';
@@ -23,6 +25,11 @@ export function AveragingSheet({
   const {t} = useTranslation('gnss');
   const averaging = useAveraging(projectId);
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = () =>
+    averaging.phase === 'idle'
+      ? sheetProps.onClose()
+      : setIsConfirmingDiscard(true);
   const handleClosed = () => {
     averaging.reset();
     onClosed();
@@ -31,6 +38,7 @@ export function AveragingSheet({
     <BottomSheet
       {...sheetProps}
       title={t('averaging.title')}
+      onClose={requestClose}
       onClosed={handleClosed}
       footer={
         <AveragingButtons
@@ -39,6 +47,11 @@ export function AveragingSheet({
         />
       }>
       <AveragingPanel averaging={averaging} />
+      <ConfirmDiscardSheet
+        isVisible={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onConfirm={sheetProps.onClose}
+      />
     </BottomSheet>
   );
 }

@@ -28,9 +28,10 @@ export function AveragingButtons({averaging, onAccept}: AveragingButtonsProps) {
     );
   }
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row gap-2">
       <IconButton
         variant="outlined"
+        className="h-auto"
         icon={RotateCcw}
         label={t('averaging.restart')}
         onPress={averaging.reset}

@@ -1,3 +1,4 @@
+import {PositionCard} from '../position/PositionCard';
 import {formatDuration} from '@/survey/formatDuration';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,7 +14,6 @@ import type {Averaging} from '@/hooks/useAveraging';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 
-import {MeanPosition} from './MeanPosition';
 import {ScatterPlot} from './ScatterPlot';
 
 export function AveragingProgress({averaging}: {averaging: Averaging}) {
@@ -31,11 +31,22 @@ export function AveragingProgress({averaging}: {averaging: Averaging}) {
   const formatStdDev = (stdDevM: number | null = null) =>
     stdDevM === null ? NO_VALUE : formatAccuracy(stdDevM);
   return (
-    <View className="gap-4">
-      <ProgressBar
-        label={t('averaging.title')}
-        fraction={phase === 'finished' ? 1 : Math.min(fraction, 1)}
-      />
+    <View className="gap-3">
+      <View className="min-h-7 flex-row items-center gap-3">
+        <View className="flex-1">
+          <ProgressBar
+            label={t('averaging.title')}
+            fraction={phase === 'finished' ? 1 : Math.min(fraction, 1)}
+          />
+        </View>
+        {quality && (
+          <Badge
+            label={t(`states.${quality}`)}
+            icon={FIX_STATE_STYLES[quality].icon}
+            tone={FIX_STATE_STYLES[quality].tone}
+          />
+        )}
+      </View>
       <View className="flex-row items-center gap-4">
         <ScatterPlot offsets={averaging.offsets} />
         <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
@@ -61,22 +72,18 @@ export function AveragingProgress({averaging}: {averaging: Averaging}) {
           />
         </View>
       </View>
-      <View className="min-h-7 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        {quality && (
-          <Badge
-            label={t(`states.${quality}`)}
-            icon={FIX_STATE_STYLES[quality].icon}
-            tone={FIX_STATE_STYLES[quality].tone}
-          />
-        )}
-        {excludedCount > 0 && (
-          <Text className="font-medium text-small text-secondary">
-            {t('averaging.excluded', {count: excludedCount})}
-          </Text>
-        )}
-      </View>
+      {excludedCount > 0 && (
+        <Text className="font-medium text-small text-secondary">
+          {t('averaging.excluded', {count: excludedCount})}
+        </Text>
+      )}
+      {sampleCount < MIN_SAMPLE_COUNT && (
+        <Text className="text-small text-secondary">
+          {t('averaging.instructions')}
+        </Text>
+      )}
       {mean && (
-        <MeanPosition
+        <PositionCard
           projectId={averaging.projectId}
           position={mean.position}
         />

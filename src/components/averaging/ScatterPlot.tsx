@@ -1,3 +1,5 @@
+import {useIsNarrow} from '@/hooks/useIsNarrow';
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
@@ -8,6 +10,8 @@ import type {PlanOffset} from '@/gnss/averaging/SampleGroup';
 import {useUnits} from '@/hooks/useUnits';
 
 const SIZE = 148;
+const NARROW_SIZE_PT = 116;
+const TABLET_SIZE_PT = 260;
 const RADIUS = 68;
 const RING_RADII_M = [
   0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100,
@@ -17,6 +21,8 @@ const RING_RADII_M = [
 export function ScatterPlot({offsets}: {offsets: PlanOffset[]}) {
   const {t} = useTranslation('gnss');
   const {formatAccuracy} = useUnits();
+  const phoneSizePt = useIsNarrow() ? NARROW_SIZE_PT : SIZE;
+  const sizePt = useIsTablet() ? TABLET_SIZE_PT : phoneSizePt;
   const maxDistanceM = Math.max(
     0,
     ...offsets.map(({eastM, northM}) => Math.hypot(eastM, northM)),
@@ -36,8 +42,8 @@ export function ScatterPlot({offsets}: {offsets: PlanOffset[]}) {
       aria-label={`${t('averaging.scatterPlot')}, ${ringLabel}`}
       className="items-center">
       <Svg
-        width={SIZE}
-        height={SIZE}
+        width={sizePt}
+        height={sizePt}
         viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         <Circle r={RADIUS} fill={colors.page} stroke={colors.inputBorder} />
         <Circle r={RADIUS / 2} fill="none" stroke={colors.outline} />
@@ -63,7 +69,9 @@ export function ScatterPlot({offsets}: {offsets: PlanOffset[]}) {
           </>
         )}
       </Svg>
-      <Text className="font-medium text-caption text-secondary">
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className="font-medium text-caption text-secondary">
         {ringLabel}
       </Text>
     </View>

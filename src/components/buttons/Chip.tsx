@@ -13,6 +13,8 @@ interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   icon?: LucideIcon;
+  /** For a row of actions in a map panel. */
+  isCompact?: boolean;
 }
 
 export function Chip({
@@ -22,6 +24,7 @@ export function Chip({
   isSelected = false,
   isDisabled,
   icon,
+  isCompact = false,
 }: ChipProps) {
   const Icon = icon ?? (isSelected ? Check : null);
   const enabledColor = isSelected ? colors.brand : colors.ink;
@@ -37,9 +40,16 @@ export function Chip({
         'min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 active:opacity-70',
         isSelected ? 'border-brand bg-brand-tint' : 'border-outline bg-white',
         isDisabled && 'border-divider bg-page',
+        isCompact && 'gap-1 px-2.5',
       )}>
       {Icon && <Icon size={18} color={color} />}
-      <Text className="shrink font-semibold" style={{color}}>
+      <Text
+        maxFontSizeMultiplier={isCompact ? 1.4 : 2}
+        className={mergeClassNames(
+          'shrink font-semibold',
+          isCompact && 'text-small',
+        )}
+        style={{color}}>
         {label}
       </Text>
     </Pressable>

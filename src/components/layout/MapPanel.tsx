@@ -24,7 +24,7 @@ export function MapPanel({
     <View
       className={mergeClassNames(
         'bg-white',
-        isLandscape ? 'rounded-s-sheet' : 'max-h-[52%] rounded-t-sheet',
+        isLandscape ? 'rounded-s-sheet' : 'max-h-[50%] rounded-t-sheet',
       )}
       style={[
         shadows.floating,

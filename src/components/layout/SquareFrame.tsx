@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {useState} from 'react';
 import {View} from 'react-native';
 
-const MAX_SIDE = 480;
+const MAX_SIDE = 640;
 
 /** Centres the largest square that fits the free space, for a dial. Its content is decoration to a screen reader. */
 export function SquareFrame({children}: PropsWithChildren) {

@@ -1,3 +1,7 @@
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useAlertShapes} from '@/hooks/useAlertShapes';
+import {MapThumbnail} from '@/map/MapThumbnail';
+import {SidePanelMap} from '@/components/features/SidePanelMap';
 import {FlashList} from '@shopify/flash-list';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
@@ -24,6 +28,8 @@ export function AlertsScreen({route}: ScreenProps<'Alerts'>) {
   const {projectId} = route.params;
   const {t} = useTranslation('alerts');
   const query = useAlerts(projectId);
+  const zones = useAlertShapes(projectId);
+  const isLandscape = useIsLandscape();
   const [openSheet, setOpenSheet] = useState<'picker' | 'alert' | null>(null);
   const [editedFeatureId, setEditedFeatureId] = useState<string | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -36,11 +42,14 @@ export function AlertsScreen({route}: ScreenProps<'Alerts'>) {
       title={t('title')}
       isScrollable={false}
       footer={
-        <Button
-          icon={Plus}
-          label={t('add')}
-          onPress={() => setOpenSheet('picker')}
-        />
+        <>
+          <SidePanelMap projectId={projectId} shapes={zones} />
+          <Button
+            icon={Plus}
+            label={t('add')}
+            onPress={() => setOpenSheet('picker')}
+          />
+        </>
       }>
       <QueryView query={query}>
         {alerts =>
@@ -54,7 +63,18 @@ export function AlertsScreen({route}: ScreenProps<'Alerts'>) {
             <FlashList
               data={alerts}
               keyExtractor={alert => alert.id}
-              ListHeaderComponent={NotificationNotice}
+              ListHeaderComponent={
+                <>
+                  {!isLandscape && (
+                    <MapThumbnail
+                      className="mx-5 mb-2 h-48 rounded-card"
+                      projectId={projectId}
+                      shapes={zones}
+                    />
+                  )}
+                  <NotificationNotice />
+                </>
+              }
               renderItem={({item}) => (
                 <AlertRow
                   alert={item}

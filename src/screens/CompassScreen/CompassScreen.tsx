@@ -1,3 +1,4 @@
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -82,23 +83,24 @@ export function CompassScreen({route}: ScreenProps<'Compass'>) {
       title={t('title')}
       isScrollable={false}
       isFullWidth={isLandscape}>
-      {isLandscape ? (
-        <View className="flex-1 flex-row gap-5 px-5">
-          <View className="flex-1 pb-3">{mainView}</View>
-          <View className="w-80 max-w-[50%]">
-            <ScrollView contentContainerClassName="gap-3 pb-3">
-              {viewControl}
-              {details}
-            </ScrollView>
-          </View>
-        </View>
-      ) : (
-        <ScrollView contentContainerClassName="grow gap-3 px-5 pb-3">
-          {viewControl}
+      <View
+        className={mergeClassNames(
+          'flex-1 gap-3 px-5',
+          isLandscape && 'flex-row gap-5',
+        )}>
+        <View
+          className={mergeClassNames('min-h-52 flex-1', isLandscape && 'pb-3')}>
           {mainView}
-          {details}
-        </ScrollView>
-      )}
+        </View>
+        <View className={isLandscape ? 'w-80 max-w-[50%]' : 'shrink'}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-3 pb-3">
+            {viewControl}
+            {details}
+          </ScrollView>
+        </View>
+      </View>
     </ScreenLayout>
   );
 }

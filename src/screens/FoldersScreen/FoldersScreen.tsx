@@ -1,3 +1,4 @@
+import {SidePanelMap} from '@/components/features/SidePanelMap';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,11 +23,14 @@ export function FoldersScreen({route}: ScreenProps<'Folders'>) {
       title={t('folders.title')}
       isScrollable={false}
       footer={
-        <Button
-          icon={FolderPlus}
-          label={t('folders.new')}
-          onPress={() => setIsCreating(true)}
-        />
+        <>
+          <SidePanelMap projectId={projectId} />
+          <Button
+            icon={FolderPlus}
+            label={t('folders.new')}
+            onPress={() => setIsCreating(true)}
+          />
+        </>
       }>
       <FolderList projectId={projectId} />
       <NewFolderSheet

@@ -52,19 +52,23 @@ export function PhotoViewerScreen({
       controls={
         <>
           <View className="flex-row items-center">
-            <DarkIconButton
-              icon={ChevronBack}
-              label={t('previous')}
-              isDisabled={index === 0}
-              onPress={() => step(-1)}
-            />
+            {total > 1 && (
+              <DarkIconButton
+                icon={ChevronBack}
+                label={t('previous')}
+                isDisabled={index === 0}
+                onPress={() => step(-1)}
+              />
+            )}
             <PhotoCaption projectId={projectId} photo={photo} />
-            <DarkIconButton
-              icon={ChevronForward}
-              label={t('next')}
-              isDisabled={index === total - 1}
-              onPress={() => step(1)}
-            />
+            {total > 1 && (
+              <DarkIconButton
+                icon={ChevronForward}
+                label={t('next')}
+                isDisabled={index === total - 1}
+                onPress={() => step(1)}
+              />
+            )}
           </View>
           <PhotoActions
             projectId={projectId}

@@ -1,3 +1,4 @@
+import {TargetMap} from '@/components/features/TargetMap';
 import Share from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,13 +38,16 @@ export function StakeoutListScreen({
       title={t('list.title')}
       isScrollable={false}
       footer={
-        <Button
-          icon={Share}
-          label={t('list.export')}
-          isDisabled={results.length === 0}
-          isBusy={sharing.isPending}
-          onPress={() => sharing.mutate(results)}
-        />
+        <>
+          {job && <TargetMap projectId={projectId} job={job} />}
+          <Button
+            icon={Share}
+            label={t('list.export')}
+            isDisabled={results.length === 0}
+            isBusy={sharing.isPending}
+            onPress={() => sharing.mutate(results)}
+          />
+        </>
       }>
       {error && (
         <ErrorState

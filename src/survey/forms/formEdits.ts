@@ -1,3 +1,4 @@
+import {findNameField} from './nameField';
 import {z} from 'zod';
 
 import type {FeatureChanges} from '@/database/features/editFeatures';
@@ -49,6 +50,17 @@ export function hasFormEdits(
   );
 }
 
+export function getEditedName(
+  feature: FeatureFields,
+  fields: AttributeField[],
+  edits: FormEdits,
+): string {
+  const nameField = findNameField(feature, fields);
+  return (
+    (nameField ? edits.attributes?.[nameField.key] : edits.name) ?? feature.name
+  );
+}
+
 /** `edits` must have passed `findInputError`. */
 export function toFeatureChanges(
   feature: FeatureFields,
@@ -67,11 +79,12 @@ export function toFeatureChanges(
       }
     }
   }
-  const trimmedEdits = {...edits, name: edits.name?.trim()};
+  const name = getEditedName(feature, fields, edits);
   return {
     ...Object.fromEntries(
-      listEditedKeys(feature, edits).map(key => [key, trimmedEdits[key]]),
+      listEditedKeys(feature, edits).map(key => [key, edits[key]]),
     ),
+    ...(name !== feature.name && {name: name.trim()}),
     attributes,
   };
 }

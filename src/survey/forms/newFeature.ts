@@ -1,3 +1,4 @@
+import {findIdentifierField} from './nameField';
 import {z} from 'zod';
 
 import {folderTable} from '@/database/folders';
@@ -63,12 +64,19 @@ export async function prepareNewFeature(
     sql,
     getLastValuesSetting(layer.projectId, layer.id),
   );
+  const fields = await listLayerFields(sql, layer);
+  const name = draft.name || (await getNextName(sql, layer.id));
   const attributes: Attributes = {};
-  for (const field of await listLayerFields(sql, layer)) {
+  for (const field of fields) {
     const value = getInitialValue(field, lastValues.attributes[field.key]);
     if (value !== null) {
       attributes[field.key] = value;
     }
+  }
+  const identifierField = findIdentifierField(fields);
+  const isImportedLayer = layer.sourceSystem !== null;
+  if (isImportedLayer && identifierField?.type === 'text') {
+    attributes[identifierField.key] ??= name;
   }
   const folders = await folderTable.list(sql, layer.projectId);
   const lastFolder = folders.find(({id}) => id === lastValues.folderId);
@@ -83,7 +91,7 @@ export async function prepareNewFeature(
     observations: null,
     vertexTimes: null,
     ...draft,
-    name: draft.name || (await getNextName(sql, layer.id)),
+    name,
     attributes: {...attributes, ...draft.attributes},
   };
 }

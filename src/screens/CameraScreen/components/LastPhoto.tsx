@@ -35,7 +35,9 @@ export function LastPhoto({owner}: {owner: PhotoOwner}) {
         <PhotoImage projectId={owner.projectId} photo={photo} isThumbnail />
       </View>
       <View className="absolute -end-2 -top-2 min-w-6 items-center rounded-full bg-white px-1.5 py-0.5">
-        <Text className="font-bold text-small">{formatNumber(total)}</Text>
+        <Text maxFontSizeMultiplier={1.2} className="font-bold text-small">
+          {formatNumber(total)}
+        </Text>
       </View>
     </Pressable>
   );

@@ -24,7 +24,7 @@ export function CameraView({target}: {target: Feature | null}) {
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <View
-      className="min-h-60 flex-1 overflow-hidden rounded-card bg-ink"
+      className="flex-1 overflow-hidden rounded-card bg-ink"
       onLayout={({nativeEvent: {layout}}) => setSize(layout)}>
       {!hasFailed && (
         <View className="absolute inset-0">

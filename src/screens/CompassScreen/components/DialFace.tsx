@@ -11,7 +11,7 @@ const DIAL_RADIUS = 132;
 const HUB_RADIUS = 50;
 const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 const NUMBERED_ANGLES_DEG = [30, 60, 120, 150, 210, 240, 300, 330];
-const NEEDLE_PATH = `M-3 ${-HUB_RADIUS} V-106 H-13 L0 -131 L13 -106 H3 V${-HUB_RADIUS} Z`;
+const NEEDLE_PATH = `M-5 ${-HUB_RADIUS} V-66 H-15 L0 -90 L15 -66 H5 V${-HUB_RADIUS} Z`;
 
 function createTickPath(stepDeg: number, length: number): string {
   const formatPoint = (angleDeg: number, radius: number) =>
@@ -70,6 +70,13 @@ export const DialFace = memo(function DialFaceContent({
             stroke={colors.white}
             strokeWidth={1.5}
             strokeLinejoin="round"
+          />
+          <Circle
+            cy={-DIAL_RADIUS + 7}
+            r={9}
+            fill={colors.brand}
+            stroke={colors.white}
+            strokeWidth={2}
           />
         </G>
       )}

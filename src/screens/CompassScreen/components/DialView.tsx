@@ -35,7 +35,7 @@ export function DialView({target}: {target: Feature | null}) {
       accessible
       role="group"
       aria-label={t(`headings.${north}`, {heading: headingText})}
-      className="min-h-60 flex-1">
+      className="flex-1">
       <SquareFrame>
         <Rotation angleDeg={-(headingDeg ?? 0)}>
           <DialFace
@@ -50,7 +50,7 @@ export function DialView({target}: {target: Feature | null}) {
           </Svg>
         </View>
         <View className="absolute inset-0 items-center justify-center">
-          <Text allowFontScaling={false} className="font-bold text-title">
+          <Text maxFontSizeMultiplier={1} className="font-bold text-title">
             {headingText}
           </Text>
         </View>

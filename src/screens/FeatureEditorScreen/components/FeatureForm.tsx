@@ -1,3 +1,7 @@
+import {getEditedName} from '@/survey/forms/formEdits';
+import {SidePanelMap} from '@/components/features/SidePanelMap';
+import {findNameField} from '@/survey/forms/nameField';
+import {useFeatureShapes} from '../hooks/useFeatureShapes';
 import {useRef} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -36,9 +40,16 @@ export function FeatureForm({
   const {layer, fields} = data;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const [name = feature.name, icon = feature.icon, color = feature.color] =
-    useWatch({control: form.control, name: ['name', 'icon', 'color']});
+  const [icon = feature.icon, color = feature.color] = useWatch({
+    control: form.control,
+    name: ['icon', 'color'],
+  });
+  const name = useWatch({
+    control: form.control,
+    compute: edits => getEditedName(feature, fields, edits),
+  });
   const shownFeature = {...feature, icon, color};
+  const shapes = useFeatureShapes(shownFeature, layer);
   return (
     <FormProvider {...form}>
       <ScreenLayout
@@ -46,7 +57,14 @@ export function FeatureForm({
         subtitle={layer.name}
         actions={<EditorMenu data={data} state={state} />}
         isScrollable={false}
-        footer={<EditorFooter data={data} state={state} />}>
+        footer={
+          <>
+            {shapes && (
+              <SidePanelMap projectId={layer.projectId} shapes={shapes} />
+            )}
+            <EditorFooter data={data} state={state} />
+          </>
+        }>
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
@@ -67,7 +85,9 @@ export function FeatureForm({
                 />
               )}
             />
-            <FeatureTextField name="name" feature={feature} />
+            {!findNameField(feature, fields) && (
+              <FeatureTextField name="name" feature={feature} />
+            )}
             {fields.length > 0 && (
               <AttributeFields
                 fields={fields}

@@ -71,6 +71,9 @@ export function GeometryActions({
             onClose={closeSheet}
             projectId={projectId}
             title={t('geometry.type')}
+            initialPosition={
+              geometry?.type === 'Point' ? geometry.coordinates : null
+            }
             onSubmit={position => closeThenRun(() => state.place({position}))}
           />
         </>

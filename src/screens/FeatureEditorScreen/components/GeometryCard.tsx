@@ -1,3 +1,4 @@
+import {ValueRow} from '@/components/rows/ValueRow';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useState} from 'react';
@@ -8,7 +9,6 @@ import {ChevronForward} from '@/components/directionalIcons';
 import {SlopeProfile} from '@/components/features/SlopeProfile';
 import {Badge} from '@/components/feedback/Badge';
 import {ObservationBadge} from '@/components/position/ObservationBadge';
-import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {BottomSheet} from '@/modals/BottomSheet';
@@ -90,7 +90,7 @@ export function GeometryCard({
         title={t('geometry.title')}>
         {renderActions?.(closeThenRun)}
         {measurements.map(fact => (
-          <Row key={fact.label} {...fact} />
+          <ValueRow key={fact.label} {...fact} />
         ))}
         {observation && (
           <ObservationRows

@@ -1,6 +1,6 @@
+import {ValueRow} from '@/components/rows/ValueRow';
 import {useTranslation} from 'react-i18next';
 
-import {Row} from '@/components/rows/Row';
 import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
@@ -67,7 +67,11 @@ export function ObservationRows({
       {facts.map(
         ([name, value]) =>
           value !== null && (
-            <Row key={name} label={t(`observation.${name}`)} value={value} />
+            <ValueRow
+              key={name}
+              label={t(`observation.${name}`)}
+              value={value}
+            />
           ),
       )}
     </>

@@ -35,6 +35,7 @@ export function SymbolRow({feature, style}: SymbolRowProps) {
     !feature.geometry || getGeometryClass(feature.geometry) === 'point';
   const color = resolveFeatureColor(feature, style);
   const label = isPoint ? t('iconAndColor') : t('mapView:color');
+  const colorGrid = <ColorGrid value={feature.color} onChange={setColor} />;
   return (
     <>
       <Row
@@ -75,7 +76,11 @@ export function SymbolRow({feature, style}: SymbolRowProps) {
           </ButtonRow>
         }>
         <View className="gap-4 px-5">
-          <ColorGrid value={feature.color} onChange={setColor} />
+          {isPoint ? (
+            <FieldFrame label={t('mapView:color')}>{colorGrid}</FieldFrame>
+          ) : (
+            colorGrid
+          )}
           {isPoint && (
             <FieldFrame label={t('mapView:icon')}>
               <IconGrid

@@ -1,39 +1,28 @@
+import type {Antenna} from '@/models/receiver';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Row} from '@/components/rows/Row';
-import type {ReceiverSetup} from '@/database/receivers';
 import {useUnits} from '@/hooks/useUnits';
 
-import {AntennaSheet} from '../modals/AntennaSheet';
+interface AntennaRowProps {
+  antenna: Antenna;
+  onPress: () => void;
+}
 
-export function AntennaRow({
-  setup: {receiver, antenna},
-}: {
-  setup: ReceiverSetup;
-}) {
+export function AntennaRow({antenna, onPress}: AntennaRowProps) {
   const {t} = useTranslation('gnss');
   const {formatHeight} = useUnits();
-  const [isEditing, setIsEditing] = useState(false);
   return (
-    <>
-      <Row
-        icon={MoveVertical}
-        label={t('heights.antenna')}
-        value={
-          antenna.reportsPoleTip
-            ? t('heights.inReceiver')
-            : formatHeight(antenna.poleHeightM + antenna.phaseCenterOffsetM, 3)
-        }
-        onPress={() => setIsEditing(true)}
-      />
-      <AntennaSheet
-        isVisible={isEditing}
-        onClose={() => setIsEditing(false)}
-        receiverId={receiver?.id ?? null}
-        antenna={antenna}
-      />
-    </>
+    <Row
+      icon={MoveVertical}
+      label={t('heights.antenna')}
+      value={
+        antenna.reportsPoleTip
+          ? t('heights.inReceiver')
+          : formatHeight(antenna.poleHeightM + antenna.phaseCenterOffsetM, 3)
+      }
+      onPress={onPress}
+    />
   );
 }

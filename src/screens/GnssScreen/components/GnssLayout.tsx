@@ -11,7 +11,7 @@ interface GnssLayoutProps {
   actions: ReactNode;
 }
 
-/** One scrolling column in portrait. In landscape the status and the actions form a side panel. */
+/** One scrolling column in portrait. In landscape `status` and `summary` remount in a side panel, above the actions. */
 export function GnssLayout({
   status,
   tabBar,
@@ -27,7 +27,7 @@ export function GnssLayout({
         className="flex-1"
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={[1]}
-        contentContainerClassName="w-full max-w-3xl grow self-center pb-4">
+        contentContainerClassName="w-full max-w-3xl grow self-center pb-2">
         <View>{!isLandscape && statusPanel}</View>
         <View className="bg-white">{tabBar}</View>
         {children}

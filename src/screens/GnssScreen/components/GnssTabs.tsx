@@ -1,3 +1,10 @@
+import {AntennaSheet} from '../modals/AntennaSheet';
+import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
+import {OptionSheet} from '@/modals/OptionSheet';
+import {useAltitudeReferenceChoice} from '../hooks/useAltitudeReferenceChoice';
+import {useIsTablet} from '@/hooks/useIsTablet';
+import {LivePositionCard} from './LivePositionCard';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {AveragingButtons} from '@/components/averaging/AveragingButtons';
@@ -33,6 +40,16 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
   const log = useNmeaLog(tabName === 'log');
   const openWaypointDraft = useOpenWaypointDraft(projectId, averaging.reset);
   const {receiver, antenna} = setup;
+  const isTablet = useIsTablet();
+  const isLandscape = useIsLandscape();
+  const reference = useAltitudeReferenceChoice(receiver);
+  // The layout moves the status and the summary when the phone turns, so their sheets are kept outside it.
+  const [openSheet, setOpenSheet] = useState<'antenna' | 'reference' | null>(
+    null,
+  );
+  const closeSheet = () => setOpenSheet(null);
+  const editAntenna = () => setOpenSheet('antenna');
+  const hasTallSidePanel = isTablet && isLandscape;
 
   // This setting moves every height without showing in the samples' observations.
   const resetAveraging = useEffectEvent(averaging.reset);
@@ -44,7 +61,13 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
       actions: null,
     },
     receiver: {
-      content: <ReceiverTab projectId={projectId} setup={setup} />,
+      content: (
+        <ReceiverTab
+          projectId={projectId}
+          setup={setup}
+          onEditAntenna={editAntenna}
+        />
+      ),
       actions: <AddReceiverButton />,
     },
     ntrip: {
@@ -68,24 +91,46 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
     },
   }[tabName];
   return (
-    <GnssLayout
-      status={
-        <>
-          <StatusCard receiver={receiver} />
-          <StatusNotices projectId={projectId} receiver={receiver} />
-        </>
-      }
-      tabBar={<TabBar value={tabName} onChange={setTabName} />}
-      summary={
-        tabName === 'sky' && (
-          <SetupSummaryRows
-            setup={setup}
-            onOpenNtrip={() => setTabName('ntrip')}
-          />
-        )
-      }
-      actions={tab.actions}>
-      {tab.content}
-    </GnssLayout>
+    <>
+      <GnssLayout
+        status={
+          <>
+            <StatusCard receiver={receiver} />
+            <StatusNotices
+              projectId={projectId}
+              onChooseReference={() => setOpenSheet('reference')}
+            />
+            {hasTallSidePanel && <LivePositionCard projectId={projectId} />}
+          </>
+        }
+        tabBar={<TabBar value={tabName} onChange={setTabName} />}
+        summary={
+          (tabName === 'sky' || hasTallSidePanel) && (
+            <SetupSummaryRows
+              antenna={antenna}
+              onEditAntenna={editAntenna}
+              onOpenNtrip={() => setTabName('ntrip')}
+            />
+          )
+        }
+        actions={tab.actions}>
+        {tab.content}
+      </GnssLayout>
+      <AntennaSheet
+        isVisible={openSheet === 'antenna'}
+        onClose={closeSheet}
+        receiverId={receiver?.id ?? null}
+        antenna={antenna}
+      />
+      <OptionSheet
+        isVisible={openSheet === 'reference'}
+        onClose={closeSheet}
+        title={reference.label}
+        options={reference.options}
+        value={reference.value}
+        onSelect={reference.onChange}
+      />
+      <DiscardChangesSheet hasChanges={averaging.phase !== 'idle'} />
+    </>
   );
 }

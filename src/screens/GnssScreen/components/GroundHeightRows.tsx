@@ -1,3 +1,5 @@
+import Mountain from 'lucide-react-native/icons/mountain';
+import Orbit from 'lucide-react-native/icons/orbit';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
@@ -15,10 +17,12 @@ export function GroundHeightRows() {
   return (
     <>
       <Row
+        icon={Mountain}
         label={t('heights.groundSeaLevel')}
         value={formatValue(measured?.position[2])}
       />
       <Row
+        icon={Orbit}
         label={t('heights.groundEllipsoidal')}
         value={formatValue(measured?.observation.ellipsoidalHeightM)}
       />

@@ -30,7 +30,10 @@ export function LogTab({lines, receiver}: LogTabProps) {
       className="mx-5 mt-4 rounded-card bg-page"
       style={LEFT_TO_RIGHT_STYLE}>
       <ScrollView horizontal contentContainerClassName="p-3">
-        <Text selectable className="font-medium text-caption leading-5">
+        <Text
+          selectable
+          maxFontSizeMultiplier={1.4}
+          className="font-medium text-caption leading-5">
           {lines.join('\n')}
         </Text>
       </ScrollView>

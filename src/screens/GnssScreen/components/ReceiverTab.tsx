@@ -1,3 +1,4 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import {useTranslation} from 'react-i18next';
 
 import {OptionRow} from '@/components/rows/OptionRow';
@@ -14,9 +15,14 @@ import {RequirementRows} from './RequirementRows';
 interface ReceiverTabProps {
   projectId: string;
   setup: ReceiverSetup;
+  onEditAntenna: () => void;
 }
 
-export function ReceiverTab({projectId, setup}: ReceiverTabProps) {
+export function ReceiverTab({
+  projectId,
+  setup,
+  onEditAntenna,
+}: ReceiverTabProps) {
   const {t} = useTranslation('gnss');
   const reference = useAltitudeReferenceChoice(setup.receiver);
   return (
@@ -24,9 +30,11 @@ export function ReceiverTab({projectId, setup}: ReceiverTabProps) {
       <SectionHeader title={t('receiver.source')} />
       <ReceiverList setup={setup} />
       <SectionHeader title={t('heights.title')} />
-      <AntennaRow setup={setup} />
+      <AntennaRow antenna={setup.antenna} onPress={onEditAntenna} />
       <GeoidRow projectId={projectId} />
-      {reference.value !== null && <OptionRow {...reference} />}
+      {reference.value !== null && (
+        <OptionRow icon={ArrowDownToLine} {...reference} />
+      )}
       <GroundHeightRows />
       <SectionHeader title={t('requirements.title')} />
       <RequirementRows projectId={projectId} />

@@ -1,3 +1,5 @@
+import Target from 'lucide-react-native/icons/target';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 
 import {FIX_STATE_STYLES} from '@/components/position/fixStateStyles';
@@ -22,6 +24,7 @@ export function RequirementRows({projectId}: {projectId: string}) {
   return (
     <>
       <OptionRow
+        icon={ShieldCheck}
         label={t('requirements.minimumQuality')}
         options={[
           {...anyOption, icon: FIX_STATE_STYLES.single.icon},
@@ -35,6 +38,7 @@ export function RequirementRows({projectId}: {projectId: string}) {
         onChange={minimumQuality => update.mutate({minimumQuality})}
       />
       <OptionRow
+        icon={Target}
         label={t('requirements.accuracy')}
         options={[
           anyOption,

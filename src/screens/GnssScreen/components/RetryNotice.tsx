@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@/components/feedback/Notice';
-import type {LinkFailure} from '@/gnss/link/LinkError';
 import {useNow} from '@/hooks/useNow';
 
 interface RetryNoticeProps {
-  failure: LinkFailure;
+  cause: string;
   retryTimestamp: number;
   onRetry: () => void;
 }
 
 /** Why a link is down, and the countdown to the next attempt. */
 export function RetryNotice({
-  failure,
+  cause,
   retryTimestamp,
   onRetry,
 }: RetryNoticeProps) {
@@ -21,7 +20,7 @@ export function RetryNotice({
   return (
     <Notice
       tone="warning"
-      title={t(`failures.${failure}`)}
+      title={cause}
       message={t('link.retryIn', {value: Math.max(remainingS, 0)})}
       action={{label: t('link.retryNow'), onPress: onRetry}}
     />

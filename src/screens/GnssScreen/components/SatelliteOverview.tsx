@@ -1,3 +1,4 @@
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {useAtomValue} from 'jotai';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +19,11 @@ import {SkyPlot} from './SkyPlot';
 export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
   const {t} = useTranslation('gnss');
   const satellites = useAtomValue(satellitesAtom);
-  const isLandscape = useIsLandscape();
+  const isTablet = useIsTablet();
+  const isSideBySide = useIsLandscape() && !isTablet;
+  const stackedPlotClassName = isTablet
+    ? 'w-full max-w-[520px]'
+    : 'w-full max-w-[284px]';
   if (satellites.length === 0) {
     return (
       <NoDetailsState
@@ -36,15 +41,18 @@ export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
   return (
     <View
       className={mergeClassNames(
-        'items-center gap-2 px-5 pb-1 pt-2',
-        isLandscape && 'flex-row items-start',
+        'items-center gap-2 px-5 pt-2',
+        isSideBySide && 'flex-row items-start',
       )}>
       <SkyPlot
         satellites={satellites}
-        className={isLandscape ? 'w-[62%]' : 'w-full max-w-[300px]'}
+        className={isSideBySide ? 'w-[62%]' : stackedPlotClassName}
       />
       <View
-        className={mergeClassNames('gap-2', isLandscape ? 'flex-1' : 'w-full')}>
+        className={mergeClassNames(
+          'gap-2',
+          isSideBySide ? 'flex-1' : 'w-full',
+        )}>
         <View
           className="flex-row flex-wrap justify-around gap-x-1 gap-y-2"
           style={LEFT_TO_RIGHT_STYLE}>

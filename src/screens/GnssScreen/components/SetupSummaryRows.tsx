@@ -1,24 +1,29 @@
+import type {Antenna} from '@/models/receiver';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import {useTranslation} from 'react-i18next';
 
 import {Row} from '@/components/rows/Row';
-import type {ReceiverSetup} from '@/database/receivers';
 import {useNtripSetup} from '@/hooks/useNtripSetup';
 
 import {AntennaRow} from './AntennaRow';
 import {CorrectionBadge} from './CorrectionBadge';
 
 interface SetupSummaryRowsProps {
-  setup: ReceiverSetup;
+  antenna: Antenna;
+  onEditAntenna: () => void;
   onOpenNtrip: () => void;
 }
 
-export function SetupSummaryRows({setup, onOpenNtrip}: SetupSummaryRowsProps) {
+export function SetupSummaryRows({
+  antenna,
+  onEditAntenna,
+  onOpenNtrip,
+}: SetupSummaryRowsProps) {
   const {t} = useTranslation('gnss');
   const profile = useNtripSetup().data?.activeProfile;
   return (
     <>
-      <AntennaRow setup={setup} />
+      <AntennaRow antenna={antenna} onPress={onEditAntenna} />
       <Row
         icon={RadioTower}
         label={profile?.mountpoint ?? t('ntrip.corrections')}

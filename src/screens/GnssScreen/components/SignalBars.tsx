@@ -30,7 +30,7 @@ export function SignalBars({constellation, satellites}: SignalBarsProps) {
       <View
         className={mergeClassNames(
           'max-w-full flex-row items-end gap-0.5',
-          isShortWindow ? 'h-8' : 'h-20',
+          isShortWindow ? 'h-7' : 'h-14',
         )}>
         {[...satellites]
           .sort((first, second) => first.prn - second.prn)
@@ -46,7 +46,10 @@ export function SignalBars({constellation, satellites}: SignalBarsProps) {
             />
           ))}
       </View>
-      <Text className="font-bold text-caption" style={{color}}>
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className="font-bold text-caption"
+        style={{color}}>
         {label}
       </Text>
     </View>

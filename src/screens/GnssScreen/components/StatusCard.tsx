@@ -1,3 +1,5 @@
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,6 +22,7 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
   const {t} = useTranslation('gnss');
   const {formatNumber} = useLocaleFormat();
   const {formatAccuracy} = useUnits();
+  const isShortWindow = useIsShortWindow();
   const state = useAtomValue(fixStateAtom);
   const latestFix = useAtomValue(latestFixAtom);
   const linkPhase = useAtomValue(receiverStatusAtom)?.phase;
@@ -57,7 +60,9 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
       ? linkPhase && t(`link.${linkPhase}`)
       : t('status.correctionAge', {value: Math.round(correctionAgeS)});
   return (
-    <View className="gap-3 rounded-card p-4" style={{backgroundColor: color}}>
+    <View
+      className="gap-2 rounded-card px-4 py-3"
+      style={{backgroundColor: color}}>
       <View className="min-h-10 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink flex-row items-center gap-2">
           <Icon size={26} color={colors.white} />
@@ -68,7 +73,7 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
             {t(`states.${state}`)}
           </Text>
         </View>
-        <View className="shrink grow items-end">
+        <View className="shrink">
           <Text
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
@@ -100,7 +105,10 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
             </Text>
             <Text
               maxFontSizeMultiplier={1.4}
-              className="font-bold text-button text-white">
+              className={mergeClassNames(
+                'font-bold text-white',
+                isShortWindow ? 'text-button' : 'text-header',
+              )}>
               {text}
             </Text>
           </View>

@@ -1,33 +1,31 @@
 import {useAtomValue} from 'jotai';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {fixStateAtom, heightSourceAtom, receiverStatusAtom} from '@/atoms/gnss';
 import {Notice} from '@/components/feedback/Notice';
 import {useProjectGeoid} from '@/hooks/useProjectGeoid';
 import {useRuntime} from '@/hooks/useRuntime';
-import {OptionSheet} from '@/modals/OptionSheet';
-import type {Receiver} from '@/models/receiver';
 
-import {useAltitudeReferenceChoice} from '../hooks/useAltitudeReferenceChoice';
 import {PermissionNotice} from './PermissionNotice';
 import {RetryNotice} from './RetryNotice';
 
 interface StatusNoticesProps {
   projectId: string;
-  receiver: Receiver | null;
+  onChooseReference: () => void;
 }
 
 /** Whatever keeps the receiver from giving a usable position, each with its remedy. */
-export function StatusNotices({projectId, receiver}: StatusNoticesProps) {
+export function StatusNotices({
+  projectId,
+  onChooseReference,
+}: StatusNoticesProps) {
   const {t} = useTranslation('gnss');
   const {gnss} = useRuntime();
   const state = useAtomValue(fixStateAtom);
   const link = useAtomValue(receiverStatusAtom);
   const heightSource = useAtomValue(heightSourceAtom);
   const geoid = useProjectGeoid(projectId);
-  const reference = useAltitudeReferenceChoice(receiver);
-  const [isAskingReference, setIsAskingReference] = useState(false);
+
   const retryNow = () => gnss.retryReceiverNow();
   return (
     <>
@@ -50,7 +48,11 @@ export function StatusNotices({projectId, receiver}: StatusNoticesProps) {
             onAnswered={retryNow}
           />
         ) : (
-          <RetryNotice {...link} onRetry={retryNow} />
+          <RetryNotice
+            cause={t(`failures.${link.failure}`)}
+            retryTimestamp={link.retryTimestamp}
+            onRetry={retryNow}
+          />
         ))}
       {heightSource === 'unknown' && (
         <Notice
@@ -58,7 +60,7 @@ export function StatusNotices({projectId, receiver}: StatusNoticesProps) {
           message={t('heights.referenceQuestion')}
           action={{
             label: t('heights.chooseReference'),
-            onPress: () => setIsAskingReference(true),
+            onPress: onChooseReference,
           }}
         />
       )}
@@ -68,14 +70,6 @@ export function StatusNotices({projectId, receiver}: StatusNoticesProps) {
           message={t('geoid.notApplied', {name: geoid.name})}
         />
       )}
-      <OptionSheet
-        isVisible={isAskingReference}
-        onClose={() => setIsAskingReference(false)}
-        title={reference.label}
-        options={reference.options}
-        value={reference.value}
-        onSelect={reference.onChange}
-      />
     </>
   );
 }

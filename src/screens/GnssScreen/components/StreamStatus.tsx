@@ -1,3 +1,4 @@
+import {isOnlineAtom} from '@/atoms/network';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,6 +18,7 @@ export function StreamStatus({profile}: {profile: NtripProfile}) {
   const {t} = useTranslation('gnss');
   const {gnss} = useRuntime();
   const status = useAtomValue(ntripStatusAtom);
+  const isOnline = useAtomValue(isOnlineAtom);
   const {rate, ageS} = useCorrectionTraffic();
   return (
     <View className="mx-5 mt-4 gap-3 rounded-card border border-divider p-4">
@@ -30,7 +32,13 @@ export function StreamStatus({profile}: {profile: NtripProfile}) {
         <LinkBadge phase={status?.phase ?? 'connecting'} />
       </View>
       {status?.phase === 'waiting' ? (
-        <RetryNotice {...status} onRetry={() => gnss.corrections.retryNow()} />
+        <RetryNotice
+          cause={
+            isOnline ? t(`failures.${status.failure}`) : t('ntrip.offline')
+          }
+          retryTimestamp={status.retryTimestamp}
+          onRetry={() => gnss.corrections.retryNow()}
+        />
       ) : (
         <View className="flex-row gap-4">
           <Readout

@@ -29,13 +29,14 @@ export function ChipRow({children}: PropsWithChildren) {
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={setContentWidth}
         contentContainerClassName={mergeClassNames(
-          'gap-2 px-4',
+          'gap-1.5 px-5',
+          canExpand && 'pe-2',
           wraps && 'w-full flex-wrap',
         )}>
         {children}
       </ScrollView>
       {canExpand && (
-        <View className="border-s border-divider pe-1">
+        <View className="border-s border-divider pe-2">
           <IconButton
             icon={isExpanded ? ChevronsDownUp : Ellipsis}
             label={isExpanded ? t('showFewer') : t('showAll')}

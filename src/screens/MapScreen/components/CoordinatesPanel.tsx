@@ -19,7 +19,7 @@ export function CoordinatesPanel({position}: {position: Position}) {
       footer={
         <Button
           variant="capture"
-          className="mx-4 my-3"
+          className="mx-5 my-3"
           icon={MapPinPlus}
           label={t('search.addWaypoint')}
           onPress={() => createWaypoint({position})}

@@ -1,3 +1,4 @@
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {useNavigation} from '@react-navigation/native';
 import {useAtom, useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
@@ -42,8 +43,15 @@ export function MapOverlay() {
         style={{height: insets.top}}
       />
       <View pointerEvents="box-none" className="absolute" style={insets}>
-        <View pointerEvents="box-none" className="gap-2 px-3 pt-2">
-          <View pointerEvents="box-none" className="flex-row gap-2">
+        <View
+          pointerEvents="box-none"
+          className="flex-row flex-wrap items-center gap-2 px-3 pt-2">
+          <View
+            pointerEvents="box-none"
+            className={mergeClassNames(
+              'flex-row gap-2',
+              isLandscape ? 'max-w-lg grow basis-60' : 'w-full',
+            )}>
             <IconButton
               variant="floating"
               icon={ArrowBack}
@@ -52,14 +60,14 @@ export function MapOverlay() {
             />
             {drawing ? <ToolPill drawing={drawing} /> : <SearchPill />}
           </View>
-          <View
-            pointerEvents="box-none"
-            className="flex-row flex-wrap items-center gap-2">
-            <FixBadge projectId={projectId} />
-            {showsToolbar && <WaypointLayerChip />}
-            {showsToolbar && recording && <TrackChip recording={recording} />}
-          </View>
-          {showsToolbar && <MapStatusChips projectId={projectId} />}
+          <FixBadge projectId={projectId} />
+          {showsToolbar && (
+            <>
+              <WaypointLayerChip />
+              {recording && <TrackChip recording={recording} />}
+              <MapStatusChips projectId={projectId} />
+            </>
+          )}
         </View>
         {drawing && <ToolHint drawing={drawing} />}
         {showsToolbar && isLandscape && (

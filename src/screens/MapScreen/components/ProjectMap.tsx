@@ -1,3 +1,4 @@
+import {hasPositionAtom} from '@/atoms/livePosition';
 import {useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useMemo} from 'react';
 
@@ -28,6 +29,7 @@ export function ProjectMap() {
   const drawing = useAtomValue(state.session.stateAtom);
   const panel = useAtomValue(state.panelAtom);
   const readsMapCenter = useAtomValue(state.readsMapCenterAtom);
+  const hasPosition = useAtomValue(hasPositionAtom);
   const setSettledView = useSetAtom(state.settledViewAtom);
   const setTargetBounds = useSetAtom(state.targetBoundsAtom);
   const [isFollowing, setIsFollowing] = useAtom(state.isFollowingAtom);
@@ -51,7 +53,9 @@ export function ProjectMap() {
   const guideOrigin = drawing?.selectedVertex
     ? getVertex(drawing.shape, drawing.selectedVertex).position
     : drawingProps.guidePositions.at(0);
-  const hasCrosshair = drawing ? drawing.toolName !== 'sketch' : readsMapCenter;
+  const hasCrosshair = drawing
+    ? drawing.toolName !== 'sketch'
+    : panel.type === 'toolbar' && (readsMapCenter || !hasPosition);
   return (
     <MapView
       {...drawingProps}

@@ -27,8 +27,8 @@ export function ToolbarButton({
       aria-label={label}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'min-h-14 flex-1 items-center justify-end gap-1 rounded-input py-1 active:opacity-60',
-        isCapture && 'min-h-[92px] min-w-[72px]',
+        'min-h-14 min-w-12 shrink grow items-center justify-end gap-1 rounded-input px-0.5 py-1 active:opacity-60',
+        isCapture && 'min-h-[92px] min-w-16',
       )}>
       <View
         className={mergeClassNames(

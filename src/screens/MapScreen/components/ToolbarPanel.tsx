@@ -29,14 +29,14 @@ export function ToolbarPanel() {
         },
       ]}>
       <Toolbar
-        className="max-h-[480px] w-24 grow px-1 py-1"
+        className="max-h-[480px] min-w-24 grow px-1 py-1"
         onOpenSheet={setOpenSheet}
       />
     </View>
   ) : (
     <MapPanel
       footer={
-        <Toolbar className="flex-row px-2 pb-2" onOpenSheet={setOpenSheet} />
+        <Toolbar className="flex-row px-1 pb-2" onOpenSheet={setOpenSheet} />
       }>
       <PositionReadout />
     </MapPanel>

@@ -1,16 +1,14 @@
+import {ConfirmDiscardSheet} from '@/modals/ConfirmDiscardSheet';
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'jotai';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {countVertices} from '@/survey/drawing/shape';
 
 import {TOOLBAR_PANEL, useMapState} from '../mapState';
 
 /** Makes Back close the active tool or panel before it leaves the map, and asks before it discards a drawing. */
 export function BackGuard() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const store = useStore();
   const {session, panelAtom} = useMapState();
@@ -42,14 +40,10 @@ export function BackGuard() {
   );
 
   return (
-    <ConfirmSheet
+    <ConfirmDiscardSheet
       isVisible={isConfirming}
       onClose={() => setIsConfirming(false)}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
-      isDestructive
+
       onConfirm={() => session.end()}
     />
   );

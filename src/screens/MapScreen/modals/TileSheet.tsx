@@ -1,10 +1,11 @@
+import {
+  MAX_TILE_FONT_SCALE,
+  useTileColumnCount,
+} from '../hooks/useTileColumnCount';
 import {Pressable, View} from 'react-native';
 
-import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
-import {useIsLandscape} from '@/hooks/useIsLandscape';
-import {useIsNarrow} from '@/hooks/useIsNarrow';
 import type {SheetAction} from '@/modals/ActionSheet';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
@@ -18,27 +19,24 @@ interface TileSheetProps extends SheetProps {
 /** A grid of actions, large enough for gloves. */
 export function TileSheet({actions, ...sheetProps}: TileSheetProps) {
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
-  const isLandscape = useIsLandscape();
-  const isNarrow = useIsNarrow();
+  const columnCount = useTileColumnCount(actions.map(({label}) => label));
   return (
     <BottomSheet {...sheetProps} onClosed={onClosed}>
       <View className="flex-row flex-wrap px-4">
         {actions.map(({label, icon: Icon, onPress}) => (
           <View
             key={label}
-            className={mergeClassNames('p-1', isLandscape ? 'w-1/4' : 'w-1/3')}>
+            className="p-1"
+            style={{width: `${Math.floor(1000 / columnCount) / 10}%`}}>
             <Pressable
               role="button"
               aria-label={label}
               onPress={() => closeThenRun(onPress)}
-              className="min-h-[84px] grow items-center gap-1.5 rounded-card bg-page px-1 pb-2 pt-4 active:bg-brand-tint">
+              className="grow items-center gap-1 rounded-card bg-page px-1 pb-2.5 pt-3.5 active:bg-brand-tint">
               <Icon size={28} color={colors.brand} />
               <Text
-                maxFontSizeMultiplier={1.4}
-                className={mergeClassNames(
-                  'max-w-full text-center font-semibold',
-                  isNarrow ? 'text-caption' : 'text-small leading-[18px]',
-                )}>
+                maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+                className="max-w-full text-center font-semibold text-small leading-[18px]">
                 {label}
               </Text>
             </Pressable>

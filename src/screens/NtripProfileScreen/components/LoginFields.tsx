@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState} from 'react';
@@ -19,8 +20,9 @@ export function LoginFields() {
   });
   const password = useController<ProfileValues, 'password'>({name: 'password'});
   return (
-    <>
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
       <TextField
+        className="grow basis-52"
         ref={user.field.ref}
         label={t('ntrip.user')}
         autoCapitalize="none"
@@ -30,6 +32,7 @@ export function LoginFields() {
         onChangeText={user.field.onChange}
       />
       <TextField
+        className="grow basis-52"
         label={t('ntrip.password')}
         hint={t('ntrip.passwordHint')}
         autoCapitalize="none"
@@ -48,6 +51,6 @@ export function LoginFields() {
           />
         }
       />
-    </>
+    </View>
   );
 }

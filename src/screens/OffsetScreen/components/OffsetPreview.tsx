@@ -19,6 +19,8 @@ import {LEG_LETTERS} from '@/survey/offsets/offsetForm';
 import type {OffsetSolution} from '../hooks/useOffsetSolution';
 
 const MARGIN_M = 4;
+/** Until there is a result, the bases are shown among their surroundings. */
+const BASE_MARGIN_M = 40;
 
 interface OffsetPreviewProps {
   projectId: string;
@@ -39,7 +41,7 @@ function createShapes(
       points.push({
         id: letter,
         geometry: {type: 'Point', coordinates},
-        style: {color: colors.brand, label: letter},
+        style: {color: colors.accent, label: letter},
       });
     }
     if (coordinates && result) {
@@ -86,7 +88,9 @@ export function OffsetPreview({
         result,
         formatLength,
       ),
-      bounds: extent ? expandBounds(extent, MARGIN_M) : undefined,
+      bounds: extent
+        ? expandBounds(extent, result ? MARGIN_M : BASE_MARGIN_M)
+        : undefined,
     };
   }, [first, second, lon, lat, formatLength]);
 
@@ -101,7 +105,7 @@ export function OffsetPreview({
         className="flex-1"
         projectId={projectId}
         shapes={shapes}
-        showsFeatures={shapes.length === 0}
+
         bounds={bounds}
       />
       {error ? (
@@ -112,11 +116,15 @@ export function OffsetPreview({
         />
       ) : (
         <View aria-live="polite" className="px-3 py-2">
-          <Text className="text-small text-secondary">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            className="text-small text-secondary">
             {position ? t('offsets.newPoint') : t('offsets.incomplete')}
           </Text>
           {position && (
-            <Text className="font-semibold">{formatPosition(position)}</Text>
+            <Text maxFontSizeMultiplier={1.4} className="font-semibold">
+              {formatPosition(position)}
+            </Text>
           )}
         </View>
       )}

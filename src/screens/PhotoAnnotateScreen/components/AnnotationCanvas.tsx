@@ -1,3 +1,4 @@
+import {FILTER_LINEAR, MIPMAP_LINEAR} from '@/services/skiaConstants';
 import type {SkPoint} from '@shopify/react-native-skia';
 import {
   Canvas,
@@ -13,6 +14,8 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 
 import type {Annotation, AnnotationContext, Pen} from '../annotations';
 import {drawAnnotations} from '../annotations';
+
+const SAMPLING = {filter: FILTER_LINEAR, mipmap: MIPMAP_LINEAR};
 
 interface AnnotationCanvasProps {
   context: AnnotationContext;
@@ -86,7 +89,12 @@ export function AnnotationCanvas({
         <Canvas style={styles.fill}>
           <Group transform={[{translateX: left}, {translateY: top}, {scale}]}>
             <Group clip={bounds}>
-              <Image image={context.image} rect={bounds} fit="fill" />
+              <Image
+                image={context.image}
+                rect={bounds}
+                fit="fill"
+                sampling={SAMPLING}
+              />
               <Picture picture={finishedPicture} />
               {livePicture && <Picture picture={livePicture} />}
             </Group>

@@ -18,10 +18,14 @@ export function PhotoCaption({projectId, photo}: PhotoCaptionProps) {
   const {takenAt, lon, lat} = photo;
   return (
     <View className="flex-1">
-      <Text className="text-center font-semibold text-white">
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className="text-center font-semibold text-white">
         {takenAt === null ? t('noTime') : formatDateTime(takenAt)}
       </Text>
-      <Text className="text-center text-small text-outline">
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className="text-center text-small text-outline">
         {lon === null || lat === null
           ? t('noPosition')
           : formatPosition([lon, lat])}

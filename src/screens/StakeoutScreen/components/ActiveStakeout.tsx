@@ -1,3 +1,7 @@
+import {TargetMap} from '@/components/features/TargetMap';
+import {useIsTablet} from '@/hooks/useIsTablet';
+import {useKeepScreenAwake} from '@/hooks/useKeepScreenAwake';
+import {useIsFocused} from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -14,7 +18,6 @@ import {STAKEOUT_PREFERENCES_SETTING} from '@/survey/stakeout/preferences';
 import type {Target} from '@/survey/stakeout/target';
 import {applyTargetHeight} from '@/survey/stakeout/target';
 
-import {useKeepScreenAwake} from '../hooks/useKeepScreenAwake';
 import {useNearestFirstTarget} from '../hooks/useNearestFirstTarget';
 import {OptionsSheet} from '../modals/OptionsSheet';
 import {TargetHeightSheet} from '../modals/TargetHeightSheet';
@@ -45,10 +48,11 @@ export function ActiveStakeout({
     () => applyTargetHeight(designTarget, typedHeight),
     [designTarget, typedHeight],
   );
+  const isTablet = useIsTablet();
   const {hasSound} = preferences;
   useNearestFirstTarget(projectId, job, preferences.order);
   useWatchHeading();
-  useKeepScreenAwake();
+  useKeepScreenAwake(useIsFocused());
   return (
     <ScreenLayout
       title={t('title')}
@@ -88,6 +92,7 @@ export function ActiveStakeout({
             />
           </>
         }
+        map={isTablet && <TargetMap projectId={projectId} job={job} />}
         fixBadge={<FixBadge projectId={projectId} />}
         actions={
           <StakeoutActions

@@ -1,14 +1,14 @@
+import {Text} from '@/components/Text';
 import {useState} from 'react';
-import {View} from 'react-native';
-import Svg, {Circle, G, Path, Text as SvgText} from 'react-native-svg';
+import {Circle, G, Path} from 'react-native-svg';
 
-import {colors, fonts} from '@/constants/theme';
+import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 import {chooseBullseyeRange} from '@/survey/stakeout/approach';
 import type {Guidance} from '@/survey/stakeout/guidance';
 
-import {DIAGRAM_VIEW_BOX, DiagramFace, FACE_RADIUS} from './DiagramFace';
+import {DiagramFace, FACE_RADIUS} from './DiagramFace';
 
 const POLE_RADIUS = 10;
 const MIN_TOLERANCE_RADIUS = 6;
@@ -54,7 +54,7 @@ export function Bullseye({
       <DiagramFace
         followsCompass={followsCompass}
         fill={isOnTarget ? colors.successTint : colors.page}>
-        <Path d={CROSS_PATH} stroke={colors.outline} />
+        <Path d={CROSS_PATH} stroke={colors.inputBorder} />
         <Circle r={FACE_RADIUS / 2} fill="none" stroke={colors.inputBorder} />
         <Circle
           r={toleranceRadius}
@@ -96,18 +96,9 @@ export function Bullseye({
           />
         </G>
       </DiagramFace>
-      <View className="absolute inset-0">
-        <Svg width="100%" height="100%" viewBox={DIAGRAM_VIEW_BOX}>
-          <SvgText
-            x={FACE_RADIUS * 0.74}
-            y={FACE_RADIUS * 0.74 + 16}
-            fontFamily={fonts.semibold}
-            fontSize={15}
-            fill={colors.secondary}>
-            {`${formatNumber(range)} ${lengthUnitLabel}`}
-          </SvgText>
-        </Svg>
-      </View>
+      <Text
+        maxFontSizeMultiplier={1.2}
+        className="absolute bottom-0 end-0 font-semibold text-small text-secondary">{`${formatNumber(range)} ${lengthUnitLabel}`}</Text>
     </>
   );
 }

@@ -7,8 +7,8 @@ import {colors, fonts} from '@/constants/theme';
 
 import {useFacingDeg} from '../hooks/useFacingDeg';
 
-export const DIAGRAM_VIEW_BOX = '-150 -150 300 300';
-export const FACE_RADIUS = 130;
+const DIAGRAM_VIEW_BOX = '-150 -150 300 300';
+export const FACE_RADIUS = 126;
 
 interface DiagramFaceProps {
   followsCompass: boolean;
@@ -26,13 +26,18 @@ export function DiagramFace({
   return (
     <Rotation angleDeg={-(facingDeg ?? 0)}>
       <Svg width="100%" height="100%" viewBox={DIAGRAM_VIEW_BOX}>
-        <Circle r={FACE_RADIUS} fill={fill} stroke={colors.inputBorder} />
+        <Circle
+          r={FACE_RADIUS}
+          fill={fill}
+          stroke={colors.secondary}
+          strokeWidth={1.5}
+        />
         <SvgText
           y={-FACE_RADIUS - 5}
           textAnchor="middle"
           fontFamily={fonts.bold}
-          fontSize={15}
-          fill={colors.secondary}>
+          fontSize={20}
+          fill={colors.ink}>
           {t('cardinals.north')}
         </SvgText>
         {children}

@@ -47,7 +47,9 @@ export function DistanceReadout({
         aria-live={arrival === 'away' ? 'off' : 'polite'}
         className="min-h-7 justify-center">
         {arrival === 'away' && (
-          <Text className="text-center font-medium text-secondary">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            className="text-center font-semibold">
             {t('bearing', {bearing: formatBearing(guidance.bearingDeg)})}
           </Text>
         )}

@@ -1,3 +1,4 @@
+import {GuidanceTiles} from './GuidanceTiles';
 import {useAtomValue} from 'jotai';
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
@@ -15,11 +16,8 @@ import type {Target} from '@/survey/stakeout/target';
 
 import {useApproachSignal} from '../hooks/useApproachSignal';
 import {Bullseye} from './Bullseye';
-import {CutFillTile} from './CutFillTile';
 import {DirectionArrow} from './DirectionArrow';
 import {DistanceReadout} from './DistanceReadout';
-import {MoveTiles} from './MoveTiles';
-import {StationTiles} from './StationTiles';
 
 interface LiveGuidanceProps {
   target: Target;
@@ -28,6 +26,7 @@ interface LiveGuidanceProps {
   /** The parts that a new fix does not render again. */
   stepper: ReactNode;
   fixBadge: ReactNode;
+  map: ReactNode;
   actions: ReactNode;
 }
 
@@ -37,6 +36,7 @@ export function LiveGuidance({
   onEditHeight,
   stepper,
   fixBadge,
+  map,
   actions,
 }: LiveGuidanceProps) {
   const isLandscape = useIsLandscape();
@@ -84,18 +84,12 @@ export function LiveGuidance({
   const details = (
     <>
       {usesCompass && compassStatus !== 'working' && <CompassNotice />}
-      <View className="flex-row gap-2">
-        {target.kind === 'line' ? (
-          <StationTiles station={guidance?.station ?? null} />
-        ) : (
-          <MoveTiles guidance={guidance} followsCompass={isForwardRight} />
-        )}
-        <CutFillTile
-          target={target}
-          guidance={guidance}
-          onPress={onEditHeight}
-        />
-      </View>
+      <GuidanceTiles
+        target={target}
+        guidance={guidance}
+        followsCompass={isForwardRight}
+        onEditHeight={onEditHeight}
+      />
       {stepper}
     </>
   );
@@ -114,7 +108,8 @@ export function LiveGuidance({
         </View>
       )}
       <View className={mergeClassNames('flex-1', isLandscape && 'max-w-lg')}>
-        <ScrollView contentContainerClassName="grow justify-end gap-1.5 px-5">
+        <ScrollView contentContainerClassName="grow justify-end gap-2 px-5">
+          {map}
           {status}
           {!isLandscape && readout}
           {!isLandscape && diagram}

@@ -1,6 +1,6 @@
+import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {useNavigation} from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState} from 'react';
@@ -60,7 +60,10 @@ export function TargetChooser({projectId, notice}: TargetChooserProps) {
       {notice !== undefined && (
         <Notice className="mx-5 mt-2" tone="warning" message={notice} />
       )}
-      <Text role="heading" className="px-5 pb-3 pt-4 font-bold text-readout">
+      <Text
+        role="heading"
+        maxFontSizeMultiplier={1.4}
+        className="px-5 pb-3 pt-4 font-bold text-readout">
         {t('chooser.title')}
       </Text>
       <Row
@@ -76,15 +79,17 @@ export function TargetChooser({projectId, notice}: TargetChooserProps) {
         onPress={() => setOpenSheet('typed')}
       />
       {pointLayers.length > 0 && <SectionHeader title={t('chooser.layers')} />}
-      {pointLayers.map(({id, name}) => (
+      {pointLayers.map(layer => (
         <Row
-          key={id}
-          icon={Layers}
-          label={name}
-          description={t('common:featureCount', {count: featureCounts[id]})}
+          key={layer.id}
+          leading={<LayerSymbol layer={layer} size={28} />}
+          label={layer.name}
+          description={t('common:featureCount', {
+            count: featureCounts[layer.id],
+          })}
           onPress={() =>
             updateSession({
-              source: {kind: 'layer', layerId: id},
+              source: {kind: 'layer', layerId: layer.id},
               targetKey: null,
             })
           }

@@ -76,11 +76,16 @@ export function TargetStepper({
           {stakedKeys.has(target.key) && (
             <CircleCheck size={18} color={colors.success} />
           )}
-          <Text numberOfLines={1} className="shrink font-semibold text-button">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}
+            className="shrink font-semibold text-button">
             {name}
           </Text>
         </View>
-        <Text className="text-center text-small text-secondary">
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className="text-center text-small text-secondary">
           {describeProgress()}
         </Text>
       </Pressable>

@@ -1,36 +1,23 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';
 
-const NARROW_WINDOW_WIDTH = 380;
-const VALUE_CLASS_NAMES = [
-  'text-readout',
-  'text-header',
-  'text-button',
-  'text-small',
-];
-/** The length of "0.42 m". */
-const SHORT_VALUE_LENGTH = 6;
-
-interface TileProps {
+export interface TileContent {
   icon?: LucideIcon;
   label: string;
   /** Null shows `placeholder`, or a dash. */
   value: string | null;
   placeholder?: string;
-  /** Makes the tile a button. */
-  action?: {hint: string; onPress: () => void};
 }
 
-/** Each further character, and a narrow window, takes one step off the type size. */
-function getValueClassName(text: string, isNarrow: boolean): string {
-  const stepCount =
-    Math.max(text.length - SHORT_VALUE_LENGTH, 0) + (isNarrow ? 1 : 0);
-  return VALUE_CLASS_NAMES[Math.min(stepCount, VALUE_CLASS_NAMES.length - 1)];
+interface TileProps extends TileContent {
+  valueClassName: string;
+  /** Makes the tile a button. */
+  action?: {hint: string; onPress: () => void};
 }
 
 export function Tile({
@@ -38,12 +25,12 @@ export function Tile({
   label,
   value,
   placeholder,
+  valueClassName,
   action,
 }: TileProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const showsPlaceholder = value === null && placeholder !== undefined;
   const text = value ?? placeholder ?? NO_VALUE;
-  const className = 'min-h-[70px] flex-1 rounded-card p-2';
+  const className = 'min-h-[70px] flex-1 rounded-card px-2.5 py-2';
   const content = (
     <>
       <View className="flex-row items-center gap-1">
@@ -62,9 +49,7 @@ export function Tile({
         maxFontSizeMultiplier={1}
         className={mergeClassNames(
           'mt-auto font-bold',
-          showsPlaceholder
-            ? 'text-small text-brand'
-            : getValueClassName(text, isNarrow),
+          showsPlaceholder ? 'text-small text-brand' : valueClassName,
         )}>
         {text}
       </Text>

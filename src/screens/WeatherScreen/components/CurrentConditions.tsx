@@ -45,11 +45,13 @@ export function CurrentConditions({forecast}: {forecast: Forecast}) {
                 format.temperatureUnit}
             </Text>
             {kind && (
-              <Text className="font-semibold text-header text-white">
+              <Text
+                maxFontSizeMultiplier={1.4}
+                className="font-semibold text-header text-white">
                 {t(`kinds.${kind}`)}
               </Text>
             )}
-            <Text className="text-brand-tint">
+            <Text maxFontSizeMultiplier={1.4} className="text-brand-tint">
               {t('range', {
                 low: format.formatTemperature(Math.min(...temperaturesC)),
                 high: format.formatTemperature(Math.max(...temperaturesC)),
@@ -61,8 +63,16 @@ export function CurrentConditions({forecast}: {forecast: Forecast}) {
         <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-white/20 pt-3">
           {figures.map(([label, value]) => (
             <View key={label} accessible>
-              <Text className="text-small text-brand-tint">{label}</Text>
-              <Text className="font-bold text-button text-white">{value}</Text>
+              <Text
+                maxFontSizeMultiplier={1.4}
+                className="text-small text-brand-tint">
+                {label}
+              </Text>
+              <Text
+                maxFontSizeMultiplier={1.4}
+                className="font-bold text-button text-white">
+                {value}
+              </Text>
             </View>
           ))}
         </View>

@@ -1,3 +1,4 @@
+import {useIsTablet} from '@/hooks/useIsTablet';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +21,8 @@ import {HourlyForecast} from './HourlyForecast';
 
 export function ForecastContent({url}: {url: string}) {
   const {t} = useTranslation(['weather', 'common']);
-  const isLandscape = useIsLandscape();
+  const isTablet = useIsTablet();
+  const isSideBySide = useIsLandscape() && !isTablet;
   const {value: forecast, isLoaded} = useSetting(STORED_FORECAST_SETTING);
   const refresh = useForecastRefresh(url);
   if (!forecast) {
@@ -53,9 +55,9 @@ export function ForecastContent({url}: {url: string}) {
     <ScrollView
       contentContainerClassName={mergeClassNames(
         'grow gap-4 px-5 pb-3',
-        isLandscape && 'flex-row',
+        isSideBySide && 'flex-row',
       )}>
-      <View className={mergeClassNames('gap-3', isLandscape && 'w-[42%]')}>
+      <View className={mergeClassNames('gap-3', isSideBySide && 'w-[42%]')}>
         {refresh.isError && (
           <Notice
             tone="warning"
@@ -65,11 +67,11 @@ export function ForecastContent({url}: {url: string}) {
         )}
         <DistantForecastNotice forecast={forecast} />
         <CurrentConditions forecast={forecast} />
-        {isLandscape && refreshButton}
+        {isSideBySide && refreshButton}
       </View>
       <View className="flex-1 justify-between gap-4">
         <HourlyForecast hours={forecast.hourly} />
-        {!isLandscape && refreshButton}
+        {!isSideBySide && refreshButton}
       </View>
     </ScrollView>
   );

@@ -1,15 +1,13 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useMutation} from '@tanstack/react-query';
-import {atom, useAtomValue} from 'jotai';
+import {useAtomValue} from 'jotai';
 import {useEffect, useRef} from 'react';
 
-import {livePositionAtom} from '@/atoms/livePosition';
+import {hasPositionAtom, livePositionAtom} from '@/atoms/livePosition';
 import {useRuntime} from '@/hooks/useRuntime';
 import {UserError} from '@/models/UserError';
 import {createOpenMeteoSource} from '@/weather/createOpenMeteoSource';
 import {refreshForecast} from '@/weather/storedForecast';
-
-const hasPositionAtom = atom(get => get(livePositionAtom) !== null);
 
 /** Fetches when the screen opens, or at the first position after that. Moving does not fetch again. */
 export function useForecastRefresh(

@@ -75,7 +75,7 @@ export function FeatureMeasurements({
     <>
       <ReadoutRow readouts={readouts} />
       {kind === 'slopeRoute' && (
-        <View className="px-4">
+        <View className="px-5">
           <SlopeProfile positions={positions} />
         </View>
       )}

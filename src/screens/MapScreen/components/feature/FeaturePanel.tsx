@@ -70,6 +70,7 @@ export function FeaturePanel({selection}: {selection: FeatureSelection}) {
         <ChipRow>
           {candidates.map(candidate => (
             <Chip
+              isCompact
               key={candidate.id}
               role="radio"
               label={getName(candidate)}

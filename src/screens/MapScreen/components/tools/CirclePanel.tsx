@@ -63,6 +63,7 @@ export function CirclePanel({drawing}: DrawingProps) {
       />
       <ChipRow>
         <Chip
+          isCompact
           icon={Radius}
           label={t('readouts.radius')}
           onPress={() => setIsTyping(true)}

@@ -22,6 +22,7 @@ export function HeightChip({drawing}: DrawingProps) {
   return (
     <>
       <Chip
+        isCompact
         icon={MoveVertical}
         label={t('vertex.height')}
         isDisabled={!address}

@@ -22,8 +22,8 @@ export function PlaceButton({drawing, label}: DrawingProps & {label?: string}) {
   return (
     <Button
       variant="capture"
-      className="flex-1 gap-1 px-1"
-      icon={isNarrow ? undefined : icon}
+      className="flex-1 gap-1.5 px-2"
+      icon={isNarrow || drawing.redoShapes.length > 0 ? undefined : icon}
       label={label ?? (isMoving ? t('moveHere') : t('addPoint'))}
       onPress={() => {
         if (mapRef.current) {

@@ -25,6 +25,7 @@ export function ShapeChips({
     <>
       <WalkChip />
       <Chip
+        isCompact
         icon={Spline}
         label={t('editPoints')}
         isDisabled={!lastAddress}
@@ -32,6 +33,7 @@ export function ShapeChips({
       />
       {toolName === 'area' && (
         <Chip
+          isCompact
           icon={SquareDot}
           label={t('addHole')}
           isDisabled={!isComplete}
@@ -40,6 +42,7 @@ export function ShapeChips({
       )}
       {(toolName === 'area' || toolName === 'route') && (
         <Chip
+          isCompact
           icon={CopyPlus}
           label={t('addPart')}
           isDisabled={!isComplete}

@@ -49,8 +49,8 @@ export function SketchPanel({drawing}: DrawingProps) {
           />
         </View>
       </ChipRow>
-      <View className="flex-row flex-wrap items-center justify-between gap-2 px-4">
-        <View role="radiogroup" className="flex-row gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2 px-5">
+        <View role="radiogroup" className="flex-row gap-1.5">
           {PEN_WIDTHS.map(({name, width}) => (
             <GridChoice
               key={name}
@@ -65,6 +65,7 @@ export function SketchPanel({drawing}: DrawingProps) {
           ))}
         </View>
         <Chip
+          isCompact
           role="checkbox"
           icon={Eraser}
           label={t('sketch.eraser')}

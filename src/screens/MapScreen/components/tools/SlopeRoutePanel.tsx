@@ -33,7 +33,7 @@ export function SlopeRoutePanel({drawing}: DrawingProps) {
           },
         ]}
       />
-      <View className="px-4">
+      <View className="px-5">
         <SlopeProfile positions={positions} />
       </View>
     </PathPanel>

@@ -38,6 +38,7 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
   return (
     <>
       <Chip
+        isCompact
         role="checkbox"
         icon={Magnet}
         label={t('sources.snap')}
@@ -45,6 +46,7 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
         onPress={() => snapping.setValue(!snapping.value)}
       />
       <Chip
+        isCompact
         icon={LocateFixed}
         label={t('sources.position')}
         onPress={() => {
@@ -55,6 +57,7 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
         }}
       />
       <Chip
+        isCompact
         icon={Keyboard}
         label={t('sources.type')}
         onPress={() => {
@@ -67,6 +70,7 @@ export function SourceChips({drawing: {shape, selectedVertex}}: DrawingProps) {
         }}
       />
       <Chip
+        isCompact
         icon={Timer}
         label={t('sources.average')}
         onPress={() => setOpenSheet('average')}

@@ -15,7 +15,7 @@ interface ToolFooterProps extends DrawingProps {
   onFinish: () => void;
 }
 
-/** Undo and redo, the tool's main button as `children`, and Finish. */
+/** Undo, Redo after an undo, the tool's main button as `children`, and Finish. */
 export function ToolFooter({
   drawing,
   canFinish,
@@ -27,7 +27,7 @@ export function ToolFooter({
   const isSavedDirectly =
     !drawing.isNewFeature || ['ruler', 'sketch'].includes(drawing.toolName);
   return (
-    <View className="flex-row gap-2 px-4 py-3">
+    <View className="flex-row gap-2 px-5 py-3">
       <View className="flex-row overflow-hidden rounded-button border border-outline">
         <IconButton
           icon={UndoIcon}
@@ -36,20 +36,21 @@ export function ToolFooter({
           isDisabled={drawing.undoShapes.length === 0}
           onPress={() => session.undo()}
         />
-        <IconButton
-          icon={RedoIcon}
-          label={t('redo')}
-          className="h-auto min-h-[62px] rounded-none"
-          isDisabled={drawing.redoShapes.length === 0}
-          onPress={() => session.redo()}
-        />
+        {drawing.redoShapes.length > 0 && (
+          <IconButton
+            icon={RedoIcon}
+            label={t('redo')}
+            className="h-auto min-h-[62px] rounded-none"
+            onPress={() => session.redo()}
+          />
+        )}
       </View>
       {children}
       <Button
         label={isSavedDirectly ? t('common:actions.save') : t('finish')}
         className={mergeClassNames(
-          'px-3.5',
-          children ? 'max-w-[30%]' : 'flex-1',
+          'px-3',
+          children ? 'min-w-20 max-w-[38%]' : 'flex-1',
         )}
         isDisabled={!canFinish}
         onPress={onFinish}

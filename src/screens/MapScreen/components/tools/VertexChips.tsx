@@ -32,6 +32,7 @@ export function VertexChips({
   return (
     <>
       <Chip
+        isCompact
         icon={Trash}
         label={t('common:actions.delete')}
         onPress={() =>
@@ -39,6 +40,7 @@ export function VertexChips({
         }
       />
       <Chip
+        isCompact
         icon={GitCommitHorizontal}
         label={t('vertex.insert')}
         isDisabled={!hasNextSegment}
@@ -50,6 +52,7 @@ export function VertexChips({
       <HeightChip drawing={drawing} />
       {paths.length > 1 && vertices.length > 1 && (
         <Chip
+          isCompact
           icon={Trash}
           label={isHole ? t('deleteHole') : t('deletePart')}
           onPress={() =>

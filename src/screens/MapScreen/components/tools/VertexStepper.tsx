@@ -33,7 +33,7 @@ export function VertexStepper({shape, address}: VertexStepperProps) {
     );
   const heightM = getVertex(shape, address).position.at(2);
   return (
-    <View className="mx-4 flex-row items-center rounded-input bg-accent-tint">
+    <View className="mx-5 flex-row items-center rounded-input bg-accent-tint">
       <IconButton
         icon={ChevronBack}
         label={t('vertex.previous')}

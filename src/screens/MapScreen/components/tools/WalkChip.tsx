@@ -17,6 +17,7 @@ export function WalkChip() {
   return (
     <>
       <Chip
+        isCompact
         role="checkbox"
         icon={Footprints}
         label={t('walk.label')}

@@ -24,7 +24,7 @@ export function WaypointPanel({drawing}: DrawingProps) {
     <MapPanel
       footer={
         isNewFeature ? (
-          <View className="flex-row px-4 py-3">{placeButton}</View>
+          <View className="flex-row px-5 py-3">{placeButton}</View>
         ) : (
           <ToolFooter
             drawing={drawing}

@@ -45,7 +45,7 @@ export function NewTrackPanel() {
       footer={
         <Button
           variant="capture"
-          className="mx-4 my-3"
+          className="mx-5 my-3"
           icon={Play}
           label={t('start')}
           isDisabled={needsPermission}
@@ -56,7 +56,7 @@ export function NewTrackPanel() {
       {needsPermission ? (
         <Notice
           tone="warning"
-          className="mx-4"
+          className="mx-5"
           message={t('needsLocation')}
           action={{
             label: t('allowLocation'),

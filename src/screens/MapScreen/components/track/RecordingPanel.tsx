@@ -79,7 +79,7 @@ export function RecordingPanel({recording}: {recording: TrackRecording}) {
         />
       }
       footer={
-        <View className="flex-row gap-2 px-4 py-3">
+        <View className="flex-row gap-2 px-5 py-3">
           <Button
             variant={isPaused ? 'capture' : 'secondary'}
             className="min-h-16 flex-1"
@@ -105,7 +105,7 @@ export function RecordingPanel({recording}: {recording: TrackRecording}) {
         ]}
       />
       {!hasPosition && !isPaused && (
-        <Notice tone="warning" className="mx-4" message={t('waiting')} />
+        <Notice tone="warning" className="mx-5" message={t('waiting')} />
       )}
       <NameSheet
         isVisible={openSheet === 'finish'}

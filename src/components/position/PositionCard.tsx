@@ -7,12 +7,12 @@ import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {Position} from '@/models/geometry';
 
-interface MeanPositionProps {
+interface PositionCardProps {
   projectId: string;
   position: Position;
 }
 
-export function MeanPosition({projectId, position}: MeanPositionProps) {
+export function PositionCard({projectId, position}: PositionCardProps) {
   const {t} = useTranslation('gnss');
   const {formatHeight} = useUnits();
   const coordinates = useCoordinateFormat(projectId).describePosition(position);
