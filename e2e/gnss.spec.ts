@@ -238,7 +238,7 @@ test('keeps a typed pole height when the phone is turned', async ({page}) => {
   await getButton(page, 'Antenna height').click();
   await getField(page, 'Pole height').fill('1.85');
   await page.setViewportSize({width: height, height: width});
-  
+
   await getButton(page, 'Save').click();
   await expect(getText(page, '1.850 m')).toBeVisible();
   await page.setViewportSize({width, height});

@@ -1,7 +1,7 @@
+import {MapThumbnail} from '@/map/MapThumbnail';
 import type {Target} from '@/survey/stakeout/target';
 import {computeBounds} from '@/models/geometry';
 import {colors} from '@/constants/theme';
-import {SidePanelMap} from './SidePanelMap';
 import {useMemo} from 'react';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
 import type {Geometry} from '@/models/geometry';
@@ -17,7 +17,7 @@ function getTargetGeometry(target: Target): Geometry {
     : {type: 'LineString', coordinates: target.positions};
 }
 
-/** A side panel's map of all the stakeout targets, with the current one marked. */
+/** Fills its parent with a map of all the stakeout targets, with the current one marked. */
 export function TargetMap({
   projectId,
   job: {targets, currentTarget},
@@ -41,5 +41,12 @@ export function TargetMap({
       ],
     [currentTarget],
   );
-  return <SidePanelMap projectId={projectId} bounds={bounds} shapes={shapes} />;
+  return (
+    <MapThumbnail
+      className="flex-1 rounded-button"
+      projectId={projectId}
+      bounds={bounds}
+      shapes={shapes}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import {NoMatches} from '@/components/feedback/NoMatches';
 import {useFeatureSearch} from '@/hooks/useFeatureSearch';
 import {useTranslation} from 'react-i18next';
 import {FeatureRow} from '@/components/features/FeatureRow';
@@ -35,11 +36,13 @@ export function FeatureChoices({projectId, onSelect}: FeatureChoicesProps) {
               <FeatureRow feature={item} onPress={() => onSelect(item)} />
             )}
             ListEmptyComponent={
-              <Text className="p-5 text-center text-secondary">
-                {searchText === ''
-                  ? t('picker.empty')
-                  : t('common:noMatches', {query: searchText})}
-              </Text>
+              searchText === '' ? (
+                <Text className="p-5 text-center text-secondary">
+                  {t('picker.empty')}
+                </Text>
+              ) : (
+                <NoMatches query={searchText} />
+              )
             }
           />
         )}

@@ -1,7 +1,7 @@
+import {useItemSheet} from '@/modals/useItemSheet';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useAlertShapes} from '@/hooks/useAlertShapes';
 import {MapThumbnail} from '@/map/MapThumbnail';
-import {SidePanelMap} from '@/components/features/SidePanelMap';
 import {FlashList} from '@shopify/flash-list';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
@@ -30,26 +30,29 @@ export function AlertsScreen({route}: ScreenProps<'Alerts'>) {
   const query = useAlerts(projectId);
   const zones = useAlertShapes(projectId);
   const isLandscape = useIsLandscape();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'alert' | null>(null);
-  const [editedFeatureId, setEditedFeatureId] = useState<string | null>(null);
-  const closeSheet = () => setOpenSheet(null);
-  const editAlert = (featureId: string) => {
-    setEditedFeatureId(featureId);
-    setOpenSheet('alert');
-  };
+  const [isPicking, setIsPicking] = useState(false);
+  const {
+    itemId: editedFeatureId,
+    openSheet: editAlert,
+    sheetProps,
+  } = useItemSheet();
   return (
     <ScreenLayout
       title={t('title')}
       isScrollable={false}
+      aside={
+        <MapThumbnail
+          className="flex-1 rounded-button"
+          projectId={projectId}
+          shapes={zones}
+        />
+      }
       footer={
-        <>
-          <SidePanelMap projectId={projectId} shapes={zones} />
-          <Button
-            icon={Plus}
-            label={t('add')}
-            onPress={() => setOpenSheet('picker')}
-          />
-        </>
+        <Button
+          icon={Plus}
+          label={t('add')}
+          onPress={() => setIsPicking(true)}
+        />
       }>
       <QueryView query={query}>
         {alerts =>
@@ -87,16 +90,15 @@ export function AlertsScreen({route}: ScreenProps<'Alerts'>) {
       </QueryView>
       <FeaturePickerSheet
         projectId={projectId}
-        isVisible={openSheet === 'picker'}
-        onClose={closeSheet}
+        isVisible={isPicking}
+        onClose={() => setIsPicking(false)}
         onSelect={feature => editAlert(feature.id)}
       />
       {editedFeatureId !== null && (
         <AlertSheet
           projectId={projectId}
           featureId={editedFeatureId}
-          isVisible={openSheet === 'alert'}
-          onClose={closeSheet}
+          {...sheetProps}
         />
       )}
     </ScreenLayout>

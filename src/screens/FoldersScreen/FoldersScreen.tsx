@@ -1,4 +1,4 @@
-import {SidePanelMap} from '@/components/features/SidePanelMap';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,15 +22,15 @@ export function FoldersScreen({route}: ScreenProps<'Folders'>) {
     <ScreenLayout
       title={t('folders.title')}
       isScrollable={false}
+      aside={
+        <MapThumbnail className="flex-1 rounded-button" projectId={projectId} />
+      }
       footer={
-        <>
-          <SidePanelMap projectId={projectId} />
-          <Button
-            icon={FolderPlus}
-            label={t('folders.new')}
-            onPress={() => setIsCreating(true)}
-          />
-        </>
+        <Button
+          icon={FolderPlus}
+          label={t('folders.new')}
+          onPress={() => setIsCreating(true)}
+        />
       }>
       <FolderList projectId={projectId} />
       <NewFolderSheet

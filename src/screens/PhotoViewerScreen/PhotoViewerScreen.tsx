@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -21,10 +22,7 @@ export interface PhotoViewerScreenParams extends PhotoOwner {
   initialIndex: number;
 }
 
-export function PhotoViewerScreen({
-  route,
-  navigation,
-}: ScreenProps<'PhotoViewer'>) {
+export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
   const {t} = useTranslation('photos');
   const {projectId, isEditing, initialIndex} = route.params;
   const {data: photos = [], isSuccess} = usePhotos(route.params, isEditing);
@@ -34,11 +32,7 @@ export function PhotoViewerScreen({
   const index = Math.min(chosenIndex, total - 1);
   const photo = photos.at(index);
 
-  useEffect(() => {
-    if (isSuccess && total === 0) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation, total]);
+  useLeaveScreen(isSuccess && total === 0);
 
   if (!photo) {
     return <DarkScreenLayout title={t('title')} controls={null} />;

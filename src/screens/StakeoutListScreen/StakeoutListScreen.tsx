@@ -37,17 +37,15 @@ export function StakeoutListScreen({
     <ScreenLayout
       title={t('list.title')}
       isScrollable={false}
+      aside={job && <TargetMap projectId={projectId} job={job} />}
       footer={
-        <>
-          {job && <TargetMap projectId={projectId} job={job} />}
-          <Button
-            icon={Share}
-            label={t('list.export')}
-            isDisabled={results.length === 0}
-            isBusy={sharing.isPending}
-            onPress={() => sharing.mutate(results)}
-          />
-        </>
+        <Button
+          icon={Share}
+          label={t('list.export')}
+          isDisabled={results.length === 0}
+          isBusy={sharing.isPending}
+          onPress={() => sharing.mutate(results)}
+        />
       }>
       {error && (
         <ErrorState

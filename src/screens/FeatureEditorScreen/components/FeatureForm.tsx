@@ -1,5 +1,5 @@
+import {MapThumbnail} from '@/map/MapThumbnail';
 import {getEditedName} from '@/survey/forms/formEdits';
-import {SidePanelMap} from '@/components/features/SidePanelMap';
 import {findNameField} from '@/survey/forms/nameField';
 import {useFeatureShapes} from '../hooks/useFeatureShapes';
 import {useRef} from 'react';
@@ -57,14 +57,14 @@ export function FeatureForm({
         subtitle={layer.name}
         actions={<EditorMenu data={data} state={state} />}
         isScrollable={false}
-        footer={
-          <>
-            {shapes && (
-              <SidePanelMap projectId={layer.projectId} shapes={shapes} />
-            )}
-            <EditorFooter data={data} state={state} />
-          </>
-        }>
+        aside={
+          <MapThumbnail
+            className="flex-1 rounded-button"
+            projectId={layer.projectId}
+            shapes={shapes}
+          />
+        }
+        footer={<EditorFooter data={data} state={state} />}>
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"

@@ -14,7 +14,7 @@ interface GeometryThumbnailProps {
 
 export function GeometryThumbnail({feature, layer}: GeometryThumbnailProps) {
   const shapes = useFeatureShapes(feature, layer);
-  return shapes ? (
+  return shapes.length > 0 ? (
     <MapThumbnail
       className="h-[72px] w-[72px] rounded-input"
       projectId={layer.projectId}

@@ -4,19 +4,19 @@ import {resolveFeatureColor} from '@/models/layerStyle';
 import type {FeatureFields} from '@/models/feature';
 import {useMemo} from 'react';
 
-/** The feature as its form shows it, saved or not. Null without a geometry. */
+/** The feature as its form shows it, saved or not. Empty without a geometry. */
 export function useFeatureShapes(
   feature: FeatureFields,
   {style}: Layer,
-): MapShape[] | null {
+): MapShape[] {
   const {geometry} = feature;
   const color = resolveFeatureColor(feature, style);
   const icon = feature.icon ?? style.icon;
   return useMemo(
     () =>
-      geometry && [
-        {id: 'feature', geometry, style: {color, icon, fillOpacity: 0.25}},
-      ],
+      geometry === null
+        ? []
+        : [{id: 'feature', geometry, style: {color, icon, fillOpacity: 0.25}}],
     [color, geometry, icon],
   );
 }

@@ -1,6 +1,6 @@
+import {useItemSheet} from '@/modals/useItemSheet';
 import {FlashList} from '@shopify/flash-list';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '@/components/feedback/EmptyState';
@@ -8,7 +8,6 @@ import {QueryView} from '@/components/feedback/QueryView';
 import {countFeaturesByFolder} from '@/database/folders';
 import {useFolderTree} from '@/hooks/useFolderTree';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
-import type {Folder} from '@/models/folder';
 
 import {FolderActionsSheet} from '../modals/FolderActionsSheet';
 import {FolderRow} from './FolderRow';
@@ -21,8 +20,10 @@ export function FolderList({projectId}: {projectId: string}) {
     tables: ['folders', 'features', 'layers'],
     read: sql => countFeaturesByFolder(sql, projectId),
   });
-  const [menuFolder, setMenuFolder] = useState<Folder | null>(null);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const {itemId, openSheet, sheetProps} = useItemSheet();
+  const menuFolder = query.data?.find(
+    ({folder}) => folder.id === itemId,
+  )?.folder;
   return (
     <>
       <QueryView query={query}>
@@ -42,23 +43,14 @@ export function FolderList({projectId}: {projectId: string}) {
                 <FolderRow
                   node={item}
                   featureCount={featureCounts?.[item.folder.id] ?? 0}
-                  onOpenMenu={() => {
-                    setMenuFolder(item.folder);
-                    setIsMenuVisible(true);
-                  }}
+                  onOpenMenu={() => openSheet(item.folder.id)}
                 />
               )}
             />
           )
         }
       </QueryView>
-      {menuFolder && (
-        <FolderActionsSheet
-          isVisible={isMenuVisible}
-          onClose={() => setIsMenuVisible(false)}
-          folder={menuFolder}
-        />
-      )}
+      {menuFolder && <FolderActionsSheet {...sheetProps} folder={menuFolder} />}
     </>
   );
 }

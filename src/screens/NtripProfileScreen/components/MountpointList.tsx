@@ -1,3 +1,4 @@
+import {NoMatches} from '@/components/feedback/NoMatches';
 import {FlashList} from '@shopify/flash-list';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
@@ -69,11 +70,13 @@ export function MountpointList({login, onSelect}: MountpointListProps) {
               />
             )}
             ListEmptyComponent={
-              <Text className="p-5 text-center text-secondary">
-                {mountpoints.length === 0
-                  ? t('ntrip.noMountpoints')
-                  : t('common:noMatches', {query})}
-              </Text>
+              mountpoints.length === 0 ? (
+                <Text className="p-5 text-center text-secondary">
+                  {t('ntrip.noMountpoints')}
+                </Text>
+              ) : (
+                <NoMatches query={query} />
+              )
             }
           />
         </>

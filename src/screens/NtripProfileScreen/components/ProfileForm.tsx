@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,7 +26,7 @@ interface ProfileFormProps {
 
 export function ProfileForm({profileId, initialValues}: ProfileFormProps) {
   const {t} = useTranslation(['gnss', 'common']);
-  const navigation = useNavigation();
+
   const runtime = useRuntime();
   const form = useForm({defaultValues: initialValues});
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -39,11 +39,7 @@ export function ProfileForm({profileId, initialValues}: ProfileFormProps) {
   });
   const isFinished = saving.isSuccess || deletion.isSuccess;
 
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
+  useLeaveScreen(isFinished);
 
   return (
     <ScreenLayout

@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
 
 import {useRuntime} from '@/hooks/useRuntime';
 import {attachPhotoFile} from '@/photos/addFormPhoto';
@@ -19,7 +18,6 @@ export function useSaveAnnotations(
   photo: FormPhoto,
   context: AnnotationContext,
 ): UseMutationResult<void, Error, Annotation[]> {
-  const navigation = useNavigation();
   const runtime = useRuntime();
   const {files, graphics} = runtime.services;
   const saving = useMutation({
@@ -43,10 +41,6 @@ export function useSaveAnnotations(
       }
     },
   });
-  useEffect(() => {
-    if (saving.isSuccess) {
-      navigation.goBack();
-    }
-  }, [navigation, saving.isSuccess]);
+  useLeaveScreen(saving.isSuccess);
   return saving;
 }

@@ -1,5 +1,4 @@
 import {TargetMap} from '@/components/features/TargetMap';
-import {useIsTablet} from '@/hooks/useIsTablet';
 import {useKeepScreenAwake} from '@/hooks/useKeepScreenAwake';
 import {useIsFocused} from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -48,7 +47,7 @@ export function ActiveStakeout({
     () => applyTargetHeight(designTarget, typedHeight),
     [designTarget, typedHeight],
   );
-  const isTablet = useIsTablet();
+
   const {hasSound} = preferences;
   useNearestFirstTarget(projectId, job, preferences.order);
   useWatchHeading();
@@ -92,7 +91,7 @@ export function ActiveStakeout({
             />
           </>
         }
-        map={isTablet && <TargetMap projectId={projectId} job={job} />}
+        map={<TargetMap projectId={projectId} job={job} />}
         fixBadge={<FixBadge projectId={projectId} />}
         actions={
           <StakeoutActions

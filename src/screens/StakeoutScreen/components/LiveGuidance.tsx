@@ -1,3 +1,4 @@
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {GuidanceTiles} from './GuidanceTiles';
 import {useAtomValue} from 'jotai';
 import type {ReactNode} from 'react';
@@ -40,6 +41,7 @@ export function LiveGuidance({
   actions,
 }: LiveGuidanceProps) {
   const isLandscape = useIsLandscape();
+  const isTablet = useIsTablet();
   const position = useAtomValue(livePositionAtom);
   const compassStatus = useAtomValue(compassStatusAtom);
   const {toleranceM} = preferences;
@@ -109,7 +111,7 @@ export function LiveGuidance({
       )}
       <View className={mergeClassNames('flex-1', isLandscape && 'max-w-lg')}>
         <ScrollView contentContainerClassName="grow justify-end gap-2 px-5">
-          {map}
+          {isLandscape && isTablet && map}
           {status}
           {!isLandscape && readout}
           {!isLandscape && diagram}
