@@ -1,4 +1,3 @@
-import {Buffer} from 'buffer';
 import {validate as isUuid} from 'uuid';
 
 import type {AppDatabase} from '@/database/AppDatabase';
@@ -57,9 +56,9 @@ async function readManifest(
   name: string,
 ): Promise<Manifest> {
   const json = JSON.parse(
-    Buffer.from(
+    new TextDecoder().decode(
       await files.readFile(`${directory}/${MANIFEST_NAME}`),
-    ).toString(),
+    ),
   );
   const header = manifestHeaderSchema.safeParse(json);
   if (!header.success) {
