@@ -13,7 +13,12 @@ export class HeadlessMap {
   statementCount = 0;
   private notifyComplete = () => {};
 
-  constructor(database: AppDatabase, painter: Painter, pixelRatio: number) {
+  constructor(
+    database: AppDatabase,
+    painter: Painter,
+    pixelRatio: number,
+    tiles = NO_TILES,
+  ) {
     this.renderer = new MapRenderer({
       sql: {
         execute: (statement, parameters) => {
@@ -23,7 +28,7 @@ export class HeadlessMap {
       },
       painter,
       pixelRatio,
-      tiles: NO_TILES,
+      tiles,
       onScene: picture => {
         picture.dispose();
         this.sceneCount++;

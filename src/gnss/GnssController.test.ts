@@ -1,101 +1,12 @@
-import {fixStateAtom, ntripStatusAtom, receiverStatusAtom} from '@/atoms/gnss';
+import {fixStateAtom} from '@/atoms/gnss';
 import {livePositionAtom} from '@/atoms/livePosition';
-import {ACTIVE_NTRIP_PROFILE_ID} from '@/database/ntripProfiles';
 import {createProject} from '@/database/projects';
-import {addReceiver, saveAntenna} from '@/database/receivers';
-import {writeSetting} from '@/database/settings';
+import {saveAntenna} from '@/database/receivers';
 import {importProjectGeoid} from '@/geodesy/geoid/projectGeoid';
-import type {Antenna} from '@/models/receiver';
 import {DEFAULT_ANTENNA} from '@/models/receiver';
-import {BackgroundWork} from '@/runtime/BackgroundWork';
 
-import {
-  CASTER_LOGIN,
-  CORRECTION_BYTES,
-  startMockCaster,
-} from '../../dev/server/gnss/mockCaster';
-import {addCleanup} from '../../dev/testing/cleanup';
 import {createGtx} from '../../dev/testing/createGtx';
-import {createTestContext} from '../../dev/testing/createTestContext';
-import {ManualClock} from '../../dev/testing/ManualClock';
-import {createProfileFields} from '../../dev/testing/startNtripClient';
-import {waitUntil} from '../../dev/testing/waitUntil';
-import {GnssController} from './GnssController';
-import {readNtripPassword, saveNtripProfile} from './ntrip/storeProfile';
-
-const GROUND = {lon: 14.5, lat: 50.5, heightM: 400};
-
-async function startGnss() {
-  const context = await createTestContext();
-  const {database, services, simulator, store} = context;
-  const clock = new ManualClock();
-  const backgroundWork = new BackgroundWork(services.background);
-  const gnss = new GnssController(context, backgroundWork, clock);
-  const project = await database.write(transaction =>
-    createProject(transaction, 'Plot A'),
-  );
-  simulator.gnss.state.update({rateHz: 0});
-  await gnss.start();
-  addCleanup(() => gnss.stop());
-  return {
-    ...context,
-    gnss,
-    clock,
-    projectId: project.id,
-    async openMap() {
-      await gnss.setActiveProject(project.id);
-      await gnss.setMapVisible(true);
-    },
-    /** Returns the position that the app would record. */
-    sendEpoch() {
-      simulator.gnss.setPosition(GROUND);
-      clock.advance(200);
-      return gnss.getCurrentPosition();
-    },
-    waitForReceiver: () =>
-      waitUntil(() => store.get(receiverStatusAtom)?.phase === 'connected'),
-  };
-}
-
-async function startPhone() {
-  const app = await startGnss();
-  await app.openMap();
-  return app;
-}
-
-/** The simulated rover stands on a 2 m pole. */
-async function startRover(antenna: Partial<Antenna> = {poleHeightM: 2}) {
-  const app = await startPhone();
-  const receiver = await app.database.write(async transaction => {
-    const added = await addReceiver(transaction, {
-      name: 'Rover',
-      transport: 'spp',
-      address: 'address',
-      port: null,
-    });
-    await saveAntenna(transaction, added.id, {...DEFAULT_ANTENNA, ...antenna});
-    return added;
-  });
-  await app.gnss.refresh();
-  await app.waitForReceiver();
-  return {...app, receiver};
-}
-
-async function startCorrectedRover() {
-  const app = await startRover();
-  const caster = await startMockCaster();
-  addCleanup(caster.close);
-  const profile = await saveNtripProfile(
-    app,
-    createProfileFields({port: caster.port, referenceFrame: 'ETRS89'}),
-  );
-  await waitUntil(
-    () =>
-      app.simulator.gnss.state.get().correctionByteCount >=
-      CORRECTION_BYTES.length,
-  );
-  return {...app, caster, profile};
-}
+import {startGnss, startPhone, startRover} from '../../dev/testing/startGnss';
 
 describe('the phone’s receiver', () => {
   it('does not run before a map is opened', async () => {
@@ -272,41 +183,6 @@ describe('an imported geoid', () => {
   it('is refused when the file is not GTX', async () => {
     await expect(importGeoid(Buffer.alloc(100, 'text'))).rejects.toThrow(
       'geoid.invalid',
-    );
-  });
-});
-
-describe('corrections', () => {
-  it('are named in each observation, with the caster’s frame', async () => {
-    const {sendEpoch} = await startCorrectedRover();
-    expect(sendEpoch()?.observation).toMatchObject({
-      correctionSource: 'VRS_MSM',
-      referenceFrame: 'ETRS89',
-    });
-  });
-
-  it('leave a single fix in WGS84', async () => {
-    const {simulator, sendEpoch} = await startCorrectedRover();
-    simulator.gnss.state.update({quality: 'single'});
-    expect(sendEpoch()?.observation.referenceFrame).toBeNull();
-  });
-
-  it('keep their frame while the receiver holds its fix after the stream ends', async () => {
-    const {database, gnss, store, sendEpoch} = await startCorrectedRover();
-    await database.write(transaction =>
-      writeSetting(transaction, ACTIVE_NTRIP_PROFILE_ID, null),
-    );
-    await gnss.refresh();
-    expect(store.get(ntripStatusAtom)).toBeNull();
-    expect(sendEpoch()?.observation.referenceFrame).toBe('ETRS89');
-  });
-
-  it('keep the password in the keychain and out of the database', async () => {
-    const {database, services, profile} = await startCorrectedRover();
-    const rows = await database.execute('SELECT * FROM ntripProfiles');
-    expect(JSON.stringify(rows)).not.toContain(CASTER_LOGIN.password);
-    expect(await readNtripPassword(services.secrets, profile.id)).toBe(
-      CASTER_LOGIN.password,
     );
   });
 });

@@ -1,5 +1,7 @@
 import {readFileSync} from 'node:fs';
 
+import fc from 'fast-check';
+
 import {createTestStorage} from '../../dev/testing/createTestStorage';
 import {readPhotoMetadata} from './readPhotoMetadata';
 
@@ -23,6 +25,10 @@ it('reads the local time and the signed position', async () => {
 
 it.each([
   ['another format', new Uint8Array([0x89, 0x50, 0x4e, 0x47])],
+  [
+    'a JPEG without Exif data',
+    new Uint8Array([0xff, 0xd8, 0xff, 0xdb, 0, 2, 0xff, 0xd9]),
+  ],
   ['a JPEG cut off in its Exif data', GEOTAGGED_JPEG.subarray(0, 50)],
 ])('invents no time or position for %s', async (_title, bytes) => {
   expect(await readMetadata(bytes)).toEqual({
@@ -30,4 +36,20 @@ it.each([
     lat: null,
     lon: null,
   });
+});
+
+it('accepts a photo whose Exif data is damaged', async () => {
+  const {files} = (await createTestStorage()).services;
+  const path = `${files.documentsDirectory}/photo`;
+  const change = fc.tuple(fc.integer({min: 3, max: 300}), fc.nat(255));
+  await fc.assert(
+    fc.asyncProperty(fc.array(change, {minLength: 1}), async changes => {
+      const bytes = Uint8Array.from(GEOTAGGED_JPEG);
+      changes.forEach(([offset, value]) => (bytes[offset] = value));
+      await files.writeFile(path, bytes);
+      const {lat, lon} = await readPhotoMetadata(files, path);
+      expect(lat === null).toBe(lon === null);
+    }),
+    {seed: 1, numRuns: 300},
+  );
 });

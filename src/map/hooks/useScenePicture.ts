@@ -1,6 +1,6 @@
 import type {SkPicture} from '@shopify/react-native-skia';
 import {createPicture} from '@shopify/react-native-skia';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
@@ -14,14 +14,18 @@ export interface ScenePicture {
   showScene: (picture: SkPicture, viewport: Viewport) => void;
 }
 
+function createEmptyPicture(): SkPicture {
+  return createPicture(() => {});
+}
+
 /** Hands scenes to the UI thread without a React render. */
 export function useScenePicture(): ScenePicture {
-  const [emptyPicture] = useState(() => createPicture(() => {}));
+  const [emptyPicture] = useState(createEmptyPicture);
   const picture = useSharedValue(emptyPicture);
   const recordedViewport = useSharedValue<Viewport | null>(null);
   // The swap and the disposal happen on the thread that draws, so it never meets a disposed picture.
   const showScene = useCallback(
-    (nextPicture: SkPicture, viewport: Viewport) =>
+    (nextPicture: SkPicture, viewport: Viewport | null) =>
       scheduleOnUI(() => {
         'worklet';
         const previousPicture = picture.get();
@@ -31,5 +35,7 @@ export function useScenePicture(): ScenePicture {
       }),
     [picture, recordedViewport],
   );
+  // The last scene holds the layers' bitmaps, whose size the garbage collector does not see.
+  useEffect(() => () => showScene(createEmptyPicture(), null), [showScene]);
   return {picture, recordedViewport, showScene};
 }

@@ -4,7 +4,12 @@ import {createNodePainter} from '../../../dev/node/createNodePainter';
 import {addCleanup} from '../../../dev/testing/cleanup';
 import {createLayerWithFeatures} from '../../../dev/testing/createLayerWithFeatures';
 import {HeadlessMap} from '../../../dev/testing/HeadlessMap';
-import {createTestViewport} from '../../../dev/testing/mapImages';
+import {
+  createTestViewport,
+  NO_TILES,
+  TEST_TILE_SOURCE,
+} from '../../../dev/testing/mapImages';
+import {waitUntil} from '../../../dev/testing/waitUntil';
 import type {Camera} from '../camera';
 import {panCamera} from '../camera';
 
@@ -84,4 +89,37 @@ it('reads the edited layer when the pause ends', async () => {
   await renameFeature();
   await map.moveTo(VIEWPORT);
   expect(map.statementCount).toBeGreaterThan(0);
+});
+
+describe('with a tile that has failed', () => {
+  // The middle of the only tile at zoom 0.
+  const TILE_CENTER = {x: 0.5, y: 0.5};
+
+  async function createFailedMap() {
+    const {database} = await createLayerWithFeatures([]);
+    const getTile = jest.fn(() => Promise.reject(new Error('HTTP 503')));
+    const map = new HeadlessMap(database, await createNodePainter(), 1, {
+      ...NO_TILES,
+      getTile,
+    });
+    addCleanup(async () => map.renderer.dispose());
+    const source = {...TEST_TILE_SOURCE, maxZoom: 0};
+    map.renderer.setContent({baseMap: {source, opacity: 1}, layers: []});
+    await map.moveTo({...VIEWPORT, ...TILE_CENTER});
+    await waitUntil(() => map.sceneCount === 2);
+    return {map, getTile};
+  }
+
+  it('requests it again after a tap on its retry icon', async () => {
+    const {map, getTile} = await createFailedMap();
+    map.renderer.retryTilesAt(TILE_CENTER);
+    await waitUntil(() => map.sceneCount > 2);
+    expect(getTile).toHaveBeenCalledTimes(2);
+  });
+
+  it('leaves a tap beside the icon to the map', async () => {
+    const {map} = await createFailedMap();
+    const point = panCamera({...VIEWPORT, ...TILE_CENTER}, 40, 0);
+    expect(map.renderer.retryTilesAt(point)).toBe(false);
+  });
 });

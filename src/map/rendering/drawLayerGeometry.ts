@@ -5,10 +5,11 @@ import type {LayerStyle} from '@/models/layerStyle';
 import type {TimeSlicer} from '@/models/task';
 import {MODE_POINTS} from '@/services/skiaConstants';
 
-import {createPath, getHaloOptions} from './drawRings';
+import type {OutlinePaints} from './drawRings';
+import {createPath, getHaloOptions, OUTLINE_PASSES} from './drawRings';
 import type {Outline, PointPart, Speck} from './LayerGeometry';
 import {SPECK_SIZE_PT} from './LayerGeometry';
-import type {Painter, PaintOptions} from './Painter';
+import type {Painter} from './Painter';
 import type {PreparedLayer} from './prepareLayer';
 import {simplifyRing} from './simplifyRing';
 
@@ -64,12 +65,12 @@ function mergeOutlines(outlines: Outline[]): Outline[] {
   return batches;
 }
 
-/** Returns the paints of the fill, the halo and the stroke. In a dense layer they overwrite the pixels of its own bitmap. */
+/** In a dense layer, the paints overwrite the pixels of the layer's own bitmap. */
 function listPaints(
   outline: Outline,
   {fillColor, fillOpacity, strokeColor, strokeWidth}: LayerStyle,
   isDense: boolean,
-): (PaintOptions | null)[] {
+): OutlinePaints {
   const {isPolygon, sizePt, color} = outline;
   const isThin = isDense || (isPolygon && sizePt < MIN_FULL_STROKE_SIZE_PT);
   const fullWidth = outline.strokeWidth ?? strokeWidth;
@@ -84,19 +85,20 @@ function listPaints(
     // The halo covers the edge.
     hasHardEdges: !isThin,
   };
-  return [
-    isPolygon && fillOpacity > 0 ? fill : null,
-    isThin ? null : {...getHaloOptions(fullWidth), hasSharpCorners: isPolygon},
-    {
+  return {
+    fill: isPolygon && fillOpacity > 0 ? fill : null,
+    halo: isThin
+      ? null
+      : {...getHaloOptions(fullWidth), hasSharpCorners: isPolygon},
+    stroke: {
       color: color ?? strokeColor,
       width: isThin ? thinWidth : fullWidth,
       isAliased: isDense,
       hasSharpCorners: isPolygon,
     },
-  ];
+  };
 }
 
-/** Draws all fills, then all halos, then all strokes, so that no feature covers the edge of its neighbour. */
 async function drawOutlines(
   {canvas, painter, slicer}: LayerDrawing,
   {geometry, style, isDense}: PreparedLayer,
@@ -107,10 +109,10 @@ async function drawOutlines(
   const paints = outlines.map(outline => listPaints(outline, style, isDense));
   const paths: SkPath[] = [];
   try {
-    for (const passIndex of [0, 1, 2]) {
+    for (const pass of OUTLINE_PASSES) {
       for (let index = 0; index < outlines.length; index++) {
         const {rings, isPolygon} = outlines[index];
-        const options = paints[index][passIndex];
+        const options = paints[index][pass];
         if (options) {
           paths[index] ??= createPath(
             painter.skia,

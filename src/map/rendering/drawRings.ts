@@ -9,6 +9,14 @@ import type {Ring} from './RecordProjector';
 
 const HALO_WIDTH_PT = 1.25;
 
+/** All fills, then all halos, then all strokes, so that no outline covers the edge or the end of its neighbour. */
+export const OUTLINE_PASSES = ['fill', 'halo', 'stroke'] as const;
+
+export type OutlinePaints = Record<
+  (typeof OUTLINE_PASSES)[number],
+  PaintOptions | null
+>;
+
 export function getHaloOptions(lineWidth: number): PaintOptions {
   return {color: colors.white, width: lineWidth + 2 * HALO_WIDTH_PT};
 }

@@ -11,13 +11,19 @@ import {runSteps} from '@/models/steps';
 import type {Viewport} from '../camera';
 import {getNearestCopy, projectPosition} from '../camera';
 import type {MapShape, MapShapeStyle} from '../types';
-import {drawRings, getHaloOptions} from './drawRings';
+import type {OutlinePaints} from './drawRings';
+import {
+  createPath,
+  drawRings,
+  getHaloOptions,
+  OUTLINE_PASSES,
+} from './drawRings';
 import type {Frame} from './frame';
 import {convertFrameToWorld, drawInFrame, listWorldCopies} from './frame';
 import {findLabelAnchor} from './labelAnchors';
 import type {Marker} from './markers';
 import {getPointMarker} from './markers';
-import type {Painter, PaintOptions} from './Painter';
+import type {Painter} from './Painter';
 import type {Ring} from './RecordProjector';
 import {RecordProjector} from './RecordProjector';
 import type {MapSymbol} from './SymbolPlacer';
@@ -56,7 +62,7 @@ export function projectGeometry(
 function listShapePaints(
   style: MapShapeStyle,
   isPolygon: boolean,
-): PaintOptions[] {
+): OutlinePaints {
   const {
     color,
     width = DEFAULT_WIDTH_PT,
@@ -64,11 +70,11 @@ function listShapePaints(
     hasHalo = !isDashed,
     fillOpacity = 0,
   } = style;
-  return [
-    ...(isPolygon && fillOpacity > 0 ? [{color, opacity: fillOpacity}] : []),
-    ...(width > 0 && hasHalo ? [getHaloOptions(width)] : []),
-    ...(width > 0 ? [{color, width, isDashed}] : []),
-  ];
+  return {
+    fill: isPolygon && fillOpacity > 0 ? {color, opacity: fillOpacity} : null,
+    halo: width > 0 && hasHalo ? getHaloOptions(width) : null,
+    stroke: width > 0 ? {color, width, isDashed} : null,
+  };
 }
 
 function getShapeMarker({
@@ -111,25 +117,30 @@ export function drawShapes(
   shapes: MapShape[],
 ): MapSymbol[] {
   const labels: MapSymbol[] = [];
+  const outlines = shapes.flatMap(({geometry, style}) =>
+    projectGeometry(geometry, frame).map(({rings, isPolygon}, index) => {
+      if (style.label && index === 0) {
+        labels.push({
+          ...convertFrameToWorld(frame, findLabelAnchor(rings, isPolygon)),
+          label: style.label,
+        });
+      }
+      return {
+        path: createPath(painter.skia, rings, isPolygon),
+        paints: listShapePaints(style, isPolygon),
+      };
+    }),
+  );
   drawInFrame(canvas, viewport, frame, () => {
-    for (const {geometry, style} of shapes) {
-      projectGeometry(geometry, frame).forEach(({rings, isPolygon}, index) => {
-        drawRings(
-          canvas,
-          painter,
-          rings,
-          isPolygon,
-          listShapePaints(style, isPolygon),
-        );
-        if (style.label && index === 0) {
-          labels.push({
-            ...convertFrameToWorld(frame, findLabelAnchor(rings, isPolygon)),
-            label: style.label,
-          });
+    for (const pass of OUTLINE_PASSES) {
+      for (const {path, paints} of outlines) {
+        if (paints[pass]) {
+          canvas.drawPath(path, painter.getPaint(paints[pass]));
         }
-      });
+      }
     }
   });
+  outlines.forEach(({path}) => path.dispose());
   return [...shapes.flatMap(listShapeMarkers), ...labels];
 }
 

@@ -13,6 +13,7 @@ import {
   TEST_TILE_SOURCE,
 } from '../../../dev/testing/mapImages';
 import type {Viewport} from '../camera';
+import type {MapShape} from '../types';
 import type {Painter} from './Painter';
 import type {TileReader} from './RasterTileCache';
 import {renderMapImage} from './renderMapImage';
@@ -237,4 +238,28 @@ it('scales a stored ancestor when a tile fails', async () => {
     },
   );
   expect(countColor(readColors(image), RED)).toBe(200 * 200);
+});
+
+it('leaves no halo across the joint of two shapes', async () => {
+  const {database} = await createLayerWithFeatures([]);
+  const viewport = createTestViewport(16);
+  const shapes = [20, 100].map((x): MapShape => ({
+    id: String(x),
+    geometry: {
+      type: 'LineString',
+      coordinates: [
+        getPositionAt(viewport, x, 100),
+        getPositionAt(viewport, x + 80, 100),
+      ],
+    },
+    style: {color: RED, width: 4},
+  }));
+  const {image} = await renderMapImage(
+    {sql: database, painter, pixelRatio: 1, tiles: NO_TILES},
+    viewport,
+    {baseMap: null, layers: [], shapes},
+  );
+  expect(new Set(readColors(image)[100].slice(90, 110))).toEqual(
+    new Set([RED]),
+  );
 });
