@@ -7,6 +7,7 @@ import type {Transaction} from './AppDatabase';
 import {folderTable} from './folders';
 import {layerTable} from './layers';
 import {photoTable} from './photos';
+import {removeFromSpatialIndex} from './spatialIndex/updateSpatialIndex';
 
 /** A folder of an unfinished import counts as deleted at this time, so that nothing lists it. */
 const STAGED_FOLDER_DELETED_AT = 0;
@@ -63,6 +64,25 @@ export function listLayerPhotos(
     'JOIN features ON features.id = photos.featureId WHERE layerId = ?',
     [layerId],
   );
+}
+
+/** Deletes up to `maxCount` features of the layer without tombstones. Returns how many it has deleted. */
+export async function deleteStagedFeatures(
+  transaction: Transaction,
+  layerId: string,
+  maxCount: number,
+): Promise<number> {
+  const rows = await transaction.execute<{rowId: number}>(
+    'SELECT rowId FROM features WHERE layerId = ? LIMIT ?',
+    [layerId, maxCount],
+  );
+  const rowIds = rows.map(row => row.rowId);
+  await removeFromSpatialIndex(transaction, rowIds);
+  await transaction.execute(
+    'DELETE FROM features WHERE rowId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(rowIds)],
+  );
+  return rowIds.length;
 }
 
 /** Rewrites the numbers and booleans of one attribute as text. */

@@ -1,3 +1,4 @@
+import {allocateBytes} from './allocateBytes';
 import type {Geometry, GeometryClass, Position} from './geometry';
 import {listGeometryParts} from './geometry';
 import type {PartRecord} from './partRecord';
@@ -24,11 +25,9 @@ function projectToGridY(position: Position): number {
   );
 }
 
-// An array on its own buffer: the database reads `buffer`, which an engine may otherwise create late, by copying.
 function allocateWords(wordCount: number): Int32Array {
-  return new Int32Array(
-    new ArrayBuffer(wordCount * Int32Array.BYTES_PER_ELEMENT),
-  );
+  const bytes = allocateBytes(wordCount * Int32Array.BYTES_PER_ELEMENT);
+  return new Int32Array(bytes.buffer, bytes.byteOffset, wordCount);
 }
 
 function* encodePart(

@@ -149,6 +149,9 @@ export function isSameLocation(first: Position, second: Position): boolean {
 }
 
 export function hasHeights(geometry: Geometry): boolean {
+  if (geometry.type === 'Point') {
+    return geometry.coordinates.length > 2;
+  }
   return listPositionArrays(geometry).some(positions =>
     positions.some(position => position.length > 2),
   );

@@ -1,3 +1,4 @@
+import {allocateBytes} from './allocateBytes';
 import type {Geometry, Position} from './geometry';
 import {hasHeights} from './geometry';
 import type {Steps} from './steps';
@@ -42,16 +43,14 @@ function listMembers(geometry: Geometry): Geometry[] {
 }
 
 function countBytes(geometry: Geometry, positionByteCount: number): number {
-  const countArrayBytes = (positions: Position[]) =>
-    COUNT_BYTE_COUNT + positions.length * positionByteCount;
   switch (geometry.type) {
     case 'Point':
       return HEADER_BYTE_COUNT + positionByteCount;
     case 'LineString':
-      return HEADER_BYTE_COUNT + countArrayBytes(geometry.coordinates);
+      return HEADER_BYTE_COUNT + COUNT_BYTE_COUNT + geometry.coordinates.length * positionByteCount;
     case 'Polygon':
       return geometry.coordinates.reduce(
-        (total, ring) => total + countArrayBytes(ring),
+        (total, ring) => total + COUNT_BYTE_COUNT + ring.length * positionByteCount,
         HEADER_BYTE_COUNT + COUNT_BYTE_COUNT,
       );
     default:
@@ -210,8 +209,8 @@ class WkbReader {
 export function* encodeWkbInSteps(geometry: Geometry): Steps<Uint8Array> {
   const hasZ = hasHeights(geometry);
   const positionByteCount = hasZ ? 24 : 16;
-  const buffer = new ArrayBuffer(countBytes(geometry, positionByteCount));
-  const view = new DataView(buffer);
+  const bytes = allocateBytes(countBytes(geometry, positionByteCount));
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const writer = new WkbStructureWriter(view, hasZ);
   writer.writeGeometry(geometry);
   for (const run of writer.runs) {
@@ -230,7 +229,7 @@ export function* encodeWkbInSteps(geometry: Geometry): Steps<Uint8Array> {
       }
     }
   }
-  return new Uint8Array(buffer);
+  return bytes;
 }
 
 export function encodeWkb(geometry: Geometry): Uint8Array {

@@ -13,14 +13,19 @@ export function resolvePhotoPath(
   return `${getProjectDirectory(files, projectId)}/${relativePath}`;
 }
 
-/** Copies a file into the project under a new name and verifies the copy. Returns its path for `Photo.filePath`. */
-export async function storePhoto(
+/** Returns a new value for `Photo.filePath`, with the extension of `sourcePath`. */
+export function createPhotoPath(sourcePath: string): string {
+  const extension = /\.([a-z0-9]{1,5})$/i.exec(sourcePath)?.[1] ?? 'jpg';
+  return `${PHOTOS_DIRECTORY}/${createId()}.${extension.toLowerCase()}`;
+}
+
+/** Copies a file to `relativePath` in the project and verifies the copy. */
+export async function copyPhoto(
   files: FileService,
   projectId: string,
   sourcePath: string,
-): Promise<string> {
-  const extension = /\.([a-z0-9]{1,5})$/i.exec(sourcePath)?.[1] ?? 'jpg';
-  const relativePath = `${PHOTOS_DIRECTORY}/${createId()}.${extension.toLowerCase()}`;
+  relativePath: string,
+): Promise<void> {
   const targetPath = resolvePhotoPath(files, projectId, relativePath);
   await files.makeDirectory(
     resolvePhotoPath(files, projectId, PHOTOS_DIRECTORY),
@@ -38,5 +43,15 @@ export async function storePhoto(
     await files.remove(targetPath);
     throw error;
   }
+}
+
+/** Copies a file into the project under a new name. Returns its path for `Photo.filePath`. */
+export async function storePhoto(
+  files: FileService,
+  projectId: string,
+  sourcePath: string,
+): Promise<string> {
+  const relativePath = createPhotoPath(sourcePath);
+  await copyPhoto(files, projectId, sourcePath, relativePath);
   return relativePath;
 }

@@ -69,15 +69,6 @@ function encodeFeatureRow(feature: StoredFeature): SqlValue[] {
   ];
 }
 
-function* encodeFeatureRows(features: StoredFeature[]): Steps<SqlValue[][]> {
-  const rows: SqlValue[][] = [];
-  for (const feature of features) {
-    rows.push(encodeFeatureRow(feature));
-    yield;
-  }
-  return rows;
-}
-
 function* encodeGeometryRows(
   features: StoredFeature[],
   observationsByRowId: Map<number, string>,
@@ -136,7 +127,7 @@ export async function insertNumberedFeatures(
     transaction,
     'features',
     FEATURE_COLUMNS,
-    await runStepsInSlices(encodeFeatureRows(features), slicer),
+    features.map(encodeFeatureRow),
   );
   await insertGeometries(transaction, features, slicer);
   await addToSpatialIndex(transaction, features, slicer);

@@ -1,4 +1,4 @@
-import {findSystemByCode} from '@/geodesy/catalogue';
+import {findSystemByCode, preloadCatalogue} from '@/geodesy/catalogue';
 import {WGS84} from '@/geodesy/systemProperties';
 import type {AttributeValue} from '@/models/attributeSchema';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
@@ -46,15 +46,23 @@ function isFeature(item: JsonObject): boolean {
   );
 }
 
+function isPosition(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === 'number' &&
+    typeof value[1] === 'number' &&
+    typeof (value[2] ?? 0) === 'number'
+  );
+}
+
 function isCoordinates(value: unknown, depth: number): boolean {
-  if (!Array.isArray(value)) {
-    return false;
+  if (depth === 0) {
+    return isPosition(value);
   }
-  return depth === 0
-    ? typeof value[0] === 'number' &&
-        typeof value[1] === 'number' &&
-        typeof (value[2] ?? 0) === 'number'
-    : value.every(member => isCoordinates(member, depth - 1));
+  return (
+    Array.isArray(value) &&
+    value.every(depth === 1 ? isPosition : member => isCoordinates(member, depth - 1))
+  );
 }
 
 // Checked by hand: zod takes longer per position than the rest of the import.
@@ -85,10 +93,12 @@ function toAttributeValue(value: unknown): AttributeValue | undefined {
     : (value as AttributeValue);
 }
 
+function isEpsgName(name: string | undefined): name is string {
+  return name !== undefined && !/CRS:?84/.test(name);
+}
+
 function findNamedSystem(name: string | undefined): CoordinateSystem | null {
-  return name === undefined || /CRS:?84/.test(name)
-    ? WGS84
-    : findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`);
+  return isEpsgName(name) ? findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`) : WGS84;
 }
 
 /** The 2008 format lets a feature or geometry have its own `crs`, but a layer has only one system. */
@@ -117,12 +127,15 @@ async function readDeclaredSystem(
   );
   const name = (CRS_MEMBER.exec(headText) ??
     CRS_MEMBER.exec(decodeText(tail, encoding)))?.[1];
+  if (isEpsgName(name)) {
+    await preloadCatalogue();
+  }
   return findNamedSystem(name);
 }
 
 export async function openGeoJsonReader(
   {storage, file}: SourceContext,
-  {choices, reportProblem}: ReaderOptions,
+  {choices, reportProblem, slicer}: ReaderOptions,
 ): Promise<SourceReader> {
   const {files} = storage.services;
   const head = await readFileHead(files, file);
@@ -177,6 +190,9 @@ export async function openGeoJsonReader(
           !(isFeature(item) || GEOJSON_MEMBERS.some(name => name in item))
         ) {
           throw new UserError('importing:errors.notGeoJson');
+        }
+        if (slicer.isSliceOver()) {
+          await slicer.yieldToEventLoop();
         }
         if (!Array.isArray(item.features)) {
           const number = ++featureCount;

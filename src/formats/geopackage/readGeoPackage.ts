@@ -1,4 +1,4 @@
-import {findSystemByCode} from '@/geodesy/catalogue';
+import {findSystemByCode, preloadCatalogue} from '@/geodesy/catalogue';
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry, GeometryClass} from '@/models/geometry';
@@ -171,6 +171,7 @@ export async function openGeoPackageReader(
     `SELECT count(*) AS featureCount FROM ${tableName}`,
   );
   checkFeatureCount(featureCount);
+  await preloadCatalogue();
 
   const keyName = key ? quoteIdentifier(key.name) : 'NULL';
   const selection = [

@@ -35,7 +35,8 @@ const NON_FIELD_ELEMENTS = new Set(['name', 'desc', 'ele']);
 const VERTEX_ELEMENTS = new Set(['ele', 'time']);
 
 function parseCoordinate(text = ''): number {
-  return text.trim() === '' ? NaN : Number(text.replace(',', '.'));
+  // `Number` takes empty text for 0, and knows no decimal comma.
+  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
 }
 
 function readPosition(point: XmlElement): Position | null {
@@ -46,6 +47,12 @@ function readPosition(point: XmlElement): Position | null {
     return null;
   }
   return Number.isNaN(heightM) ? [lon, lat] : [lon, lat, heightM];
+}
+
+function readLineColor(element: XmlElement): string | undefined {
+  const extensions = findChild(element, 'extensions');
+  const color = extensions && getChildText(findChild(extensions, 'line'), 'color');
+  return color && /^[0-9a-f]{6}$/i.test(color) ? `#${color.toUpperCase()}` : undefined;
 }
 
 /** Every element without children becomes a field, those of any extension included. */
@@ -91,7 +98,7 @@ export async function openGpxReader(
   function addFeature(
     element: XmlElement,
     layerKey: (typeof LAYER_KEYS)[number],
-    shape: Pick<SourceFeature, 'geometry' | 'kind' | 'vertexTimes'>,
+    {geometry, kind, vertexTimes}: Pick<SourceFeature, 'geometry' | 'kind' | 'vertexTimes'>,
   ): void {
     const layerIndex = LAYER_KEYS.indexOf(layerKey);
     const values: FieldValues = [];
@@ -100,20 +107,16 @@ export async function openGpxReader(
         collectValues(child, layers[layerIndex].fieldList, values);
       }
     }
-    const color = getChildText(
-      findChild(findChild(element, 'extensions'), 'line'),
-      'color',
-    );
     features.push({
       layerIndex,
       number: ++featureCount,
       name: getChildText(element, 'name'),
       note: getChildText(element, 'desc'),
-      color: /^[0-9a-f]{6}$/i.test(color)
-        ? `#${color.toUpperCase()}`
-        : undefined,
+      color: readLineColor(element),
       values,
-      ...shape,
+      geometry,
+      kind,
+      vertexTimes,
     });
   }
 

@@ -51,12 +51,16 @@ const HEADINGS = {
 const OTHER_QUANTITY =
   /^(antenna|ant|rod|pole|instrument|target|base|origin|rms|sd|std|stdev|sigma|err|error|accuracy|precision|delta|offset)$/;
 
+// Any cell may be tested as a heading, and one of WKT can be megabytes long.
+const MAX_HEADING_LENGTH = 200;
+
 export type HeadingKind = keyof typeof HEADINGS;
 
 /** Returns the lower-case ASCII words, also of `decimalLatitude` and `stop_lat`. */
 export function listHeadingWords(heading: string): string[] {
   return (
     heading
+      .slice(0, MAX_HEADING_LENGTH)
       .replace(/([a-z])([A-Z])/g, '$1 $2')
       .toLowerCase()
       .match(/[a-z]+/g) ?? []
@@ -70,6 +74,7 @@ export function namesOtherQuantity(heading: string): boolean {
 /** Drops case, accents, punctuation and units: `Höhe [m]` becomes `hohe`. */
 function normalizeHeading(heading: string): string {
   return heading
+    .slice(0, MAX_HEADING_LENGTH)
     .replace(/\(.*\)|\[.*\]/g, '')
     .replace(/^(lat|lon)(\w*)[ °]+([nsew]|north|south|east|west)$/i, '$1$2')
     .normalize('NFD')

@@ -1,5 +1,7 @@
+import type {AppDatabase} from '@/database/AppDatabase';
 import {layerTable} from '@/database/layers';
 import {
+  deleteStagedFeatures,
   deleteStagedFolders,
   listLayerPhotos,
   listStagedFolderIds,
@@ -9,6 +11,19 @@ import type {Layer} from '@/models/layer';
 import {resolvePhotoPath} from '@/photos/storePhoto';
 import type {StorageContext} from '@/runtime/AppContext';
 import {removeRasterFiles} from '@/tiles/createFileLayer';
+
+// Deleting a large layer in one transaction would make every query wait for seconds.
+const FEATURES_PER_TRANSACTION = 5000;
+
+async function deleteLayer(database: AppDatabase, layerId: string): Promise<void> {
+  let deletedCount: number;
+  do {
+    deletedCount = await database.write(transaction =>
+      deleteStagedFeatures(transaction, layerId, FEATURES_PER_TRANSACTION),
+    );
+  } while (deletedCount === FEATURES_PER_TRANSACTION);
+  await database.write(transaction => layerTable.rows.delete(transaction, layerId));
+}
 
 /** Removes staged layers with their features and photos, and staged folders. */
 export async function discardStagedData(
@@ -25,9 +40,7 @@ export async function discardStagedData(
       );
     }
     await removeRasterFiles(context, layer);
-    await database.write(transaction =>
-      layerTable.rows.delete(transaction, layer.id),
-    );
+    await deleteLayer(database, layer.id);
   }
   if (folderIds.length > 0) {
     await database.write(transaction =>

@@ -4,6 +4,7 @@ import type {TimeSlicer} from '@/models/task';
 
 import {cleanGeometry} from './cleanGeometry';
 import type {SourceFeature, SourceRaster, SourceReader} from './ImportSource';
+import {readBatches} from './readBatches';
 
 // About 800 kB of text. A header that states the count makes a long sample pointless.
 const MAX_BATCH_COUNT = 24;
@@ -20,23 +21,14 @@ export async function readSample(
   reader: SourceReader,
   slicer: TimeSlicer,
 ): Promise<Sample> {
-  const sample: Sample = {features: [], rasters: [], isComplete: false};
-  const maxBatchCount = reader.layers[0].declared
-    ? MAX_COUNTED_BATCH_COUNT
-    : MAX_BATCH_COUNT;
-  for (let count = 0; count < maxBatchCount && !sample.isComplete; count++) {
-    const {features, rasters = [], isLast} = await reader.readBatch();
-    for (const feature of features) {
-      feature.geometry &&= cleanGeometry(feature.geometry);
-      sample.features.push(feature);
-    }
-    sample.rasters.push(...rasters);
-    sample.isComplete = isLast;
-    if (slicer.isSliceOver()) {
-      await slicer.yieldToEventLoop();
-    }
+  const {features, rasters, isLast} = await readBatches(reader, slicer, {
+    featureCount: Infinity,
+    batchCount: reader.layers[0].declared ? MAX_COUNTED_BATCH_COUNT : MAX_BATCH_COUNT,
+  });
+  for (const feature of features) {
+    feature.geometry &&= cleanGeometry(feature.geometry);
   }
-  return sample;
+  return {features, rasters, isComplete: isLast};
 }
 
 /** Returns the first position of features spread over the sample. */

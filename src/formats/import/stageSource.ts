@@ -11,11 +11,15 @@ import type {SourceRaster} from './ImportSource';
 import {checkFeatureCount} from './limits';
 import type {SourcePreview} from './previewSource';
 import type {ReportProblem} from './ProblemLog';
+import {readBatches} from './readBatches';
 
 // A commit waits for the disk and writes every page that the transaction has touched, so few commits are
 // fastest. But an open transaction makes every other query wait.
 const CONTENDED_TRANSACTION_MS = 300;
 const MAX_TRANSACTION_MS = 4000;
+
+// Enough features to make up for the fixed cost of their statements.
+const STORED_BATCH_LIMITS = {featureCount: 750, batchCount: 6};
 
 /** A source that has no open question, and the layers of it that the user unticked. */
 export interface ImportPlan {
@@ -60,20 +64,17 @@ export async function stageSource(
         : MAX_TRANSACTION_MS);
     let nextRowId = await getNextRowId(transaction);
     do {
-      const batch = await reader.readBatch();
+      const batch = await readBatches(reader, slicer, STORED_BATCH_LIMITS);
       isLast = batch.isLast;
       featureCount += batch.features.length;
       checkFeatureCount(featureCount);
-      rasters.push(...(batch.rasters ?? []).filter(isIncluded));
+      rasters.push(...batch.rasters.filter(isIncluded));
       nextRowId = await stager.addFeatures(
         transaction,
         batch.features.filter(isIncluded),
         nextRowId,
       );
       onProgress?.(batch.fraction);
-      if (slicer.isSliceOver()) {
-        await slicer.yieldToEventLoop();
-      }
     } while (!isLast && !isCommitDue());
   }
 

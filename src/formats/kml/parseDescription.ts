@@ -55,11 +55,12 @@ export function parseDescription(description: string): {
   };
 }
 
-function isInsideDescription({parent}: XmlElement): boolean {
-  return (
-    parent !== null &&
-    (parent.name === 'description' || isInsideDescription(parent))
-  );
+function isInsideDescription(element: XmlElement): boolean {
+  let ancestor = element.parent;
+  while (ancestor && ancestor.name !== 'description') {
+    ancestor = ancestor.parent;
+  }
+  return ancestor !== null;
 }
 
 /** Writes an element of unescaped XHTML back into the text of the description around it. Returns false for any other element. */

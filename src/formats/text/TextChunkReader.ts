@@ -14,6 +14,8 @@ import {
 import {UndecodableTextError} from './UndecodableTextError';
 
 const CHUNK_BYTE_COUNT = 32_768;
+// Each read is a round trip to native code.
+const READ_BYTE_COUNT = 8 * CHUNK_BYTE_COUNT;
 const HEAD_BYTE_COUNT = 8192;
 const MAX_CHARACTER_BYTE_COUNT = 4;
 
@@ -38,6 +40,7 @@ export async function readFileHead(
 export class TextChunkReader {
   private readonly decoder;
   private offset = 0;
+  private unreadBytes: Uint8Array = new Uint8Array(0);
   private previousTail: Uint8Array = new Uint8Array(0);
 
   constructor(
@@ -59,11 +62,11 @@ export class TextChunkReader {
   /** Throws `UndecodableTextError` rather than return garbled text. */
   async readChunk(): Promise<string> {
     const {files, file, encoding, decoder} = this;
-    const bytes = await files.readRange(
-      file.path,
-      this.offset,
-      CHUNK_BYTE_COUNT,
-    );
+    if (this.unreadBytes.length === 0) {
+      this.unreadBytes = await files.readRange(file.path, this.offset, READ_BYTE_COUNT);
+    }
+    const bytes = this.unreadBytes.subarray(0, CHUNK_BYTE_COUNT);
+    this.unreadBytes = this.unreadBytes.subarray(CHUNK_BYTE_COUNT);
     this.offset += CHUNK_BYTE_COUNT;
     let text = decoder.write(wrapInBuffer(bytes));
     if (this.isAtEnd) {

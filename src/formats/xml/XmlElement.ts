@@ -5,7 +5,7 @@ export interface XmlElement {
   attributes: Record<string, string | undefined>;
   parent: XmlElement | null;
   children: XmlElement[];
-  /** The element's own text and CDATA, untrimmed. */
+  /** The element's own text and CDATA, untrimmed, from the first that is not only white space. */
   text: string;
 }
 

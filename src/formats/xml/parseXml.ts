@@ -34,6 +34,7 @@ export function createXmlParser(
 ): XmlParser {
   const parser = new Parser();
   const splitter = new XmlSplitter();
+  const localNames = new Map<string, string>();
   let root: XmlElement | null = null;
   let current: XmlElement | null = null;
   let depth = 0;
@@ -60,6 +61,12 @@ export function createXmlParser(
     return decodeXML(text.replaceAll('&nbsp;', '\u00a0'));
   }
 
+  function addLocalName(name: string): string {
+    const localName = restoreName(name.slice(name.indexOf(':') + 1));
+    localNames.set(name, localName);
+    return localName;
+  }
+
   function parsePiece(piece: string): void {
     const text = normalizeLineBreaks(piece);
     const controlIndex = text.search(CONTROL_CHARACTER);
@@ -84,7 +91,11 @@ export function createXmlParser(
     }
   });
   parser.on('text', (text, _decode, getContext) => {
-    (current as XmlElement).text += decodeEntities(text, getContext);
+    const element = current as XmlElement;
+    // The indentation between a million children would otherwise stay in memory.
+    if (element.text !== '' || text.trim() !== '') {
+      element.text += hasEntities ? decodeEntities(text, getContext) : text;
+    }
   });
   parser.on('cdata', text => {
     if (current) {
@@ -105,7 +116,7 @@ export function createXmlParser(
       }
     }
     current = {
-      name: restoreName(name.slice(name.indexOf(':') + 1)),
+      name: localNames.get(name) ?? addLocalName(name),
       attributes,
       parent: current,
       children: [],
