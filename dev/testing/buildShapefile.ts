@@ -159,3 +159,10 @@ export function createSquare(x: number, y: number, size: number): number[][] {
     [x, y],
   ];
 }
+
+export function createPoint(
+  x: number,
+  changes: Partial<TestRecord> = {},
+): TestRecord {
+  return {parts: [[[x, 50]]], ...changes};
+}

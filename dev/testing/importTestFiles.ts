@@ -8,6 +8,8 @@ import {initializeTranslations} from '@/locales/translations';
 import type {TemporaryStorage} from '../node/openTemporaryStorage';
 import type {ReadLayer} from '../node/readImportedLayers';
 import {readImportedLayers} from '../node/readImportedLayers';
+import type {TestShapefile} from './buildShapefile';
+import {buildShapefile} from './buildShapefile';
 import {createTestStorage} from './createTestStorage';
 
 /** File contents by name. */
@@ -59,4 +61,8 @@ export async function importTestFiles(
     layers,
     features: layers.flatMap(layer => layer.features),
   };
+}
+
+export function importShapefile(shapefile: TestShapefile) {
+  return importTestFiles(buildShapefile('layer', shapefile));
 }

@@ -12,11 +12,14 @@ import type {Transformer} from './createTransformer';
 import {createTransformer} from './createTransformer';
 import {solveDirect, wrapLongitude} from './measurement';
 import {formatMgrs} from './mgrs';
-import {getAxisLetters, isGeographic, isInAreaOfUse} from './systemProperties';
+import {
+  getAxisLetters,
+  isGeographic,
+  isInAreaOfUse,
+  RANGE_MARGIN_DEG,
+} from './systemProperties';
 import {convertToUtm, formatUtmZone, getUtmZone, UPS_ZONE} from './utm';
 
-/** Countries use one zone far beyond its area of use (Norway by 13°). Past this margin a grid means nothing. */
-const RANGE_MARGIN_DEG = 15;
 const AREA_MARGIN_DEG = 0.1;
 
 interface CoordinateText {

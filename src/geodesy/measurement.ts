@@ -1,5 +1,6 @@
 import {Geodesic} from 'geographiclib-geodesic';
 import type {Polygon} from 'geojson';
+import pointInPolygon from 'point-in-polygon-hao';
 
 import {DEGREES_PER_RADIAN} from '@/models/angles';
 import {clamp} from '@/models/clamp';
@@ -143,19 +144,6 @@ export function expandBounds(
   ];
 }
 
-function isInsideRing(ring: Position[], [lon, lat]: Position): boolean {
-  let isInside = false;
-  for (let index = 1; index < ring.length; index++) {
-    const start = ring[index - 1];
-    const end = ring[index];
-    if (start[1] > lat !== end[1] > lat) {
-      const fraction = (lat - start[1]) / (end[1] - start[1]);
-      isInside = isInside !== lon < start[0] + fraction * (end[0] - start[0]);
-    }
-  }
-  return isInside;
-}
-
 function interpolatePosition(
   start: Position,
   end: Position,
@@ -210,11 +198,8 @@ export function findNearestPoint(
   position: Position,
 ): {position: Position; distanceM: number} {
   const {points, lines, polygons} = listGeometryParts(geometry);
-  const isInsideArea = polygons.some(
-    rings =>
-      rings.filter(ring => isInsideRing(ring, position)).length % 2 === 1,
-  );
-  if (isInsideArea) {
+  // The library returns 0 on a boundary, where the search below also finds the height.
+  if (polygons.some(rings => pointInPolygon(position, rings))) {
     return {position: position.slice(0, 2), distanceM: 0};
   }
   const nearest = findNearestOnPaths(

@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 
+import {createDataView} from '@/models/createDataView';
 import type {Position} from '@/models/geometry';
 import {UserError} from '@/models/UserError';
 
@@ -40,7 +41,7 @@ export class Ntv2Grid {
     ) {
       throw new UserError('coordinates:errors.invalidGridFile');
     }
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    this.view = createDataView(bytes);
     this.isLittleEndian = this.view.getInt32(8, true) === HEADER_RECORD_COUNT;
     this.sourceSemiMajorAxisM = this.readDouble(0, 7);
     this.targetSemiMajorAxisM = this.readDouble(0, 9);

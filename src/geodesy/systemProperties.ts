@@ -13,6 +13,9 @@ import {METRES_PER_UNIT} from './units';
 /** The direction in which a grid coordinate grows. */
 type AxisLetter = 'E' | 'N' | 'W' | 'S';
 
+/** Countries use one zone far beyond its area of use (Norway by 13°). Past this margin a grid means nothing. */
+export const RANGE_MARGIN_DEG = 15;
+
 export const WGS84: CoordinateSystem = {
   code: 'EPSG:4326',
   name: 'WGS 84',
@@ -62,12 +65,12 @@ export function isInsideArea(
   [lon, lat]: Position,
   marginDeg = 0,
 ): boolean {
-  const isAfterWest = lon >= west - marginDeg;
-  const isBeforeEast = lon <= east + marginDeg;
+  const widthDeg = (east < west ? east + 360 : east) - west;
+  const lonOffsetDeg = wrapLongitude(lon - (west + widthDeg / 2));
   return (
     lat >= south - marginDeg &&
     lat <= north + marginDeg &&
-    (west <= east ? isAfterWest && isBeforeEast : isAfterWest || isBeforeEast)
+    Math.abs(lonOffsetDeg) <= widthDeg / 2 + marginDeg
   );
 }
 

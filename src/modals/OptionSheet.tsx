@@ -6,7 +6,7 @@ import {NoMatches} from '@/components/feedback/NoMatches';
 import type {Option} from '@/components/fields/Option';
 import {SearchField} from '@/components/fields/SearchField';
 import {CheckRow} from '@/components/rows/CheckRow';
-import {matchesSearch} from '@/models/searchText';
+import {matchesSearch} from '@/models/matchesSearch';
 
 import type {SheetProps} from './BottomSheet';
 import {BottomSheet} from './BottomSheet';

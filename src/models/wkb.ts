@@ -1,4 +1,5 @@
 import {allocateBytes} from './allocateBytes';
+import {createDataView} from './createDataView';
 import type {Geometry, Position} from './geometry';
 import {hasHeights} from './geometry';
 import type {Steps} from './steps';
@@ -47,10 +48,15 @@ function countBytes(geometry: Geometry, positionByteCount: number): number {
     case 'Point':
       return HEADER_BYTE_COUNT + positionByteCount;
     case 'LineString':
-      return HEADER_BYTE_COUNT + COUNT_BYTE_COUNT + geometry.coordinates.length * positionByteCount;
+      return (
+        HEADER_BYTE_COUNT +
+        COUNT_BYTE_COUNT +
+        geometry.coordinates.length * positionByteCount
+      );
     case 'Polygon':
       return geometry.coordinates.reduce(
-        (total, ring) => total + COUNT_BYTE_COUNT + ring.length * positionByteCount,
+        (total, ring) =>
+          total + COUNT_BYTE_COUNT + ring.length * positionByteCount,
         HEADER_BYTE_COUNT + COUNT_BYTE_COUNT,
       );
     default:
@@ -210,7 +216,7 @@ export function* encodeWkbInSteps(geometry: Geometry): Steps<Uint8Array> {
   const hasZ = hasHeights(geometry);
   const positionByteCount = hasZ ? 24 : 16;
   const bytes = allocateBytes(countBytes(geometry, positionByteCount));
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const writer = new WkbStructureWriter(view, hasZ);
   writer.writeGeometry(geometry);
   for (const run of writer.runs) {
@@ -238,6 +244,5 @@ export function encodeWkb(geometry: Geometry): Uint8Array {
 
 /** Drops M values and NaN heights. Throws `RangeError` for truncated input or a curve type. */
 export function decodeWkb(bytes: Uint8Array): Geometry {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  return new WkbReader(view).readGeometry();
+  return new WkbReader(createDataView(bytes)).readGeometry();
 }

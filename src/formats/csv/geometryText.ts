@@ -1,6 +1,7 @@
 import {wktToGeoJSON} from 'betterknown';
 
 import {parseMgrs} from '@/geodesy/mgrs';
+import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry} from '@/models/geometry';
 import {mapPositions} from '@/models/geometry';
 
@@ -40,10 +41,25 @@ function parseWkt(cell: string): Geometry | null {
   }
 }
 
-/** Parses WKT or an MGRS reference. An empty cell has no geometry; other text throws `RangeError`. */
-export function parseGeometryText(cell: string): Geometry | null {
-  if (cell === '' || isWktText(cell)) {
-    return cell === '' ? null : parseWkt(cell);
+/**
+ * Parses WKT or an MGRS reference. An empty cell has no geometry.
+ * Throws `RangeError` for other text, and for an SRID that is not that of `fileSystem`.
+ */
+export function parseGeometryText(
+  cell: string,
+  fileSystem: CoordinateSystem | null,
+): Geometry | null {
+  if (cell === '') {
+    return null;
+  }
+  const code = readSystemCode(cell);
+  if (code && fileSystem && code !== fileSystem.code) {
+    throw new RangeError(
+      `The cell is in ${code}, and its file in ${fileSystem.code}`,
+    );
+  }
+  if (isWktText(cell)) {
+    return parseWkt(cell);
   }
   const coordinates = parseMgrs(cell);
   if (!coordinates) {

@@ -104,6 +104,15 @@ describe('layouts', () => {
     ]);
   });
 
+  it('skips and reports a row whose SRID is not that of the first', async () => {
+    const {summary} = await importCsv(
+      'wkt,name\n"SRID=32633;POINT(501234 5812345)",a\n"SRID=32634;POINT(501234 5812345)",b',
+    );
+    expect(summary.problems).toMatchObject([
+      {reason: 'damagedGeometry', items: ['3']},
+    ]);
+  });
+
   it('converts the heights of a grid in US survey feet', async () => {
     const system = findSystemByCode('EPSG:2263')!;
     expect(

@@ -176,7 +176,7 @@ export async function openCsvReader(
     };
     if (columns.geometry !== null) {
       try {
-        addFeature(parseGeometryText(row[columns.geometry] ?? ''));
+        addFeature(parseGeometryText(row[columns.geometry] ?? '', system));
       } catch (error) {
         reportDamagedGeometry(error, reportProblem, number);
       }

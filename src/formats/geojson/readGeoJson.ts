@@ -61,7 +61,9 @@ function isCoordinates(value: unknown, depth: number): boolean {
   }
   return (
     Array.isArray(value) &&
-    value.every(depth === 1 ? isPosition : member => isCoordinates(member, depth - 1))
+    value.every(
+      depth === 1 ? isPosition : member => isCoordinates(member, depth - 1),
+    )
   );
 }
 
@@ -98,7 +100,9 @@ function isEpsgName(name: string | undefined): name is string {
 }
 
 function findNamedSystem(name: string | undefined): CoordinateSystem | null {
-  return isEpsgName(name) ? findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`) : WGS84;
+  return isEpsgName(name)
+    ? findSystemByCode(`EPSG:${/\d{4,}/.exec(name)?.[0]}`)
+    : WGS84;
 }
 
 /** The 2008 format lets a feature or geometry have its own `crs`, but a layer has only one system. */

@@ -1,8 +1,7 @@
+import {createDataView} from '@/models/createDataView';
 import type {Geometry, Position} from '@/models/geometry';
 import {listGeometryParts, listPositionArrays} from '@/models/geometry';
 import {decodeWkb} from '@/models/wkb';
-
-import {createDataView} from '../shapefile/shapeRecords';
 
 const LINE_STRING = 2;
 const POLYGON = 3;

@@ -36,7 +36,9 @@ const VERTEX_ELEMENTS = new Set(['ele', 'time']);
 
 function parseCoordinate(text = ''): number {
   // `Number` takes empty text for 0, and knows no decimal comma.
-  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
+  return (
+    Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')))
+  );
 }
 
 function readPosition(point: XmlElement): Position | null {
@@ -51,8 +53,11 @@ function readPosition(point: XmlElement): Position | null {
 
 function readLineColor(element: XmlElement): string | undefined {
   const extensions = findChild(element, 'extensions');
-  const color = extensions && getChildText(findChild(extensions, 'line'), 'color');
-  return color && /^[0-9a-f]{6}$/i.test(color) ? `#${color.toUpperCase()}` : undefined;
+  const color =
+    extensions && getChildText(findChild(extensions, 'line'), 'color');
+  return color && /^[0-9a-f]{6}$/i.test(color)
+    ? `#${color.toUpperCase()}`
+    : undefined;
 }
 
 /** Every element without children becomes a field, those of any extension included. */
@@ -98,7 +103,11 @@ export async function openGpxReader(
   function addFeature(
     element: XmlElement,
     layerKey: (typeof LAYER_KEYS)[number],
-    {geometry, kind, vertexTimes}: Pick<SourceFeature, 'geometry' | 'kind' | 'vertexTimes'>,
+    {
+      geometry,
+      kind,
+      vertexTimes,
+    }: Pick<SourceFeature, 'geometry' | 'kind' | 'vertexTimes'>,
   ): void {
     const layerIndex = LAYER_KEYS.indexOf(layerKey);
     const values: FieldValues = [];

@@ -2,7 +2,7 @@ import type {Transaction} from '@/database/AppDatabase';
 import type {StoredFeature} from '@/database/features/readFeatures';
 import {insertNumberedFeatures} from '@/database/features/storeFeatures';
 import {createLayer} from '@/database/layers';
-import {isInAreaOfUse} from '@/geodesy/systemProperties';
+import {isInAreaOfUse, RANGE_MARGIN_DEG} from '@/geodesy/systemProperties';
 import type {Geometry} from '@/models/geometry';
 import type {Steps} from '@/models/steps';
 import {runStepsInSlices} from '@/models/steps';
@@ -12,7 +12,6 @@ import type {ConvertGeometry} from './createGeometryConverter';
 import {createGeometryConverter} from './createGeometryConverter';
 import type {ReaderOptions, SourceFeature, SourceReader} from './ImportSource';
 import type {SourcePreview} from './previewSource';
-import {STRAY_MARGIN_DEG} from './previewSource';
 import type {StagedFolders} from './StagedFolders';
 import {StagedLayer} from './StagedLayer';
 
@@ -136,7 +135,7 @@ export class FeatureStager {
       system !== null &&
       !isOutsideAreaOfUse &&
       geometry.type === 'Point' &&
-      !isInAreaOfUse(system, geometry.coordinates, STRAY_MARGIN_DEG)
+      !isInAreaOfUse(system, geometry.coordinates, RANGE_MARGIN_DEG)
     );
   }
 

@@ -3,6 +3,7 @@ import {
   getLinearUnit,
   isGeographic,
   isInAreaOfUse,
+  RANGE_MARGIN_DEG,
   WGS84,
 } from '@/geodesy/systemProperties';
 import type {
@@ -28,9 +29,6 @@ import {ProblemLog} from './ProblemLog';
 import {listFirstPositions, readSample} from './readSample';
 
 const AREA_MARGIN_DEG = 3;
-
-/** Norway uses UTM zone 33 as far as 13° beyond it. Farther out, a position cannot be meant. */
-export const STRAY_MARGIN_DEG = 15;
 
 /** What has to be answered before the source can be imported. */
 export type Question =
@@ -169,7 +167,7 @@ async function readPreview(
   const fittingCount =
     statedSystem === reader.system
       ? converted.length
-      : countInside(STRAY_MARGIN_DEG);
+      : countInside(RANGE_MARGIN_DEG);
   const question = findQuestion(
     reader,
     system,

@@ -15,14 +15,19 @@ import {removeRasterFiles} from '@/tiles/createFileLayer';
 // Deleting a large layer in one transaction would make every query wait for seconds.
 const FEATURES_PER_TRANSACTION = 5000;
 
-async function deleteLayer(database: AppDatabase, layerId: string): Promise<void> {
+async function deleteLayer(
+  database: AppDatabase,
+  layerId: string,
+): Promise<void> {
   let deletedCount: number;
   do {
     deletedCount = await database.write(transaction =>
       deleteStagedFeatures(transaction, layerId, FEATURES_PER_TRANSACTION),
     );
   } while (deletedCount === FEATURES_PER_TRANSACTION);
-  await database.write(transaction => layerTable.rows.delete(transaction, layerId));
+  await database.write(transaction =>
+    layerTable.rows.delete(transaction, layerId),
+  );
 }
 
 /** Removes staged layers with their features and photos, and staged folders. */

@@ -13,10 +13,17 @@ export async function readBatches(
   slicer: TimeSlicer,
   limits: BatchLimits,
 ): Promise<Required<SourceBatch>> {
-  const joined: Required<SourceBatch> = {features: [], rasters: [], fraction: 0, isLast: false};
+  const joined: Required<SourceBatch> = {
+    features: [],
+    rasters: [],
+    fraction: 0,
+    isLast: false,
+  };
   for (
     let batchCount = 0;
-    !joined.isLast && batchCount < limits.batchCount && joined.features.length < limits.featureCount;
+    !joined.isLast &&
+    batchCount < limits.batchCount &&
+    joined.features.length < limits.featureCount;
     batchCount++
   ) {
     const {features, rasters = [], fraction, isLast} = await reader.readBatch();

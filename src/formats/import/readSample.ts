@@ -23,7 +23,9 @@ export async function readSample(
 ): Promise<Sample> {
   const {features, rasters, isLast} = await readBatches(reader, slicer, {
     featureCount: Infinity,
-    batchCount: reader.layers[0].declared ? MAX_COUNTED_BATCH_COUNT : MAX_BATCH_COUNT,
+    batchCount: reader.layers[0].declared
+      ? MAX_COUNTED_BATCH_COUNT
+      : MAX_BATCH_COUNT,
   });
   for (const feature of features) {
     feature.geometry &&= cleanGeometry(feature.geometry);

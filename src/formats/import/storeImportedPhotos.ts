@@ -22,7 +22,14 @@ async function insertPhotoRows(
     await photoTable.create(
       transaction,
       projectId,
-      {featureId, filePath, annotatedPath: null, takenAt: null, lat: null, lon: null},
+      {
+        featureId,
+        filePath,
+        annotatedPath: null,
+        takenAt: null,
+        lat: null,
+        lon: null,
+      },
       {isStaged: true},
     );
   }
@@ -39,7 +46,9 @@ export async function storeImportedPhotos(
     const batch = photos
       .slice(copiedCount, copiedCount + PHOTOS_PER_TRANSACTION)
       .map(photo => ({...photo, filePath: createPhotoPath(photo.sourcePath)}));
-    await database.write(transaction => insertPhotoRows(transaction, projectId, batch));
+    await database.write(transaction =>
+      insertPhotoRows(transaction, projectId, batch),
+    );
     for (const {sourcePath, filePath} of batch) {
       throwIfCancelled(signal);
       await copyPhoto(files, projectId, sourcePath, filePath);

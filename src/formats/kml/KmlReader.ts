@@ -1,7 +1,6 @@
 import {WGS84} from '@/geodesy/systemProperties';
 import type {HeightReference} from '@/models/coordinateSystem';
 import {getExtension} from '@/models/filePath';
-import type {Steps} from '@/models/steps';
 import {runStepsInSlices} from '@/models/steps';
 
 import type {
@@ -20,44 +19,13 @@ import {findChild, getChildText} from '../xml/XmlElement';
 import {readXmlEncoding, XmlFileReader} from '../xml/XmlFileReader';
 import type {KmlSchemas} from './kmlAttributes';
 import {addSchema, readPlacemarkValues} from './kmlAttributes';
-import {readPlacemarkShape} from './kmlGeometry';
+import type {KmlDocument} from './KmlDocument';
+import {listFolderNames} from './KmlDocument';
 import {KmlLayers, OVERLAY_LAYER_INDEX} from './KmlLayers';
 import {findMinLodPixels, readGroundOverlay} from './kmlOverlays';
-import type {StyleReference} from './KmlStyles';
-import {KmlStyles, readStyleReference} from './KmlStyles';
+import {KmlStyles} from './KmlStyles';
 import {inlineMarkup, parseDescription} from './parseDescription';
-
-// Some writers put styles after the placemarks, so this many placemarks wait for theirs.
-const MAX_WAITING_PLACEMARK_COUNT = 2000;
-const MAX_BATCH_FEATURE_COUNT = 400;
-
-interface KmlDocument {
-  file: InputFile;
-  /** The NetworkLink that led to it, whose folders and Region it inherits. */
-  link?: {folderPath: string[]; minLodPixels: number | null};
-}
-
-interface WaitingPlacemark {
-  element: XmlElement;
-  /** Still without its geometry, style and folder. */
-  feature: SourceFeature;
-  style: StyleReference;
-  document: KmlDocument;
-}
-
-function listFolderNames(
-  container: XmlElement | null,
-  {link}: KmlDocument,
-): string[] {
-  const names: string[] = [];
-  for (let element = container; element; element = element.parent) {
-    const name = getChildText(element, 'name');
-    if (name !== '' && element.name === 'Folder') {
-      names.unshift(name);
-    }
-  }
-  return link ? [...link.folderPath, ...names] : names;
-}
+import {PlacemarkQueue} from './PlacemarkQueue';
 
 /** Reads `context.file`, then the `otherDocuments` of the same KMZ, each once. No link is ever fetched. */
 export class KmlReader implements SourceReader {
@@ -73,7 +41,7 @@ export class KmlReader implements SourceReader {
   private readonly queue: KmlDocument[];
   /** Documents of the same KMZ that no link has reached yet. They are read last. */
   private readonly unlinkedFiles: Set<InputFile>;
-  private readonly placemarks: WaitingPlacemark[] = [];
+  private readonly placemarks: PlacemarkQueue;
   private readonly rasters: SourceRaster[] = [];
   private readonly documentCount: number;
   private xml: XmlFileReader | null = null;
@@ -87,76 +55,28 @@ export class KmlReader implements SourceReader {
   ) {
     this.kmlLayers = new KmlLayers(name);
     this.layers = this.kmlLayers.list;
+    this.placemarks = new PlacemarkQueue(this.styles, options.reportProblem);
     this.queue = [{file: context.file}];
     this.unlinkedFiles = new Set(otherDocuments);
     this.documentCount = otherDocuments.length + 1;
   }
 
   async readBatch(): Promise<SourceBatch> {
-    if (this.countReadyPlacemarks() === 0) {
-      const xml =
-        this.xml && !this.xml.isAtEnd
-          ? this.xml
-          : await this.openNextDocument();
-      await xml.parseChunk();
-    }
+    const xml =
+      this.xml && !this.xml.isAtEnd ? this.xml : await this.openNextDocument();
+    await xml.parseChunk();
     const features = await runStepsInSlices(
-      this.completeFeatures(
-        this.placemarks.splice(0, this.countReadyPlacemarks()),
-      ),
+      this.placemarks.takeFeatures(xml.isAtEnd),
       this.options.slicer,
     );
     const unreadCount =
-      this.queue.length +
-      this.unlinkedFiles.size +
-      1 -
-      (this.xml?.fraction ?? 0);
+      this.queue.length + this.unlinkedFiles.size + 1 - xml.fraction;
     return {
       features,
       rasters: this.rasters.splice(0),
       fraction: 1 - unreadCount / this.documentCount,
-      isLast: unreadCount === 0 && this.placemarks.length === 0,
+      isLast: unreadCount === 0,
     };
-  }
-
-  private countReadyPlacemarks(): number {
-    const {placemarks, styles} = this;
-    const canWait =
-      !this.xml?.isAtEnd && placemarks.length < MAX_WAITING_PLACEMARK_COUNT;
-    const waitingIndex = canWait
-      ? placemarks.findIndex(({style}) => !styles.isDefined(style))
-      : -1;
-    return Math.min(
-      waitingIndex < 0 ? placemarks.length : waitingIndex,
-      MAX_BATCH_FEATURE_COUNT,
-    );
-  }
-
-  private *completeFeatures(
-    placemarks: WaitingPlacemark[],
-  ): Steps<SourceFeature[]> {
-    const features: SourceFeature[] = [];
-    for (const {element, feature, style, document} of placemarks) {
-      try {
-        const shape = yield* readPlacemarkShape(element);
-        feature.folderPath = listFolderNames(element.parent, document);
-        features.push(
-          Object.assign(
-            feature,
-            shape,
-            shape.geometry && this.styles.resolve(style, shape.geometry),
-          ),
-        );
-      } catch (error) {
-        reportDamagedGeometry(
-          error,
-          this.options.reportProblem,
-          feature.name || feature.number,
-        );
-      }
-      yield;
-    }
-    return features;
   }
 
   private async openNextDocument(): Promise<XmlFileReader> {
@@ -235,20 +155,16 @@ export class KmlReader implements SourceReader {
     const {note, photoReferences} = parseDescription(
       getChildText(element, 'description'),
     );
-    this.placemarks.push({
-      element,
-      feature: {
-        layerIndex,
-        number: ++this.placemarkCount,
-        geometry: null,
-        values: readPlacemarkValues(element, this.schemas, fieldList),
-        name: getChildText(element, 'name'),
-        note,
-        photoReferences,
-      },
-      style: readStyleReference(element),
-      document,
-    });
+    const feature: SourceFeature = {
+      layerIndex,
+      number: ++this.placemarkCount,
+      geometry: null,
+      values: readPlacemarkValues(element, this.schemas, fieldList),
+      name: getChildText(element, 'name'),
+      note,
+      photoReferences,
+    };
+    this.placemarks.add(element, feature, document);
   }
 
   private addOverlay(element: XmlElement, {file, link}: KmlDocument): void {

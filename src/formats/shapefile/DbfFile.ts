@@ -1,10 +1,10 @@
+import {createDataView} from '@/models/createDataView';
 import {UserError} from '@/models/UserError';
 import type {FileService} from '@/services/FileService';
 
 import type {InputFile} from '../import/InputFiles';
 import {decodeBinaryString} from '../text/encodings';
 import {DBF_HEADER_TERMINATOR} from './fileLayout';
-import {createDataView} from './shapeRecords';
 
 const HEADER_BYTE_COUNT = 32;
 const DESCRIPTOR_BYTE_COUNT = 32;

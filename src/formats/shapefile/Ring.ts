@@ -39,7 +39,11 @@ export function* measureRing(part: Position[]): Steps<Ring> {
   const chains: Chain[] = [];
   let ringBounds: Bounds | null = null;
   let doubleArea = 0;
-  for (let start = 0; start < positions.length - 1; start += VERTICES_PER_STEP) {
+  for (
+    let start = 0;
+    start < positions.length - 1;
+    start += VERTICES_PER_STEP
+  ) {
     const coordinates = positions.slice(start, start + VERTICES_PER_STEP + 1);
     const bounds = computeBounds({type: 'LineString', coordinates});
     doubleArea += sumTrapezoids(coordinates, positions[0][1]);

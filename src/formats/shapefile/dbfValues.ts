@@ -1,4 +1,5 @@
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
+import {createDataView} from '@/models/createDataView';
 import {isIsoDate} from '@/models/isIsoDate';
 
 import {parseNumberOrKeep} from '../import/FieldList';
@@ -9,7 +10,6 @@ import {
 } from '../text/encodings';
 import type {DbfBlock, DbfColumn} from './DbfFile';
 import {cutAtZeroByte} from './DbfFile';
-import {createDataView} from './shapeRecords';
 
 const DELETED_FLAG = 0x2a;
 // ArcGIS and GDAL read a wider column as a double.

@@ -11,7 +11,9 @@ import {containsRing, measureRing} from './Ring';
 function* matchHoles(rings: Ring[]): Steps<Map<Ring, Ring>> {
   const outerRingsByHole = new Map<Ring, Ring>();
   const largerRings = new RBush<BBox & {ring: Ring}>();
-  const largestFirst = [...rings].sort((first, second) => second.area - first.area);
+  const largestFirst = [...rings].sort(
+    (first, second) => second.area - first.area,
+  );
   for (const ring of largestFirst) {
     const [minX, minY, maxX, maxY] = ring.bounds;
     const entry = {minX, minY, maxX, maxY, ring};

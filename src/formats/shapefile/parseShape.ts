@@ -1,3 +1,4 @@
+import {createDataView} from '@/models/createDataView';
 import type {Geometry, GeometryClass, Position} from '@/models/geometry';
 import {listPositionArrays} from '@/models/geometry';
 import type {Steps} from '@/models/steps';
@@ -5,7 +6,6 @@ import {VERTICES_PER_STEP} from '@/models/steps';
 
 import {RECORD_HEADER_BYTE_COUNT, SHP_HEADER_BYTE_COUNT} from './fileLayout';
 import {groupRings} from './groupRings';
-import {createDataView} from './shapeRecords';
 
 export const SHAPE_TYPE_OFFSET = 32;
 

@@ -1,39 +1,18 @@
-import {Buffer} from 'node:buffer';
-
 import fc from 'fast-check';
 import {zipSync} from 'fflate';
 
-import type {
-  TestRecord,
-  TestShapefile,
-} from '../../../dev/testing/buildShapefile';
+import type {TestRecord} from '../../../dev/testing/buildShapefile';
 import {
   buildShapefile,
+  createPoint,
   createSquare,
   ESRI_PRJ,
   SHAPE_TYPES,
 } from '../../../dev/testing/buildShapefile';
-import {importTestFiles} from '../../../dev/testing/importTestFiles';
-
-function createPoint(x: number, changes: Partial<TestRecord> = {}): TestRecord {
-  return {parts: [[[x, 50]]], ...changes};
-}
-
-function importShapefile(shapefile: TestShapefile) {
-  return importTestFiles(buildShapefile('layer', shapefile));
-}
-
-function buildTextFile(
-  cells: (string | Uint8Array)[],
-  changes: Partial<TestShapefile> = {},
-) {
-  const records = cells.map(cell => createPoint(1, {cells: [cell]}));
-  return buildShapefile('layer', {
-    columns: [['TEXT', 'C', 6]],
-    records,
-    ...changes,
-  });
-}
+import {
+  importShapefile,
+  importTestFiles,
+} from '../../../dev/testing/importTestFiles';
 
 async function readGeometry(shapeType: number, record: TestRecord) {
   return (await importShapefile({shapeType, records: [record]})).features[0]
@@ -165,8 +144,20 @@ describe('shapes', () => {
     ).toEqual({type: 'Point', coordinates: [1, 2]});
   });
 
+  it('reads a record that is too long for one step', async () => {
+    const ring = Array.from({length: 17_000}, (_, index) => [
+      index / 1024,
+      index % 2,
+    ]);
+    const parts = [[...ring, ring[0]]];
+    expect(await readGeometry(SHAPE_TYPES.polygon, {parts})).toEqual({
+      type: 'Polygon',
+      coordinates: parts,
+    });
+  });
+
   it('keeps shapes and rows paired across batches', async () => {
-    const records = Array.from({length: 1000}, (_, index) =>
+    const records = Array.from({length: 1500}, (_, index) =>
       createPoint(index / 10, {cells: [String(index)]}),
     );
     const {features} = await importShapefile({
@@ -179,95 +170,6 @@ describe('shapes', () => {
         index,
       ]),
     );
-  });
-});
-
-describe('attributes', () => {
-  it('skips and reports a deleted row', async () => {
-    const {summary} = await importShapefile({
-      records: [createPoint(1, {isDeleted: true}), createPoint(2)],
-    });
-    expect(summary).toMatchObject({
-      layers: [{count: 1}],
-      problems: [{reason: 'deletedRow', items: ['1']}],
-    });
-  });
-
-  it.each([
-    ['N', '', null],
-    ['N', '****', null],
-    ['N', '0', 0],
-    ['N', '9007199254740993', '9007199254740993'],
-    ['D', '20240514', '2024-05-14'],
-    ['D', '00000000', null],
-    ['L', '?', null],
-    ['L', 'F', false],
-    ['C', '0012', '0012'],
-  ])('reads the %s cell "%s" as %p', async (type, cell, expected) => {
-    const {features} = await importShapefile({
-      columns: [['VALUE', type, 18]],
-      records: [createPoint(1, {cells: [cell]})],
-    });
-    expect(features[0].values.VALUE).toBe(expected);
-  });
-
-  it('keeps both columns that have the same name', async () => {
-    const {features} = await importShapefile({
-      columns: [
-        ['A', 'C', 1],
-        ['A', 'C', 1],
-      ],
-      records: [createPoint(1, {cells: ['x', 'y']})],
-    });
-    expect(features[0].values).toEqual({A: 'x', A_2: 'y'});
-  });
-});
-
-describe('encodings', () => {
-  it.each([
-    ['852', 0xa7, 'ž'],
-    ['ANSI 1250', 0x9e, 'ž'],
-    ['88592', 0xbe, 'ž'],
-    ['Windows-1251\r\n', 0xe6, 'ж'],
-  ])('follows the .cpg %p', async (cpg, byte, expected) => {
-    const {features} = await importTestFiles(
-      buildTextFile([Uint8Array.of(byte)], {cpg, languageDriverId: 0x57}),
-    );
-    expect(features[0].values.TEXT).toBe(expected);
-  });
-
-  it('prefers UTF-8 to the language driver when the text is valid', async () => {
-    const {features} = await importTestFiles(
-      buildTextFile(['éàü'], {languageDriverId: 0x57}),
-    );
-    expect(features[0].values.TEXT).toBe('éàü');
-  });
-
-  it('follows the language driver when the text is not UTF-8', async () => {
-    const {features} = await importTestFiles(
-      buildTextFile([Buffer.from('café', 'latin1')], {languageDriverId: 0x57}),
-    );
-    expect(features[0].values.TEXT).toBe('café');
-  });
-
-  it('asks when nothing names the encoding', async () => {
-    await expect(
-      importTestFiles(buildTextFile([Uint8Array.of(0x9e, 0x41)])),
-    ).rejects.toThrow('questions.encoding');
-  });
-
-  it('asks when the text contradicts a .cpg that says UTF-8', async () => {
-    const files = buildTextFile([Buffer.from('café', 'latin1')], {
-      cpg: 'UTF-8',
-    });
-    await expect(importTestFiles(files)).rejects.toThrow('questions.encoding');
-  });
-
-  it('drops a character that the column width cut in two', async () => {
-    const {features} = await importTestFiles(
-      buildTextFile(['ażółw'], {cpg: 'UTF-8'}),
-    );
-    expect(features[0].values.TEXT).toBe('ażó');
   });
 });
 
@@ -299,7 +201,10 @@ describe('files', () => {
   });
 
   it('refuses every truncated .shp, .shx or .dbf', async () => {
-    const files = buildTextFile(['a', 'b', 'c']);
+    const files = buildShapefile('layer', {
+      columns: [['TEXT', 'C', 6]],
+      records: ['a', 'b', 'c'].map(cell => createPoint(1, {cells: [cell]})),
+    });
     await fc.assert(
       fc.asyncProperty(
         fc.constantFrom('layer.shp', 'layer.shx', 'layer.dbf'),

@@ -1,4 +1,5 @@
 import {preloadCatalogue} from '@/geodesy/catalogue';
+import {createDataView} from '@/models/createDataView';
 import {createId} from '@/models/id';
 import type {Steps} from '@/models/steps';
 import {runStepsInSlices} from '@/models/steps';
@@ -25,7 +26,6 @@ import {SHP_HEADER_BYTE_COUNT} from './fileLayout';
 import {getShapeClass, SHAPE_TYPE_OFFSET, ShapeParser} from './parseShape';
 import {
   countIndexedRecords,
-  createDataView,
   readShapeRecords,
   rebuildShapeIndex,
 } from './shapeRecords';

@@ -1,3 +1,4 @@
+import {createDataView} from '@/models/createDataView';
 import {UserError} from '@/models/UserError';
 import type {FileService} from '@/services/FileService';
 
@@ -12,10 +13,6 @@ import {
 const SHAPE_TYPE_BYTE_COUNT = 4;
 // About 16,000 vertices.
 const MAX_SPAN_BYTE_COUNT = 262_144;
-
-export function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
 
 export function countIndexedRecords(shx: InputFile): number {
   const entriesByteCount = Math.max(0, shx.byteCount - SHP_HEADER_BYTE_COUNT);

@@ -1,10 +1,10 @@
 import {Buffer} from 'buffer';
-import iconv from 'iconv-lite';
 
 import type {FileService} from '@/services/FileService';
 
 import type {InputFile} from '../import/InputFiles';
 import {
+  createStreamDecoder,
   decodeText,
   detectUnicodeEncoding,
   hasDecodingErrors,
@@ -38,7 +38,7 @@ export async function readFileHead(
 
 /** Reads a text file in pieces that are each small enough to parse within one time slice. */
 export class TextChunkReader {
-  private readonly decoder;
+  private readonly decode;
   private offset = 0;
   private unreadBytes: Uint8Array = new Uint8Array(0);
   private previousTail: Uint8Array = new Uint8Array(0);
@@ -48,7 +48,7 @@ export class TextChunkReader {
     private readonly file: InputFile,
     private readonly encoding: string,
   ) {
-    this.decoder = iconv.getDecoder(encoding as iconv.Encoding);
+    this.decode = createStreamDecoder(encoding);
   }
 
   get isAtEnd(): boolean {
@@ -61,17 +61,18 @@ export class TextChunkReader {
 
   /** Throws `UndecodableTextError` rather than return garbled text. */
   async readChunk(): Promise<string> {
-    const {files, file, encoding, decoder} = this;
+    const {files, file, encoding} = this;
     if (this.unreadBytes.length === 0) {
-      this.unreadBytes = await files.readRange(file.path, this.offset, READ_BYTE_COUNT);
+      this.unreadBytes = await files.readRange(
+        file.path,
+        this.offset,
+        READ_BYTE_COUNT,
+      );
     }
     const bytes = this.unreadBytes.subarray(0, CHUNK_BYTE_COUNT);
     this.unreadBytes = this.unreadBytes.subarray(CHUNK_BYTE_COUNT);
     this.offset += CHUNK_BYTE_COUNT;
-    let text = decoder.write(wrapInBuffer(bytes));
-    if (this.isAtEnd) {
-      text += decoder.end() ?? '';
-    }
+    const text = this.decode(bytes, this.isAtEnd);
     const sourceBytes = Buffer.concat(
       [this.previousTail, bytes].map(wrapInBuffer),
     );

@@ -108,6 +108,20 @@ export function decodeText(bytes: Uint8Array, encoding: string): string {
     : iconv.decode(wrapInBuffer(bytes), encoding);
 }
 
+/** Like `decodeText`, for the consecutive pieces of a file. */
+export function createStreamDecoder(
+  encoding: string,
+): (bytes: Uint8Array, isLast: boolean) => string {
+  // On a phone iconv-lite decodes UTF-8 byte by byte in JavaScript, and TextDecoder mostly in native code.
+  if (encoding === UTF_8) {
+    const decoder = new TextDecoder();
+    return (bytes, isLast) => decoder.decode(bytes, {stream: !isLast});
+  }
+  const decoder = iconv.getDecoder(encoding as iconv.Encoding);
+  return (bytes, isLast) =>
+    decoder.write(wrapInBuffer(bytes)) + (isLast ? (decoder.end() ?? '') : '');
+}
+
 /** One character per byte. On Hermes this is a native loop, where a decoder is an interpreted one. */
 export function decodeBinaryString(bytes: Uint8Array): string {
   let text = '';

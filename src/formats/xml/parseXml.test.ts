@@ -45,6 +45,10 @@ describe('well-formed XML', () => {
     expect(parseXml('<a>&nbsp;&amp;nbsp;</a>').text).toBe('\u00a0&nbsp;');
   });
 
+  it('does not collect the indentation between children', () => {
+    expect(parseXml('<a>\n  <b/>\n  <b/>\n</a>').text).toBe('');
+  });
+
   it('gives the same tree wherever the input is split', () => {
     const expectedRoot = parseXml(DOCUMENT);
     fc.assert(

@@ -1,3 +1,4 @@
+import {createDataView} from '@/models/createDataView';
 import {UserError} from '@/models/UserError';
 
 import type {GeoidGrid} from './geoidGrid';
@@ -13,7 +14,7 @@ export function parseGtx(bytes: Uint8Array): GeoidGrid {
   if (bytes.length < HEADER_BYTE_COUNT) {
     throw new UserError('gnss:geoid.invalid');
   }
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const header = {
     southDeg: view.getFloat64(0),
     westDeg: view.getFloat64(8),

@@ -12,7 +12,7 @@ import {SearchField} from '@/components/fields/SearchField';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useRuntime} from '@/hooks/useRuntime';
-import {matchesSearch} from '@/models/searchText';
+import {matchesSearch} from '@/models/matchesSearch';
 import type {MapServer} from '@/tiles/services/connectServer';
 import {addServerLayers} from '@/tiles/services/connectServer';
 import type {ServerLayer} from '@/tiles/services/listServerLayers';

@@ -14,7 +14,7 @@ import {SectionHeader} from '@/components/rows/SectionHeader';
 import {useLayerFeatureCounts} from '@/hooks/useLayers';
 import {useItemSheet} from '@/modals/useItemSheet';
 import type {Layer} from '@/models/layer';
-import {matchesSearch} from '@/models/searchText';
+import {matchesSearch} from '@/models/matchesSearch';
 
 import {useMoveLayer} from '../hooks/useMoveLayer';
 import {LayerSheet} from '../modals/LayerSheet';

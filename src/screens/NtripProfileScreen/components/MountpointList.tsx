@@ -14,7 +14,7 @@ import {fetchMountpoints, sortByDistance} from '@/gnss/ntrip/sourcetable';
 import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useUnits} from '@/hooks/useUnits';
-import {matchesSearch} from '@/models/searchText';
+import {matchesSearch} from '@/models/matchesSearch';
 
 interface MountpointListProps {
   login: CasterLogin;

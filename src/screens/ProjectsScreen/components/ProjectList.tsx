@@ -7,7 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import type {ProjectSummary} from '@/database/projects';
 import {useItemSheet} from '@/modals/useItemSheet';
-import {matchesSearch} from '@/models/searchText';
+import {matchesSearch} from '@/models/matchesSearch';
 
 import {useProjectSharing} from '../hooks/useProjectSharing';
 import {ProjectMenu} from '../modals/ProjectMenu';
