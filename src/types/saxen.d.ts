@@ -20,7 +20,11 @@ declare module 'saxen' {
     ): void;
     cdata(text: string): void;
     /** A declaration such as DOCTYPE. */
-    attention(): void;
+    attention(
+      text: string,
+      decodeEntities: DecodeEntities,
+      getContext: GetContext,
+    ): void;
     error(error: Error, getContext: GetContext): void;
     warn(error: Error, getContext: GetContext): void;
   }

@@ -5,7 +5,7 @@ import type {XmlElement} from './XmlElement';
 import {findChild, getChildText} from './XmlElement';
 
 const DOCUMENT = `<?xml version="1.0"?>\r
-<!DOCTYPE k:a [<!ELEMENT b ANY>]>
+<!DOCTYPE k:a [<!-- b's --><!ELEMENT b ANY>]>
 <k:a xmlns:k="k"><!-- <c> it's --><k:b id = "1 > 0">x &amp; <![CDATA[<ž a = b>]]>\r\nz</k:b><Höhe/></k:a>`;
 
 const splitIndexesArbitrary = fc
@@ -74,6 +74,7 @@ describe('malformed XML', () => {
     ['a bare ampersand', '<a>b & c</a>'],
     ['a bare ampersand in an attribute', '<a b="c & d"/>'],
     ['a bare angle bracket', '<a>b < c</a>'],
+    ['a damaged CDATA section', '<a><![CDAT[b]]></a>'],
     ['a zero byte', '<a>\0</a>'],
     ['a second root', '<a/><b/>'],
     ['text before the root', 'text<a/>'],

@@ -81,7 +81,10 @@ export function createXmlParser(
   parser.on('error', (error, getContext) =>
     throwSyntaxError(getContext().line, error),
   );
-  parser.on('attention', () => {
+  parser.on('attention', (_text, _decode, getContext) => {
+    if (root) {
+      throwSyntaxError(getContext().line);
+    }
     hasDoctype = true;
   });
   parser.on('warn', (error, getContext) => {

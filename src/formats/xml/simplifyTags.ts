@@ -1,7 +1,10 @@
-// XML allows letters beyond ASCII in names and white space around an attribute's `=`. saxen allows neither.
+// XML allows letters beyond ASCII in names, white space around an attribute's `=`, and a lone quote in a
+// comment inside the DOCTYPE. saxen allows none of them.
 
-const CDATA_OR_IRREGULAR_TAG =
-  /<(?:!\[CDATA\[[^]*?\]\]>|(?=[^<>]*?(?:[\u0080-\uffff]|\s=|=\s))(?:"[^"<]*"|'[^'<]*'|[^<>"'])*)/g;
+const CDATA = String.raw`!\[CDATA\[[^]*?\]\]>`;
+const COMMENT = String.raw`!--[^]*?-->`;
+const IRREGULAR_TAG = String.raw`(?=[^<>]*?(?:[\u0080-\uffff]|\s=|=\s))(?:"[^"<]*"|'[^'<]*'|[^<>"'])*`;
+const MARKUP = new RegExp(`<(?:${CDATA}|${COMMENT}|${IRREGULAR_TAG})`, 'g');
 const VALUE_OR_IRREGULARITY = /"[^"]*"|'[^']*'|(\s*=\s*)|([\u0080-\uffff])/g;
 const ESCAPE_PREFIX = '_u.';
 const ESCAPED_CHARACTER = /_u\.(\d+)_/g;
@@ -17,13 +20,19 @@ function simplifyToken(
   return equalsSign ? '=' : token;
 }
 
-/** Rewrites the tags that saxen would refuse. Text and attribute values stay as they are. */
+function simplifyMarkup(markup: string): string {
+  if (markup.startsWith('<!--')) {
+    // Its line breaks stay, for the line numbers of errors.
+    return `<!--${markup.replace(/[^\n]+/g, '')}-->`;
+  }
+  return markup.startsWith('<!')
+    ? markup
+    : markup.replace(VALUE_OR_IRREGULARITY, simplifyToken);
+}
+
+/** Rewrites the markup that saxen would refuse. Text, CDATA and attribute values stay as they are. */
 export function simplifyTags(xml: string): string {
-  return xml.replace(CDATA_OR_IRREGULAR_TAG, markup =>
-    markup.startsWith('<!')
-      ? markup
-      : markup.replace(VALUE_OR_IRREGULARITY, simplifyToken),
-  );
+  return xml.replace(MARKUP, simplifyMarkup);
 }
 
 /** Returns a name as it was before `simplifyTags`. */
