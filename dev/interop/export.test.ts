@@ -166,6 +166,25 @@ describe.each(FULL_FORMATS)('GDAL reading %s', format => {
   });
 });
 
+it.each<ExportFormatName>(['geopackage', 'csv', 'geojson'])(
+  'GDAL reads a collection from %s',
+  async format => {
+    const geometry: Geometry = {
+      type: 'GeometryCollection',
+      geometries: [
+        POINT,
+        LINE,
+        {type: 'MultiPolygon', coordinates: [[OUTER_RING, HOLE], [ISLAND]]},
+      ],
+    };
+    const [feature] = readWithGdal(
+      await exportTestLayers([{features: [{geometry, name: 'A'}]}], {format}),
+    );
+
+    expect(feature.geometry).toEqual(geometry);
+  },
+);
+
 describe('GDAL reading gpx', () => {
   it('gets a waypoint with its height and attributes', async () => {
     const [feature] = readWithGdal(

@@ -12,12 +12,9 @@ import type {AppDatabase, Transaction} from '@/database/AppDatabase';
 import {createFeatures, updateFeature} from '@/database/features/editFeatures';
 import type {FeatureChanges} from '@/database/features/editFeatures';
 import {getFeature} from '@/database/features/readFeatures';
-import {createLayer} from '@/database/layers';
 import {photoTable} from '@/database/photos';
 import {createProject} from '@/database/projects';
 import {REPLICATED_TABLES} from '@/database/replication/replicatedTables';
-import {schemaTable} from '@/database/schemas';
-import {createAttributeField} from '@/models/attributeSchema';
 import type {Feature} from '@/models/feature';
 import {createId} from '@/models/id';
 import {storePhoto} from '@/photos/storePhoto';
@@ -25,6 +22,8 @@ import type {StorageContext} from '@/runtime/AppContext';
 import {getProjectDirectory} from '@/runtime/storagePaths';
 import {TileFiles} from '@/tiles/TileFiles';
 
+import {createTestField} from './createFormLayer';
+import {createTestLayer} from './createTestLayer';
 import {createTestStorage} from './createTestStorage';
 
 export interface PoleProject {
@@ -58,43 +57,26 @@ export class TestPhone implements ReceivingContext {
   }
 
   /** A project with a form and three poles. */
-  createPoleProject(): Promise<PoleProject> {
-    return this.write(async transaction => {
-      const {id: projectId} = await createProject(transaction, 'North ridge');
-      const fields = ['material', 'height'].map(key => ({
-        ...createAttributeField(createId(), key, 'text'),
-        key,
-      }));
-      const {id: schemaId} = await schemaTable.create(transaction, projectId, {
-        name: 'Poles',
-        fields,
-      });
-      const {id: layerId} = await createLayer(transaction, projectId, {
-        name: 'Poles',
-        kind: 'point',
-        schemaId,
-      });
-      const features = await createFeatures(
-        transaction,
-        projectId,
-        [1, 2, 3].map(number => ({
-          layerId,
-          kind: 'waypoint',
-          name: `P-${number}`,
-          attributes: {material: 'wood'},
-          geometry: {
-            type: 'Point',
-            coordinates: [14 + number / 1000, 50.5, 400],
-          },
-        })),
-      );
-      return {
-        projectId,
-        layerId,
-        schemaId,
-        featureIds: features.map(feature => feature.id),
-      };
+  async createPoleProject(): Promise<PoleProject> {
+    const {id: projectId} = await this.write(transaction =>
+      createProject(transaction, 'North ridge'),
+    );
+    const {layer, features} = await createTestLayer(this, projectId, {
+      name: 'Poles',
+      kind: 'point',
+      fields: ['material', 'height'].map(key => createTestField(key, 'text')),
+      features: [1, 2, 3].map(number => ({
+        name: `P-${number}`,
+        values: {material: 'wood'},
+        geometry: {type: 'Point', coordinates: [14 + number / 1000, 50.5, 400]},
+      })),
     });
+    return {
+      projectId,
+      layerId: layer.id,
+      schemaId: layer.schemaId!,
+      featureIds: features.map(feature => feature.id),
+    };
   }
 
   async addFeature(

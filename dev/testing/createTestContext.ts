@@ -10,7 +10,6 @@ import {createHardwareStandIns} from '../standIns/createHardwareStandIns';
 import type {Simulator} from '../standIns/Simulator';
 import {createSimulator} from '../standIns/Simulator';
 import {createTestStorage} from './createTestStorage';
-import {createTestCamera, createTestPhotoLibrary} from './testPhotos';
 
 export interface TestContext extends AppContext {
   simulator: Simulator;
@@ -32,8 +31,8 @@ export async function createTestContext(
     ...storageServices,
     ...createHardwareStandIns(simulator),
     tcp: createNodeTcp(),
-    camera: createTestCamera(storageServices.files),
-    photoLibrary: createTestPhotoLibrary(storageServices.files),
+    camera: {Preview: () => null},
+    photoLibrary: {pick: async () => []},
     documents: {
       pick: async () => [],
       share: async () => true,

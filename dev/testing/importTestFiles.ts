@@ -1,16 +1,14 @@
 import {strToU8} from 'fflate';
 
-import {createProject} from '@/database/projects';
 import type {ImportAnswers} from '@/formats/import/importFiles';
 import {importFiles} from '@/formats/import/importFiles';
-import {initializeTranslations} from '@/locales/translations';
 
 import type {TemporaryStorage} from '../node/openTemporaryStorage';
 import type {ReadLayer} from '../node/readImportedLayers';
 import {readImportedLayers} from '../node/readImportedLayers';
 import type {TestShapefile} from './buildShapefile';
 import {buildShapefile} from './buildShapefile';
-import {createTestStorage} from './createTestStorage';
+import {createTestProject} from './createTestProject';
 
 /** File contents by name. */
 export type TestFiles = Record<string, string | Uint8Array>;
@@ -25,12 +23,8 @@ export interface ImportSetUp {
 export async function prepareImport(
   testFiles: TestFiles,
 ): Promise<ImportSetUp> {
-  await initializeTranslations();
-  const context = await createTestStorage();
+  const {context, projectId} = await createTestProject('Test');
   const {files} = context.services;
-  const project = await context.database.write(transaction =>
-    createProject(transaction, 'Test'),
-  );
   const paths: string[] = [];
   for (const [name, content] of Object.entries(testFiles)) {
     const path = `${files.cacheDirectory}/${name}`;
@@ -40,7 +34,7 @@ export async function prepareImport(
     );
     paths.push(path);
   }
-  return {context, projectId: project.id, paths};
+  return {context, projectId, paths};
 }
 
 /** Imports the files into an empty project, and reads back what the database holds. */

@@ -1,6 +1,4 @@
-import {createServer} from 'node:http';
 import type {IncomingMessage, ServerResponse} from 'node:http';
-import type {AddressInfo} from 'node:net';
 
 import {offlineRegionTable} from '@/database/offlineRegions';
 import {createProject} from '@/database/projects';
@@ -18,18 +16,8 @@ import {TileManager} from '@/tiles/TileManager';
 import {addCleanup} from './cleanup';
 import type {TestContext} from './createTestContext';
 import {createTestContext} from './createTestContext';
-
-type RequestHandler = (
-  request: IncomingMessage,
-  response: ServerResponse,
-) => unknown;
-
-export interface TestServer {
-  url: string;
-  requests: IncomingMessage[];
-  /** Replace it to change how the server answers. */
-  handleRequest: RequestHandler;
-}
+import type {TestServer} from './startTestServer';
+import {startTestServer} from './startTestServer';
 
 export interface TileTestContext extends TestContext {
   tiles: TileManager;
@@ -52,19 +40,8 @@ export function sendTile(
   response.end(createTileBytes(request.url ?? ''));
 }
 
-/** Listens on loopback until the test ends. */
-export async function startTestServer(
-  handleRequest: RequestHandler = sendTile,
-): Promise<TestServer> {
-  const testServer: TestServer = {url: '', requests: [], handleRequest};
-  const server = createServer((request, response) => {
-    testServer.requests.push(request);
-    testServer.handleRequest(request, response);
-  });
-  await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve));
-  addCleanup(() => server.close().closeAllConnections());
-  testServer.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return testServer;
+export function startTileServer(): Promise<TestServer> {
+  return startTestServer(sendTile);
 }
 
 export async function startTileManager(

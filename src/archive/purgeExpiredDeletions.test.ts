@@ -63,6 +63,22 @@ it('removes the photo files of a layer that was deleted 31 days ago', async () =
   ).toEqual([]);
 });
 
+it('does not get the photo files of a purged layer back from an older archive', async () => {
+  const phone = await TestPhone.create();
+  const {files} = phone.services;
+  const {projectId, layerId, featureIds} = await phone.createPoleProject();
+  await phone.addPhoto(projectId, featureIds[0], 'north side');
+  const archivePath = await phone.share(projectId);
+  await phone.write(transaction =>
+    layerTable.markDeleted(transaction, layerId),
+  );
+  await purgeExpiredDeletions(phone, dayjs().add(1, 'year').valueOf());
+  await phone.merge(archivePath);
+  expect(
+    await listTreeFiles(files, getProjectDirectory(files, projectId)),
+  ).toEqual([]);
+});
+
 it('continues a purge that was interrupted', async () => {
   const {phone} = await createDeletedLayer(31);
   await purgeFirstBatch(phone, Date.now());

@@ -1,8 +1,7 @@
 import type {AppDatabase} from '@/database/AppDatabase';
 import {
   assignNewIds,
-  copyProjectRows,
-  removeSurveyedRows,
+  copyTemplateRows,
 } from '@/database/replication/copyProjectRows';
 import type {TaskOptions} from '@/models/task';
 import type {StorageContext} from '@/runtime/AppContext';
@@ -129,12 +128,11 @@ export async function createProjectFromTemplate(
   const filesDirectory = getProjectDirectory(services.files, templateId);
   try {
     return await withArchiveDatabase(context, directory, async archive => {
-      await copyProjectRows(
+      await copyTemplateRows(
         archive,
         getDatabasePath(services.files),
         templateId,
       );
-      await removeSurveyedRows(archive);
       const maps = {
         ...(await selectProjectMaps(database, templateId, true)),
         regions: [],

@@ -103,11 +103,14 @@ export async function storeProject(
       );
       await storeMapRows(transaction);
     });
-  } catch (error) {
-    for (const {path} of newFiles) {
+  } finally {
+    // A failed merge refers to none of the new files, and a successful one not to those of purged rows.
+    const referencedFiles = new Set(
+      filterTreeFiles(newFiles, await listReferencedPaths(database, projectId)),
+    );
+    for (const {path} of newFiles.filter(file => !referencedFiles.has(file))) {
       await files.remove(`${projectDirectory}/${path}`);
     }
-    throw error;
   }
   await registerShiftGrids(context);
   await removePendingDirectories(context);

@@ -6,8 +6,8 @@ import {isDatabaseIntact} from '@/database/maintenance';
 import type {ProjectSummary} from '@/database/projects';
 import {listProjectSummaries} from '@/database/projects';
 import {listReferencedPaths} from '@/database/replication/projectFiles';
-import {extractZip, listZipEntries} from '@/formats/extractZip';
-import {hasZipSignature} from '@/formats/isProjectArchive';
+import {extractZip} from '@/formats/extractZip';
+import {isProjectArchive} from '@/formats/isProjectArchive';
 import type {Layer} from '@/models/layer';
 import type {TaskOptions} from '@/models/task';
 import {
@@ -152,13 +152,7 @@ export async function unpackArchive(
   const {files} = services;
   const directory = await createTemporaryDirectory(files);
   try {
-    const isZip = hasZipSignature(await files.readRange(path, 0, 4));
-    if (
-      !isZip ||
-      !(await listZipEntries(services, path)).some(
-        entry => entry.path === MANIFEST_NAME,
-      )
-    ) {
+    if (!(await isProjectArchive(services, path))) {
       throw new UserError('archive:errors.foreign', {name});
     }
     const extractedPaths = (await extractZip(services, path, directory)).map(

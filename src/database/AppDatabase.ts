@@ -93,8 +93,9 @@ export class AppDatabase implements SqlExecutor {
 export async function runInTransaction<Result>(
   connection: SqlExecutor,
   operation: () => Promise<Result>,
+  mode: 'IMMEDIATE' | 'DEFERRED' = 'IMMEDIATE',
 ): Promise<Result> {
-  await connection.execute('BEGIN IMMEDIATE');
+  await connection.execute(`BEGIN ${mode}`);
   try {
     const result = await operation();
     await connection.execute('COMMIT');

@@ -9,7 +9,7 @@ import {
   createTileBytes,
   createTileContext,
   runDownload,
-  startTestServer,
+  startTileServer,
 } from '../../dev/testing/tileFixtures';
 import {CACHE_LIMIT_SETTING} from './BrowsingCache';
 import {NO_LOGIN} from './credentials';
@@ -20,7 +20,7 @@ const LOGIN = {username: 'ana', password: 'correct-horse'};
 
 async function setUpBaseMap(login = NO_LOGIN) {
   const context = await createTileContext();
-  const server = await startTestServer();
+  const server = await startTileServer();
   const source = await addTestBaseMap(context, server, login);
   return {context, server, source, tiles: context.tiles};
 }
@@ -164,7 +164,7 @@ describe('a login', () => {
 
   it('does not follow an address that was changed elsewhere', async () => {
     const {source, tiles} = await setUpBaseMap(LOGIN);
-    const otherServer = await startTestServer();
+    const otherServer = await startTileServer();
     const definition = {
       type: 'xyz',
       urlTemplate: `${otherServer.url}/{z}/{x}/{y}`,

@@ -24,11 +24,8 @@ export interface WorldPoint {
   y: number;
 }
 
-export function projectToWorld([
-  longitudeDeg,
-  latitudeDeg,
-]: Position): WorldPoint {
-  return {x: projectLongitude(longitudeDeg), y: projectLatitude(latitudeDeg)};
+export function projectToWorld(position: Position): WorldPoint {
+  return {x: projectLongitude(position[0]), y: projectLatitude(position[1])};
 }
 
 /** Returns pixels from the tile's north-west corner. */
@@ -93,9 +90,10 @@ export function unwrapLongitudes(
   referenceDeg = 0,
 ): Position[] {
   let previousDeg = referenceDeg;
-  return positions.map(([longitudeDeg, latitudeDeg]) => {
+  // Indexes, since destructuring an array is slow on an interpreter and a track has many vertices.
+  return positions.map(position => {
     previousDeg =
-      longitudeDeg + 360 * Math.round((previousDeg - longitudeDeg) / 360);
-    return [previousDeg, latitudeDeg];
+      position[0] + 360 * Math.round((previousDeg - position[0]) / 360);
+    return [previousDeg, position[1]];
   });
 }

@@ -1,15 +1,12 @@
-import {once} from 'node:events';
 import type {RequestListener} from 'node:http';
-import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
 
 import {readSetting} from '@/database/settings';
 
 import {handleWeatherRequest} from '../../dev/server/weather/handleWeatherRequest';
 import {createHttpStandIn} from '../../dev/standIns/http';
 import {createSimulator} from '../../dev/standIns/Simulator';
-import {addCleanup} from '../../dev/testing/cleanup';
 import {createTestStorage} from '../../dev/testing/createTestStorage';
+import {startTestServer} from '../../dev/testing/startTestServer';
 import {createOpenMeteoSource} from './createOpenMeteoSource';
 import {refreshForecast, STORED_FORECAST_SETTING} from './storedForecast';
 
@@ -18,16 +15,13 @@ async function startSource(
   {query = '', timeoutMs = 10_000} = {},
 ) {
   const queries: URLSearchParams[] = [];
-  const server = createServer((request, response) => {
+  const {url} = await startTestServer((request, response) => {
     queries.push(new URLSearchParams(request.url?.split('?')[1]));
     handleRequest(request, response);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  addCleanup(() => server.close().closeAllConnections());
-  const {port} = server.address() as AddressInfo;
+  });
   const source = createOpenMeteoSource(
     createHttpStandIn(createSimulator()),
-    `http://127.0.0.1:${port}/v1/forecast${query}`,
+    `${url}/v1/forecast${query}`,
     timeoutMs,
   );
   return {source, queries};

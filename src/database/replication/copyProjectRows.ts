@@ -1,54 +1,93 @@
 import {createId} from '@/models/id';
-import type {SqlExecutor} from '@/services/SqliteService';
+import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
 
+import {runInTransaction} from '../AppDatabase';
 import {LOCAL_DATABASE, withLocalDatabase} from './attachDatabase';
 import {listReferences} from './references';
-import {REPLICATED_TABLES} from './replicatedTables';
+import type {ReplicatedTable} from './ReplicatedTable';
+import {REPLICATED_TABLES, SETUP_TABLES} from './replicatedTables';
 
 const ID_PREFIX_LENGTH = 8;
 
-/** Copies one project from the phone's database into the empty database `archive`, as of one instant. */
-export async function copyProjectRows(
+/** Runs `operation` on `archive` in one transaction, which sees the phone's database as of one instant. */
+function copyAtomically(
+  archive: SqlExecutor,
+  localDatabasePath: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  // BEGIN IMMEDIATE would lock the attached database against the app's own writes.
+  return withLocalDatabase(archive, localDatabasePath, () =>
+    runInTransaction(
+      archive,
+      async () => {
+        await archive.execute('PRAGMA defer_foreign_keys = ON');
+        await operation();
+        await archive.execute('DELETE FROM main.layers WHERE isStaged');
+      },
+      'DEFERRED',
+    ),
+  );
+}
+
+async function copyRows(
+  archive: SqlExecutor,
+  tableName: string,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<void> {
+  await archive.execute(
+    `INSERT INTO main.${tableName} SELECT * FROM ${LOCAL_DATABASE}.${tableName} WHERE ${condition}`,
+    parameters,
+  );
+}
+
+async function copyEntities(
+  archive: SqlExecutor,
+  tables: ReplicatedTable[],
+  projectId: string,
+): Promise<void> {
+  for (const {name, getProjectCondition} of tables) {
+    await copyRows(archive, name, getProjectCondition(LOCAL_DATABASE), [
+      projectId,
+    ]);
+  }
+}
+
+/** Copies one project from the phone's database into the empty database `archive`. */
+export function copyProjectRows(
   archive: SqlExecutor,
   localDatabasePath: string,
   projectId: string,
 ): Promise<void> {
-  const copyRows = (tableName: string, condition: string) =>
-    archive.execute(
-      `INSERT INTO main.${tableName} SELECT * FROM ${LOCAL_DATABASE}.${tableName} WHERE ${condition}`,
-      [projectId],
+  return copyAtomically(archive, localDatabasePath, async () => {
+    await copyEntities(archive, REPLICATED_TABLES, projectId);
+    await copyRows(
+      archive,
+      'featureGeometries',
+      'rowId IN (SELECT rowId FROM main.features)',
+      [],
     );
-  await withLocalDatabase(archive, localDatabasePath, async () => {
-    // BEGIN IMMEDIATE would lock the attached database against the app's own writes.
-    await archive.execute('BEGIN DEFERRED');
-    try {
-      await archive.execute('PRAGMA defer_foreign_keys = ON');
-      for (const {name, getProjectCondition} of REPLICATED_TABLES) {
-        await copyRows(name, getProjectCondition(LOCAL_DATABASE));
-      }
-      await copyRows(
-        'featureGeometries',
-        '?1 IS NOT NULL AND rowId IN (SELECT rowId FROM main.features)',
-      );
-      await copyRows('fieldVersions', 'projectId = ?1');
-      await copyRows('tombstones', 'projectId = ?1');
-      await archive.execute('DELETE FROM main.layers WHERE isStaged');
-      await archive.execute('COMMIT');
-    } catch (error) {
-      await Promise.allSettled([archive.execute('ROLLBACK')]);
-      throw error;
-    }
+    await copyRows(archive, 'fieldVersions', 'projectId = ?', [projectId]);
+    await copyRows(archive, 'tombstones', 'projectId = ?', [projectId]);
   });
 }
 
-/** Leaves the forms, styles, services and settings of the archive's project, without what was surveyed. */
-export async function removeSurveyedRows(archive: SqlExecutor): Promise<void> {
-  await archive.execute('DELETE FROM features');
-  await archive.execute(
-    "DELETE FROM layers WHERE deletedAt IS NOT NULL OR kind = 'raster'",
-  );
-  await archive.execute('DELETE FROM folders WHERE deletedAt IS NOT NULL');
-  await archive.execute('UPDATE layers SET isLocked = 0');
+/** Like `copyProjectRows`, but only the forms, styles, services and settings, without what was surveyed. */
+export function copyTemplateRows(
+  archive: SqlExecutor,
+  localDatabasePath: string,
+  projectId: string,
+): Promise<void> {
+  return copyAtomically(archive, localDatabasePath, async () => {
+    await copyEntities(archive, SETUP_TABLES, projectId);
+    await archive.execute(
+      "DELETE FROM main.layers WHERE deletedAt IS NOT NULL OR kind = 'raster'",
+    );
+    await archive.execute(
+      'DELETE FROM main.folders WHERE deletedAt IS NOT NULL',
+    );
+    await archive.execute('UPDATE main.layers SET isLocked = 0');
+  });
 }
 
 /**

@@ -97,8 +97,8 @@ export const replicatedFeatures: ReplicatedTable<StoredFeature> = {
   },
 };
 
-/** Each table comes after the tables that it refers to. */
-export const REPLICATED_TABLES: ReplicatedTable[] = [
+/** The tables that do not depend on features. */
+export const SETUP_TABLES: ReplicatedTable[] = [
   replicatedProjects,
   createReplicatedTable(schemaTable),
   createReplicatedTable(layerTable),
@@ -106,6 +106,11 @@ export const REPLICATED_TABLES: ReplicatedTable[] = [
   createReplicatedTable(geoidTable, ['filePath']),
   createReplicatedTable(shiftGridTable, ['filePath']),
   createReplicatedTable(folderTable),
+];
+
+/** Each table comes after the tables that it refers to. */
+export const REPLICATED_TABLES: ReplicatedTable[] = [
+  ...SETUP_TABLES,
   replicatedFeatures,
   createReplicatedTable(photoTable, ['filePath', 'annotatedPath']),
   createReplicatedTable(alertTable),

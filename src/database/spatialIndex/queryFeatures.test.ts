@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type {Bounds, Geometry} from '@/models/geometry';
 import {intersectsBox} from '@/models/webMercator';
 
-import type {TestLayer} from '../../../dev/testing/createLayerWithFeatures';
+import type {LayerWithFeatures} from '../../../dev/testing/createLayerWithFeatures';
 import {createLayerWithFeatures} from '../../../dev/testing/createLayerWithFeatures';
 import type {FeatureChanges} from '../features/editFeatures';
 import {updateFeature} from '../features/editFeatures';
@@ -29,7 +29,7 @@ const boundsArbitrary = fc
   });
 
 async function listNames(
-  {database, layer}: TestLayer,
+  {database, layer}: LayerWithFeatures,
   bounds: Bounds,
 ): Promise<string[]> {
   const features = await listVisibleFeaturesInBounds(
@@ -42,7 +42,7 @@ async function listNames(
 }
 
 function editFeature(
-  {database, features}: TestLayer,
+  {database, features}: LayerWithFeatures,
   changes: FeatureChanges,
 ): Promise<unknown> {
   return database.write(transaction =>

@@ -1,20 +1,16 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
 import {unzipSync} from 'fflate';
-import Papa from 'papaparse';
 
 import {updateFeature} from '@/database/features/editFeatures';
-import {findSystemByCode} from '@/geodesy/catalogue';
-import {createTransformer} from '@/geodesy/createTransformer';
-import type {CoordinateSystem} from '@/models/coordinateSystem';
 import type {Geometry} from '@/models/geometry';
-import type {Observation} from '@/models/observation';
 import {CancellationError} from '@/models/task';
 
 import type {TestLayer} from '../../../dev/testing/createTestLayer';
 import {createTestLayer} from '../../../dev/testing/createTestLayer';
+import {createTestProject} from '../../../dev/testing/createTestProject';
 import {exportTestLayers} from '../../../dev/testing/exportTestLayers';
-import {prepareImport} from '../../../dev/testing/importTestFiles';
+import {readExportedCsv} from '../../../dev/testing/readExportedCsv';
 import {describeExportLosses} from './describeExportLosses';
 import type {ExportRequest} from './exportFeatures';
 import {exportFeatures} from './exportFeatures';
@@ -29,49 +25,14 @@ const LINE: Geometry = {
     [16, 52],
   ],
 };
-const FIXED_OBSERVATION: Observation = {
-  timestamp: Date.UTC(2027, 0, 10),
-  quality: 'fixed',
-  horizontalAccuracyM: 0.014,
-  verticalAccuracyM: 0.021,
-  hdop: 0.6,
-  satsUsed: 24,
-  ellipsoidalHeightM: 140.5,
-  geoidSeparationM: 40.2,
-  poleHeightM: 2,
-  phaseCenterOffsetM: 0.134,
-  receiverName: 'Rover 2',
-  correctionSource: 'VRS',
-  referenceFrame: null,
-  sampleCount: 30,
-  horizontalStdDevM: 0.004,
-  verticalStdDevM: 0.006,
-};
-
-function getSystem(code: string): CoordinateSystem {
-  return findSystemByCode(code) as CoordinateSystem;
-}
-
-function readCsv(path: string): Record<string, string | number | null>[] {
-  const options = {header: true, dynamicTyping: true, skipEmptyLines: true};
-  return Papa.parse<Record<string, string | number | null>>(
-    readFileSync(path, 'utf8'),
-    options,
-  ).data;
-}
-
-async function exportCsvRows(layer: TestLayer, system?: CoordinateSystem) {
-  return readCsv(await exportTestLayers([layer], {format: 'csv', system}));
-}
-
 async function setUpLayer(layer: TestLayer) {
-  const {context, projectId} = await prepareImport({});
+  const {context, projectId} = await createTestProject();
   const {features} = await createTestLayer(context, projectId, layer);
   const request: ExportRequest = {projectId, format: 'csv', name: 'Survey'};
   const exportNames = async (changes: Partial<ExportRequest>) =>
-    readCsv((await exportFeatures(context, {...request, ...changes})).path).map(
-      row => row.name,
-    );
+    readExportedCsv(
+      (await exportFeatures(context, {...request, ...changes})).path,
+    ).map(row => row.name);
   return {context, request, features, exportNames};
 }
 
@@ -147,89 +108,31 @@ it('leaves no file after a cancellation', async () => {
   ]).toEqual([]);
 });
 
-describe('grids and heights', () => {
-  const importSystem = getSystem('EPSG:31467');
-  const changedSystem = {
-    ...importSystem,
-    definition: importSystem.definition.replace('598.1', '590'),
+it('rejects when a write fails behind the next batch', async () => {
+  const {context, request} = await setUpLayer({
+    features: Array.from({length: 1500}, () => ({
+      geometry: POINT,
+      note: 'x'.repeat(500),
+    })),
+  });
+  const appendFile = () => Promise.reject(new Error('ENOSPC'));
+  const services = {
+    ...context.services,
+    files: {...context.services.files, appendFile},
   };
-  const gridCoordinates = [3_513_518.769, 5_404_271.044];
-  const geometry: Geometry = {
-    type: 'Point',
-    coordinates: createTransformer(importSystem).toWgs84(gridCoordinates),
-  };
-
-  it('returns an imported point to its coordinates after the datum shift was changed', async () => {
-    const [{easting, northing}] = await exportCsvRows(
-      {sourceSystem: importSystem, features: [{geometry}]},
-      changedSystem,
-    );
-    expect([easting, northing]).toEqual(
-      gridCoordinates.map(value => expect.closeTo(value, 4)),
-    );
-  });
-
-  it('takes a GNSS point in an imported layer through the current shift', async () => {
-    const features = [{geometry, observations: {0: FIXED_OBSERVATION}}];
-    const [{easting, northing}] = await exportCsvRows(
-      {sourceSystem: importSystem, features},
-      changedSystem,
-    );
-    expect([easting, northing]).toEqual(
-      createTransformer(changedSystem).fromWgs84(geometry.coordinates),
-    );
-  });
-
-  it('writes heights in the feet of a grid, under a header that says so', async () => {
-    const [row] = await exportCsvRows(
-      {features: [{geometry: {type: 'Point', coordinates: [-74, 40.7, 1200]}}]},
-      getSystem('EPSG:2263'),
-    );
-    expect(row.height_sea_level_ftus).toBeCloseTo(3937, 6);
-  });
-
-  it('converts ellipsoidal heights to sea level for GPX', async () => {
-    const layer: TestLayer = {
-      heightReference: 'ellipsoidal',
-      features: [{geometry: {type: 'Point', coordinates: [0, 0, 117.16]}}],
-    };
-    const gpx = readFileSync(
-      await exportTestLayers([layer], {format: 'gpx'}),
-      'utf8',
-    );
-    expect(Number(/<ele>(.*)<\/ele>/.exec(gpx)?.[1])).toBeCloseTo(100, 1);
-  });
+  await expect(exportFeatures({...context, services}, request)).rejects.toThrow(
+    'ENOSPC',
+  );
 });
 
-describe('GNSS columns', () => {
-  it('describe how a point was measured', async () => {
-    const [row] = await exportCsvRows({
-      features: [{geometry: POINT, observations: {0: FIXED_OBSERVATION}}],
-    });
-    expect(row).toMatchObject({
-      gnss_fix: 'fixed',
-      h_acc_m: 0.014,
-      samples: 30,
-      antenna_m: 2.134,
-      z_sea_m: 100.3,
-      z_ellips_m: 140.5,
-    });
-  });
-
-  it('give the worst vertex of a line', async () => {
-    const observations = {
-      0: FIXED_OBSERVATION,
-      1: {
-        ...FIXED_OBSERVATION,
-        quality: 'float' as const,
-        horizontalAccuracyM: 0.3,
-      },
-    };
-    const [row] = await exportCsvRows({
-      features: [{geometry: LINE, observations}],
-    });
-    expect(row).toMatchObject({gnss_fix: 'float', h_acc_m: 0.3});
-  });
+it('writes a name only once when a field holds it', async () => {
+  const layer: TestLayer = {
+    fields: {NAME: 'text'},
+    features: [{geometry: POINT, name: 'A', values: {NAME: 'A'}}],
+  };
+  expect(
+    readExportedCsv(await exportTestLayers([layer], {format: 'csv'})),
+  ).toEqual([{longitude: 15, latitude: 52, NAME: 'A'}]);
 });
 
 describe('shapefile', () => {

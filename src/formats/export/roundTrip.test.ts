@@ -11,11 +11,9 @@ import {getProjectDirectory} from '@/runtime/storagePaths';
 
 import type {TestLayer} from '../../../dev/testing/createTestLayer';
 import {createTestLayer} from '../../../dev/testing/createTestLayer';
+import {createTestProject} from '../../../dev/testing/createTestProject';
 import {exportTestLayers} from '../../../dev/testing/exportTestLayers';
-import {
-  importTestFiles,
-  prepareImport,
-} from '../../../dev/testing/importTestFiles';
+import {importTestFiles} from '../../../dev/testing/importTestFiles';
 import {exportFeatures} from './exportFeatures';
 import type {ExportFormatName} from './exportFormats';
 
@@ -97,6 +95,19 @@ describe.each(READABLE_FORMATS)('%s export, imported again', format => {
     expect(features.map(feature => feature.geometry)).toEqual(geometries);
   });
 
+  it('has the same line of 2,500 vertices', async () => {
+    const geometry: Geometry = {
+      type: 'LineString',
+      coordinates: Array.from({length: 2500}, (_, index) => [
+        15 + index / 1e4,
+        52,
+        index,
+      ]),
+    };
+    const [feature] = await roundTrip({features: [{geometry}]}, format);
+    expect(feature.geometry).toEqual(geometry);
+  });
+
   it('has no height where there was none', async () => {
     const geometries: Geometry[] = [
       POINT,
@@ -115,13 +126,12 @@ describe.each(READABLE_FORMATS)('%s export, imported again', format => {
 it.each<ExportFormatName>(['kml', 'gpx'])(
   '%s keeps the times of a track',
   async format => {
-    const vertexTimes = [Date.UTC(2027, 0, 10), Date.UTC(2027, 0, 11)];
+    const vertexTimes = Array.from({length: 1500}, (_, second) =>
+      Date.UTC(2027, 0, 10, 9, 0, second),
+    );
     const geometry: Geometry = {
       type: 'LineString',
-      coordinates: [
-        [15, 52, 1],
-        [16, 52, 2],
-      ],
+      coordinates: vertexTimes.map((_, index) => [15 + index / 1e4, 52, 1]),
     };
     const [track] = await roundTrip(
       {features: [{kind: 'track', geometry, vertexTimes}]},
@@ -134,7 +144,7 @@ it.each<ExportFormatName>(['kml', 'gpx'])(
 it.each<ExportFormatName>(['shapefile', 'kmz'])(
   '%s brings back all 30 photos of a feature',
   async format => {
-    const {context, projectId} = await prepareImport({});
+    const {context, projectId} = await createTestProject();
     const {
       database,
       services: {files},
@@ -177,7 +187,7 @@ it.each<ExportFormatName>(['shapefile', 'kmz'])(
 it.each<ExportFormatName>(['shapefile', 'kml', 'csv'])(
   '%s brings back nested folders',
   async format => {
-    const {context, projectId} = await prepareImport({});
+    const {context, projectId} = await createTestProject();
     const folderId = await context.database.write(async transaction => {
       const parent = await folderTable.create(transaction, projectId, {
         name: 'North',

@@ -1,8 +1,7 @@
 import {runInTransaction} from '@/database/AppDatabase';
 import {insertRows} from '@/database/insertRows';
 import {pipelineWrites} from '@/database/pipelineWrites';
-import {WGS84} from '@/geodesy/systemProperties';
-import {hasStandardWkt, writeWkt} from '@/geodesy/wkt/writeWkt';
+import {hasStandardWkt} from '@/geodesy/wkt/writeWkt';
 import type {AttributeValue} from '@/models/attributeSchema';
 import {createId} from '@/models/id';
 import {
@@ -22,23 +21,8 @@ import type {
 } from '../export/ExportFormat';
 import {reportIf, reportRenamedColumns} from '../export/losses';
 import {UniqueNames} from '../export/UniqueNames';
+import {createCoreTables, insertSystems} from './coreTables';
 
-// OGC GeoPackage 1.2. The file is temporary until it is complete, so it needs no journal.
-const SETUP_STATEMENTS = [
-  'PRAGMA application_id = 0x47504B47',
-  'PRAGMA user_version = 10200',
-  'PRAGMA journal_mode = OFF',
-  'PRAGMA synchronous = OFF',
-  `CREATE TABLE gpkg_spatial_ref_sys (srs_name TEXT NOT NULL, srs_id INTEGER NOT NULL PRIMARY KEY,
-    organization TEXT NOT NULL, organization_coordsys_id INTEGER NOT NULL, definition TEXT NOT NULL, description TEXT)`,
-  `CREATE TABLE gpkg_contents (table_name TEXT NOT NULL PRIMARY KEY, data_type TEXT NOT NULL, identifier TEXT UNIQUE,
-    description TEXT DEFAULT '', last_change DATETIME NOT NULL DEFAULT (strftime('%Y-%m-%dT%H:%M:%fZ','now')),
-    min_x DOUBLE, min_y DOUBLE, max_x DOUBLE, max_y DOUBLE, srs_id INTEGER REFERENCES gpkg_spatial_ref_sys (srs_id))`,
-  `CREATE TABLE gpkg_geometry_columns (table_name TEXT NOT NULL UNIQUE REFERENCES gpkg_contents (table_name),
-    column_name TEXT NOT NULL, geometry_type_name TEXT NOT NULL,
-    srs_id INTEGER NOT NULL REFERENCES gpkg_spatial_ref_sys (srs_id), z TINYINT NOT NULL, m TINYINT NOT NULL,
-    PRIMARY KEY (table_name, column_name))`,
-];
 const SQL_TYPES = {
   text: 'TEXT',
   integer: 'INTEGER',
@@ -46,8 +30,6 @@ const SQL_TYPES = {
   date: 'DATE',
   boolean: 'BOOLEAN',
 };
-const WGS84_SRS_ID = 4326;
-const CUSTOM_SRS_ID = 100_000;
 const GEOMETRY_HEADER_BYTE_COUNT = 8;
 /** "GP", version 0, little-endian without an envelope. */
 const GEOMETRY_SIGNATURE = [0x47, 0x50, 0, 1];
@@ -112,41 +94,6 @@ function encodeValue(
     return null;
   }
   return type === 'text' || type === 'date' ? String(value) : Number(value);
-}
-
-async function insertSystems(
-  sql: SqlExecutor,
-  {system}: ExportJob,
-): Promise<number> {
-  const srsId = system.code ? Number(system.code.split(':')[1]) : CUSTOM_SRS_ID;
-  await insertRows(
-    sql,
-    'gpkg_spatial_ref_sys',
-    [
-      'srs_name',
-      'srs_id',
-      'organization',
-      'organization_coordsys_id',
-      'definition',
-    ],
-    [
-      ['Undefined Cartesian SRS', -1, 'NONE', -1, 'undefined'],
-      ['Undefined geographic SRS', 0, 'NONE', 0, 'undefined'],
-      [WGS84.name, WGS84_SRS_ID, 'EPSG', WGS84_SRS_ID, writeWkt(WGS84)],
-      ...(srsId === WGS84_SRS_ID
-        ? []
-        : [
-            [
-              system.name,
-              srsId,
-              system.code ? 'EPSG' : 'NONE',
-              srsId,
-              writeWkt(system),
-            ],
-          ]),
-    ],
-  );
-  return srsId;
 }
 
 async function writeTable(
@@ -247,7 +194,7 @@ async function writeTable(
 }
 
 async function writeTables(sql: SqlExecutor, job: ExportJob): Promise<void> {
-  const srsId = await insertSystems(sql, job);
+  const srsId = await insertSystems(sql, job.system);
   const tableNames = new UniqueNames();
   for (const layer of job.layers) {
     const tableName = cleanIdentifier(layer.layer.name).replace(
@@ -276,9 +223,7 @@ export const GEOPACKAGE_FORMAT: ExportFormat = {
     const path = `${job.scratchDirectory}/${createId()}.gpkg`;
     const connection = await job.services.sqlite.open(path);
     try {
-      for (const statement of SETUP_STATEMENTS) {
-        await connection.execute(statement);
-      }
+      await createCoreTables(connection);
       await runInTransaction(connection, () =>
         pipelineWrites(connection, sql => writeTables(sql, job)),
       );

@@ -8,18 +8,16 @@ import {
 } from '@/database/offlineRegions';
 import type {Bounds, Position} from '@/models/geometry';
 
-import type {
-  TestServer,
-  TileTestContext,
-} from '../../../dev/testing/tileFixtures';
+import type {TestServer} from '../../../dev/testing/startTestServer';
+import type {TileTestContext} from '../../../dev/testing/tileFixtures';
 import {
   addTestBaseMap,
   createTileContext,
   runDownload,
   sendTile,
   startDownload,
-  startTestServer,
   startTileManager,
+  startTileServer,
   waitForRegion,
 } from '../../../dev/testing/tileFixtures';
 import {getTileFilePath} from '../TileFiles';
@@ -31,7 +29,7 @@ const WORLD: Bounds = [-180, -90, 180, 90];
 
 async function setUpDownload() {
   const context = await createTileContext();
-  const server = await startTestServer();
+  const server = await startTileServer();
   return {context, server, source: await addTestBaseMap(context, server)};
 }
 

@@ -5,20 +5,20 @@ import {regionUpdatesAtom} from '@/atoms/tiles';
 import {
   listOfflineRegions,
   offlineRegionTable,
-  updateOfflineRegion,
 } from '@/database/offlineRegions';
 import {findTileSource} from '@/database/tileSources';
 import {createId} from '@/models/id';
 import type {OfflineRegion, RegionProgress} from '@/models/offlineRegion';
 import {CancellationError} from '@/models/task';
 import type {TileSource} from '@/models/tileSource';
-import {isStorageFullError, UserError} from '@/models/UserError';
+import {UserError} from '@/models/UserError';
 import type {AppContext} from '@/runtime/AppContext';
 
 import {readCredentials} from '../credentials';
 import type {TileFiles} from '../TileFiles';
 import {describeFailure} from './describeFailure';
 import {RegionDownload} from './RegionDownload';
+import {saveRegionChanges, showRegionChanges} from './regionUpdates';
 import {countTilesByLevel, MAX_DOWNLOAD_TILE_COUNT} from './tileCoverage';
 
 const PROGRESS_INTERVAL_MS = 200;
@@ -52,13 +52,16 @@ export class DownloadQueue {
       const isWaiting = ['queued', 'downloading'].includes(region.state);
       if (region.tilesDone > 0 && !storedIds.includes(region.sourceId)) {
         // A backup or an archive brought the region without its tiles.
-        await this.updateRegion(region.id, {
+        await saveRegionChanges(this.context, region.id, {
           state: isWaiting ? 'queued' : 'paused',
           tilesDone: 0,
           byteCount: 0,
         });
       } else if (region.state === 'downloading') {
-        await this.finishRun(region, {state: 'queued'});
+        // Counting the tiles that it stored before the kill can take seconds, so the first screen does not wait.
+        this.runCommand(() => this.finishRun(region, {state: 'queued'})).catch(
+          console.warn,
+        );
       }
     }
     this.stopWatchingNetwork = this.context.store.sub(isOnlineAtom, () =>
@@ -111,7 +114,7 @@ export class DownloadQueue {
         regionId,
       );
       if (region.state === 'queued') {
-        await this.updateRegion(regionId, {state: 'paused'});
+        await saveRegionChanges(this.context, regionId, {state: 'paused'});
       }
     });
   }
@@ -120,7 +123,10 @@ export class DownloadQueue {
   resume(regionId: string): Promise<void> {
     return this.runCommand(async () => {
       await this.interruptJob(regionId);
-      await this.updateRegion(regionId, {state: 'queued', failure: null});
+      await saveRegionChanges(this.context, regionId, {
+        state: 'queued',
+        failure: null,
+      });
     });
   }
 
@@ -175,11 +181,15 @@ export class DownloadQueue {
     }
     try {
       const download = await this.createDownload(region);
-      await this.updateRegion(region.id, {state: 'downloading'});
+      await saveRegionChanges(this.context, region.id, {state: 'downloading'});
       const completion = this.runJob(region, download).catch(console.warn);
       this.activeJob = {regionId: region.id, download, completion};
     } catch (error) {
-      await this.updateRegion(region.id, this.describeOutcome(error));
+      await saveRegionChanges(
+        this.context,
+        region.id,
+        this.describeOutcome(error),
+      );
       this.scheduleNextJob();
     }
   }
@@ -191,7 +201,7 @@ export class DownloadQueue {
     const onProgress = (progress: RegionProgress) => {
       if (Date.now() - reportTime >= PROGRESS_INTERVAL_MS) {
         reportTime = Date.now();
-        this.setUnsavedChanges(region.id, progress);
+        showRegionChanges(this.context, region.id, progress);
       }
     };
     return new RegionDownload({
@@ -235,7 +245,7 @@ export class DownloadQueue {
   ): Promise<void> {
     const store = await this.tileFiles.openStore(await this.getSource(region));
     const progress = await store.readRegionProgress(region.id);
-    await this.updateRegion(region.id, {...progress, ...outcome});
+    await saveRegionChanges(this.context, region.id, {...progress, ...outcome});
   }
 
   private async getSource({sourceId}: OfflineRegion): Promise<TileSource> {
@@ -244,37 +254,5 @@ export class DownloadQueue {
       throw new Error(`No tile source has id ${sourceId}`);
     }
     return source;
-  }
-
-  /** A full disk cannot even store that the region has failed, so that is kept in memory. */
-  private async updateRegion(
-    regionId: string,
-    changes: Partial<OfflineRegion>,
-  ): Promise<void> {
-    try {
-      await this.context.database.write(transaction =>
-        updateOfflineRegion(transaction, regionId, changes),
-      );
-      this.setUnsavedChanges(regionId, {});
-    } catch (error) {
-      if (!isStorageFullError(error)) {
-        throw error;
-      }
-      this.setUnsavedChanges(regionId, {
-        ...changes,
-        state: 'failed',
-        failure: describeFailure(error),
-      });
-    }
-  }
-
-  private setUnsavedChanges(
-    regionId: string,
-    changes: Partial<OfflineRegion>,
-  ): void {
-    this.context.store.set(regionUpdatesAtom, updates => ({
-      ...updates,
-      [regionId]: changes,
-    }));
   }
 }

@@ -8,11 +8,11 @@ import {
   createWmtsCapabilities,
 } from '../../../dev/server/maps/serviceCapabilities';
 import {ZONE_CORNER} from '../../../dev/server/maps/serviceLayers';
+import {startTestServer} from '../../../dev/testing/startTestServer';
 import {
   addTestService,
   createTileContext,
   runDownload,
-  startTestServer,
 } from '../../../dev/testing/tileFixtures';
 import {
   listDiagonalNeighbours,

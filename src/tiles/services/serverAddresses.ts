@@ -8,18 +8,25 @@ import {
 
 /** What a pasted GetCapabilities, GetMap or GetTile request adds to the address of its server. */
 const REQUEST_PARAMETER_NAMES = [
-  ...['SERVICE', 'REQUEST', 'VERSION', 'ACCEPTVERSIONS', 'FORMAT'],
-  ...[
-    'LAYERS',
-    'STYLES',
-    'SRS',
-    'CRS',
-    'BBOX',
-    'WIDTH',
-    'HEIGHT',
-    'TRANSPARENT',
-  ],
-  ...['LAYER', 'STYLE', 'TILEMATRIXSET', 'TILEMATRIX', 'TILEROW', 'TILECOL'],
+  'SERVICE',
+  'REQUEST',
+  'VERSION',
+  'ACCEPTVERSIONS',
+  'FORMAT',
+  'LAYERS',
+  'STYLES',
+  'SRS',
+  'CRS',
+  'BBOX',
+  'WIDTH',
+  'HEIGHT',
+  'TRANSPARENT',
+  'LAYER',
+  'STYLE',
+  'TILEMATRIXSET',
+  'TILEMATRIX',
+  'TILEROW',
+  'TILECOL',
 ];
 
 /** Keeps the parameters that belong to the server, such as a key or MapServer's `map`. */

@@ -2,8 +2,8 @@ import type {RefObject} from 'react';
 import {useEffect, useMemo, useState} from 'react';
 
 import type {StoredFeature} from '@/database/features/readFeatures';
-import type {RouteName} from '@/database/offlineRegions';
-import {listRouteNames} from '@/database/offlineRegions';
+import type {RouteName} from '@/database/features/routeNames';
+import {listRouteNames} from '@/database/features/routeNames';
 import {useFeature} from '@/hooks/useFeature';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
 import {useRuntime} from '@/hooks/useRuntime';
