@@ -1,4 +1,4 @@
-import {updatePhone, getField} from '../support/app';
+import {getField, updatePhone} from '../support/app';
 import {getChoice, takePhoto} from '../support/forms';
 import {openMoreItem, startWaypoint} from '../support/map';
 import {closeSheet, openSampleMap, pressButtons, test} from './support/capture';

@@ -1,9 +1,9 @@
 import {
-  updatePhone,
   createProject,
   getButton,
   getField,
   getText,
+  updatePhone,
 } from '../support/app';
 import {addSimulatedReceiver, openGnssTab, updateGnss} from '../support/gnss';
 import {closeSheet, pressButtons, test} from './support/capture';

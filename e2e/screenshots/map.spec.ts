@@ -1,4 +1,4 @@
-import {getField} from '../support/app';
+import {getButton, getField} from '../support/app';
 import {connectSimulatedReceiver} from '../support/gnss';
 import type {MapOffset} from '../support/map';
 import {dragOnMap, openTool, showFeature, tapMap} from '../support/map';
@@ -13,6 +13,9 @@ const CORNERS: MapOffset[] = [
 ];
 /** Two taps within this time would be a double tap, which zooms. */
 const TAP_INTERVAL_MS = 700;
+
+/** The app takes an epoch as complete after a pause in its sentences. */
+const EPOCH_DELAY_MS = 300;
 
 test.beforeEach(async ({page}) => {
   await openSampleMap(page);
@@ -67,6 +70,7 @@ test('drawing', async ({page, capture}) => {
   await openTool(page, 'Slope route');
   for (const [index, heightM] of [412, 418, 416, 424].entries()) {
     await movePole(page, index * 30 - 60, 60 + index * 20, heightM);
+    await page.waitForTimeout(EPOCH_DELAY_MS);
     await pressButtons(page, 'My position');
   }
   await capture('slope');
@@ -83,7 +87,11 @@ test('track', async ({page, capture}) => {
   await pressButtons(page, 'Track');
   await capture('track-new');
   await pressButtons(page, 'Start track');
-  await movePole(page, 40, 110);
+  await getButton(page, 'Pause').waitFor();
+  for (const northM of [0, 30, 55]) {
+    await movePole(page, northM / 2, northM);
+    await page.waitForTimeout(EPOCH_DELAY_MS);
+  }
   await capture('track');
   await pressButtons(page, 'Pause', 'Close');
   await capture('track-paused');

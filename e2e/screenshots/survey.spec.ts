@@ -1,7 +1,7 @@
-import {updatePhone, getButton, getField} from '../support/app';
+import {getButton, getField, updatePhone} from '../support/app';
 import {getChoice} from '../support/forms';
 import {connectSimulatedReceiver} from '../support/gnss';
-import {showFeature, openMoreItem, openTool} from '../support/map';
+import {openMoreItem, openTool, showFeature} from '../support/map';
 import {movePole, pickFeature, updateSurvey} from '../support/stakeout';
 import {closeSheet, openSampleMap, pressButtons, test} from './support/capture';
 

@@ -1,13 +1,13 @@
-import {openGnssTab} from '../support/gnss';
-import {updateSurvey} from '../support/stakeout';
-import {showFeature} from '../support/map';
 import {
+  createProject,
   loadSampleProject,
   openProject,
-  createProject,
   updatePhone,
 } from '../support/app';
 import {getChoice} from '../support/forms';
+import {openGnssTab} from '../support/gnss';
+import {showFeature} from '../support/map';
+import {updateSurvey} from '../support/stakeout';
 import {closeSheet, pressButtons, test} from './support/capture';
 
 test.beforeEach(({page}) =>

@@ -6,3 +6,7 @@ import type {LivePosition} from '@/models/fix';
 export const livePositionAtom = atom<LivePosition | null>(null);
 
 export const hasPositionAtom = atom(get => get(livePositionAtom) !== null);
+
+export const hasFreshPositionAtom = atom(
+  get => get(livePositionAtom)?.isStale === false,
+);

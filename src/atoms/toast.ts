@@ -1,5 +1,6 @@
-import {describeError} from '@/locales/translateMessage';
 import {atom} from 'jotai/vanilla';
+
+import {describeError} from '@/locales/translateMessage';
 
 export interface Toast {
   message: string;

@@ -1,4 +1,3 @@
-import {useKeepScreenAwake} from './useKeepScreenAwake';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {z} from 'zod';
 
@@ -11,6 +10,7 @@ import {
 } from '@/gnss/averaging/PositionAverager';
 import type {MeasuredPosition} from '@/models/observation';
 
+import {useKeepScreenAwake} from './useKeepScreenAwake';
 import {useProject} from './useProject';
 import {useRuntime} from './useRuntime';
 import {useSetting} from './useSetting';

@@ -1,8 +1,10 @@
-import {searchFeatures} from '@/database/features/searchFeatures';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {keepPreviousData} from '@tanstack/react-query';
-import {useDebouncedValue} from './useDebouncedValue';
+
 import type {StoredFeature} from '@/database/features/readFeatures';
+import {searchFeatures} from '@/database/features/searchFeatures';
+
+import {useDebouncedValue} from './useDebouncedValue';
 import {useStoredQuery} from './useStoredQuery';
 
 // A search scans every feature of the project, so it waits for a pause in typing.

@@ -4,6 +4,7 @@ import {Button} from 'react-native';
 
 import {createTestContext} from '../../dev/testing/createTestContext';
 import {renderWithRuntime} from '../../dev/testing/renderWithRuntime';
+
 import {useKeepScreenAwake} from './useKeepScreenAwake';
 
 function AwakeRequest({name}: {name: string}) {

@@ -1,5 +1,6 @@
-import {useEffect} from 'react';
 import {atom} from 'jotai/vanilla';
+import {useEffect} from 'react';
+
 import {useRuntime} from './useRuntime';
 
 // An average can run on the Stakeout screen, and its end must not release that screen's request.

@@ -1,4 +1,3 @@
-import {ConfirmDiscardSheet} from './ConfirmDiscardSheet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,6 +8,7 @@ import type {MeasuredPosition} from '@/models/observation';
 
 import type {SheetProps} from './BottomSheet';
 import {BottomSheet} from './BottomSheet';
+import {ConfirmDiscardSheet} from './ConfirmDiscardSheet';
 import {useActionAfterClose} from './useActionAfterClose';
 
 interface AveragingSheetProps extends SheetProps {

@@ -1,17 +1,17 @@
-import {LengthField} from '@/components/fields/LengthField';
-import {useLengthText} from '@/hooks/useLengthText';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {Notice} from '@/components/feedback/Notice';
+import {LengthField} from '@/components/fields/LengthField';
 import {Text} from '@/components/Text';
 import {listFeaturesById} from '@/database/features/readFeatures';
 import {
   correctPoleHeight,
   listPoleHeightsM,
 } from '@/gnss/heights/correctPoleHeight';
+import {useLengthText} from '@/hooks/useLengthText';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useStoredQuery} from '@/hooks/useStoredQuery';

@@ -1,4 +1,5 @@
 import type {DeviceServices} from '@/services/DeviceServices';
+
 import {createShareDirectory} from './storagePaths';
 
 interface TextFile {

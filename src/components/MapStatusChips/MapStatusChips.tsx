@@ -1,4 +1,3 @@
-import {FloatingChip} from '../buttons/FloatingChip';
 import {useNavigation} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,6 +14,7 @@ import {useProjectSources} from '@/hooks/useRasterSources';
 import {AddBaseMapSheet} from '@/modals/AddBaseMapSheet';
 import type {TileSource} from '@/models/tileSource';
 
+import {FloatingChip} from '../buttons/FloatingChip';
 import {TileErrorSheet} from './TileErrorSheet';
 
 /** Chips for a wrapping row over the map. They say when it is offline, has no base map or cannot get tiles. */

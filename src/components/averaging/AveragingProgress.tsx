@@ -1,5 +1,3 @@
-import {PositionCard} from '../position/PositionCard';
-import {formatDuration} from '@/survey/formatDuration';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -13,7 +11,9 @@ import {MIN_SAMPLE_COUNT} from '@/gnss/averaging/PositionAverager';
 import type {Averaging} from '@/hooks/useAveraging';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
+import {formatDuration} from '@/survey/formatDuration';
 
+import {PositionCard} from '../position/PositionCard';
 import {ScatterPlot} from './ScatterPlot';
 
 export function AveragingProgress({averaging}: {averaging: Averaging}) {

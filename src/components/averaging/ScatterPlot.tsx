@@ -1,5 +1,3 @@
-import {useIsNarrow} from '@/hooks/useIsNarrow';
-import {useIsTablet} from '@/hooks/useIsTablet';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
@@ -7,6 +5,8 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import type {PlanOffset} from '@/gnss/averaging/SampleGroup';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {useUnits} from '@/hooks/useUnits';
 
 const SIZE = 148;

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ChipGroup} from '@/components/fields/ChipGroup';
 import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import {Text} from '@/components/Text';
 import type {StopRule} from '@/hooks/useAveraging';
@@ -20,7 +19,7 @@ export function StopRuleFields({rule, onChange}: StopRuleFieldsProps) {
   const {t} = useTranslation('gnss');
   const {formatNumber} = useLocaleFormat();
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       <Text className="text-secondary">{t('averaging.instructions')}</Text>
       <SegmentedControl
         label={t('averaging.stopRule')}
@@ -32,7 +31,7 @@ export function StopRuleFields({rule, onChange}: StopRuleFieldsProps) {
         onChange={mode => onChange({...rule, mode})}
       />
       {rule.mode === 'count' && (
-        <ChipGroup
+        <SegmentedControl
           label={t('averaging.samples')}
           options={SAMPLE_COUNTS.map(value => ({
             value,
@@ -43,7 +42,7 @@ export function StopRuleFields({rule, onChange}: StopRuleFieldsProps) {
         />
       )}
       {rule.mode === 'time' && (
-        <ChipGroup
+        <SegmentedControl
           label={t('averaging.time')}
           options={DURATIONS_S.map(value => ({
             value,

@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
-import {Text} from '../Text';
-import {shadows, colors} from '@/constants/theme';
-import {Pressable} from 'react-native';
 import type {LucideIcon} from 'lucide-react-native';
+import type {ReactNode} from 'react';
+import {Pressable} from 'react-native';
+
+import {colors, shadows} from '@/constants/theme';
+
+import {Text} from '../Text';
 
 interface FloatingChipProps {
   text: string;

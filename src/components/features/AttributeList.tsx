@@ -1,10 +1,11 @@
-import {ValueRow} from '../rows/ValueRow';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {AttributeField, Attributes} from '@/models/attributeSchema';
 import {formatAttributeValue} from '@/survey/forms/formatAttributeValue';
+
+import {ValueRow} from '../rows/ValueRow';
 
 interface AttributeListProps {
   fields: AttributeField[];

@@ -1,8 +1,11 @@
-import {useLayers} from '@/hooks/useLayers';
-import {FeatureSymbol} from './FeatureSymbol';
-import {Row} from '../rows/Row';
 import {useTranslation} from 'react-i18next';
+
+import {useLayers} from '@/hooks/useLayers';
 import type {Feature} from '@/models/feature';
+
+import {Row} from '../rows/Row';
+import {FeatureSymbol} from './FeatureSymbol';
+
 interface FeatureRowProps {
   feature: Feature;
   onPress: () => void;

@@ -1,10 +1,11 @@
-import {MapThumbnail} from '@/map/MapThumbnail';
-import type {Target} from '@/survey/stakeout/target';
-import {computeBounds} from '@/models/geometry';
-import {colors} from '@/constants/theme';
 import {useMemo} from 'react';
+
+import {colors} from '@/constants/theme';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import type {Geometry} from '@/models/geometry';
+import {computeBounds} from '@/models/geometry';
+import type {Target} from '@/survey/stakeout/target';
 
 interface TargetMapProps {
   projectId: string;

@@ -13,13 +13,15 @@ import {useIsLandscape} from '@/hooks/useIsLandscape';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
 
+const BOTTOM_OFFSET_PT = 12;
+
 const hostIdsAtom = atom<string[]>([]);
 
 /**
- * Shows the current toast under the status bar, clear of the main actions and the keyboard.
- * A sheet is a separate native window with its own host; only the newest host draws.
+ * Shows the current toast under the status bar, clear of the main actions and the keyboard, or at the
+ * bottom of its parent. The map and each sheet have their own host; only the newest host draws.
  */
-export function ToastHost() {
+export function ToastHost({isAtBottom = false}: {isAtBottom?: boolean}) {
   const [toast, setToast] = useAtom(toastAtom);
   const [hostIds, setHostIds] = useAtom(hostIdsAtom);
   const hostId = useId();
@@ -56,7 +58,7 @@ export function ToastHost() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-4"
-      style={{top: top + topOffset}}>
+      style={isAtBottom ? {bottom: BOTTOM_OFFSET_PT} : {top: top + topOffset}}>
       <View
         role="status"
         pointerEvents={action ? 'auto' : 'none'}

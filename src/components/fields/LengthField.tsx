@@ -1,11 +1,11 @@
-import type {TextFieldProps} from './TextField';
-import {useLengthText} from '@/hooks/useLengthText';
 import type {Control, FieldPathByValue, FieldValues} from 'react-hook-form';
 import {useController} from 'react-hook-form';
 
+import {useLengthText} from '@/hooks/useLengthText';
 import {useUnits} from '@/hooks/useUnits';
 
 import {NumberField} from './NumberField';
+import type {TextFieldProps} from './TextField';
 
 interface LengthFieldProps<Values extends FieldValues> extends Pick<
   TextFieldProps,

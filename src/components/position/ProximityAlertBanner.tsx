@@ -33,13 +33,13 @@ export function ProximityAlertBanner() {
       role="alert"
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-3"
-      style={{top: top + 8}}>
+      style={{top: top + 2}}>
       <Pressable
         role="button"
         aria-label={t('dismiss')}
         accessibilityHint={alert.title}
         style={shadows.floating}
-        className="min-h-[72px] w-full max-w-md flex-row items-center gap-3 rounded-card bg-danger px-4 py-3 active:bg-danger-pressed"
+        className="min-h-16 w-full max-w-md flex-row items-center gap-3 rounded-card bg-danger px-4 py-1.5 active:bg-danger-pressed"
         onPress={() => setFiredAlerts(firedAlerts.slice(0, -1))}>
         <BellRing size={28} color={colors.white} />
         <View className="flex-1">

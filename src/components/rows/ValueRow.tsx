@@ -1,6 +1,7 @@
-import {Text} from '../Text';
 import {View} from 'react-native';
+
 import {mergeClassNames} from '../mergeClassNames';
+import {Text} from '../Text';
 
 interface ValueRowProps {
   label: string;

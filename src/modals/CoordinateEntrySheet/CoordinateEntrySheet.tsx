@@ -1,8 +1,8 @@
-import {LengthField} from '@/components/fields/LengthField';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
+import {LengthField} from '@/components/fields/LengthField';
 import {OptionRow} from '@/components/rows/OptionRow';
 import {listEntryFields} from '@/geodesy/coordinateEntry';
 import {LENGTH_LABELS} from '@/geodesy/createUnitFormat';

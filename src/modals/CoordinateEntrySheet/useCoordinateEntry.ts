@@ -1,4 +1,3 @@
-import {useLengthText} from '@/hooks/useLengthText';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useForm} from 'react-hook-form';
@@ -12,6 +11,7 @@ import {
   parseEntryTexts,
 } from '@/geodesy/coordinateEntry';
 import {formatUtmZone, getUtmZone} from '@/geodesy/utm';
+import {useLengthText} from '@/hooks/useLengthText';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {CoordinateDisplay} from '@/models/coordinateSystem';
 import type {Position} from '@/models/geometry';

@@ -1,12 +1,13 @@
-import {NoMatches} from '@/components/feedback/NoMatches';
-import {useFeatureSearch} from '@/hooks/useFeatureSearch';
-import {useTranslation} from 'react-i18next';
-import {FeatureRow} from '@/components/features/FeatureRow';
 import {FlashList} from '@shopify/flash-list';
-import {SearchField} from '@/components/fields/SearchField';
-import {QueryView} from '@/components/feedback/QueryView';
-import {Text} from '@/components/Text';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FeatureRow} from '@/components/features/FeatureRow';
+import {NoMatches} from '@/components/feedback/NoMatches';
+import {QueryView} from '@/components/feedback/QueryView';
+import {SearchField} from '@/components/fields/SearchField';
+import {Text} from '@/components/Text';
+import {useFeatureSearch} from '@/hooks/useFeatureSearch';
 import type {Feature} from '@/models/feature';
 
 interface FeatureChoicesProps {

@@ -1,4 +1,3 @@
-import {FeatureChoices} from './FeatureChoices';
 import {useTranslation} from 'react-i18next';
 
 import type {Feature} from '@/models/feature';
@@ -6,6 +5,7 @@ import type {Feature} from '@/models/feature';
 import type {SheetProps} from '../BottomSheet';
 import {BottomSheet} from '../BottomSheet';
 import {useActionAfterClose} from '../useActionAfterClose';
+import {FeatureChoices} from './FeatureChoices';
 
 interface FeaturePickerSheetProps extends SheetProps {
   projectId: string;

@@ -1,7 +1,3 @@
-import {useItemSheet} from '@/modals/useItemSheet';
-import {useIsLandscape} from '@/hooks/useIsLandscape';
-import {useAlertShapes} from '@/hooks/useAlertShapes';
-import {MapThumbnail} from '@/map/MapThumbnail';
 import {FlashList} from '@shopify/flash-list';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,8 +9,12 @@ import {EmptyState} from '@/components/feedback/EmptyState';
 import {QueryView} from '@/components/feedback/QueryView';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useAlerts} from '@/hooks/useAlerts';
+import {useAlertShapes} from '@/hooks/useAlertShapes';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import {AlertSheet} from '@/modals/AlertSheet';
 import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';
+import {useItemSheet} from '@/modals/useItemSheet';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {AlertRow} from './components/AlertRow';

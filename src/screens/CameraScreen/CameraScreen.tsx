@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useAddLibraryPhotos} from '@/hooks/useAddLibraryPhotos';
 import {usePermission} from '@/hooks/usePermission';
@@ -33,6 +34,7 @@ export function CameraScreen({route, navigation}: ScreenProps<'Camera'>) {
     <ScreenLayout
       title={t('camera.title')}
       isScrollable={false}
+      aside={<SummaryCard isAside icon={Images} title={t('library')} />}
       footer={
         <Button
           variant="secondary"

@@ -1,4 +1,3 @@
-import {mergeClassNames} from '@/components/mergeClassNames';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -6,6 +5,7 @@ import {ScrollView, View} from 'react-native';
 import {Notice} from '@/components/feedback/Notice';
 import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {CompassNotice} from '@/components/position/CompassNotice';
 import {useFeature} from '@/hooks/useFeature';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
@@ -88,6 +88,7 @@ export function CompassScreen({route}: ScreenProps<'Compass'>) {
           'flex-1 gap-3 px-5',
           isLandscape && 'flex-row gap-5',
         )}>
+        {!isLandscape && viewControl}
         <View
           className={mergeClassNames('min-h-52 flex-1', isLandscape && 'pb-3')}>
           {mainView}
@@ -96,7 +97,7 @@ export function CompassScreen({route}: ScreenProps<'Compass'>) {
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerClassName="gap-3 pb-3">
-            {viewControl}
+            {isLandscape && viewControl}
             {details}
           </ScrollView>
         </View>

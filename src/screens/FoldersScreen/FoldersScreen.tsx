@@ -1,10 +1,10 @@
-import {MapThumbnail} from '@/map/MapThumbnail';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import {NewFolderSheet} from '@/modals/NewFolderSheet';
 import type {ScreenProps} from '@/navigation/routes';
 

@@ -1,4 +1,3 @@
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,6 +6,7 @@ import {DarkIconButton} from '@/components/buttons/DarkIconButton';
 import {ChevronBack, ChevronForward} from '@/components/directionalIcons';
 import {PhotoImage} from '@/components/features/PhotoImage';
 import {DarkScreenLayout} from '@/components/layout/DarkScreenLayout';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {usePhotos} from '@/hooks/usePhotos';
 import {clamp} from '@/models/clamp';
 import type {ScreenProps} from '@/navigation/routes';

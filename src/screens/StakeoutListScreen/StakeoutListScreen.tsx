@@ -1,10 +1,10 @@
-import {TargetMap} from '@/components/features/TargetMap';
 import Share from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
+import {TargetMap} from '@/components/features/TargetMap';
 import {ErrorState} from '@/components/feedback/ErrorState';
 import {ListSkeleton} from '@/components/feedback/ListSkeleton';
 import {SegmentedControl} from '@/components/fields/SegmentedControl';

@@ -1,9 +1,9 @@
-import {errorToastAtom} from '@/atoms/toast';
 import i18next from 'i18next';
 import pLimit from 'p-limit';
 
 import {activeProjectIdAtom} from '@/atoms/activeProject';
 import {firedAlertsAtom} from '@/atoms/firedAlerts';
+import {errorToastAtom} from '@/atoms/toast';
 import {ALERT_TABLES, listAlerts} from '@/database/alerts';
 import {readSetting} from '@/database/settings';
 import {createUnitFormat} from '@/geodesy/createUnitFormat';

@@ -1,6 +1,6 @@
-import {errorToastAtom} from '@/atoms/toast';
 import {atom} from 'jotai/vanilla';
 
+import {errorToastAtom} from '@/atoms/toast';
 import {listFeaturesById} from '@/database/features/readFeatures';
 import {readSetting, writeSetting} from '@/database/settings';
 import {UserError} from '@/models/UserError';

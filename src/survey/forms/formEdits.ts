@@ -1,4 +1,3 @@
-import {findNameField} from './nameField';
 import {z} from 'zod';
 
 import type {FeatureChanges} from '@/database/features/editFeatures';
@@ -6,6 +5,7 @@ import type {AttributeField} from '@/models/attributeSchema';
 import type {FeatureFields} from '@/models/feature';
 
 import {parseInputText, toInputText} from './attributeText';
+import {findNameField} from './nameField';
 
 /** A form holds only what the user has touched, so saving it cannot alter any other value. */
 export const formEditsSchema = z.object({

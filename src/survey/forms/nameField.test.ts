@@ -1,10 +1,10 @@
-import {getUtmSystem, getUtmZone} from '@/geodesy/utm';
 import {
   createFormLayer,
   createTestField,
   createWaypointDraft,
 } from '../../../dev/testing/createFormLayer';
 import {layerTable} from '@/database/layers';
+import {getUtmSystem, getUtmZone} from '@/geodesy/utm';
 
 import {toFeatureChanges} from './formEdits';
 import {prepareNewFeature} from './newFeature';

@@ -1,7 +1,8 @@
 import {findHeading} from '@/formats/import/columnNames';
-import {toInputText} from './attributeText';
 import type {AttributeField} from '@/models/attributeSchema';
 import type {FeatureFields} from '@/models/feature';
+
+import {toInputText} from './attributeText';
 
 /** Returns the field whose name says that it names the features, such as an imported `NAME` or `Punktnummer`. */
 export function findIdentifierField(

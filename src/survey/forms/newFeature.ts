@@ -1,4 +1,3 @@
-import {findIdentifierField} from './nameField';
 import {z} from 'zod';
 
 import {folderTable} from '@/database/folders';
@@ -18,6 +17,7 @@ import type {SqlExecutor} from '@/services/SqliteService';
 
 import {parseInputText, toDateText, toInputText} from './attributeText';
 import {getNextName} from './getNextName';
+import {findIdentifierField} from './nameField';
 
 /** A feature whose form is open and which is not stored yet. */
 export interface NewFeature extends FeatureFields {

@@ -1,6 +1,6 @@
-import {errorToastAtom} from '@/atoms/toast';
 import pLimit from 'p-limit';
 
+import {errorToastAtom} from '@/atoms/toast';
 import {trackProgressAtom, trackRecordingAtom} from '@/atoms/track';
 import {
   insertTrackPoints,

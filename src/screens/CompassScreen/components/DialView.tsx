@@ -1,14 +1,13 @@
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Path, Text as SvgText} from 'react-native-svg';
 
 import {screenAxesAtom} from '@/atoms/compass';
 import {Rotation} from '@/components/layout/Rotation';
 import {SquareFrame} from '@/components/layout/SquareFrame';
-import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
-import {colors} from '@/constants/theme';
+import {colors, fonts} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import type {Feature} from '@/models/feature';
 import {computeMagneticHeadingDeg} from '@/survey/compass/screenAxes';
@@ -47,12 +46,15 @@ export function DialView({target}: {target: Feature | null}) {
         <View className="absolute inset-0">
           <Svg width="100%" height="100%" viewBox={DIAL_VIEW_BOX}>
             <Path d={INDEX_PATH} fill={colors.ink} />
+            <SvgText
+              y={10}
+              textAnchor="middle"
+              fontFamily={fonts.bold}
+              fontSize={30}
+              fill={colors.ink}>
+              {headingText}
+            </SvgText>
           </Svg>
-        </View>
-        <View className="absolute inset-0 items-center justify-center">
-          <Text maxFontSizeMultiplier={1} className="font-bold text-title">
-            {headingText}
-          </Text>
         </View>
       </SquareFrame>
     </View>

@@ -1,18 +1,18 @@
-import {MapThumbnail} from '@/map/MapThumbnail';
-import {getEditedName} from '@/survey/forms/formEdits';
-import {findNameField} from '@/survey/forms/nameField';
-import {useFeatureShapes} from '../hooks/useFeatureShapes';
 import {useRef} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {FormEdits} from '@/survey/forms/formEdits';
+import {getEditedName} from '@/survey/forms/formEdits';
+import {findNameField} from '@/survey/forms/nameField';
 
 import type {EditorData} from '../hooks/useEditorData';
 import {useFeatureForm} from '../hooks/useFeatureForm';
+import {useFeatureShapes} from '../hooks/useFeatureShapes';
 import {AttributeFields} from './AttributeFields';
 import {EditorFooter} from './EditorFooter';
 import {EditorMenu} from './EditorMenu';

@@ -1,4 +1,3 @@
-import {ValueRow} from '@/components/rows/ValueRow';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useState} from 'react';
@@ -9,6 +8,7 @@ import {ChevronForward} from '@/components/directionalIcons';
 import {SlopeProfile} from '@/components/features/SlopeProfile';
 import {Badge} from '@/components/feedback/Badge';
 import {ObservationBadge} from '@/components/position/ObservationBadge';
+import {ValueRow} from '@/components/rows/ValueRow';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {BottomSheet} from '@/modals/BottomSheet';

@@ -1,4 +1,3 @@
-import {useFeatureShapes} from '../hooks/useFeatureShapes';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {View} from 'react-native';
 
@@ -6,6 +5,8 @@ import {colors} from '@/constants/theme';
 import {MapThumbnail} from '@/map/MapThumbnail';
 import type {FeatureFields} from '@/models/feature';
 import type {Layer} from '@/models/layer';
+
+import {useFeatureShapes} from '../hooks/useFeatureShapes';
 
 interface GeometryThumbnailProps {
   feature: FeatureFields;

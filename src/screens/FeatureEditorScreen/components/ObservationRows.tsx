@@ -1,7 +1,7 @@
-import {ValueRow} from '@/components/rows/ValueRow';
 import {useTranslation} from 'react-i18next';
 
 import {SectionHeader} from '@/components/rows/SectionHeader';
+import {ValueRow} from '@/components/rows/ValueRow';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {Observation} from '@/models/observation';

@@ -4,6 +4,7 @@ import {useEffect, useMemo, useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {toastAtom} from '@/atoms/toast';
 import type {StoredFeature} from '@/database/features/readFeatures';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useSetting} from '@/hooks/useSetting';
@@ -73,6 +74,11 @@ export function useFeatureForm(
 
   const saving = useMutation({
     mutationFn: () => saveForm(runtime, getOpenForm()),
+    // The error of an earlier attempt must not outlast the save.
+    onSuccess: () =>
+      runtime.store.set(toastAtom, toast =>
+        toast?.tone === 'error' ? null : toast,
+      ),
   });
   const discarding = useMutation({
     mutationFn: () => discardForm(runtime, owner),

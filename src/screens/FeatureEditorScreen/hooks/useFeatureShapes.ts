@@ -1,8 +1,9 @@
-import type {Layer} from '@/models/layer';
-import type {MapShape} from '@/map/types';
-import {resolveFeatureColor} from '@/models/layerStyle';
-import type {FeatureFields} from '@/models/feature';
 import {useMemo} from 'react';
+
+import type {MapShape} from '@/map/types';
+import type {FeatureFields} from '@/models/feature';
+import type {Layer} from '@/models/layer';
+import {resolveFeatureColor} from '@/models/layerStyle';
 
 /** The feature as its form shows it, saved or not. Empty without a geometry. */
 export function useFeatureShapes(

@@ -7,8 +7,8 @@ import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {FeatureFields} from '@/models/feature';
 import {FIX_QUALITIES} from '@/models/fix';
-import {listGeometryParts} from '@/models/geometry';
 import type {Geometry} from '@/models/geometry';
+import {listGeometryParts} from '@/models/geometry';
 import type {Layer} from '@/models/layer';
 import type {Observation} from '@/models/observation';
 

@@ -1,4 +1,3 @@
-import {useItemSheet} from '@/modals/useItemSheet';
 import {FlashList} from '@shopify/flash-list';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +7,7 @@ import {QueryView} from '@/components/feedback/QueryView';
 import {countFeaturesByFolder} from '@/database/folders';
 import {useFolderTree} from '@/hooks/useFolderTree';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
+import {useItemSheet} from '@/modals/useItemSheet';
 
 import {FolderActionsSheet} from '../modals/FolderActionsSheet';
 import {FolderRow} from './FolderRow';

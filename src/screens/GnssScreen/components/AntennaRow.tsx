@@ -1,9 +1,9 @@
-import type {Antenna} from '@/models/receiver';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import {useTranslation} from 'react-i18next';
 
 import {Row} from '@/components/rows/Row';
 import {useUnits} from '@/hooks/useUnits';
+import type {Antenna} from '@/models/receiver';
 
 interface AntennaRowProps {
   antenna: Antenna;

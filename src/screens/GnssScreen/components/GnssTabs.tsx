@@ -1,22 +1,22 @@
-import {AntennaSheet} from '../modals/AntennaSheet';
-import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
-import {OptionSheet} from '@/modals/OptionSheet';
-import {useAltitudeReferenceChoice} from '../hooks/useAltitudeReferenceChoice';
-import {useIsTablet} from '@/hooks/useIsTablet';
-import {LivePositionCard} from './LivePositionCard';
-import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {AveragingButtons} from '@/components/averaging/AveragingButtons';
 import {AveragingPanel} from '@/components/averaging/AveragingPanel';
 import type {ReceiverSetup} from '@/database/receivers';
 import {useAveraging} from '@/hooks/useAveraging';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsTablet} from '@/hooks/useIsTablet';
+import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
+import {OptionSheet} from '@/modals/OptionSheet';
 
+import {useAltitudeReferenceChoice} from '../hooks/useAltitudeReferenceChoice';
 import {useNmeaLog} from '../hooks/useNmeaLog';
 import {useOpenWaypointDraft} from '../hooks/useOpenWaypointDraft';
+import {AntennaSheet} from '../modals/AntennaSheet';
 import {AddProfileButton} from './AddProfileButton';
 import {AddReceiverButton} from './AddReceiverButton';
 import {GnssLayout} from './GnssLayout';
+import {LivePositionCard} from './LivePositionCard';
 import {LogButtons} from './LogButtons';
 import {LogTab} from './LogTab';
 import {NtripTab} from './NtripTab';
@@ -100,7 +100,9 @@ export function GnssTabs({projectId, setup}: GnssTabsProps) {
               projectId={projectId}
               onChooseReference={() => setOpenSheet('reference')}
             />
-            {hasTallSidePanel && <LivePositionCard projectId={projectId} />}
+            {hasTallSidePanel && tabName !== 'average' && (
+              <LivePositionCard projectId={projectId} />
+            )}
           </>
         }
         tabBar={<TabBar value={tabName} onChange={setTabName} />}

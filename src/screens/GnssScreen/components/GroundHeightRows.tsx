@@ -1,6 +1,6 @@
+import {useAtomValue} from 'jotai';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Orbit from 'lucide-react-native/icons/orbit';
-import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {measuredPositionAtom} from '@/atoms/gnss';

@@ -1,6 +1,7 @@
-import {PositionCard} from '@/components/position/PositionCard';
 import {useAtomValue} from 'jotai';
+
 import {measuredPositionAtom} from '@/atoms/gnss';
+import {PositionCard} from '@/components/position/PositionCard';
 
 export function LivePositionCard({projectId}: {projectId: string}) {
   const measured = useAtomValue(measuredPositionAtom);

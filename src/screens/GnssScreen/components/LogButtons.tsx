@@ -1,11 +1,11 @@
-import {View} from 'react-native';
-import {IconButton} from '@/components/buttons/IconButton';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
+import {IconButton} from '@/components/buttons/IconButton';
 
 import type {NmeaLogView} from '../hooks/useNmeaLog';
 

@@ -1,5 +1,5 @@
-import Target from 'lucide-react-native/icons/target';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Target from 'lucide-react-native/icons/target';
 import {useTranslation} from 'react-i18next';
 
 import {FIX_STATE_STYLES} from '@/components/position/fixStateStyles';

@@ -1,4 +1,3 @@
-import {useIsTablet} from '@/hooks/useIsTablet';
 import {useAtomValue} from 'jotai';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +8,7 @@ import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {LEFT_TO_RIGHT_STYLE} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {CONSTELLATIONS} from '@/models/fix';
 import type {Receiver} from '@/models/receiver';
 
@@ -39,31 +39,30 @@ export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
     satellites: satellites.filter(item => item.constellation === constellation),
   })).filter(group => group.satellites.length > 0);
   return (
-    <View
-      className={mergeClassNames(
-        'items-center gap-2 px-5 pt-2',
-        isSideBySide && 'flex-row items-start',
-      )}>
-      <SkyPlot
-        satellites={satellites}
-        className={isSideBySide ? 'w-[62%]' : stackedPlotClassName}
-      />
+    <View className="gap-1.5 px-5 pt-2">
       <View
         className={mergeClassNames(
-          'gap-2',
-          isSideBySide ? 'flex-1' : 'w-full',
+          'items-center gap-2',
+          isSideBySide && 'flex-row',
         )}>
+        <SkyPlot
+          satellites={satellites}
+          className={isSideBySide ? 'w-3/5' : stackedPlotClassName}
+        />
         <View
-          className="flex-row flex-wrap justify-around gap-x-1 gap-y-2"
+          className={mergeClassNames(
+            'flex-row flex-wrap justify-around gap-x-1 gap-y-2',
+            isSideBySide ? 'flex-1' : 'w-full',
+          )}
           style={LEFT_TO_RIGHT_STYLE}>
           {groups.map(group => (
             <SignalBars key={group.constellation} {...group} />
           ))}
         </View>
-        <Text className="text-center text-caption text-secondary">
-          {t('sky.legend')}
-        </Text>
       </View>
+      <Text className="text-center text-caption text-secondary">
+        {t('sky.legend')}
+      </Text>
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import type {Antenna} from '@/models/receiver';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import {useTranslation} from 'react-i18next';
 
 import {Row} from '@/components/rows/Row';
 import {useNtripSetup} from '@/hooks/useNtripSetup';
+import type {Antenna} from '@/models/receiver';
 
 import {AntennaRow} from './AntennaRow';
 import {CorrectionBadge} from './CorrectionBadge';

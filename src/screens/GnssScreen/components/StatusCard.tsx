@@ -1,5 +1,3 @@
-import {useIsShortWindow} from '@/hooks/useIsShortWindow';
-import {mergeClassNames} from '@/components/mergeClassNames';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,10 +8,12 @@ import {
   receiverStatusAtom,
   satellitesAtom,
 } from '@/atoms/gnss';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {FIX_STATE_STYLES} from '@/components/position/fixStateStyles';
 import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
 import {colors} from '@/constants/theme';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';
 import type {Receiver} from '@/models/receiver';

@@ -1,9 +1,9 @@
-import {isOnlineAtom} from '@/atoms/network';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ntripStatusAtom} from '@/atoms/gnss';
+import {isOnlineAtom} from '@/atoms/network';
 import {Readout} from '@/components/Readout';
 import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';

@@ -1,5 +1,5 @@
-import {useNow} from '@/hooks/useNow';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
+import {useNow} from '@/hooks/useNow';
 import {useRuntime} from '@/hooks/useRuntime';
 
 interface TrafficReadout {

@@ -1,9 +1,9 @@
-import {shareTextFile} from '@/runtime/shareTextFile';
 import {useMutation} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {useEffect, useState} from 'react';
 
 import {useRuntime} from '@/hooks/useRuntime';
+import {shareTextFile} from '@/runtime/shareTextFile';
 
 const VISIBLE_LINE_COUNT = 60;
 const UPDATE_INTERVAL_MS = 500;

@@ -1,9 +1,9 @@
-import {createFeatureDraft} from '@/survey/drawing/saveDrawing';
-import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import {useNavigation} from '@react-navigation/native';
 
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import type {MeasuredPosition} from '@/models/observation';
+import {createWaypointDrawing} from '@/survey/drawing/drawing';
+import {createFeatureDraft} from '@/survey/drawing/saveDrawing';
 
 /** Returns the function that opens the form of a new waypoint at a measured position. */
 export function useOpenWaypointDraft(

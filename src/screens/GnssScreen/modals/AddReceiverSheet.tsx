@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {SegmentedControl} from '@/components/fields/SegmentedControl';
 import type {ReceiverAddress} from '@/database/receivers';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 
@@ -20,6 +21,7 @@ export function AddReceiverSheet({
   ...sheetProps
 }: AddReceiverSheetProps) {
   const {t} = useTranslation('gnss');
+  const isShortWindow = useIsShortWindow();
   const [isTcp, setIsTcp] = useState(false);
   return (
     <BottomSheet {...sheetProps} title={t('receiver.add')}>
@@ -34,7 +36,7 @@ export function AddReceiverSheet({
           onChange={setIsTcp}
         />
       </View>
-      <View className="min-h-64">
+      <View className={isShortWindow ? 'min-h-44' : 'min-h-64'}>
         {isTcp ? (
           <TcpReceiverForm onSubmit={onSelect} />
         ) : (

@@ -1,15 +1,15 @@
-import {LengthField} from '@/components/fields/LengthField';
-import {useLengthText} from '@/hooks/useLengthText';
-import {useUnits} from '@/hooks/useUnits';
 import {useEffect, useEffectEvent} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
+import {LengthField} from '@/components/fields/LengthField';
 import {SwitchRow} from '@/components/rows/SwitchRow';
 import {saveAntenna} from '@/database/receivers';
+import {useLengthText} from '@/hooks/useLengthText';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
+import {useUnits} from '@/hooks/useUnits';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import type {Antenna} from '@/models/receiver';

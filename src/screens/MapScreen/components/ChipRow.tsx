@@ -20,7 +20,7 @@ export function ChipRow({children}: PropsWithChildren) {
   const canExpand = !isLandscape && (isExpanded || contentWidth > rowWidth);
   return (
     <View
-      className="flex-row items-end"
+      className="flex-row items-start"
       onLayout={event => setRowWidth(event.nativeEvent.layout.width)}>
       <ScrollView
         horizontal

@@ -1,5 +1,4 @@
-import {mergeClassNames} from '@/components/mergeClassNames';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useAtom, useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,7 +6,9 @@ import {View} from 'react-native';
 import {trackRecordingAtom} from '@/atoms/track';
 import {IconButton} from '@/components/buttons/IconButton';
 import {ArrowBack} from '@/components/directionalIcons';
+import {ToastHost} from '@/components/feedback/ToastHost';
 import {MapStatusChips} from '@/components/MapStatusChips';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {FixBadge} from '@/components/position/FixBadge';
 import {shadows} from '@/constants/theme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
@@ -33,6 +34,7 @@ export function MapOverlay() {
   const [isFollowing, setIsFollowing] = useAtom(isFollowingAtom);
   const recording = useAtomValue(trackRecordingAtom);
   const isLandscape = useIsLandscape();
+  const isFocused = useIsFocused();
   const insets = useMapInsets();
   return (
     <>
@@ -83,6 +85,7 @@ export function MapOverlay() {
           isFollowing={isFollowing}
           onFollowingChange={setIsFollowing}
         />
+        {isFocused && <ToastHost isAtBottom />}
       </View>
     </>
   );

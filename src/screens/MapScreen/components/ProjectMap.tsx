@@ -1,7 +1,7 @@
-import {hasPositionAtom} from '@/atoms/livePosition';
 import {useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useMemo} from 'react';
 
+import {hasPositionAtom} from '@/atoms/livePosition';
 import {useAlertShapes} from '@/hooks/useAlertShapes';
 import {useRegionOutlines} from '@/hooks/useRegionOutlines';
 import {useRuntime} from '@/hooks/useRuntime';

@@ -1,4 +1,3 @@
-import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -9,6 +8,7 @@ import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {createDrawing} from '@/survey/drawing/drawing';
 
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';

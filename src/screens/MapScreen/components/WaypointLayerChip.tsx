@@ -1,8 +1,8 @@
-import {FloatingChip} from '@/components/buttons/FloatingChip';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {FloatingChip} from '@/components/buttons/FloatingChip';
 import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {colors} from '@/constants/theme';
 

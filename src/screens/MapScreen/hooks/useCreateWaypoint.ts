@@ -1,6 +1,6 @@
-import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import {useSetAtom} from 'jotai';
 
+import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import type {Vertex} from '@/survey/drawing/shape';
 
 import {TOOLBAR_PANEL, useMapState} from '../mapState';

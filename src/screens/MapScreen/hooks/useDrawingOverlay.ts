@@ -11,9 +11,9 @@ import type {Shape} from '@/survey/drawing/shape';
 import {computeSlopePercent} from '@/survey/drawing/slopeProfile';
 import {circleTool} from '@/survey/drawing/tools/circleTool';
 
-import type {DrawingHandle, DrawingOverlay} from '../overlay/DrawingOverlay';
-import {buildDrawingOverlay} from '../overlay/buildDrawingOverlay';
 import {useMapState} from '../mapState';
+import {buildDrawingOverlay} from '../overlay/buildDrawingOverlay';
+import type {DrawingHandle, DrawingOverlay} from '../overlay/DrawingOverlay';
 import {useMapActions} from './useMapActions';
 import {useSnap} from './useSnap';
 

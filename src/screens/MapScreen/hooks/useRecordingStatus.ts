@@ -1,9 +1,10 @@
-import {colors} from '@/constants/theme';
-import {useTranslation} from 'react-i18next';
-import Pause from 'lucide-react-native/icons/pause';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import type {TrackRecording} from '@/models/track';
 import type {LucideIcon} from 'lucide-react-native';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Pause from 'lucide-react-native/icons/pause';
+import {useTranslation} from 'react-i18next';
+
+import {colors} from '@/constants/theme';
+import type {TrackRecording} from '@/models/track';
 
 export function useRecordingStatus({isPaused}: TrackRecording): {
   status: string;

@@ -1,6 +1,7 @@
+import {useWindowDimensions} from 'react-native';
+
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {clamp} from '@/models/clamp';
-import {useWindowDimensions} from 'react-native';
 
 export const MAX_TILE_FONT_SCALE = 1.4;
 const MAX_SHEET_WIDTH_PT = 576;

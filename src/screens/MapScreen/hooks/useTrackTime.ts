@@ -1,6 +1,6 @@
-import {formatDuration} from '@/survey/formatDuration';
 import {useNow} from '@/hooks/useNow';
 import type {TrackRecording} from '@/models/track';
+import {formatDuration} from '@/survey/formatDuration';
 import {computeElapsedMs} from '@/survey/tracks/TrackRecorder';
 
 /** Returns the recording time as text, and re-renders the caller each second. */

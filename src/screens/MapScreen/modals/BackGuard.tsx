@@ -1,8 +1,8 @@
-import {ConfirmDiscardSheet} from '@/modals/ConfirmDiscardSheet';
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'jotai';
 import {useEffect, useState} from 'react';
 
+import {ConfirmDiscardSheet} from '@/modals/ConfirmDiscardSheet';
 import {countVertices} from '@/survey/drawing/shape';
 
 import {TOOLBAR_PANEL, useMapState} from '../mapState';

@@ -1,10 +1,10 @@
-import {LengthField} from '@/components/fields/LengthField';
-import {useLengthText} from '@/hooks/useLengthText';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
+import {LengthField} from '@/components/fields/LengthField';
+import {useLengthText} from '@/hooks/useLengthText';
 import {useUnits} from '@/hooks/useUnits';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';

@@ -1,15 +1,15 @@
-import {useFeatureSearch} from '@/hooks/useFeatureSearch';
-import {FeatureRow} from '@/components/features/FeatureRow';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
+import {FeatureRow} from '@/components/features/FeatureRow';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {QueryView} from '@/components/feedback/QueryView';
 import {Row} from '@/components/rows/Row';
 import type {StoredFeature} from '@/database/features/readFeatures';
 import {useCoordinateFormat} from '@/hooks/useCoordinateFormat';
+import {useFeatureSearch} from '@/hooks/useFeatureSearch';
 import type {Position} from '@/models/geometry';
 
 import {useMapState} from '../mapState';

@@ -1,9 +1,9 @@
-import {EmptyState} from '@/components/feedback/EmptyState';
-import Search from 'lucide-react-native/icons/search';
 import {useSetAtom} from 'jotai';
+import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {EmptyState} from '@/components/feedback/EmptyState';
 import {SearchField} from '@/components/fields/SearchField';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';

@@ -1,7 +1,3 @@
-import {
-  MAX_TILE_FONT_SCALE,
-  useTileColumnCount,
-} from '../hooks/useTileColumnCount';
 import {Pressable, View} from 'react-native';
 
 import {Text} from '@/components/Text';
@@ -10,6 +6,11 @@ import type {SheetAction} from '@/modals/ActionSheet';
 import type {SheetProps} from '@/modals/BottomSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {useActionAfterClose} from '@/modals/useActionAfterClose';
+
+import {
+  MAX_TILE_FONT_SCALE,
+  useTileColumnCount,
+} from '../hooks/useTileColumnCount';
 
 interface TileSheetProps extends SheetProps {
   title: string;

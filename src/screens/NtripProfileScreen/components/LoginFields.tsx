@@ -1,9 +1,9 @@
-import {View} from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {IconButton} from '@/components/buttons/IconButton';
 import {TextField} from '@/components/fields/TextField';
@@ -22,7 +22,7 @@ export function LoginFields() {
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
       <TextField
-        className="grow basis-52"
+        className="grow basis-48"
         ref={user.field.ref}
         label={t('ntrip.user')}
         autoCapitalize="none"
@@ -32,7 +32,7 @@ export function LoginFields() {
         onChangeText={user.field.onChange}
       />
       <TextField
-        className="grow basis-52"
+        className="grow basis-48"
         label={t('ntrip.password')}
         hint={t('ntrip.passwordHint')}
         autoCapitalize="none"

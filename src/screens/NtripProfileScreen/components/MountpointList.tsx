@@ -1,9 +1,9 @@
-import {NoMatches} from '@/components/feedback/NoMatches';
 import {FlashList} from '@shopify/flash-list';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {NoMatches} from '@/components/feedback/NoMatches';
 import {QueryView} from '@/components/feedback/QueryView';
 import {SearchField} from '@/components/fields/SearchField';
 import {Row} from '@/components/rows/Row';

@@ -1,14 +1,16 @@
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useMutation} from '@tanstack/react-query';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import {useState} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {TcpAddressFields} from '@/components/fields/TcpAddressFields';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {deleteNtripProfile, saveNtripProfile} from '@/gnss/ntrip/storeProfile';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useRuntime} from '@/hooks/useRuntime';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
@@ -44,6 +46,14 @@ export function ProfileForm({profileId, initialValues}: ProfileFormProps) {
   return (
     <ScreenLayout
       title={t('ntrip.profileTitle')}
+      aside={
+        <SummaryCard
+          isAside
+          icon={RadioTower}
+          title={t('ntrip.corrections')}
+          details={[t('ntrip.emptyMessage')]}
+        />
+      }
       footer={
         <Button
           label={profileId ? t('common:actions.save') : t('receiver.connect')}

@@ -26,7 +26,7 @@ interface OffsetFormProps {
 export function OffsetForm({projectId, initialBases}: OffsetFormProps) {
   const {t} = useTranslation('stakeout');
   const isLandscape = useIsLandscape();
-  const previewHeightClassName = useIsShortWindow() ? 'h-40' : 'h-64';
+  const previewHeightClassName = useIsShortWindow() ? 'h-48' : 'h-64';
   const {control, handleSubmit, watch} = useForm({
     mode: 'onTouched',
     defaultValues: createOffsetFormValues(initialBases.at(0) ?? null),

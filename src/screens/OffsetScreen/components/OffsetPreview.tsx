@@ -41,7 +41,7 @@ function createShapes(
       points.push({
         id: letter,
         geometry: {type: 'Point', coordinates},
-        style: {color: colors.accent, label: letter},
+        style: {color: colors.accent, icon: 'crosshair', label: letter},
       });
     }
     if (coordinates && result) {

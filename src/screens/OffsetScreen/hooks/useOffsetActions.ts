@@ -1,5 +1,3 @@
-import {createFeatureDraft} from '@/survey/drawing/saveDrawing';
-import {createWaypointDrawing} from '@/survey/drawing/drawing';
 import type {NavigationAction} from '@react-navigation/native';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
@@ -8,6 +6,8 @@ import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useToast} from '@/hooks/useToast';
 import type {Position} from '@/models/geometry';
 import type {RouteParams} from '@/navigation/routes';
+import {createWaypointDrawing} from '@/survey/drawing/drawing';
+import {createFeatureDraft} from '@/survey/drawing/saveDrawing';
 import {selectCoordinatesTarget} from '@/survey/stakeout/session';
 
 import type {OffsetSolution} from './useOffsetSolution';

@@ -1,4 +1,3 @@
-import {FILTER_LINEAR, MIPMAP_LINEAR} from '@/services/skiaConstants';
 import type {SkPoint} from '@shopify/react-native-skia';
 import {
   Canvas,
@@ -11,6 +10,8 @@ import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+
+import {FILTER_LINEAR, MIPMAP_LINEAR} from '@/services/skiaConstants';
 
 import type {Annotation, AnnotationContext, Pen} from '../annotations';
 import {drawAnnotations} from '../annotations';

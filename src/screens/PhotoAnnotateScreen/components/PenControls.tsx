@@ -1,9 +1,9 @@
-import {GridChoice} from '@/components/fields/GridChoice';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {GridChoice} from '@/components/fields/GridChoice';
 import {colors} from '@/constants/theme';
 
 import type {Pen} from '../annotations';

@@ -1,7 +1,7 @@
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useMutation} from '@tanstack/react-query';
 
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
 import {useRuntime} from '@/hooks/useRuntime';
 import {attachPhotoFile} from '@/photos/addFormPhoto';
 import type {FormPhoto} from '@/photos/photoEdits';

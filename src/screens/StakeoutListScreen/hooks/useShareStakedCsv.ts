@@ -1,4 +1,3 @@
-import {shareTextFile} from '@/runtime/shareTextFile';
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +7,7 @@ import {readSetting} from '@/database/settings';
 import {sanitizeFileName} from '@/formats/sanitizeFileName';
 import {UNITS_SETTING} from '@/geodesy/units';
 import {useRuntime} from '@/hooks/useRuntime';
+import {shareTextFile} from '@/runtime/shareTextFile';
 import {formatStakedCsv} from '@/survey/stakeout/formatStakedCsv';
 import type {StakedResult} from '@/survey/stakeout/stakedResult';
 

@@ -1,5 +1,3 @@
-import {TargetMap} from '@/components/features/TargetMap';
-import {useKeepScreenAwake} from '@/hooks/useKeepScreenAwake';
 import {useIsFocused} from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -8,8 +6,11 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/buttons/IconButton';
+import {TargetMap} from '@/components/features/TargetMap';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {FixBadge} from '@/components/position/FixBadge';
+import {useIsShortWindow} from '@/hooks/useIsShortWindow';
+import {useKeepScreenAwake} from '@/hooks/useKeepScreenAwake';
 import {useSetting} from '@/hooks/useSetting';
 import type {StakeoutJob} from '@/hooks/useStakeoutJob';
 import {useWatchHeading} from '@/hooks/useWatchHeading';
@@ -48,6 +49,7 @@ export function ActiveStakeout({
     [designTarget, typedHeight],
   );
 
+  const isShortWindow = useIsShortWindow();
   const {hasSound} = preferences;
   useNearestFirstTarget(projectId, job, preferences.order);
   useWatchHeading();
@@ -79,10 +81,12 @@ export function ActiveStakeout({
         onEditHeight={() => setOpenSheet('height')}
         stepper={
           <>
-            <LineModeControl
-              projectId={projectId}
-              source={job.session.source}
-            />
+            {!isShortWindow && (
+              <LineModeControl
+                projectId={projectId}
+                source={job.session.source}
+              />
+            )}
             <TargetStepper
               projectId={projectId}
               job={job}
@@ -104,6 +108,7 @@ export function ActiveStakeout({
       />
       <OptionsSheet
         projectId={projectId}
+        source={job.session.source}
         isVisible={openSheet === 'options'}
         onClose={closeSheet}
       />

@@ -1,7 +1,7 @@
-import {Text} from '@/components/Text';
 import {useState} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
 
+import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {useUnits} from '@/hooks/useUnits';

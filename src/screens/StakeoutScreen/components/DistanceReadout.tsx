@@ -8,6 +8,8 @@ import {Text} from '@/components/Text';
 import {useUnits} from '@/hooks/useUnits';
 import type {Arrival, Guidance} from '@/survey/stakeout/guidance';
 
+import {WaitingMessage} from './WaitingMessage';
+
 interface DistanceReadoutProps {
   guidance: Guidance | null;
   arrival: Arrival;
@@ -22,14 +24,7 @@ export function DistanceReadout({
   const {t} = useTranslation('stakeout');
   const {formatLength, formatBearing, formatAccuracy} = useUnits();
   if (!guidance) {
-    return (
-      <View className="min-h-[92px] justify-center">
-        <Text className="text-center font-bold text-readout">
-          {t('waiting')}
-        </Text>
-        <Text className="text-center text-secondary">{t('waitingHint')}</Text>
-      </View>
-    );
+    return <WaitingMessage />;
   }
   return (
     <View className="items-center">

@@ -1,5 +1,3 @@
-import {useIsTablet} from '@/hooks/useIsTablet';
-import {GuidanceTiles} from './GuidanceTiles';
 import {useAtomValue} from 'jotai';
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
@@ -10,6 +8,7 @@ import {SquareFrame} from '@/components/layout/SquareFrame';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {CompassNotice} from '@/components/position/CompassNotice';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {isNearTarget} from '@/survey/stakeout/approach';
 import {classifyArrival, computeGuidance} from '@/survey/stakeout/guidance';
 import type {StakeoutPreferences} from '@/survey/stakeout/preferences';
@@ -19,6 +18,7 @@ import {useApproachSignal} from '../hooks/useApproachSignal';
 import {Bullseye} from './Bullseye';
 import {DirectionArrow} from './DirectionArrow';
 import {DistanceReadout} from './DistanceReadout';
+import {GuidanceTiles} from './GuidanceTiles';
 
 interface LiveGuidanceProps {
   target: Target;

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Timer from 'lucide-react-native/icons/timer';
@@ -6,6 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {hasFreshPositionAtom} from '@/atoms/livePosition';
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {Text} from '@/components/Text';
@@ -44,6 +46,8 @@ export function StakeoutActions({
   const isNarrow = useIsNarrow();
 
   const {blockedReason, recordPosition} = usePositionCapture(projectId);
+  // Without a position, the guidance names the cause.
+  const hasFreshPosition = useAtomValue(hasFreshPositionAtom);
   const saving = useSaveStakedPoint(projectId, job, preferences);
   const [measurement, setMeasurement] = useState<Measurement | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -79,8 +83,10 @@ export function StakeoutActions({
 
   return (
     <View className="gap-1.5">
-      {blockedReason !== null && (
-        <Text className="text-center font-semibold text-small text-warning">
+      {blockedReason !== null && hasFreshPosition && (
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className="text-center font-semibold text-small text-warning">
           {blockedReason}
         </Text>
       )}

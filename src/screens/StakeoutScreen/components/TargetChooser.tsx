@@ -1,4 +1,3 @@
-import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {useNavigation} from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -7,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/buttons/IconButton';
+import {LayerSymbol} from '@/components/features/LayerSymbol';
 import {Notice} from '@/components/feedback/Notice';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {Row} from '@/components/rows/Row';
@@ -15,6 +15,7 @@ import {Text} from '@/components/Text';
 import {useLayerFeatureCounts, useLayers} from '@/hooks/useLayers';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useUpdateStakeoutSession} from '@/hooks/useUpdateStakeoutSession';
+import {MapThumbnail} from '@/map/MapThumbnail';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';
 import {FeaturePickerSheet} from '@/modals/FeaturePickerSheet';
 import type {Position} from '@/models/geometry';
@@ -50,6 +51,9 @@ export function TargetChooser({projectId, notice}: TargetChooserProps) {
   return (
     <ScreenLayout
       title={t('title')}
+      aside={
+        <MapThumbnail className="flex-1 rounded-button" projectId={projectId} />
+      }
       actions={
         <IconButton
           icon={ListChecks}
@@ -82,7 +86,7 @@ export function TargetChooser({projectId, notice}: TargetChooserProps) {
       {pointLayers.map(layer => (
         <Row
           key={layer.id}
-          leading={<LayerSymbol layer={layer} size={28} />}
+          leading={<LayerSymbol layer={layer} size={22} />}
           label={layer.name}
           description={t('common:featureCount', {
             count: featureCounts[layer.id],

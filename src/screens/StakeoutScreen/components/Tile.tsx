@@ -16,6 +16,7 @@ export interface TileContent {
 
 interface TileProps extends TileContent {
   valueClassName: string;
+  showsIcon: boolean;
   /** Makes the tile a button. */
   action?: {hint: string; onPress: () => void};
 }
@@ -26,15 +27,16 @@ export function Tile({
   value,
   placeholder,
   valueClassName,
+  showsIcon,
   action,
 }: TileProps) {
   const showsPlaceholder = value === null && placeholder !== undefined;
   const text = value ?? placeholder ?? NO_VALUE;
-  const className = 'min-h-[70px] flex-1 rounded-card px-2.5 py-2';
+  const className = 'min-h-[70px] flex-1 rounded-card p-2';
   const content = (
     <>
       <View className="flex-row items-center gap-1">
-        {Icon && <Icon size={16} color={colors.secondary} />}
+        {Icon && showsIcon && <Icon size={16} color={colors.secondary} />}
         <Text
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
@@ -43,13 +45,13 @@ export function Tile({
         </Text>
       </View>
       <Text
-        numberOfLines={showsPlaceholder ? 2 : 1}
+        numberOfLines={showsPlaceholder ? 3 : 1}
         adjustsFontSizeToFit
         // The value already fills the tile's width.
         maxFontSizeMultiplier={1}
         className={mergeClassNames(
           'mt-auto font-bold',
-          showsPlaceholder ? 'text-small text-brand' : valueClassName,
+          showsPlaceholder ? 'text-caption text-brand' : valueClassName,
         )}>
         {text}
       </Text>

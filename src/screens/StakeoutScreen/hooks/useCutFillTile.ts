@@ -1,11 +1,13 @@
-import type {TileContent} from '../components/Tile';
-import {useTranslation} from 'react-i18next';
-import type {Guidance} from '@/survey/stakeout/guidance';
-import type {Target} from '@/survey/stakeout/target';
-import MoveVertical from 'lucide-react-native/icons/move-vertical';
-import {useUnits} from '@/hooks/useUnits';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import {useTranslation} from 'react-i18next';
+
+import {useUnits} from '@/hooks/useUnits';
+import type {Guidance} from '@/survey/stakeout/guidance';
+import type {Target} from '@/survey/stakeout/target';
+
+import type {TileContent} from '../components/Tile';
 
 export function useCutFillTile(
   target: Target,
@@ -26,10 +28,11 @@ export function useCutFillTile(
     (target.kind === 'point' ? target.position : target.positions[0]);
   const hasDesignHeight =
     designPosition.length > 2 && target.heightReference !== 'unknown';
+  const missingGroundText = guidance ? t('height.noGround') : undefined;
   return {
     icon: MoveVertical,
     label: t('cutFill'),
     value: null,
-    placeholder: hasDesignHeight ? t('height.noGround') : t('height.set'),
+    placeholder: hasDesignHeight ? missingGroundText : t('height.set'),
   };
 }

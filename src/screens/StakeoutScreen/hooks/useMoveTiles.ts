@@ -1,13 +1,16 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {useTranslation} from 'react-i18next';
+
+import {useUnits} from '@/hooks/useUnits';
 import type {Guidance} from '@/survey/stakeout/guidance';
 import {splitMove} from '@/survey/stakeout/guidance';
-import {useUnits} from '@/hooks/useUnits';
-import {useTranslation} from 'react-i18next';
-import {useFacingDeg} from './useFacingDeg';
+
 import type {TileContent} from '../components/Tile';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import {useFacingDeg} from './useFacingDeg';
+
 const COMPASS_WORDS = {
   up: 'north',
   down: 'south',

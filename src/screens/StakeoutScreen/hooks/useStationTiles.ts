@@ -1,7 +1,9 @@
-import type {Station} from '@/survey/stakeout/projectOntoLine';
-import type {TileContent} from '../components/Tile';
 import {useTranslation} from 'react-i18next';
+
 import {useUnits} from '@/hooks/useUnits';
+import type {Station} from '@/survey/stakeout/projectOntoLine';
+
+import type {TileContent} from '../components/Tile';
 
 export function useStationTiles(station: Station | null): TileContent[] {
   const {t} = useTranslation('stakeout');

@@ -23,12 +23,20 @@ import {
   MIN_TOLERANCE_M,
   STAKEOUT_PREFERENCES_SETTING,
 } from '@/survey/stakeout/preferences';
+import type {TargetSource} from '@/survey/stakeout/session';
+
+import {LineModeControl} from '../components/LineModeControl';
 
 interface OptionsSheetProps extends SheetProps {
   projectId: string;
+  source: TargetSource | null;
 }
 
-export function OptionsSheet({projectId, ...sheetProps}: OptionsSheetProps) {
+export function OptionsSheet({
+  projectId,
+  source,
+  ...sheetProps
+}: OptionsSheetProps) {
   const {t} = useTranslation(['stakeout', 'common']);
   const {formatAccuracy} = useUnits();
   const {formatLengthText, parseLengthText} = useLengthText();
@@ -65,6 +73,7 @@ export function OptionsSheet({projectId, ...sheetProps}: OptionsSheetProps) {
         onPress={() => closeThenRun(() => updateSession({source: null}))}
       />
       <View className="gap-4 px-5 pb-2 pt-4">
+        <LineModeControl projectId={projectId} source={source} />
         <LengthField
           control={control}
           name="tolerance"

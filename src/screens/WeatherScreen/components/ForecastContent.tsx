@@ -1,4 +1,3 @@
-import {useIsTablet} from '@/hooks/useIsTablet';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +9,7 @@ import {ListSkeleton} from '@/components/feedback/ListSkeleton';
 import {Notice} from '@/components/feedback/Notice';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {useIsTablet} from '@/hooks/useIsTablet';
 import {useSetting} from '@/hooks/useSetting';
 import {describeError} from '@/locales/translateMessage';
 import {STORED_FORECAST_SETTING} from '@/weather/storedForecast';

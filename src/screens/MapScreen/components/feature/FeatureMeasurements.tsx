@@ -1,4 +1,3 @@
-import {formatDuration} from '@/survey/formatDuration';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +10,7 @@ import {useUnits} from '@/hooks/useUnits';
 import type {HeightReference} from '@/models/coordinateSystem';
 import type {Feature} from '@/models/feature';
 import {listPositions} from '@/models/geometry';
+import {formatDuration} from '@/survey/formatDuration';
 
 import {CoordinateReadout} from '../CoordinateReadout';
 import {ReadoutRow} from '../ReadoutRow';

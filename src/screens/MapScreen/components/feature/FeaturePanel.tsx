@@ -1,4 +1,3 @@
-import {FeatureSymbol} from '@/components/features/FeatureSymbol';
 import {keepPreviousData} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
 import {useEffect} from 'react';
@@ -6,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Chip} from '@/components/buttons/Chip';
 import {AttributeList} from '@/components/features/AttributeList';
+import {FeatureSymbol} from '@/components/features/FeatureSymbol';
 import {PhotoStrip} from '@/components/features/PhotoStrip';
 import {Skeleton} from '@/components/feedback/Skeleton';
 import {MapPanel} from '@/components/layout/MapPanel';
@@ -90,9 +90,7 @@ export function FeaturePanel({selection}: {selection: FeatureSelection}) {
         </Text>
       )}
       <PhotoStrip projectId={projectId} featureId={feature.id} />
-      {fields.length > 0 && (
-        <AttributeList fields={fields} attributes={feature.attributes} />
-      )}
+      <AttributeList fields={fields} attributes={feature.attributes} />
     </MapPanel>
   );
 }

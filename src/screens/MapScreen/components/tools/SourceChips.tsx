@@ -1,4 +1,3 @@
-import {usePositionCapture} from '@/hooks/usePositionCapture';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Magnet from 'lucide-react-native/icons/magnet';
@@ -7,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Chip} from '@/components/buttons/Chip';
+import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {useSetting} from '@/hooks/useSetting';
 import {AveragingSheet} from '@/modals/AveragingSheet';
 import {CoordinateEntrySheet} from '@/modals/CoordinateEntrySheet';

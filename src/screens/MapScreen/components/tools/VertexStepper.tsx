@@ -40,11 +40,16 @@ export function VertexStepper({shape, address}: VertexStepperProps) {
         onPress={() => stepBy(-1)}
       />
       <View className="flex-1 items-center">
-        <Text numberOfLines={1} className="font-bold">
+        <Text
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          className="font-bold">
           {t('vertex.position', {number: index + 1, total: addresses.length})}
         </Text>
         {heightM !== undefined && (
-          <Text className="-mt-0.5 text-small text-secondary">
+          <Text
+            maxFontSizeMultiplier={1.3}
+            className="-mt-0.5 text-small text-secondary">
             {formatHeight(heightM)}
           </Text>
         )}

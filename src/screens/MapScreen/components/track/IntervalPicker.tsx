@@ -24,8 +24,10 @@ export function IntervalPicker({value, onChange}: IntervalPickerProps) {
       (first, second) => first - second,
     );
   return (
-    <View className="gap-2 px-5">
-      <Text className="font-semibold text-small text-secondary">
+    <View className="gap-1.5 px-5">
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className="font-semibold text-small text-secondary">
         {t('interval.label')}
       </Text>
       <SegmentedControl<TrackInterval['type']>

@@ -3,7 +3,7 @@ import {useAtomValue, useSetAtom} from 'jotai';
 import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 
-import {livePositionAtom} from '@/atoms/livePosition';
+import {hasFreshPositionAtom} from '@/atoms/livePosition';
 import {Button} from '@/components/buttons/Button';
 import {Notice} from '@/components/feedback/Notice';
 import {MapPanel} from '@/components/layout/MapPanel';
@@ -23,7 +23,7 @@ export function NewTrackPanel() {
   const setIsFollowing = useSetAtom(isFollowingAtom);
   const {value: interval, setValue} = useSetting(INTERVAL_SETTING);
   const location = usePermission('location');
-  const hasPosition = useAtomValue(livePositionAtom)?.isStale === false;
+  const hasPosition = useAtomValue(hasFreshPositionAtom);
   const needsPermission =
     !hasPosition &&
     location.status !== undefined &&
@@ -45,7 +45,7 @@ export function NewTrackPanel() {
       footer={
         <Button
           variant="capture"
-          className="mx-5 my-3"
+          className="mx-5 mb-3 mt-2"
           icon={Play}
           label={t('start')}
           isDisabled={needsPermission}

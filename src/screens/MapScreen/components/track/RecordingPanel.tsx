@@ -1,4 +1,3 @@
-import {useRecordingStatus} from '../../hooks/useRecordingStatus';
 import {useMutation} from '@tanstack/react-query';
 import {useAtomValue, useSetAtom} from 'jotai';
 import Pause from 'lucide-react-native/icons/pause';
@@ -8,7 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {livePositionAtom} from '@/atoms/livePosition';
+import {hasFreshPositionAtom} from '@/atoms/livePosition';
 import {trackProgressAtom} from '@/atoms/track';
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
@@ -25,6 +24,7 @@ import {NameSheet} from '@/modals/NameSheet';
 import type {TrackRecording} from '@/models/track';
 import {EMPTY_PROGRESS} from '@/survey/tracks/trackProgress';
 
+import {useRecordingStatus} from '../../hooks/useRecordingStatus';
 import {useTrackTime} from '../../hooks/useTrackTime';
 import {TOOLBAR_PANEL, useMapState} from '../../mapState';
 import {PanelHeader} from '../PanelHeader';
@@ -38,7 +38,7 @@ export function RecordingPanel({recording}: {recording: TrackRecording}) {
   const {data: project} = useProject(recording.projectId);
   const {pointCount, distanceM, ascentM} =
     useAtomValue(trackProgressAtom) ?? EMPTY_PROGRESS;
-  const hasPosition = useAtomValue(livePositionAtom)?.isStale === false;
+  const hasPosition = useAtomValue(hasFreshPositionAtom);
   const time = useTrackTime(recording);
   const {formatLength, formatHeight} = useUnits();
   const {formatDateTime} = useLocaleFormat();

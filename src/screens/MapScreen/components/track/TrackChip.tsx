@@ -1,11 +1,11 @@
-import {useRecordingStatus} from '../../hooks/useRecordingStatus';
-import {FloatingChip} from '@/components/buttons/FloatingChip';
 import {useAtomValue, useSetAtom} from 'jotai';
 
 import {trackProgressAtom} from '@/atoms/track';
+import {FloatingChip} from '@/components/buttons/FloatingChip';
 import {useUnits} from '@/hooks/useUnits';
 import type {TrackRecording} from '@/models/track';
 
+import {useRecordingStatus} from '../../hooks/useRecordingStatus';
 import {useTrackTime} from '../../hooks/useTrackTime';
 import {useMapState} from '../../mapState';
 
