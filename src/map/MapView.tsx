@@ -72,7 +72,7 @@ export function MapView({
   const isReady = useInitialCamera(camera, size, props);
   const map = useCameraCommands(camera, size, insets, isReady);
   useImperativeHandle(ref, () => map, [map]);
-  useViewChanges(tracker, props);
+  useViewChanges(tracker, size, props);
   useRememberedView(tracker, props, isActive);
   useFollowPosition(map, isFollowing && isReady, isActive);
 

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 
-import type {Camera} from '../camera';
+import type {Camera, Size} from '../camera';
 import {convertCameraToView} from '../camera';
 import type {CameraTracker} from '../CameraTracker';
 import type {MapViewState} from '../types';
@@ -8,11 +8,14 @@ import type {MapViewState} from '../types';
 export interface ViewChangeProps {
   /** Called with the first view, and whenever the map comes to rest. */
   onViewChange?: (view: Required<MapViewState>) => void;
+  /** Called when a map that has a view changes its size, and with it its visible bounds. */
+  onResize?: () => void;
 }
 
 export function useViewChanges(
   tracker: CameraTracker,
-  {onViewChange}: ViewChangeProps,
+  size: Size | null,
+  {onViewChange, onResize}: ViewChangeProps,
 ): void {
   const reportView = useEffectEvent((camera: Camera) =>
     onViewChange?.(convertCameraToView(camera)),
@@ -26,4 +29,10 @@ export function useViewChanges(
       }),
     [tracker],
   );
+  const reportResize = useEffectEvent(() => onResize?.());
+  useEffect(() => {
+    if (tracker.camera) {
+      reportResize();
+    }
+  }, [tracker, size]);
 }

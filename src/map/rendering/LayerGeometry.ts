@@ -5,7 +5,7 @@ import type {TimeSlicer} from '@/models/task';
 
 import type {Point} from '../camera';
 import type {Frame} from './frame';
-import type {Ring} from './RecordProjector';
+import type {Ring, Tolerance} from './RecordProjector';
 import {RecordProjector, skipRecord} from './RecordProjector';
 
 export const SPECK_SIZE_PT = 2.5;
@@ -34,7 +34,7 @@ export interface Speck extends DrawnPart, Point {
 export interface DetailLimits {
   /** In grid units. A smaller line or polygon has no body, and is drawn as a speck. */
   minimumBodySize: number;
-  tolerancePt: number;
+  tolerance: Tolerance;
   /** Points become specks too. */
   isCrowded: boolean;
 }
@@ -62,11 +62,11 @@ export class LayerGeometry {
   async addParts(
     {words, overridesByRowId}: LayerParts,
     worldCopy: Frame,
-    {minimumBodySize, tolerancePt, isCrowded}: DetailLimits,
+    {minimumBodySize, tolerance, isCrowded}: DetailLimits,
     slicer: TimeSlicer,
   ): Promise<void> {
     const {hiddenRowId, speckCells, columnCount} = this;
-    const projector = new RecordProjector(worldCopy, tolerancePt);
+    const projector = new RecordProjector(worldCopy, tolerance);
     const {originX, originY, pointsPerUnit} = projector;
     const cellsPerUnit = pointsPerUnit / SPECK_SIZE_PT;
     let offset = 0;
@@ -112,6 +112,7 @@ export class LayerGeometry {
         }
       }
     }
+    this.vertexCount += projector.visibleVertexCount;
   }
 
   private addOutline(
@@ -126,9 +127,6 @@ export class LayerGeometry {
       : projector.projectLine(words, offset);
     if (rings.length === 0) {
       return;
-    }
-    for (let index = 0; index < rings.length; index++) {
-      this.vertexCount += rings[index].length;
     }
     this.outlines.push({
       rowId: words[offset],

@@ -17,6 +17,13 @@ const CLIP_MARGIN_PT = 12;
 export type Vertex = [x: number, y: number];
 export type Ring = Vertex[];
 
+export interface Tolerance {
+  /** A vertex within this distance of the previous one is dropped. */
+  distancePt: number;
+  /** So is a vertex that lies between its neighbours, and forms a smaller triangle with them. */
+  areaPt2: number;
+}
+
 /** Returns the offset after the line or polygon record at `offset`. */
 export function skipRecord(words: Int32Array, offset: number): number {
   let end = offset + HEADER_WORD_COUNT + 1;
@@ -42,13 +49,15 @@ export class RecordProjector {
   readonly pointsPerUnit: number;
   readonly originX: number;
   readonly originY: number;
+  /** Of the vertices in the frame so far, those that were not within `distancePt` of the previous one. */
+  visibleVertexCount = 0;
   private readonly clipBox: Box;
   /** `clipBox` and the tolerance in whole grid units, so that rejecting a vertex needs no projection. */
   private readonly gridClipBox: Box;
   private readonly squaredTolerance: number;
+  private readonly minDoubleArea: number;
 
-  /** A vertex within `tolerancePt` of the previous one is dropped. */
-  constructor(frame: Frame, tolerancePt: number) {
+  constructor(frame: Frame, {distancePt, areaPt2}: Tolerance) {
     this.pointsPerUnit = frame.scale / GRID_UNITS_PER_WORLD;
     this.originX = convertWorldToGrid(frame.box[0]);
     this.originY = convertWorldToGrid(frame.box[1]);
@@ -56,7 +65,8 @@ export class RecordProjector {
     this.gridClipBox = convertToGridBox(
       expandBox(frame.box, CLIP_MARGIN_PT / frame.scale),
     );
-    this.squaredTolerance = Math.round((tolerancePt / this.pointsPerUnit) ** 2);
+    this.squaredTolerance = Math.round((distancePt / this.pointsPerUnit) ** 2);
+    this.minDoubleArea = Math.round((2 * areaPt2) / this.pointsPerUnit ** 2);
   }
 
   /** `box` is in grid units. */
@@ -109,46 +119,63 @@ export class RecordProjector {
 
   /** This loop runs for every vertex of a frame, on an interpreter, so it calls nothing. */
   private projectRing(words: Int32Array, ringOffset: number): Ring {
-    const {originX, originY, pointsPerUnit, squaredTolerance} = this;
+    const {originX, originY, pointsPerUnit, squaredTolerance, minDoubleArea} =
+      this;
     const minX = this.gridClipBox[0];
     const minY = this.gridClipBox[1];
     const maxX = this.gridClipBox[2];
     const maxY = this.gridClipBox[3];
     const lastOffset = ringOffset + words[ringOffset] * 2 - 1;
     const ring: Ring = [];
+    let lastIndex = -1;
     let lastX = Infinity;
     let lastY = Infinity;
-    // Cohen-Sutherland codes of the last two kept vertices: the sides of the frame that they are beyond.
+    // The ring's last segment.
+    let segmentX = 0;
+    let segmentY = 0;
+    // Cohen-Sutherland codes of that segment's ends: the sides of the frame that they are beyond.
     let lastCode = 0;
     let secondLastCode = 0;
+    let visibleVertexCount = 0;
     for (let offset = ringOffset + 1; offset <= lastOffset; offset += 2) {
       const x = words[offset];
       const y = words[offset + 1];
-      const deltaX = x - lastX;
-      const deltaY = y - lastY;
+      const stepX = x - lastX;
+      const stepY = y - lastY;
       if (
-        deltaX * deltaX + deltaY * deltaY < squaredTolerance &&
+        stepX * stepX + stepY * stepY < squaredTolerance &&
         offset < lastOffset
       ) {
         continue;
       }
       const code =
         (x < minX ? 1 : x > maxX ? 2 : 0) | (y < minY ? 4 : y > maxY ? 8 : 0);
-      const vertex: Vertex = [
+      const doubleArea = segmentX * stepY - segmentY * stepX;
+      // The last vertex changes nothing if it lies between two that are beyond the same side, or on the way to this one.
+      if (
+        code & lastCode & secondLastCode ||
+        (doubleArea < minDoubleArea &&
+          doubleArea > -minDoubleArea &&
+          segmentX * stepX + segmentY * stepY > 0)
+      ) {
+        segmentX += stepX;
+        segmentY += stepY;
+      } else {
+        lastIndex++;
+        segmentX = stepX;
+        segmentY = stepY;
+        secondLastCode = lastCode;
+      }
+      ring[lastIndex] = [
         (x - originX) * pointsPerUnit,
         (y - originY) * pointsPerUnit,
       ];
-      if (code & lastCode & secondLastCode) {
-        // Of three vertices beyond the same side, the middle one changes nothing inside the frame.
-        ring[ring.length - 1] = vertex;
-      } else {
-        ring.push(vertex);
-        secondLastCode = lastCode;
-      }
+      visibleVertexCount += code === 0 ? 1 : 0;
       lastCode = code;
       lastX = x;
       lastY = y;
     }
+    this.visibleVertexCount += visibleVertexCount;
     return ring;
   }
 }

@@ -11,7 +11,6 @@ import type {Outline, PointPart, Speck} from './LayerGeometry';
 import {SPECK_SIZE_PT} from './LayerGeometry';
 import type {Painter} from './Painter';
 import type {PreparedLayer} from './prepareLayer';
-import {simplifyRing} from './simplifyRing';
 
 /** A full stroke and its halo would hide a smaller outline, so it gets a thin stroke. */
 const MIN_FULL_STROKE_SIZE_PT = 20;
@@ -114,11 +113,7 @@ async function drawOutlines(
         const {rings, isPolygon} = outlines[index];
         const options = paints[index][pass];
         if (options) {
-          paths[index] ??= createPath(
-            painter.skia,
-            isDense ? rings.map(simplifyRing) : rings,
-            isPolygon,
-          );
+          paths[index] ??= createPath(painter.skia, rings, isPolygon);
           canvas.drawPath(paths[index], painter.getPaint(options));
           if (slicer.isSliceOver()) {
             await slicer.yieldToEventLoop();

@@ -29,7 +29,7 @@ import {RecordProjector} from './RecordProjector';
 import type {MapSymbol} from './SymbolPlacer';
 
 const DEFAULT_WIDTH_PT = 3;
-const TOLERANCE_PT = 0.75;
+const TOLERANCE = {distancePt: 0.75, areaPt2: 0.1};
 const SELECTION_COLOR = '#FFD21F';
 const SELECTION_RADIUS_PT = 20;
 
@@ -44,7 +44,7 @@ export function projectGeometry(
     recordsByGeometry.get(geometry) ?? runSteps(encodePartRecords(geometry));
   recordsByGeometry.set(geometry, records);
   return listWorldCopies(frame).flatMap(worldCopy => {
-    const projector = new RecordProjector(worldCopy, TOLERANCE_PT);
+    const projector = new RecordProjector(worldCopy, TOLERANCE);
     return records.flatMap(({words, box}) => {
       const partClass = PART_CLASSES[words[1]];
       if (partClass === 'point' || !projector.intersects(box)) {

@@ -16,8 +16,8 @@ import type {MapSymbol} from './SymbolPlacer';
 const MIN_OUTLINE_SIZE_PT = 3;
 const MIN_LABELLED_SIZE_PT = 36;
 const STORED_TOLERANCE_PT = 0.5;
-const FINE_TOLERANCE_PT = 1;
-const CROWDED_TOLERANCE_PT = 1.5;
+const FINE_TOLERANCE = {distancePt: 1, areaPt2: 0.15};
+const CROWDED_TOLERANCE = {distancePt: 1.5, areaPt2: 1};
 /** A feature just outside the frame can reach into it with its stroke or marker. */
 const READ_MARGIN_PT = 6;
 
@@ -73,11 +73,11 @@ export async function prepareLayer(
       tolerance: STORED_TOLERANCE_PT * unitsPerPoint,
     });
     const isCrowded = parts.partCount > CROWDED_PART_COUNT * screenCount;
-    const tolerancePt = isCrowded ? CROWDED_TOLERANCE_PT : FINE_TOLERANCE_PT;
+    const tolerance = isCrowded ? CROWDED_TOLERANCE : FINE_TOLERANCE;
     await geometry.addParts(
       parts,
       worldCopy,
-      {minimumBodySize, tolerancePt, isCrowded},
+      {minimumBodySize, tolerance, isCrowded},
       slicer,
     );
   }
