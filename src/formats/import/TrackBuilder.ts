@@ -1,5 +1,9 @@
 import type {Geometry, Position} from '@/models/geometry';
 
+import {checkRecordSize} from './limits';
+
+// Three coordinates and a time, as doubles.
+const VERTEX_BYTE_COUNT = 32;
 const HAS_TIME_ZONE = /(Z|[+-]\d\d(:?\d\d)?)$/;
 
 export interface TrackShape {
@@ -25,6 +29,7 @@ export class TrackBuilder {
   addVertex(position: Position, time: number | null): void {
     this.segment.push(position);
     this.times.push(time);
+    checkRecordSize(this.times.length * VERTEX_BYTE_COUNT);
     this.hasTimes ||= time !== null;
   }
 

@@ -1,5 +1,3 @@
-import {checkRecordSize} from '../import/limits';
-
 function getSectionTerminator(text: string, startIndex: number): string {
   if (text.startsWith('<![CDATA[', startIndex)) {
     return ']]>';
@@ -31,7 +29,6 @@ export class XmlSplitter {
   /** Returns the markup that `piece` completes, which may be none. */
   write(piece: string): string {
     this.restText += piece;
-    checkRecordSize(this.restText.length);
     // Searching a long list of coordinates again for each piece would take quadratic time.
     if (!piece.includes('<')) {
       return '';

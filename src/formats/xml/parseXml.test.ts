@@ -96,6 +96,12 @@ describe('malformed XML', () => {
     );
   });
 
+  it('refuses an element past the size limit', () => {
+    const parser = createXmlParser(() => false);
+    parser.write('<a><b/>');
+    expect(() => parser.write(' '.repeat(50_000_000))).toThrow('recordSize');
+  });
+
   it('refuses nesting past the depth limit', () => {
     expect(() => parseXml('<a>'.repeat(201))).toThrow('xmlDepth');
   });

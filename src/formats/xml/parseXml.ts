@@ -4,6 +4,7 @@ import {Parser} from 'saxen';
 
 import {UserError} from '@/models/UserError';
 
+import {checkRecordSize} from '../import/limits';
 import {normalizeLineBreaks} from '../text/normalizeLineBreaks';
 import {restoreName, simplifyTags} from './simplifyTags';
 import type {XmlElement} from './XmlElement';
@@ -39,6 +40,8 @@ export function createXmlParser(
   let current: XmlElement | null = null;
   let depth = 0;
   let hasDoctype = false;
+  // Of the text since the last consumed element, all of which is in memory.
+  let retainedLength = 0;
   // Both describe the piece that is being parsed.
   let firstLine = 1;
   let hasEntities = false;
@@ -131,13 +134,19 @@ export function createXmlParser(
     const element = current as XmlElement;
     current = element.parent;
     depth--;
-    if (!consumeElement(element)) {
+    if (consumeElement(element)) {
+      retainedLength = 0;
+    } else {
       current?.children.push(element);
     }
   });
 
   return {
-    write: text => parsePiece(splitter.write(text)),
+    write(text) {
+      retainedLength += text.length;
+      checkRecordSize(retainedLength);
+      parsePiece(splitter.write(text));
+    },
     close() {
       parsePiece(splitter.close());
       parser.end();
