@@ -1,6 +1,6 @@
+import i18next from 'i18next';
 import {useSetAtom} from 'jotai';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {toastAtom} from '@/atoms/toast';
 import {describeError} from '@/locales/translateMessage';
@@ -11,8 +11,8 @@ interface ToastActions {
   showErrorToast(error: unknown): void;
 }
 
+/** The functions keep their identity, also across a change of language, so effects can depend on them. */
 export function useToast(): ToastActions {
-  const {t} = useTranslation();
   const setToast = useSetAtom(toastAtom);
   return useMemo(() => {
     const showErrorToast = (error: unknown) =>
@@ -24,10 +24,10 @@ export function useToast(): ToastActions {
         setToast({
           message,
           action: {
-            label: t('actions.undo'),
+            label: i18next.t('actions.undo'),
             onPress: () => undo().catch(showErrorToast),
           },
         }),
     };
-  }, [setToast, t]);
+  }, [setToast]);
 }

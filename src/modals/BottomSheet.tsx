@@ -117,7 +117,7 @@ export function BottomSheet({
               className={mergeClassNames(
                 'w-full max-w-xl shrink self-center rounded-t-sheet bg-white',
                 isTall && 'flex-1',
-                isTablet && 'rounded-b-sheet pb-1',
+                isTablet && 'max-w-2xl rounded-b-sheet pb-1',
                 isPhoneInLandscape && 'max-w-3xl',
                 isHeaderHidden && 'pt-2',
               )}

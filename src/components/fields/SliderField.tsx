@@ -50,7 +50,7 @@ export function SliderField({
         <Text className="font-medium">{label}</Text>
         <Text className="font-bold">{valueText}</Text>
       </View>
-      <View className="-mx-3 flex-row items-center">
+      <View className="-mx-3 -mt-1.5 flex-row items-center">
         <IconButton
           icon={Minus}
           label={t('actions.decrease', {label})}

@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {useIsTablet} from '@/hooks/useIsTablet';
 
 interface ActionPanelProps {
@@ -14,13 +15,15 @@ export function ActionPanel({
   aside,
   children,
 }: PropsWithChildren<ActionPanelProps>) {
-  const sideWidthClassName = useIsTablet() ? 'w-[42%]' : 'w-72';
+  const sideClassName = mergeClassNames(
+    'my-1 me-3 justify-end gap-3 overflow-hidden rounded-sheet p-3',
+    useIsTablet() ? 'mt-3 w-[42%]' : 'w-72',
+    Boolean(aside) && 'bg-page',
+  );
   return (
     <View
       className={
-        isAtSide
-          ? `mb-1 me-3 mt-3 justify-end gap-3 overflow-hidden rounded-sheet border border-divider bg-page p-3 ${sideWidthClassName}`
-          : 'max-h-[60%] border-t border-divider'
+        isAtSide ? sideClassName : 'max-h-[60%] border-t border-divider'
       }>
       {isAtSide && aside ? (
         <View className="flex-1 overflow-hidden">{aside}</View>

@@ -10,6 +10,9 @@ import {ActionPanel} from './ActionPanel';
 import type {AppBarProps} from './AppBar';
 import {AppBar} from './AppBar';
 
+/** An iPhone in landscape has no status bar. */
+const MIN_TOP_INSET = 6;
+
 interface ScreenLayoutProps extends Partial<AppBarProps> {
   /** Replaces the standard app bar. */
   header?: ReactNode;
@@ -49,7 +52,7 @@ export function ScreenLayout({
     <View
       className={mergeClassNames('flex-1 bg-white', className)}
       style={{
-        paddingTop: top,
+        paddingTop: Math.max(top, MIN_TOP_INSET),
         paddingBottom: bottom,
         // The same on both sides, because a right-to-left layout swaps them.
         paddingHorizontal: Math.max(left, right),

@@ -1,4 +1,8 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {colors} from '@/constants/theme';
 
 import {CheckRow} from './CheckRow';
 
@@ -21,6 +25,11 @@ export function CheckAllRow({
     <CheckRow
       role="checkbox"
       label={t('all')}
+      leading={
+        <View className="w-8 items-center">
+          <ListChecks size={22} color={colors.ink} />
+        </View>
+      }
       isChecked={isChecked}
       onPress={() => onChange(!isChecked)}
     />

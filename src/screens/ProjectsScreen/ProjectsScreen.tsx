@@ -30,7 +30,9 @@ export function ProjectsScreen() {
         />
       }
       footer={
-        searchQuery === null && <ProjectsFooter hasProjects={hasProjects} />
+        searchQuery === null && (
+          <ProjectsFooter isListEmpty={projectsQuery.data?.length === 0} />
+        )
       }>
       <QueryView
         query={projectsQuery}

@@ -31,11 +31,7 @@ export function SchemaEditorScreen({route}: ScreenProps<'SchemaEditor'>) {
     <ScreenLayout
       title={t('title')}
       subtitle={query.data?.layer.name}
-      aside={
-        query.data?.fields.length ? (
-          <FormPreview fields={query.data.fields} />
-        ) : null
-      }
+      aside={<FormPreview fields={query.data?.fields ?? []} />}
       footer={
         query.data?.layer.isLocked === false && (
           <Button

@@ -1,8 +1,10 @@
+import Globe from 'lucide-react-native/icons/globe';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {Notice} from '@/components/feedback/Notice';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import type {ServerAddressValues} from '@/components/fields/ServerAddressFields';
 import {
   getEnteredLogin,
@@ -24,7 +26,7 @@ export function AddressStep({
 }: {
   onConnected: (server: MapServer) => void;
 }) {
-  const {t} = useTranslation(['baseMaps', 'common']);
+  const {t} = useTranslation(['baseMaps', 'layers', 'common']);
   const {http} = useRuntime().services;
   const {handleSubmit, formState} = useFormContext<ServerAddressValues>();
   const connection = useTask(
@@ -40,6 +42,14 @@ export function AddressStep({
   return (
     <ScreenLayout
       title={t('server.title')}
+      aside={
+        <SummaryCard
+          isAside
+          icon={Globe}
+          title={t('layers:kinds.wms')}
+          details={[t('layers:addServerHint')]}
+        />
+      }
       footer={
         <>
           {connection.isPending && (

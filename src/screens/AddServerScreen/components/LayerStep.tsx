@@ -1,6 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useMutation} from '@tanstack/react-query';
+import Globe from 'lucide-react-native/icons/globe';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {NoMatches} from '@/components/feedback/NoMatches';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {SearchField} from '@/components/fields/SearchField';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useLeaveScreen} from '@/hooks/useLeaveScreen';
@@ -55,6 +57,14 @@ export function LayerStep({projectId, server, onChangeServer}: LayerStepProps) {
         />
       }
       isScrollable={false}
+      aside={
+        <SummaryCard
+          isAside
+          icon={Globe}
+          title={server.title}
+          details={[server.host]}
+        />
+      }
       footer={
         <Button
           label={

@@ -87,6 +87,7 @@ export function TableGrid({
   return (
     <Animated.ScrollView
       horizontal
+      persistentScrollbar
       bounces={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
@@ -106,6 +107,7 @@ export function TableGrid({
           data={listedRowIds}
           onEndReached={extendList}
           onEndReachedThreshold={10}
+          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{disabled: true}}
           renderItem={({item: rowId, index}) => (

@@ -55,8 +55,11 @@ export function ImportFlow({projectId, initialDocuments}: ImportFlowProps) {
       <ScreenLayout
         title={t('title')}
         subtitle={fileNames}
+        aside={<SummaryCard {...introduction} isAside />}
         footer={<TaskProgress label={t('reading')} task={opening} />}>
-        <Skeleton className="mx-5 mb-4 mt-2 h-48 rounded-card" />
+        {!isLandscape && (
+          <Skeleton className="mx-5 mb-4 mt-2 h-48 rounded-card" />
+        )}
         <ListSkeleton />
       </ScreenLayout>
     );

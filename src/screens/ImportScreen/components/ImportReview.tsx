@@ -1,3 +1,4 @@
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -5,13 +6,14 @@ import {View} from 'react-native';
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {Notice} from '@/components/feedback/Notice';
+import {SummaryCard} from '@/components/feedback/SummaryCard';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {describeError} from '@/locales/translateMessage';
 
-import {useImportRun} from '../hooks/useImportRun';
 import {useImportPlans} from '../hooks/useImportPlans';
+import {useImportRun} from '../hooks/useImportRun';
 import type {OpenedImport} from '../hooks/useImportSession';
 import {countIncludedLayers} from '../includedLayers';
 import {ImportFailure} from './ImportFailure';
@@ -113,7 +115,16 @@ export function ImportReview({
       }
       isScrollable={false}
       aside={
-        <PreviewMap projectId={projectId} plans={plans} className="flex-1" />
+        askingIndex >= 0 ? (
+          <SummaryCard
+            isAside
+            icon={CircleHelp}
+            tone="warning"
+            title={t('needsAnswer')}
+          />
+        ) : (
+          <PreviewMap projectId={projectId} plans={plans} className="flex-1" />
+        )
       }
       footer={actionArea}>
       <View

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {RefObject} from 'react';
+import type {ReactNode, RefObject} from 'react';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -25,9 +25,11 @@ interface AreaMapProps {
   projectId: string;
   mapRef: RefObject<MapViewRef | null>;
   area: DownloadArea;
+  /** Shown under the top bar. */
+  notice: ReactNode;
 }
 
-export function AreaMap({projectId, mapRef, area}: AreaMapProps) {
+export function AreaMap({projectId, mapRef, area, notice}: AreaMapProps) {
   const {t} = useTranslation(['downloads', 'common']);
   const navigation = useNavigation();
   const {top, bottom, left, right} = useSafeAreaInsets();
@@ -77,7 +79,10 @@ export function AreaMap({projectId, mapRef, area}: AreaMapProps) {
               label={t('common:actions.back')}
               onPress={navigation.goBack}
             />
-            <TopPill text={t('new')} label={t('new')} />
+            <TopPill text={t('new')} label={t('new')} />{' '}
+          </View>
+          <View pointerEvents="none" className="me-16 mt-2 max-w-md flex-1">
+            <View className="absolute inset-x-0">{notice}</View>
           </View>
           <View
             pointerEvents="box-none"

@@ -5,11 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
-import {Notice} from '@/components/feedback/Notice';
 import {listOfflineRegions} from '@/database/offlineRegions';
 import {useRuntime} from '@/hooks/useRuntime';
 import type {RegionGeometry} from '@/models/offlineRegion';
-import {MAX_DOWNLOAD_TILE_COUNT} from '@/tiles/downloads/tileCoverage';
 
 import type {DownloadArea} from '../hooks/useDownloadArea';
 import type {DownloadPlan} from '../hooks/useDownloadPlan';
@@ -47,36 +45,25 @@ export function DownloadFooter({
     onSuccess: () => navigation.goBack(),
   });
 
-  if (estimate?.isTooLarge) {
-    const level = estimate.highestLevel;
-    return (
-      <View className="gap-2 border-t border-divider px-5 pb-3 pt-2">
-        <Notice
-          tone="danger"
-          message={t('errors.tooManyTiles', {
-            limit: MAX_DOWNLOAD_TILE_COUNT,
-            level,
-          })}
-        />
-        <Button
-          variant="secondary"
-          label={t('useLevel', {level})}
-          isDisabled={level < plan.minLevel}
-          onPress={() => plan.setLevel(level)}
-        />
-      </View>
-    );
-  }
   return (
     <View className="gap-2 border-t border-divider px-5 pb-3 pt-2">
-      <EstimateLine estimate={estimate} freeByteCount={plan.freeByteCount} />
-      <Button
-        icon={Download}
-        label={t('download')}
-        isDisabled={!estimate?.tileCount}
-        isBusy={download.isPending}
-        onPress={() => geometry && download.mutate(geometry)}
-      />
+      <EstimateLine plan={plan} />
+      {estimate?.isTooLarge ? (
+        <Button
+          variant="secondary"
+          label={t('useLevel', {level: estimate.highestLevel})}
+          isDisabled={estimate.highestLevel < plan.minLevel}
+          onPress={() => plan.setLevel(estimate.highestLevel)}
+        />
+      ) : (
+        <Button
+          icon={Download}
+          label={t('download')}
+          isDisabled={!estimate?.tileCount}
+          isBusy={download.isPending}
+          onPress={() => geometry && download.mutate(geometry)}
+        />
+      )}
     </View>
   );
 }

@@ -43,21 +43,13 @@ export function DownloadOptions({sources, area, plan}: DownloadOptionsProps) {
       {area.mode === 'corridor' ? (
         <RouteRow corridor={area.corridor} />
       ) : (
-        <Text className="pt-2 text-small text-secondary">
+        <Text className="py-2 text-small text-secondary">
           {area.mode === 'polygon' && cornerCount > 0
             ? t('hints.corners', {count: cornerCount})
             : t(`hints.${area.mode}`)}
         </Text>
       )}
-      <View className="-mx-5 mb-3">
-        <OptionRow
-          label={t('baseMaps:title')}
-          className="min-h-12"
-          options={sources.map(({id, name}) => ({value: id, label: name}))}
-          value={plan.source.id}
-          onChange={plan.selectSource}
-        />
-      </View>
+
       {area.mode === 'corridor' && (
         <CorridorWidthField corridor={area.corridor} />
       )}
@@ -76,6 +68,16 @@ export function DownloadOptions({sources, area, plan}: DownloadOptionsProps) {
         step={1}
         onChange={plan.setLevel}
       />
+      <View className="-mx-5 -mt-1.5">
+        <OptionRow
+          label={t('baseMaps:title')}
+          className="min-h-12"
+          hasDivider={false}
+          options={sources.map(({id, name}) => ({value: id, label: name}))}
+          value={plan.source.id}
+          onChange={plan.selectSource}
+        />
+      </View>
     </View>
   );
 }

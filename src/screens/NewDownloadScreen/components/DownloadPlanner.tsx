@@ -12,6 +12,7 @@ import {useDownloadPlan} from '../hooks/useDownloadPlan';
 import {AreaMap} from './AreaMap';
 import {DownloadFooter} from './DownloadFooter';
 import {DownloadOptions} from './DownloadOptions';
+import {SizeNotice} from './SizeNotice';
 
 interface DownloadPlannerProps {
   projectId: string;
@@ -31,7 +32,12 @@ export function DownloadPlanner({
   return (
     <View
       className={mergeClassNames('flex-1 bg-white', isLandscape && 'flex-row')}>
-      <AreaMap projectId={projectId} mapRef={mapRef} area={area} />
+      <AreaMap
+        projectId={projectId}
+        mapRef={mapRef}
+        area={area}
+        notice={<SizeNotice plan={plan} />}
+      />
       <MapPanel footer={<DownloadFooter area={area} plan={plan} />}>
         <DownloadOptions sources={sources} area={area} plan={plan} />
       </MapPanel>

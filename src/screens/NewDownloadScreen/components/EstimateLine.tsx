@@ -1,39 +1,35 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice} from '@/components/feedback/Notice';
 import {Text} from '@/components/Text';
+import {NO_VALUE} from '@/constants/app';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 
-interface EstimateLineProps {
-  estimate: {tileCount: number; byteCount: number} | null;
-  freeByteCount: number | undefined;
-}
+import type {DownloadPlan} from '../hooks/useDownloadPlan';
 
-export function EstimateLine({estimate, freeByteCount}: EstimateLineProps) {
+/** Always one line high, so that a new estimate does not resize the map. */
+export function EstimateLine({
+  plan: {estimate, freeByteCount},
+}: {
+  plan: DownloadPlan;
+}) {
   const {t} = useTranslation('downloads');
   const {formatByteCount} = useLocaleFormat();
-  const {tileCount = 0, byteCount = 0} = estimate ?? {};
-  const freeSize = formatByteCount(freeByteCount ?? 0);
+  const size = estimate && !estimate.isTooLarge ? estimate : null;
+  const lineProps = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
   return (
-    <>
-      {byteCount > (freeByteCount ?? Infinity) && (
-        <Notice tone="warning" message={t('lowSpace', {size: freeSize})} />
-      )}
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text className="text-small text-secondary">
-          <Text className="font-bold text-small">
-            {t('tileCount', {count: tileCount})}
-          </Text>
-          {estimate &&
-            ` · ${t('estimate', {size: formatByteCount(byteCount)})}`}
+    <View className="flex-row justify-between gap-3">
+      <Text {...lineProps} className="text-small text-secondary">
+        <Text {...lineProps} className="font-bold text-small">
+          {size ? t('tileCount', {count: size.tileCount}) : NO_VALUE}
         </Text>
-        {freeByteCount !== undefined && (
-          <Text className="text-small text-secondary">
-            {t('freeSpace', {size: freeSize})}
-          </Text>
-        )}
-      </View>
-    </>
+        {size && ` · ${t('estimate', {size: formatByteCount(size.byteCount)})}`}
+      </Text>
+      {freeByteCount !== undefined && (
+        <Text {...lineProps} className="shrink text-small text-secondary">
+          {t('freeSpace', {size: formatByteCount(freeByteCount)})}
+        </Text>
+      )}
+    </View>
   );
 }

@@ -11,7 +11,7 @@ export function RouteRow({corridor}: {corridor: Corridor}) {
   const {routeNames, route, selectRoute} = corridor;
   if (routeNames?.length === 0 && !route) {
     return (
-      <Text className="pt-2 text-small text-secondary">
+      <Text className="py-2 text-small text-secondary">
         {t('hints.noRoute')}
       </Text>
     );
@@ -21,6 +21,7 @@ export function RouteRow({corridor}: {corridor: Corridor}) {
       <OptionRow
         label={t('route')}
         className="min-h-12"
+        hasDivider={false}
         options={(routeNames ?? []).map(({id, name, layerName}) => ({
           value: id,
           label: name || t('common:unnamedFeature'),

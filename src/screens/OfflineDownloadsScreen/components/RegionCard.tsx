@@ -17,7 +17,8 @@ import type {ListedRegion} from '../hooks/useListedRegions';
 import {RegionProgressRow} from './RegionProgressRow';
 import {RegionStateBadge} from './RegionStateBadge';
 
-const OUTLINE_STYLE = {color: colors.brand, width: 2, fillOpacity: 0.2};
+const PENDING_STYLE = {color: colors.secondary, width: 2, fillOpacity: 0.1};
+const DONE_STYLE = {color: colors.brand, width: 2, fillOpacity: 0.2};
 
 interface RegionCardProps extends ListedRegion {
   projectId: string;
@@ -37,10 +38,8 @@ export function RegionCard({
     ...useAtomValue(regionUpdatesAtom)[storedRegion.id],
   };
   const {id, geometry, failure} = region;
-  const shapes = useMemo(
-    () => [{id, geometry, style: OUTLINE_STYLE}],
-    [id, geometry],
-  );
+  const style = region.state === 'done' ? DONE_STYLE : PENDING_STYLE;
+  const shapes = useMemo(() => [{id, geometry, style}], [id, geometry, style]);
   const details = `${sourceName} · ${t('level', {level: region.maxZoom})}`;
   return (
     <View

@@ -14,7 +14,9 @@ import {LayerSummaryRow} from '@/components/features/LayerSummaryRow';
 import {Notice} from '@/components/feedback/Notice';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {ScreenLayout} from '@/components/layout/ScreenLayout';
+import {Row} from '@/components/rows/Row';
 import {SectionHeader} from '@/components/rows/SectionHeader';
+import {Text} from '@/components/Text';
 import {projectTable} from '@/database/projects';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
 import {useRuntime} from '@/hooks/useRuntime';
@@ -77,16 +79,13 @@ export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
   const failure = adding.failure ?? comparing.failure;
   const actions = localProject ? (
     <>
+      <Text maxFontSizeMultiplier={1.5} className="text-small text-secondary">
+        {t('open.mergeHint')}
+      </Text>
       <Button
         icon={GitMerge}
         label={t('open.merge')}
         onPress={comparing.mutate}
-      />
-      <Button
-        variant="secondary"
-        icon={Copy}
-        label={t('open.keepBoth')}
-        onPress={() => copying.mutate(undefined, {onError: onReopen})}
       />
     </>
   ) : (
@@ -120,7 +119,7 @@ export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
         )
       }>
       <FlashList
-        data={archive.layers}
+        data={[...archive.layers].reverse()}
         keyExtractor={layer => layer.id}
         renderItem={({item}) => (
           <LayerSummaryRow layer={item} featureCount={item.featureCount} />
@@ -129,12 +128,20 @@ export function ReceivedProject({archive, onReopen}: ReceivedProjectProps) {
           <>
             {!isLandscape && <ProjectSummaryCard archive={archive} />}
             {localProject && (
-              <Notice
-                className="mx-5 mt-2"
-                tone="neutral"
-                title={t('open.exists', {name: localProject.name})}
-                message={`${t('open.merge')}: ${t('open.mergeHint')}\n${t('open.keepBoth')}: ${t('open.keepBothHint')}`}
-              />
+              <>
+                <Notice
+                  className="mx-5 my-2"
+                  tone="warning"
+                  message={t('open.exists', {name: localProject.name})}
+                />
+                <Row
+                  icon={Copy}
+                  label={t('open.keepBoth')}
+                  description={t('open.keepBothHint')}
+                  isDisabled={runningTask !== undefined}
+                  onPress={() => copying.mutate(undefined, {onError: onReopen})}
+                />
+              </>
             )}
             {archive.layers.length > 0 && (
               <SectionHeader title={t('layers:title')} />

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {LAST_BACKUP_SETTING} from '@/archive/createBackup';
 import {Button} from '@/components/buttons/Button';
+import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
@@ -15,9 +16,13 @@ export function BackupStatus() {
   const {t} = useTranslation('archive');
   const navigation = useNavigation();
   const {formatAge} = useLocaleFormat();
-  const {value: lastBackupAt} = useSetting(LAST_BACKUP_SETTING);
+  const {value: lastBackupAt, isLoaded} = useSetting(LAST_BACKUP_SETTING);
   return (
-    <View className="-me-3 -mb-1 -mt-2 flex-row items-center gap-2">
+    <View
+      className={mergeClassNames(
+        '-mb-1 -me-3 -mt-2 flex-row items-center gap-2',
+        isLoaded ? 'opacity-100' : 'opacity-0',
+      )}>
       {lastBackupAt === null ? (
         <ShieldAlert size={20} color={colors.warning} />
       ) : (

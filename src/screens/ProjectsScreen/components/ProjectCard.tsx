@@ -12,11 +12,11 @@ import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import type {ProjectSummary} from '@/database/projects';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
-import {useIsProjectOffline} from '@/hooks/useIsProjectOffline';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {useLocaleFormat} from '@/hooks/useLocaleFormat';
 import {MapThumbnail} from '@/map/MapThumbnail';
 
+import {useIsProjectOffline} from '../hooks/useIsProjectOffline';
 import type {ProjectSharing} from '../hooks/useProjectSharing';
 
 interface ProjectCardProps {

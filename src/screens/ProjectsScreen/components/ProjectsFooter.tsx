@@ -15,7 +15,7 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {ProjectNameSheet} from '../modals/ProjectNameSheet';
 import {BackupStatus} from './BackupStatus';
 
-export function ProjectsFooter({hasProjects}: {hasProjects: boolean}) {
+export function ProjectsFooter({isListEmpty}: {isListEmpty: boolean}) {
   const {t} = useTranslation('projects');
   const navigation = useNavigation();
   const {database} = useRuntime();
@@ -40,7 +40,12 @@ export function ProjectsFooter({hasProjects}: {hasProjects: boolean}) {
   } as const;
   return (
     <>
-      {hasProjects ? (
+      {isListEmpty ? (
+        <>
+          <Button {...newProjectProps} />
+          <Button {...openProps} label={t('openLong')} />
+        </>
+      ) : (
         <>
           <BackupStatus />
           <ButtonRow>
@@ -50,12 +55,7 @@ export function ProjectsFooter({hasProjects}: {hasProjects: boolean}) {
               <Button {...openProps} className="grow" label={t('open')} />
             )}
             <Button {...newProjectProps} className="grow-[4]" />
-          </ButtonRow>
-        </>
-      ) : (
-        <>
-          <Button {...newProjectProps} />
-          <Button {...openProps} label={t('openLong')} />
+          </ButtonRow>{' '}
         </>
       )}
       <ProjectNameSheet

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import {AttributeInput} from '@/components/fields/AttributeInput';
+import {TextField} from '@/components/fields/TextField';
 import {Text} from '@/components/Text';
 import type {AttributeField} from '@/models/attributeSchema';
 import {toDateText} from '@/survey/forms/attributeText';
@@ -15,11 +16,12 @@ function getInitialText(field: AttributeField): string {
 
 /** The fields as the crew will see them. It takes no input. */
 export function FormPreview({fields}: {fields: AttributeField[]}) {
-  const {t} = useTranslation('schema');
+  const {t} = useTranslation(['schema', 'editor']);
   return (
     <ScrollView aria-hidden className="rounded-button bg-white">
       <View pointerEvents="none" className="gap-4 p-4">
         <Text className="font-bold text-small text-brand">{t('preview')}</Text>
+        <TextField label={t('editor:name')} editable={false} />
         {fields.map(field => (
           <AttributeInput
             key={field.key}

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 
-import {isProjectDownloaded} from '@/tiles/downloads/isProjectDownloaded';
+import {isProjectDownloaded} from '@/hooks/tiles/downloads/isProjectDownloaded';
 
-import {useStoredQuery} from './useStoredQuery';
+import {useStoredQuery} from '@/hooks/useStoredQuery';
 
 /** True when downloaded regions cover all of the project's features. */
 export function useIsProjectOffline(projectId: string): boolean {
