@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 
-import {isProjectDownloaded} from '@/hooks/tiles/downloads/isProjectDownloaded';
+import {isProjectDownloaded} from '@/tiles/downloads/isProjectDownloaded';
 
 import {useStoredQuery} from '@/hooks/useStoredQuery';
 
