@@ -27,14 +27,17 @@ export interface TimeSlicer {
 }
 
 /** Use in a loop: `if (slicer.isSliceOver()) await slicer.yieldToEventLoop()`. */
-export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
-  let deadline = Date.now() + TIME_SLICE_MS;
+export function createTimeSlicer(
+  signal?: AbortSignal,
+  sliceMs = TIME_SLICE_MS,
+): TimeSlicer {
+  let deadline = Date.now() + sliceMs;
   return {
     isSliceOver: () => Date.now() >= deadline,
     async yieldToEventLoop() {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       throwIfCancelled(signal);
-      deadline = Date.now() + TIME_SLICE_MS;
+      deadline = Date.now() + sliceMs;
     },
   };
 }

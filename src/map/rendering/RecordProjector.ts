@@ -125,9 +125,9 @@ export class RecordProjector {
     const minY = this.gridClipBox[1];
     const maxX = this.gridClipBox[2];
     const maxY = this.gridClipBox[3];
+    const firstOffset = ringOffset + 1;
     const lastOffset = ringOffset + words[ringOffset] * 2 - 1;
     const ring: Ring = [];
-    let lastIndex = -1;
     let lastX = Infinity;
     let lastY = Infinity;
     // The ring's last segment.
@@ -137,7 +137,7 @@ export class RecordProjector {
     let lastCode = 0;
     let secondLastCode = 0;
     let visibleVertexCount = 0;
-    for (let offset = ringOffset + 1; offset <= lastOffset; offset += 2) {
+    for (let offset = firstOffset; offset <= lastOffset; offset += 2) {
       const x = words[offset];
       const y = words[offset + 1];
       const stepX = x - lastX;
@@ -161,19 +161,26 @@ export class RecordProjector {
         segmentX += stepX;
         segmentY += stepY;
       } else {
-        lastIndex++;
+        if (offset > firstOffset) {
+          ring.push([
+            (lastX - originX) * pointsPerUnit,
+            (lastY - originY) * pointsPerUnit,
+          ]);
+        }
         segmentX = stepX;
         segmentY = stepY;
         secondLastCode = lastCode;
       }
-      ring[lastIndex] = [
-        (x - originX) * pointsPerUnit,
-        (y - originY) * pointsPerUnit,
-      ];
       visibleVertexCount += code === 0 ? 1 : 0;
       lastCode = code;
       lastX = x;
       lastY = y;
+    }
+    if (lastOffset >= firstOffset) {
+      ring.push([
+        (lastX - originX) * pointsPerUnit,
+        (lastY - originY) * pointsPerUnit,
+      ]);
     }
     this.visibleVertexCount += visibleVertexCount;
     return ring;

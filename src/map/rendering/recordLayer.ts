@@ -14,6 +14,8 @@ import type {MapSymbol} from './SymbolPlacer';
 /** Dense layers are drawn without anti-aliasing, which shows at a lower density. */
 const MIN_BITMAP_SCALE = 2;
 const MAX_BITMAP_SIDE_PX = 4096;
+/** Longer than other tasks' slices: gestures need no JavaScript, and on Android each yield waits for the next frame. */
+export const LAYER_SLICE_MS = 30;
 
 export interface RenderContext {
   sql: SqlExecutor;
@@ -66,7 +68,7 @@ export async function recordLayer(
   signal?: AbortSignal,
 ): Promise<LayerPicture> {
   const {sql, painter} = context;
-  const slicer = createTimeSlicer(signal);
+  const slicer = createTimeSlicer(signal, LAYER_SLICE_MS);
   const layer = await prepareLayer(
     sql,
     request,
