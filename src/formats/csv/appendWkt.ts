@@ -1,17 +1,13 @@
-import type {Position} from '@/models/geometry';
-import type {WkbView} from '@/models/wkbView';
+import type {VertexSequence, WkbView} from '@/models/wkbView';
 import {hasEveryHeight, listSequences} from '@/models/wkbView';
 
-import {formatPositions} from '../export/formatPositions';
+import {formatVertices} from '../export/formatVertices';
 import type {TextFile} from '../export/TextFile';
 
-function formatRun(positions: Position[], hasZ: boolean): string {
-  const tuples = hasZ
-    ? positions
-    : positions.map(position =>
-        position.length > 2 ? position.slice(0, 2) : position,
-      );
-  return formatPositions(tuples, ';').replaceAll(',', ' ').replaceAll(';', ',');
+function formatRun(run: VertexSequence, hasZ: boolean): string {
+  return formatVertices(run, ';', hasZ)
+    .replaceAll(',', ' ')
+    .replaceAll(';', ',');
 }
 
 function appendBody(
@@ -25,7 +21,7 @@ function appendBody(
   file.append('(');
   sequences.forEach((sequence, index) => {
     file.append(index > 0 ? `,${ringStart}` : ringStart);
-    file.appendVertices(sequence, positions => formatRun(positions, hasZ), ',');
+    file.appendVertices(sequence, run => formatRun(run, hasZ), ',');
     file.append(ringEnd);
   });
   members.forEach((member, index) => {

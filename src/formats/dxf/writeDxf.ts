@@ -64,9 +64,11 @@ function appendPolyline(
   );
   file.appendVertices(
     sliceSequence(sequence, 0, countVertices(sequence) - (isClosed ? 1 : 0)),
-    positions =>
+    run =>
       vertexStart +
-      positions.map(formatLocation).join(vertexEnd + vertexStart) +
+      readPositions(run)
+        .map(formatLocation)
+        .join(vertexEnd + vertexStart) +
       vertexEnd,
   );
   file.append(`0\nSEQEND\n8\n${layerName}\n`);

@@ -1,7 +1,6 @@
-import type {Position} from '@/models/geometry';
 import type {TimeSlicer} from '@/models/task';
 import type {VertexSequence} from '@/models/wkbView';
-import {countVertices, readPositions, sliceSequence} from '@/models/wkbView';
+import {countVertices, sliceSequence} from '@/models/wkbView';
 
 import type {OutputFile} from './OutputFile';
 import {CHUNK_BYTE_COUNT, encodeUtf8} from './OutputFile';
@@ -9,7 +8,7 @@ import {CHUNK_BYTE_COUNT, encodeUtf8} from './OutputFile';
 const MAX_RUN_VERTEX_COUNT = 1000;
 
 /** Formats consecutive vertices of a sequence. `startIndex` is that of the first in the sequence. */
-type RunFormatter = (positions: Position[], startIndex: number) => string;
+type RunFormatter = (run: VertexSequence, startIndex: number) => string;
 
 /**
  * Collects the text of a batch of features. Vertices are formatted only by `writePending`, a run
@@ -37,8 +36,7 @@ export class TextFile {
     for (let start = 0; start < vertexCount; start += MAX_RUN_VERTEX_COUNT) {
       const run = sliceSequence(sequence, start, start + MAX_RUN_VERTEX_COUNT);
       this.pieces.push(
-        () =>
-          (start > 0 ? separator : '') + formatRun(readPositions(run), start),
+        () => (start > 0 ? separator : '') + formatRun(run, start),
       );
     }
   }

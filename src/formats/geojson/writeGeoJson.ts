@@ -1,4 +1,3 @@
-import type {Position} from '@/models/geometry';
 import type {VertexSequence, WkbView} from '@/models/wkbView';
 
 import type {
@@ -6,14 +5,15 @@ import type {
   ExportFormat,
   ExportLayer,
 } from '../export/ExportFormat';
+import {formatVertices} from '../export/formatVertices';
 import {createNameColumn} from '../export/listColumns';
 import {reportRenamedColumns} from '../export/losses';
 import {orientRings} from '../export/orientRings';
 import type {TextFile} from '../export/TextFile';
 import {UniqueNames} from '../export/UniqueNames';
 
-function formatRun(positions: Position[]): string {
-  return JSON.stringify(positions).slice(1, -1);
+function formatRun(run: VertexSequence): string {
+  return `[${formatVertices(run, '],[')}]`;
 }
 
 function appendList<Item>(

@@ -76,8 +76,10 @@ function appendRoute(
   details: string,
 ): void {
   file.append(`<rte>${details}\n`);
-  file.appendVertices(line, positions =>
-    positions.map(position => formatPoint('rtept', position)).join(''),
+  file.appendVertices(line, run =>
+    readPositions(run)
+      .map(position => formatPoint('rtept', position))
+      .join(''),
   );
   file.append('</rte>\n');
 }
@@ -93,8 +95,8 @@ function appendTrack(
   for (const segment of segments) {
     const firstVertexIndex = vertexCount;
     file.append('<trkseg>\n');
-    file.appendVertices(segment, (positions, startIndex) =>
-      positions
+    file.appendVertices(segment, (run, startIndex) =>
+      readPositions(run)
         .map((position, index) =>
           formatPoint(
             'trkpt',

@@ -1,13 +1,12 @@
-import type {Position} from '@/models/geometry';
 import type {VertexSequence, WkbView} from '@/models/wkbView';
-import {countVertices, listSequences} from '@/models/wkbView';
+import {countVertices, listSequences, readPositions} from '@/models/wkbView';
 
 import type {ExportFeature} from '../export/ExportFormat';
-import {formatPositions} from '../export/formatPositions';
+import {formatVertices} from '../export/formatVertices';
 import type {TextFile} from '../export/TextFile';
 
-function formatCoordinates(positions: Position[]): string {
-  return formatPositions(positions, ' ');
+function formatCoordinates(run: VertexSequence): string {
+  return formatVertices(run, ' ');
 }
 
 function appendShape(
@@ -58,15 +57,15 @@ function appendTracks(
   for (const line of lines) {
     const firstVertexIndex = vertexCount;
     file.append('<gx:Track>');
-    file.appendVertices(line, (positions, startIndex) =>
-      positions
+    file.appendVertices(line, (run, startIndex) =>
+      readPositions(run)
         .map((_, index) =>
           formatWhen(times[firstVertexIndex + startIndex + index]),
         )
         .join(''),
     );
-    file.appendVertices(line, positions =>
-      positions
+    file.appendVertices(line, run =>
+      readPositions(run)
         .map(position => `<gx:coord>${position.join(' ')}</gx:coord>`)
         .join(''),
     );
