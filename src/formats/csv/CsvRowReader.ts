@@ -8,6 +8,8 @@ import type {TextChunkReader} from '../text/TextChunkReader';
 
 // DOS ends a text file with Ctrl-Z.
 const END_OF_FILE_MARK = '\x1a';
+// Parsing a long unfinished row again for each piece would take quadratic time.
+const REPARSE_GROWTH_FACTOR = 1.25;
 
 export function isBlankRow(row: string[]): boolean {
   return row.every(cell => cell === '');
@@ -42,6 +44,7 @@ export class CsvRowReader {
   /** The index of the next row. */
   rowIndex = 0;
   private restText = '';
+  private minParsedLength = 0;
   private heldLineBreak = '';
 
   constructor(
@@ -58,6 +61,10 @@ export class CsvRowReader {
       piece = piece.slice(0, -1);
     }
     const text = this.restText + normalizeLineBreaks(piece);
+    if (!isAtEnd && text.length < this.minParsedLength) {
+      this.restText = text;
+      return [];
+    }
     const {rows, restText, badQuoteIndex} = parseRows(
       text,
       this.delimiter,
@@ -71,6 +78,7 @@ export class CsvRowReader {
     }
     checkRecordSize(restText.length);
     this.restText = restText;
+    this.minParsedLength = restText.length * REPARSE_GROWTH_FACTOR;
     this.rowIndex += rows.length;
     return rows;
   }

@@ -104,6 +104,12 @@ describe('layouts', () => {
     ]);
   });
 
+  it('reads the rows around one that spans many chunks', async () => {
+    const note = 'a\n'.repeat(200_000).trim();
+    const {features} = await importCsv(`lon,lat,note\n1,2,first\n1,2,"${note}"\n1,2,last`);
+    expect(features.map(feature => feature.note)).toEqual(['first', note, 'last']);
+  });
+
   it('skips and reports a row whose SRID is not that of the first', async () => {
     const {summary} = await importCsv(
       'wkt,name\n"SRID=32633;POINT(501234 5812345)",a\n"SRID=32634;POINT(501234 5812345)",b',

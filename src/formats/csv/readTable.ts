@@ -18,12 +18,12 @@ export async function readTable(
   delimiter?: string,
 ): Promise<CsvTable> {
   let text = '';
+  let lineCount = 1;
   // One row of WKT can be longer than a chunk.
-  while (
-    !chunks.isAtEnd &&
-    text.split('\n', MIN_SAMPLE_LINE_COUNT).length < MIN_SAMPLE_LINE_COUNT
-  ) {
-    text += (await chunks.readChunk()).replace(/\r(?!\n|$)/g, '\n');
+  while (!chunks.isAtEnd && lineCount < MIN_SAMPLE_LINE_COUNT) {
+    const chunk = await chunks.readChunk();
+    text += chunk;
+    lineCount += normalizeLineBreaks(chunk).split('\n').length - 1;
     checkRecordSize(text.length);
   }
   return detectTable(normalizeLineBreaks(text), chunks.isAtEnd, delimiter);

@@ -54,6 +54,12 @@ export class FeatureSplitter {
 
   /** Returns the features and top-level objects that `piece` completes. */
   write(piece: string): unknown[] {
+    checkRecordSize(this.rootText.length + this.featureText.length + this.openString.length);
+    // Scanning a long string, such as an embedded photo, again for each piece would take quadratic time.
+    if (this.openString !== '' && !piece.includes('"')) {
+      this.openString += piece;
+      return [];
+    }
     const text = this.openString + piece;
     const items: unknown[] = [];
     const token = /["{}]/g;
@@ -90,9 +96,6 @@ export class FeatureSplitter {
     }
     copyUpTo(scannedIndex);
     this.openString = text.slice(scannedIndex);
-    checkRecordSize(
-      this.rootText.length + this.featureText.length + this.openString.length,
-    );
     return items;
   }
 
