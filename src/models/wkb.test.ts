@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import type {Geometry} from './geometry';
-import {decodeWkb, encodeWkb} from './wkb';
+import {decodeWkb} from './decodeWkb';
+import {encodeWkb} from './wkb';
 
 const RUN_OPTIONS = {seed: 2};
 

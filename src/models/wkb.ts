@@ -15,9 +15,9 @@ export const GEOMETRY_TYPES = [
   'MultiPolygon',
   'GeometryCollection',
 ] as const;
-const DIMENSION_CODE_STEP = 1000;
+export const DIMENSION_CODE_STEP = 1000;
 const HEADER_BYTE_COUNT = 5;
-const COUNT_BYTE_COUNT = 4;
+export const COUNT_BYTE_COUNT = 4;
 
 function listMembers(geometry: Geometry): Geometry[] {
   switch (geometry.type) {
@@ -117,100 +117,6 @@ class WkbStructureWriter {
   }
 }
 
-class WkbReader {
-  private offset = 0;
-  private isLittleEndian = true;
-  private hasZ = false;
-  private positionByteCount = 16;
-
-  constructor(private readonly view: DataView) {}
-
-  readGeometry(): Geometry {
-    const type = this.readHeader();
-    switch (type) {
-      case 'Point':
-        return {type, coordinates: this.readPositions(1)[0]};
-      case 'LineString':
-        return {type, coordinates: this.readPositionArray()};
-      case 'Polygon':
-        return {type, coordinates: this.readRings()};
-      case 'MultiPoint':
-        return {
-          type,
-          coordinates: this.readMembers(() => this.readPositions(1)[0]),
-        };
-      case 'MultiLineString':
-        return {
-          type,
-          coordinates: this.readMembers(() => this.readPositionArray()),
-        };
-      case 'MultiPolygon':
-        return {type, coordinates: this.readMembers(() => this.readRings())};
-      case 'GeometryCollection':
-        return {type, geometries: this.readList(() => this.readGeometry())};
-    }
-  }
-
-  private readHeader(): Geometry['type'] {
-    this.isLittleEndian = this.view.getUint8(this.offset++) === 1;
-    const typeCode = this.readUint32();
-    // 0 is XY, 1 is XYZ, 2 is XYM and 3 is XYZM.
-    const dimensionCode = Math.floor(typeCode / DIMENSION_CODE_STEP);
-    const type = GEOMETRY_TYPES[(typeCode % DIMENSION_CODE_STEP) - 1];
-    if (!type || dimensionCode > 3) {
-      throw new RangeError(`Unsupported WKB type code ${typeCode}`);
-    }
-    this.hasZ = dimensionCode % 2 === 1;
-    this.positionByteCount =
-      16 + (this.hasZ ? 8 : 0) + (dimensionCode >= 2 ? 8 : 0);
-    return type;
-  }
-
-  private readUint32(): number {
-    const value = this.view.getUint32(this.offset, this.isLittleEndian);
-    this.offset += COUNT_BYTE_COUNT;
-    return value;
-  }
-
-  private readList<Item>(readItem: () => Item): Item[] {
-    const items: Item[] = [];
-    for (let count = this.readUint32(); count > 0; count--) {
-      items.push(readItem());
-    }
-    return items;
-  }
-
-  private readMembers<Member>(readMember: () => Member): Member[] {
-    return this.readList(() => {
-      this.readHeader();
-      return readMember();
-    });
-  }
-
-  private readRings(): Position[][] {
-    return this.readList(() => this.readPositionArray());
-  }
-
-  private readPositionArray(): Position[] {
-    return this.readPositions(this.readUint32());
-  }
-
-  private readPositions(count: number): Position[] {
-    const {view, isLittleEndian, hasZ, positionByteCount} = this;
-    const positions: Position[] = [];
-    let {offset} = this;
-    for (let index = 0; index < count; index++) {
-      const x = view.getFloat64(offset, isLittleEndian);
-      const y = view.getFloat64(offset + 8, isLittleEndian);
-      const z = hasZ ? view.getFloat64(offset + 16, isLittleEndian) : null;
-      positions.push(z === null || Number.isNaN(z) ? [x, y] : [x, y, z]);
-      offset += positionByteCount;
-    }
-    this.offset = offset;
-    return positions;
-  }
-}
-
 /** Writes little-endian WKB. If any position has a height, a missing height is written as NaN. */
 export function* encodeWkbInSteps(geometry: Geometry): Steps<Uint8Array> {
   const hasZ = hasHeights(geometry);
@@ -240,9 +146,4 @@ export function* encodeWkbInSteps(geometry: Geometry): Steps<Uint8Array> {
 
 export function encodeWkb(geometry: Geometry): Uint8Array {
   return runSteps(encodeWkbInSteps(geometry));
-}
-
-/** Drops M values and NaN heights. Throws `RangeError` for truncated input or a curve type. */
-export function decodeWkb(bytes: Uint8Array): Geometry {
-  return new WkbReader(createDataView(bytes)).readGeometry();
 }

@@ -1,6 +1,6 @@
 import type {Feature} from '@/models/feature';
 import {createTimeSlicer, mapInSlices} from '@/models/task';
-import {decodeWkb} from '@/models/wkb';
+import {decodeWkb} from '@/models/decodeWkb';
 import type {SqlExecutor, SqlValue} from '@/services/SqliteService';
 
 import {decodeObservations} from './observationsJson';

@@ -106,8 +106,14 @@ describe('layouts', () => {
 
   it('reads the rows around one that spans many chunks', async () => {
     const note = 'a\n'.repeat(200_000).trim();
-    const {features} = await importCsv(`lon,lat,note\n1,2,first\n1,2,"${note}"\n1,2,last`);
-    expect(features.map(feature => feature.note)).toEqual(['first', note, 'last']);
+    const {features} = await importCsv(
+      `lon,lat,note\n1,2,first\n1,2,"${note}"\n1,2,last`,
+    );
+    expect(features.map(feature => feature.note)).toEqual([
+      'first',
+      note,
+      'last',
+    ]);
   });
 
   it('skips and reports a row whose SRID is not that of the first', async () => {

@@ -54,7 +54,9 @@ export class FeatureSplitter {
 
   /** Returns the features and top-level objects that `piece` completes. */
   write(piece: string): unknown[] {
-    checkRecordSize(this.rootText.length + this.featureText.length + this.openString.length);
+    checkRecordSize(
+      this.rootText.length + this.featureText.length + this.openString.length,
+    );
     // Scanning a long string, such as an embedded photo, again for each piece would take quadratic time.
     if (this.openString !== '' && !piece.includes('"')) {
       this.openString += piece;

@@ -1,7 +1,8 @@
 import {createDataView} from '@/models/createDataView';
+import {decodeWkb, decodeWkbInSteps} from '@/models/decodeWkb';
 import type {Geometry, Position} from '@/models/geometry';
 import {listGeometryParts, listPositionArrays} from '@/models/geometry';
-import {decodeWkb} from '@/models/wkb';
+import type {Steps} from '@/models/steps';
 
 const LINE_STRING = 2;
 const POLYGON = 3;
@@ -172,8 +173,8 @@ function readCurvedGeometry(bytes: Uint8Array): {
 }
 
 /** Like `decodeWkb`, and turns the circular arcs that cadastres use into short straight segments. */
-export function decodeCurvedWkb(bytes: Uint8Array): Geometry {
+export function* decodeCurvedWkb(bytes: Uint8Array): Steps<Geometry> {
   return readHeader(bytes).type >= CIRCULAR_STRING
     ? readCurvedGeometry(bytes).geometry
-    : decodeWkb(bytes);
+    : yield* decodeWkbInSteps(bytes);
 }

@@ -1,7 +1,9 @@
 import {findSystemByCode, preloadCatalogue} from '@/geodesy/catalogue';
 import type {AttributeValue, FieldType} from '@/models/attributeSchema';
 import type {CoordinateSystem} from '@/models/coordinateSystem';
-import type {Geometry, GeometryClass} from '@/models/geometry';
+import type {GeometryClass} from '@/models/geometry';
+import type {Steps} from '@/models/steps';
+import {runStepsInSlices} from '@/models/steps';
 import type {SqlExecutor, SqlRow, SqlValue} from '@/services/SqliteService';
 
 import {FieldList} from '../import/FieldList';
@@ -13,11 +15,8 @@ import type {
 } from '../import/ImportSource';
 import {checkFeatureCount} from '../import/limits';
 import {reportDamagedGeometry} from '../import/reportDamagedGeometry';
-import {decodeCurvedWkb} from './decodeCurvedWkb';
+import {decodeGeometryBlob} from './decodeGeometryBlob';
 
-const BLOB_HEADER_BYTE_COUNT = 8;
-const ENVELOPE_BYTE_COUNTS = [0, 32, 48, 48, 64];
-const EMPTY_GEOMETRY_FLAG = 0x10;
 const FIRST_BATCH_ROW_COUNT = 8;
 const MAX_BATCH_ROW_COUNT = 1000;
 const BATCH_BYTE_COUNT = 262_144;
@@ -109,30 +108,6 @@ function readSystem({
   return catalogued ?? identifyDeclaredSystem(definition ?? '');
 }
 
-/** Throws `RangeError` for a damaged blob. */
-function decodeGeometryBlob(blob: SqlValue): Geometry | null {
-  if (blob === null) {
-    return null;
-  }
-  const envelopeByteCount =
-    typeof blob === 'object'
-      ? ENVELOPE_BYTE_COUNTS[(blob[3] >> 1) & 7]
-      : undefined;
-  if (
-    typeof blob !== 'object' ||
-    blob[0] !== 0x47 ||
-    blob[1] !== 0x50 ||
-    envelopeByteCount === undefined
-  ) {
-    throw new RangeError('The value is not a GeoPackage geometry blob');
-  }
-  return blob[3] & EMPTY_GEOMETRY_FLAG
-    ? null
-    : decodeCurvedWkb(
-        blob.subarray(BLOB_HEADER_BYTE_COUNT + envelopeByteCount),
-      );
-}
-
 /** Integers arrive in JavaScript as doubles, so one that a double cannot hold is read as text. */
 function selectExactValue({name}: TableColumn, index: number): string {
   const column = quoteIdentifier(name);
@@ -208,6 +183,23 @@ export async function openGeoPackageReader(
       : (value ?? undefined);
   }
 
+  function* readFeatures(rows: SqlRow[]): Steps<SourceFeature[]> {
+    const features: SourceFeature[] = [];
+    for (const row of rows) {
+      const number = ++readCount;
+      lastKey = row.rowKey;
+      try {
+        const values = columns.map((_, index) => readValue(row, index));
+        const geometry = yield* decodeGeometryBlob(row.geometry);
+        features.push({layerIndex: 0, number, geometry, values});
+      } catch (error) {
+        reportDamagedGeometry(error, reportProblem, number);
+      }
+      yield;
+    }
+    return features;
+  }
+
   return {
     layers: [
       {
@@ -224,28 +216,12 @@ export async function openGeoPackageReader(
     encoding: null,
     async readBatch() {
       const rows = await selectNextRows();
-      const features: SourceFeature[] = [];
-      let byteCount = 1;
-      for (const row of rows) {
-        const number = ++readCount;
-        lastKey = row.rowKey;
-        byteCount +=
-          typeof row.geometry === 'object' ? (row.geometry?.length ?? 0) : 0;
-        try {
-          const values = columns.map((_, index) => readValue(row, index));
-          features.push({
-            layerIndex: 0,
-            number,
-            geometry: decodeGeometryBlob(row.geometry),
-            values,
-          });
-        } catch (error) {
-          reportDamagedGeometry(error, reportProblem, number);
-        }
-        if (slicer.isSliceOver()) {
-          await slicer.yieldToEventLoop();
-        }
-      }
+      const features = await runStepsInSlices(readFeatures(rows), slicer);
+      const byteCount = rows.reduce(
+        (total, {geometry}) =>
+          total + (geometry instanceof Uint8Array ? geometry.length : 0),
+        1,
+      );
       const isLast = rows.length < batchRowCount;
       batchRowCount = Math.min(
         MAX_BATCH_ROW_COUNT,
