@@ -6,6 +6,7 @@ import {
   getButton,
   getField,
   getText,
+  isolatedTest,
   loadSampleProject,
   openApp,
   openProject,
@@ -156,4 +157,33 @@ test('a WMS layer is found by search and drawn on the map', async ({page}) => {
   await expect
     .poll(() => measureMapPixels(page, isParcelLine))
     .toBeGreaterThan(0.003);
+});
+
+isolatedTest(
+  'a screen download follows the map when it is resized',
+  async ({page}) => {
+    await loadSampleProject(page);
+    await openProject(page, 'North ridge line');
+    await openNewDownload(page);
+    const tileCount = getText(page, /^\d+ tiles$/);
+    const phoneText = await tileCount.innerText();
+
+    await page.setViewportSize({width: 1180, height: 820});
+    await expect(tileCount).not.toHaveText(phoneText);
+  },
+);
+
+test('Back from a server’s layers returns to its typed address', async ({
+  page,
+}) => {
+  const address = new URL('/maps/wms', page.url()).href;
+  await createProject(page, 'Plot A');
+  await getButton(page, 'Layers').click();
+  await getButton(page, 'Add layer').click();
+  await getButton(page, 'Add server').click();
+  await getField(page, 'WMS or WMTS address').fill(address);
+  await getButton(page, 'Show layers').click();
+  await getField(page, 'Search layers').waitFor();
+  await getButton(page, 'Back').click();
+  await expect(getField(page, 'WMS or WMTS address')).toHaveValue(address);
 });

@@ -11,6 +11,7 @@ import {
   test,
 } from './support/app';
 import {openArchive, openOtherPhone, shareProject} from './support/archive';
+import {writeInputFiles} from './support/import';
 import {addWaypoint, showFeature} from './support/map';
 
 async function renameFeature(
@@ -72,4 +73,11 @@ test('names a file that is not a project or backup', async ({page}) => {
   await expect(
     getText(page, '“notes.txt” is not a Backsight project or backup.'),
   ).toBeVisible();
+});
+
+test('passes a data file that was opened as a project to Import', async ({page}) => {
+  const [path] = await writeInputFiles({'gates.csv': 'name,lon,lat\nGate 1,14.75,50.58'});
+  await openArchive(page, path);
+  await getButton(page, 'Import it as a layer').click();
+  await expect(getText(page, 'Import into which project?')).toBeVisible();
 });

@@ -1,5 +1,6 @@
+import type {FlashListRef} from '@shopify/flash-list';
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {NoMatches} from '@/components/feedback/NoMatches';
@@ -13,8 +14,6 @@ import {BottomSheet} from './BottomSheet';
 import {useActionAfterClose} from './useActionAfterClose';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
-/** How many options a long list shows above the chosen one when it opens. */
-const LEADING_OPTION_COUNT = 2;
 
 interface OptionSheetProps<Value> extends SheetProps {
   title: string;
@@ -34,10 +33,13 @@ export function OptionSheet<Value>({
   const [query, setQuery] = useState('');
   const {closeThenRun, onClosed} = useActionAfterClose(sheetProps.onClose);
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
-  const initialIndex = Math.max(
-    0,
-    options.findIndex(option => option.value === value) - LEADING_OPTION_COUNT,
-  );
+  const listRef = useRef<FlashListRef<Option<Value>>>(null);
+  const showChosenOption = () => {
+    const index = options.findIndex(option => option.value === value);
+    if (query === '' && index > 0) {
+      void listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+    }
+  };
 
   const renderOption = (option: Option<Value>) => (
     <CheckRow
@@ -68,7 +70,8 @@ export function OptionSheet<Value>({
           <FlashList
             // Each search starts at its first match.
             key={query}
-            initialScrollIndex={query === '' ? initialIndex : undefined}
+            ref={listRef}
+            onLoad={showChosenOption}
             maintainVisibleContentPosition={{disabled: true}}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 
 interface ActionAfterClose {
   closeThenRun: (action: () => void) => void;
@@ -9,15 +9,18 @@ interface ActionAfterClose {
 /** Defers an action until its sheet has closed, so the action may open another sheet or a system picker. */
 export function useActionAfterClose(onClose: () => void): ActionAfterClose {
   const pendingActionRef = useRef<(() => void) | null>(null);
+  const runPendingAction = useCallback(() => {
+    const action = pendingActionRef.current;
+    pendingActionRef.current = null;
+    action?.();
+  }, []);
+  // A sheet that is unmounted while it fades never reports that it has closed.
+  useEffect(() => runPendingAction, [runPendingAction]);
   return {
     closeThenRun(action) {
       pendingActionRef.current = action;
       onClose();
     },
-    onClosed() {
-      const action = pendingActionRef.current;
-      pendingActionRef.current = null;
-      action?.();
-    },
+    onClosed: runPendingAction,
   };
 }

@@ -27,46 +27,48 @@ export function SummaryCard({
   isAside = false,
 }: SummaryCardProps) {
   const {background, color} = TONES[tone];
-  const content = (
-    <>
-      <View
-        className="h-14 w-14 items-center justify-center rounded-full"
-        style={{backgroundColor: color}}>
-        <Icon size={28} color={colors.white} />
-      </View>
-      <View className={isAside ? 'gap-0.5' : 'grow basis-44 gap-0.5'}>
-        <Text
-          role="heading"
-          maxFontSizeMultiplier={1.5}
-          className={mergeClassNames(
-            'font-bold text-header',
-            isAside && 'text-center',
-          )}>
-          {title}
-        </Text>
-        {details.map(detail => (
-          <Text
-            key={detail}
-            className={mergeClassNames(
-              'text-small',
-              isAside && 'max-w-sm text-center',
-            )}>
-            {detail}
-          </Text>
-        ))}
-      </View>
-    </>
+  const badge = (
+    <View
+      className="h-12 w-12 items-center justify-center rounded-full"
+      style={{backgroundColor: color}}>
+      <Icon size={26} color={colors.white} />
+    </View>
+  );
+  const heading = (
+    <Text
+      role="heading"
+      maxFontSizeMultiplier={1.5}
+      className={mergeClassNames(
+        'font-bold text-header',
+        isAside ? 'text-center' : 'flex-1',
+      )}>
+      {title}
+    </Text>
+  );
+  const description = details.length > 0 && (
+    <Text
+      className={mergeClassNames(
+        'text-small',
+        isAside && 'max-w-sm text-center',
+      )}>
+      {details.join('\n')}
+    </Text>
   );
   return isAside ? (
     <ScrollView
       className={`rounded-button ${background}`}
       contentContainerClassName="grow items-center justify-center gap-2 p-3">
-      {content}
+      {badge}
+      {heading}
+      {description}
     </ScrollView>
   ) : (
-    <View
-      className={`mx-5 my-2 flex-row flex-wrap items-center gap-x-4 gap-y-2 rounded-card p-4 ${background}`}>
-      {content}
+    <View className={`mx-5 my-2 gap-2.5 rounded-card p-4 ${background}`}>
+      <View className="flex-row items-center gap-3">
+        {badge}
+        {heading}
+      </View>
+      {description}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import {APP_VERSION} from '@/constants/app';
 export function AppIdentity() {
   const {t} = useTranslation(['about', 'common']);
   return (
-    <View className="grow items-center justify-center gap-1 px-3 py-4">
+    <View className="grow items-center justify-center gap-1 px-5 py-4">
       <View className="mb-2 h-20 w-20 items-center justify-center overflow-hidden rounded-sheet bg-brand">
         <BrandMark size={112} />
       </View>

@@ -14,10 +14,10 @@ import type {AttributeValue} from '@/models/attributeSchema';
 import {toDateText} from '@/survey/forms/attributeText';
 import {formatAttributeValue} from '@/survey/forms/formatAttributeValue';
 
+import {MAX_NAME_FONT_SCALE} from '../hooks/useColumns';
 import type {TablePage} from '../hooks/useTableRows';
 import {useTableRow} from '../hooks/useTableRows';
 import type {Column} from '../tableView';
-
 import {PinnedCells} from './PinnedCells';
 
 function getCellValue(row: TableRow, key: string): AttributeValue | undefined {
@@ -67,7 +67,10 @@ export function FeatureRow({
           onPress={openRow}
           className="justify-center pe-2 ps-3 active:bg-page"
           style={{width: nameColumn.width}}>
-          <Text numberOfLines={2} className="font-semibold">
+          <Text
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+            className="font-semibold">
             {name}
           </Text>
         </Pressable>

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
+import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {TaskProgress} from '@/components/feedback/TaskProgress';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
@@ -22,7 +23,8 @@ import type {Layer} from '@/models/layer';
 import type {RowSelection} from '../hooks/useRowSelection';
 import {useSelectionTask} from '../hooks/useSelectionTask';
 import {MoveSheet} from '../modals/MoveSheet';
-import {SelectionAction} from './SelectionAction';
+
+
 
 interface SelectionBarProps {
   layer: Layer;
@@ -83,24 +85,24 @@ export function SelectionBar({layer, layers, selection}: SelectionBarProps) {
         />
       </View>
       <View className="grow flex-row">
-        <SelectionAction
+        <ToolbarButton
           icon={Share}
           label={t('export')}
           onPress={() => task.mutate(exportFeatures)}
         />
         {!layer.isLocked && (
           <>
-            <SelectionAction
+            <ToolbarButton
               icon={FolderInput}
               label={t('move.action')}
               onPress={() => setOpenSheet('move')}
             />
-            <SelectionAction
+            <ToolbarButton
               icon={MoveVertical}
               label={t('poleHeight')}
               onPress={() => task.mutate(correctPoleHeight)}
             />
-            <SelectionAction
+            <ToolbarButton
               icon={Trash}
               color={colors.danger}
               label={t('common:actions.delete')}

@@ -8,6 +8,7 @@ import {
   NOTE_COLUMN_KEY,
 } from '@/database/features/tableQuery';
 import type {AttributeField, FieldType} from '@/models/attributeSchema';
+import {clamp} from '@/models/clamp';
 
 import type {Column} from '../tableView';
 
@@ -24,6 +25,8 @@ const HEADER_CHARACTER_WIDTH = 8;
 /** Padding and the sort arrow. */
 const HEADER_MARGIN = 42;
 const NAME_WIDTH_FRACTION = 0.28;
+/** The name column is pinned, so a wider one would leave no room for the others. */
+export const MAX_NAME_FONT_SCALE = 1.4;
 
 /** The name, the layer's fields, the note and the date of capture. */
 export function useColumns(fields: AttributeField[]): Column[] {
@@ -47,7 +50,11 @@ export function useColumns(fields: AttributeField[]): Column[] {
       {
         ...createColumn(NAME_COLUMN_KEY, t('editor:name'), 'text'),
         width: Math.min(
-          Math.round(windowWidth * NAME_WIDTH_FRACTION),
+          Math.round(
+            windowWidth *
+              NAME_WIDTH_FRACTION *
+              clamp(fontScale, 1, MAX_NAME_FONT_SCALE),
+          ),
           MAX_WIDTH,
         ),
       },

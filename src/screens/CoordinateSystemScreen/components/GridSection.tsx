@@ -38,7 +38,7 @@ export function GridSection({
         <CheckRow
           role="radio"
           label={grid.name}
-          description={grid.code ?? t('custom.title')}
+          description={grid.code ?? grid.definition}
           isChecked={isSelected}
           onPress={() => onSelect(grid)}
         />

@@ -13,7 +13,7 @@ import type {Layer} from '@/models/layer';
 import type {LayerStyle} from '@/models/layerStyle';
 import type {SqlExecutor} from '@/services/SqliteService';
 
-const MAX_SHOWN_FEATURE_COUNT = 12;
+const MAX_SHOWN_FEATURE_COUNT = 100;
 const SURROUNDINGS_M = 40;
 /** Keeps the markers and labels at the edge of the bounds inside the preview. */
 const INSETS = {top: 16, bottom: 0, left: 0, right: 0};

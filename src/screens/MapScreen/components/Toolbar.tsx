@@ -8,12 +8,14 @@ import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {createDrawing} from '@/survey/drawing/drawing';
 
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
 import {useMapState} from '../mapState';
-import {ToolbarButton} from './ToolbarButton';
+
+
 
 export type ToolbarSheetName = 'tools' | 'more';
 

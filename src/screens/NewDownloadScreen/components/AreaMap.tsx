@@ -61,7 +61,8 @@ export function AreaMap({projectId, mapRef, area, notice}: AreaMapProps) {
         onTap={area.onTap}
         onHandleDrag={polygon.moveVertex}
         onHandleDragEnd={polygon.moveVertex}
-        onViewChange={area.readScreenBounds}>
+        onViewChange={area.readScreenBounds}
+        onResize={area.readScreenBounds}>
         <View
           pointerEvents="box-none"
           className="absolute justify-between p-3"

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 
+import {useStoredQuery} from '@/hooks/useStoredQuery';
 import {isProjectDownloaded} from '@/tiles/downloads/isProjectDownloaded';
 
-import {useStoredQuery} from '@/hooks/useStoredQuery';
 
 /** True when downloaded regions cover all of the project's features. */
 export function useIsProjectOffline(projectId: string): boolean {

@@ -9,11 +9,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {colors} from '@/constants/theme';
 import {AlertSheet} from '@/modals/AlertSheet';
 import type {Feature} from '@/models/feature';
 
-import {ToolbarButton} from '../ToolbarButton';
+
+
 
 export interface FeatureActionProps {
   feature: Feature;
