@@ -75,8 +75,12 @@ test('names a file that is not a project or backup', async ({page}) => {
   ).toBeVisible();
 });
 
-test('passes a data file that was opened as a project to Import', async ({page}) => {
-  const [path] = await writeInputFiles({'gates.csv': 'name,lon,lat\nGate 1,14.75,50.58'});
+test('passes a data file that was opened as a project to Import', async ({
+  page,
+}) => {
+  const [path] = await writeInputFiles({
+    'gates.csv': 'name,lon,lat\nGate 1,14.75,50.58',
+  });
   await openArchive(page, path);
   await getButton(page, 'Import it as a layer').click();
   await expect(getText(page, 'Import into which project?')).toBeVisible();

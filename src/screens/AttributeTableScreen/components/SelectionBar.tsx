@@ -24,8 +24,6 @@ import type {RowSelection} from '../hooks/useRowSelection';
 import {useSelectionTask} from '../hooks/useSelectionTask';
 import {MoveSheet} from '../modals/MoveSheet';
 
-
-
 interface SelectionBarProps {
   layer: Layer;
   layers: Layer[];

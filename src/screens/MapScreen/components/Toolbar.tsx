@@ -15,8 +15,6 @@ import {createDrawing} from '@/survey/drawing/drawing';
 import {useCreateWaypoint} from '../hooks/useCreateWaypoint';
 import {useMapState} from '../mapState';
 
-
-
 export type ToolbarSheetName = 'tools' | 'more';
 
 interface ToolbarProps {

@@ -3,7 +3,6 @@ import {useIsFocused} from '@react-navigation/native';
 import {useStoredQuery} from '@/hooks/useStoredQuery';
 import {isProjectDownloaded} from '@/tiles/downloads/isProjectDownloaded';
 
-
 /** True when downloaded regions cover all of the project's features. */
 export function useIsProjectOffline(projectId: string): boolean {
   const {data} = useStoredQuery({

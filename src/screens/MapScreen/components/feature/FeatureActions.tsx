@@ -14,9 +14,6 @@ import {colors} from '@/constants/theme';
 import {AlertSheet} from '@/modals/AlertSheet';
 import type {Feature} from '@/models/feature';
 
-
-
-
 export interface FeatureActionProps {
   feature: Feature;
   isLocked: boolean;
