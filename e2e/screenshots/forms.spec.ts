@@ -27,8 +27,16 @@ test('editor', async ({page, capture}) => {
   await pressButtons(page, 'Done', 'Photo 1 of 1');
   await capture('photo');
   await pressButtons(page, 'Annotate');
+  await getChoice(page, 'Yellow').click();
+  await getChoice(page, 'Text').click();
+  await page.getByRole('img', {name: 'Photo to draw on'}).click();
+  await getField(page, 'Text').fill('Cracked');
+  await pressButtons(page, 'Add');
   await capture('annotate');
-  await pressButtons(page, 'Back', 'Back');
+  await pressButtons(page, 'Save');
+  await getChoice(page, 'Original').waitFor();
+  await capture('photo-annotated');
+  await pressButtons(page, 'Back');
   await getField(page, 'Crossarms').fill('3');
   await updatePhone(page, {isDiskFull: true});
   await pressButtons(page, 'Save');

@@ -51,12 +51,18 @@ test('corrections', async ({page, capture}) => {
   await openGnssTab(page, 'NTRIP');
   await capture('ntrip-empty');
   await pressButtons(page, 'Add a profile');
+  await pressButtons(page, 'Connect');
+  await capture('ntrip-invalid');
   await getField(page, 'Host').fill('127.0.0.1');
   await getField(page, 'Port').fill(String(casterPort));
   await getField(page, 'Username').fill(user);
   await getField(page, 'Password').fill('mistyped');
   await capture('ntrip-profile');
+  await updatePhone(page, {isOffline: true});
   await pressButtons(page, 'Browse mountpoints');
+  await capture('mountpoints-offline');
+  await updatePhone(page, {isOffline: false});
+  await pressButtons(page, 'Try again');
   await getButton(page, 'VRS_MSM').waitFor();
   await capture('mountpoints');
   await pressButtons(page, 'VRS_MSM', 'Connect');

@@ -1,14 +1,16 @@
 import {
   createProject,
+  getButton,
   loadSampleProject,
   openProject,
   updatePhone,
 } from '../support/app';
 import {getChoice} from '../support/forms';
 import {openGnssTab} from '../support/gnss';
-import {showFeature} from '../support/map';
+import {openTool, showFeature} from '../support/map';
 import {updateSurvey} from '../support/stakeout';
 import {closeSheet, pressButtons, test} from './support/capture';
+import {interceptStorage} from './support/interceptStorage';
 
 test.beforeEach(({page}) =>
   updatePhone(page, {
@@ -52,4 +54,20 @@ test('guidance without a position or a compass', async ({page, capture}) => {
   await updateSurvey(page, {isCompassMissing: true});
   await getChoice(page, 'AR camera').click();
   await capture('ar');
+});
+
+test('slow and failing storage', async ({page, capture}) => {
+  const storage = await interceptStorage(page);
+  await loadSampleProject(page);
+  await openProject(page, 'North ridge line');
+  storage.hold(/FROM stakedPoints/);
+  await openTool(page, 'Stakeout');
+  await capture('stakeout-loading');
+  storage.release();
+  await pressButtons(page, 'Back');
+  await showFeature(page, 'P-043');
+  storage.fail(/FROM schemas/);
+  await pressButtons(page, 'Edit');
+  await getButton(page, 'Try again').waitFor();
+  await capture('editor-error');
 });

@@ -1,5 +1,7 @@
 import {View} from 'react-native';
 
+import {useIsNarrow} from '@/hooks/useIsNarrow';
+
 import {Text} from './Text';
 
 interface ReadoutProps {
@@ -10,6 +12,7 @@ interface ReadoutProps {
 
 /** A measured figure under its name. */
 export function Readout({label, value, className}: ReadoutProps) {
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessible
@@ -23,7 +26,9 @@ export function Readout({label, value, className}: ReadoutProps) {
       </Text>
       <Text
         maxFontSizeMultiplier={1.4}
-        className="font-bold text-readout"
+        className={
+          isNarrow ? 'font-bold text-header' : 'font-bold text-readout'
+        }
         numberOfLines={1}
         adjustsFontSizeToFit>
         {value}

@@ -27,8 +27,8 @@ export function ToolbarButton({
       aria-label={label}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'min-h-14 min-w-12 shrink grow items-center justify-end gap-1 rounded-input px-0.5 py-1 active:opacity-60',
-        isCapture && 'min-h-[92px] min-w-16',
+        'min-h-12 min-w-12 shrink grow items-center justify-end gap-1 rounded-input p-0.5 active:opacity-60',
+        isCapture && 'min-w-16',
       )}>
       <View
         className={mergeClassNames(

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {useToast} from '@/hooks/useToast';
 import type {Feature} from '@/models/feature';
 
 import type {EditorData} from '../hooks/useEditorData';
@@ -18,7 +19,12 @@ export function EditorFooter({data: {isNew, layer}, state}: EditorFooterProps) {
   const {t} = useTranslation(['editor', 'common']);
   const navigation = useNavigation();
 
+  const {showToast} = useToast();
   const {projectId} = layer;
+  const confirmAndGoBack = ({name}: Feature) => {
+    showToast(t('saved', {name: name || t('common:unnamedFeature')}));
+    navigation.goBack();
+  };
 
   // The next form has no position yet: the surveyor is still standing at the saved one.
   const openNextForm = ({name, layerId, kind, icon, color}: Feature) => {
@@ -50,7 +56,7 @@ export function EditorFooter({data: {isNew, layer}, state}: EditorFooterProps) {
         className="grow basis-32"
         label={t('common:actions.save')}
         isBusy={state.isSaving}
-        onPress={() => state.save(navigation.goBack)}
+        onPress={() => state.save(confirmAndGoBack)}
       />
     </ButtonRow>
   );

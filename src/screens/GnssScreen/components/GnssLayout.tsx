@@ -33,7 +33,7 @@ export function GnssLayout({
         {children}
         {!isLandscape && summary}
       </ScrollView>
-      <View className={isLandscape ? 'w-[44%] max-w-md' : undefined}>
+      <View className={isLandscape ? 'w-[44%] min-w-80 max-w-md' : undefined}>
         {isLandscape && (
           <ScrollView keyboardShouldPersistTaps="handled">
             {statusPanel}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
 import {colors} from '@/constants/theme';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 import {useIsShortWindow} from '@/hooks/useIsShortWindow';
 import type {Constellation, Satellite} from '@/models/fix';
 
@@ -19,6 +20,7 @@ interface SignalBarsProps {
 export function SignalBars({constellation, satellites}: SignalBarsProps) {
   const {color} = CONSTELLATION_STYLES[constellation];
   const isShortWindow = useIsShortWindow();
+  const isNarrow = useIsNarrow();
   const usedCount = satellites.filter(({used}) => used).length;
   const label = `${constellation} ${usedCount}/${satellites.length}`;
   return (
@@ -37,7 +39,10 @@ export function SignalBars({constellation, satellites}: SignalBarsProps) {
           .map(({prn, snr, used}) => (
             <View
               key={prn}
-              className="min-h-1 w-2.5 shrink rounded-[3px] border-[1.5px]"
+              className={mergeClassNames(
+                'min-h-1 shrink rounded-[3px] border-[1.5px]',
+                isNarrow ? 'w-1.5' : 'w-2.5',
+              )}
               style={{
                 height: `${Math.min((snr ?? 0) / FULL_SCALE_DB_HZ, 1) * 100}%`,
                 borderColor: color,

@@ -3,6 +3,7 @@ import {Pressable, ScrollView, View} from 'react-native';
 
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {Text} from '@/components/Text';
+import {useIsNarrow} from '@/hooks/useIsNarrow';
 
 const TAB_NAMES = ['sky', 'receiver', 'ntrip', 'average', 'log'] as const;
 
@@ -15,11 +16,12 @@ interface TabBarProps {
 
 export function TabBar({value, onChange}: TabBarProps) {
   const {t} = useTranslation('gnss');
+  const isNarrow = useIsNarrow();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="grow px-5">
+      contentContainerClassName={isNarrow ? 'grow px-2' : 'grow px-5'}>
       <View role="tablist" className="grow flex-row border-b border-divider">
         {TAB_NAMES.map(name => (
           <Pressable

@@ -10,6 +10,9 @@ import type {Position} from '@/models/geometry';
 
 import {useMapState} from '../mapState';
 
+/** UTM coordinates leave room for the height beside them; degrees need smaller type. */
+const MAX_FULL_SIZE_LENGTH = 29;
+
 interface CoordinateReadoutProps {
   position: Position;
   /** `ground` is the live ground height above sea level. */
@@ -28,7 +31,8 @@ export function CoordinateReadout({
   const {formatHeight} = useUnits();
   const {label, text} = describePosition(position);
   const hasHeight = position.length > 2;
-  const valueClassName = useIsNarrow() ? 'font-bold text-small' : 'font-bold';
+  const isCrowded = useIsNarrow() || text.length > MAX_FULL_SIZE_LENGTH;
+  const valueClassName = isCrowded ? 'font-bold text-small' : 'font-bold';
   return (
     <View className="px-5">
       <View className="flex-row justify-between gap-3">

@@ -85,7 +85,11 @@ export function MapOverlay() {
           isFollowing={isFollowing}
           onFollowingChange={setIsFollowing}
         />
-        {isFocused && <ToastHost isAtBottom />}
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-y-0 -start-1 end-14">
+          {isFocused && <ToastHost isAtBottom />}
+        </View>
       </View>
     </>
   );

@@ -36,7 +36,10 @@ export function ToolbarPanel() {
   ) : (
     <MapPanel
       footer={
-        <Toolbar className="flex-row px-1 pb-2" onOpenSheet={setOpenSheet} />
+        <Toolbar
+          className="flex-row px-1 pb-2.5 pt-0.5"
+          onOpenSheet={setOpenSheet}
+        />
       }>
       <PositionReadout />
     </MapPanel>

@@ -7,8 +7,8 @@ export const MAX_TILE_FONT_SCALE = 1.4;
 const MAX_SHEET_WIDTH_PT = 576;
 const SHEET_MARGINS_PT = 32;
 const TILE_MARGINS_PT = 16;
-/** The mean width of a letter of a tile's label. */
-const CHARACTER_WIDTH_PT = 7.8;
+/** The mean width of a letter of a tile's label in Cyrillic, the widest alphabet. */
+const CHARACTER_WIDTH_PT = 8.6;
 
 /** Returns how many tiles fit in a row of a sheet without breaking a word of `labels`. */
 export function useTileColumnCount(labels: string[]): number {

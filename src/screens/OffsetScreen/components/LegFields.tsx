@@ -5,7 +5,6 @@ import {View} from 'react-native';
 
 import {LengthField} from '@/components/fields/LengthField';
 import {NumberField} from '@/components/fields/NumberField';
-import {mergeClassNames} from '@/components/mergeClassNames';
 import {useUnits} from '@/hooks/useUnits';
 import {MAX_OFFSET_DISTANCE_M} from '@/survey/offsets/intersections';
 import type {
@@ -21,6 +20,9 @@ import {
 import type {OffsetMethod} from '@/survey/offsets/solveOffset';
 
 import {BaseField} from './BaseField';
+
+/** Two fields share a row unless the screen is narrow. */
+const PAIRED_CLASS_NAME = 'grow basis-40';
 
 interface LegFieldsProps {
   projectId: string;
@@ -40,19 +42,17 @@ export function LegFields({
 }: LegFieldsProps) {
   const {t} = useTranslation('stakeout');
   const {formatLength} = useUnits();
-  // With two bases, each shares a row with its one value, so that the whole form fits on the screen.
-  const columnClassName = method === 'polar' ? undefined : 'flex-1';
+
   const letter = LEG_LETTERS[name];
   return (
-    <View
-      className={mergeClassNames('gap-3', method !== 'polar' && 'flex-row')}>
+    <View className="flex-row flex-wrap gap-3">
       <Controller
         control={control}
         name={`${name}.base`}
         rules={{required: t('offsets.errors.baseRequired')}}
         render={({field, fieldState}) => (
           <BaseField
-            className={columnClassName}
+            className={method === 'polar' ? 'w-full' : PAIRED_CLASS_NAME}
             projectId={projectId}
             label={t('offsets.base', {letter})}
             initialBases={initialBases}
@@ -62,43 +62,41 @@ export function LegFields({
           />
         )}
       />
-      <View className={mergeClassNames('flex-row gap-3', columnClassName)}>
-        {method !== 'bearings' && (
-          <View className="flex-1">
-            <LengthField
-              control={control}
-              name={`${name}.distance`}
-              label={t('offsets.distance', {letter})}
-              minimumM={MIN_OFFSET_DISTANCE_M}
-              maximumM={MAX_OFFSET_DISTANCE_M}
-              errorMessage={t('offsets.errors.distance', {
-                max: formatLength(MAX_OFFSET_DISTANCE_M),
-              })}
+
+      {method !== 'bearings' && (
+        <LengthField
+          className={PAIRED_CLASS_NAME}
+          control={control}
+          name={`${name}.distance`}
+          label={t('offsets.distance', {letter})}
+          minimumM={MIN_OFFSET_DISTANCE_M}
+          maximumM={MAX_OFFSET_DISTANCE_M}
+          errorMessage={t('offsets.errors.distance', {
+            max: formatLength(MAX_OFFSET_DISTANCE_M),
+          })}
+        />
+      )}
+      {method !== 'distances' && (
+        <Controller
+          control={control}
+          name={`${name}.bearing`}
+          rules={{
+            validate: text =>
+              parseBearingDeg(text) !== null || t('offsets.errors.bearing'),
+          }}
+          render={({field, fieldState}) => (
+            <NumberField
+              className={PAIRED_CLASS_NAME}
+              label={t('offsets.bearing', {letter})}
+              unit="°"
+              value={field.value}
+              error={fieldState.error?.message}
+              onChangeText={field.onChange}
+              onBlur={field.onBlur}
             />
-          </View>
-        )}
-        {method !== 'distances' && (
-          <Controller
-            control={control}
-            name={`${name}.bearing`}
-            rules={{
-              validate: text =>
-                parseBearingDeg(text) !== null || t('offsets.errors.bearing'),
-            }}
-            render={({field, fieldState}) => (
-              <NumberField
-                className="flex-1"
-                label={t('offsets.bearing', {letter})}
-                unit="°"
-                value={field.value}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
-              />
-            )}
-          />
-        )}
-      </View>
+          )}
+        />
+      )}
     </View>
   );
 }

@@ -109,7 +109,8 @@ export function LiveGuidance({
           {diagram}
         </View>
       )}
-      <View className={mergeClassNames('flex-1', isLandscape && 'max-w-lg')}>
+      <View
+        className={isLandscape ? 'w-[45%] min-w-[384px] max-w-lg' : 'flex-1'}>
         <ScrollView contentContainerClassName="grow justify-end gap-2 px-5">
           {isLandscape && isTablet && map}
           {status}

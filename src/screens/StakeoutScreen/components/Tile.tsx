@@ -51,7 +51,7 @@ export function Tile({
         maxFontSizeMultiplier={1}
         className={mergeClassNames(
           'mt-auto font-bold',
-          showsPlaceholder ? 'text-caption text-brand' : valueClassName,
+          showsPlaceholder ? 'text-small text-brand' : valueClassName,
         )}>
         {text}
       </Text>

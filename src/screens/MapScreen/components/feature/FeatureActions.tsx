@@ -25,7 +25,7 @@ export function FeatureActions({feature, isLocked}: FeatureActionProps) {
   const [isSettingAlert, setIsSettingAlert] = useState(false);
   const {projectId, id: featureId} = feature;
   return (
-    <View className="-mt-px flex-row border-t border-divider px-1 pb-2 pt-1">
+    <View className="-mt-px flex-row border-t border-divider px-1 pb-2.5 pt-2">
       <ToolbarButton
         label={isLocked ? t('layers:form') : t('common:actions.edit')}
         icon={isLocked ? ClipboardList : Pencil}
