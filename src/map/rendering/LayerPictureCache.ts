@@ -141,7 +141,7 @@ export class LayerPictureCache {
     let hasRecorded = true;
     while (hasRecorded) {
       hasRecorded = false;
-      let symbolCount = 0;
+      const picturesAbove: LayerPicture[] = [];
       // Each pass visits every layer, so none starves while the map keeps moving.
       for (const layerId of [...this.entries.keys()]) {
         const entry = this.entries.get(layerId);
@@ -149,12 +149,14 @@ export class LayerPictureCache {
           await this.recordEntry(
             entry,
             createFrame(this.viewport, MARGIN_PT),
-            symbolCount,
+            picturesAbove,
           );
           hasRecorded = true;
           hasChanged = true;
         }
-        symbolCount += entry?.current?.symbols.length ?? 0;
+        if (entry?.current) {
+ picturesAbove.push(entry.current);
+}
       }
     }
     this.isRefreshing = false;
@@ -166,7 +168,7 @@ export class LayerPictureCache {
   private async recordEntry(
     entry: Entry,
     frame: Frame,
-    symbolCountAbove: number,
+    picturesAbove: LayerPicture[],
   ): Promise<void> {
     const controller = new AbortController();
     this.recording = {entry, controller};
@@ -176,7 +178,7 @@ export class LayerPictureCache {
         this.context,
         entry.request,
         frame,
-        symbolCountAbove,
+        picturesAbove,
         controller.signal,
       );
       if (this.entries.get(entry.request.layer.id) === entry) {

@@ -3,6 +3,7 @@ import type {SkCanvas, SkPicture} from '@shopify/react-native-skia';
 import {createTimeSlicer} from '@/models/task';
 import type {SqlExecutor} from '@/services/SqliteService';
 
+import {chooseBitmapScale} from './chooseBitmapScale';
 import {drawLayerGeometry} from './drawLayerGeometry';
 import type {Frame} from './frame';
 import type {Painter} from './Painter';
@@ -11,9 +12,6 @@ import {prepareLayer} from './prepareLayer';
 import {createScaledSurface, drawImageInRect} from './images';
 import type {MapSymbol} from './SymbolPlacer';
 
-/** Dense layers are drawn without anti-aliasing, which shows at a lower density. */
-const MIN_BITMAP_SCALE = 2;
-const MAX_BITMAP_SIDE_PX = 4096;
 /** Longer than other tasks' slices: gestures need no JavaScript, and on Android each yield waits for the next frame. */
 export const LAYER_SLICE_MS = 30;
 
@@ -29,20 +27,18 @@ export interface LayerPicture {
   picture: SkPicture;
   symbols: MapSymbol[];
   exceedsSymbolLimit: boolean;
+  hasBitmap: boolean;
 }
 
 type DrawLayer = (canvas: SkCanvas) => Promise<void>;
 
 async function drawThroughBitmap(
   canvas: SkCanvas,
-  {painter, pixelRatio}: RenderContext,
+  painter: Painter,
   frame: Frame,
+  scale: number,
   draw: DrawLayer,
 ) {
-  const scale = Math.min(
-    Math.max(pixelRatio, MIN_BITMAP_SCALE),
-    MAX_BITMAP_SIDE_PX / Math.max(frame.width, frame.height),
-  );
   const surface = createScaledSurface(painter.skia, frame, scale);
   try {
     await draw(surface.getCanvas());
@@ -64,17 +60,17 @@ export async function recordLayer(
   context: RenderContext,
   request: LayerRequest,
   frame: Frame,
-  symbolCountAbove: number,
+  picturesAbove: LayerPicture[],
   signal?: AbortSignal,
 ): Promise<LayerPicture> {
-  const {sql, painter} = context;
+  const {sql, painter, pixelRatio} = context;
   const slicer = createTimeSlicer(signal, LAYER_SLICE_MS);
   const layer = await prepareLayer(
     sql,
     request,
     frame,
     slicer,
-    symbolCountAbove,
+    picturesAbove.reduce((count, {symbols}) => count + symbols.length, 0),
   );
   const {symbols, exceedsSymbolLimit, isDense} = layer;
   // Shaping text is slow, and drawing a scene cannot yield.
@@ -88,14 +84,19 @@ export async function recordLayer(
   }
   const draw: DrawLayer = canvas =>
     drawLayerGeometry({canvas, painter, slicer}, layer);
+  const bitmapScale = chooseBitmapScale(
+    frame,
+    pixelRatio,
+    picturesAbove.filter(picture => picture.hasBitmap).length,
+  );
   const recording = painter.beginRecording();
   try {
     await (isDense
-      ? drawThroughBitmap(recording.canvas, context, frame, draw)
+      ? drawThroughBitmap(recording.canvas, painter, frame, bitmapScale, draw)
       : draw(recording.canvas));
   } catch (error) {
     recording.finish().dispose();
     throw error;
   }
-  return {frame, symbols, exceedsSymbolLimit, picture: recording.finish()};
+  return {frame, symbols, exceedsSymbolLimit, hasBitmap: isDense, picture: recording.finish()};
 }

@@ -43,11 +43,9 @@ export async function renderMapImage(
   try {
     tileCache.setVisibleTiles(listSceneTiles(scene, viewport, 0));
     const frame = createFrame(viewport, 0);
-    let symbolCount = 0;
     for (const request of listLayerRequests(scene)) {
-      const recorded = await recordLayer(context, request, frame, symbolCount);
+      const recorded = await recordLayer(context, request, frame, [...pictures.values()]);
       pictures.set(request.layer.id, recorded);
-      symbolCount += recorded.symbols.length;
     }
     const hasPendingTiles = !(await waitForTiles(tileCache));
     const canvas = surface.getCanvas();
