@@ -24,6 +24,11 @@ test('leaves an English sentence with an Arabic name unmarked', async () => {
 test('keeps a count with its Arabic noun after a Latin item', async () => {
   await i18next.changeLanguage('ar');
   expect(markRightToLeft('HDOP 0.6 · 21 قمرًا')).toBe(
-    '\u200fHDOP 0.6 · \u200f21 قمرًا',
+    '\u200fHDOP 0.6، \u200f21 قمرًا',
   );
+});
+
+test('separates Persian numbers with a comma', async () => {
+  await i18next.changeLanguage('fa');
+  expect(markRightToLeft('۱ از ۵ · ۰')).toBe('\u200f۱ از ۵، \u200f۰');
 });

@@ -155,8 +155,8 @@ export class LayerPictureCache {
           hasChanged = true;
         }
         if (entry?.current) {
- picturesAbove.push(entry.current);
-}
+          picturesAbove.push(entry.current);
+        }
       }
     }
     this.isRefreshing = false;

@@ -98,5 +98,11 @@ export async function recordLayer(
     recording.finish().dispose();
     throw error;
   }
-  return {frame, symbols, exceedsSymbolLimit, hasBitmap: isDense, picture: recording.finish()};
+  return {
+    frame,
+    symbols,
+    exceedsSymbolLimit,
+    hasBitmap: isDense,
+    picture: recording.finish(),
+  };
 }

@@ -44,7 +44,9 @@ export async function renderMapImage(
     tileCache.setVisibleTiles(listSceneTiles(scene, viewport, 0));
     const frame = createFrame(viewport, 0);
     for (const request of listLayerRequests(scene)) {
-      const recorded = await recordLayer(context, request, frame, [...pictures.values()]);
+      const recorded = await recordLayer(context, request, frame, [
+        ...pictures.values(),
+      ]);
       pictures.set(request.layer.id, recorded);
     }
     const hasPendingTiles = !(await waitForTiles(tileCache));
