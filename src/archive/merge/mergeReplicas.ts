@@ -22,6 +22,8 @@ export interface ReplicaPair extends Pick<
 > {
   local: Replica;
   incoming: Replica;
+  /** The same for all pairs of a merge, so that "Recently deleted" lists its deletions together. */
+  mergedAt: number;
 }
 
 export interface MergedReplica {
@@ -67,10 +69,11 @@ function mergeDeletion({
   incoming,
   hasLocalWork,
   hasIncomingWork,
+  mergedAt,
 }: ReplicaPair): FieldOutcome {
   const localValue = getDeletedAt(local);
   // The 30 days in "Recently deleted" start now, whatever the other phone's clock said.
-  const incomingValue = getDeletedAt(incoming) === null ? null : Date.now();
+  const incomingValue = getDeletedAt(incoming) === null ? null : mergedAt;
   if ((localValue === null) === (incomingValue === null)) {
     return {value: localValue};
   }
@@ -164,6 +167,6 @@ export function mergeReplicas(
     areValuesEqual(values[field], baseValues[field]),
   )
     ? baseEntity
-    : {...codec.joinFields(baseEntity, values), updatedAt: Date.now()};
+    : {...codec.joinFields(baseEntity, values), updatedAt: pair.mergedAt};
   return {replica: {entity, tombstone: null, versions}, conflicts};
 }

@@ -31,6 +31,7 @@ export async function visitMergePages(
 ): Promise<void> {
   await findMergeCandidates(archive, localDatabasePath, projectId);
   const candidateCount = await countMergeCandidates(archive);
+  const mergedAt = Date.now();
   let cursor = 0;
   for (const table of REPLICATED_TABLES) {
     let candidates = await listMergeCandidates(archive, table, cursor);
@@ -49,6 +50,7 @@ export async function visitMergePages(
         table,
         candidates.map((candidate, index) => ({
           ...candidate,
+          mergedAt,
           local: localReplicas[index],
           incoming: incomingReplicas[index],
         })),

@@ -3,24 +3,25 @@ import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 
-import {RETENTION_DAY_COUNT} from '@/database/recentlyDeleted';
 import {Button} from '@/components/buttons/Button';
 import {Row} from '@/components/rows/Row';
-import {editFeaturesInBulk} from '@/database/features/editFeaturesInBulk';
-import {layerTable} from '@/database/layers';
 import type {DeletedItem} from '@/database/recentlyDeleted';
+import {
+  restoreDeletedItem,
+  RETENTION_DAY_COUNT,
+} from '@/database/recentlyDeleted';
 import {useStoredMutation} from '@/hooks/useStoredMutation';
 import {useToast} from '@/hooks/useToast';
 
 export function DeletedItemRow({item}: {item: DeletedItem}) {
   const {t} = useTranslation(['archive', 'common']);
   const {showToast} = useToast();
-  const name = item.name || t('common:unnamedFeature');
+  const name =
+    item.featureCount > 1
+      ? t('common:featureCount', {count: item.featureCount})
+      : item.name || t('common:unnamedFeature');
   const restoration = useStoredMutation(
-    transaction =>
-      item.type === 'layer'
-        ? layerTable.restore(transaction, item.id)
-        : editFeaturesInBulk(transaction, [item.id], {deletedAt: null}),
+    transaction => restoreDeletedItem(transaction, item),
     () => showToast(t('deleted.restored', {name})),
   );
   const remainingDayCount = Math.max(
