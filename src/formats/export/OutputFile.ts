@@ -1,7 +1,7 @@
 import type {FileService} from '@/services/FileService';
 
-export const CHUNK_BYTE_COUNT = 256_000;
-const MAX_WRITE_BYTE_COUNT = 4 * CHUNK_BYTE_COUNT;
+const CHUNK_BYTE_COUNT = 1_000_000;
+const MAX_WRITE_BYTE_COUNT = 2 * CHUNK_BYTE_COUNT;
 
 const textEncoder = new TextEncoder();
 
@@ -56,10 +56,10 @@ export class OutputFile {
     for (
       let offset = 0;
       offset < source.writtenByteCount;
-      offset += MAX_WRITE_BYTE_COUNT
+      offset += CHUNK_BYTE_COUNT
     ) {
       await this.write(
-        await this.files.readRange(source.path, offset, MAX_WRITE_BYTE_COUNT),
+        await this.files.readRange(source.path, offset, CHUNK_BYTE_COUNT),
       );
     }
   }

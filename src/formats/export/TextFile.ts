@@ -3,9 +3,11 @@ import type {VertexSequence} from '@/models/wkbView';
 import {countVertices, sliceSequence} from '@/models/wkbView';
 
 import type {OutputFile} from './OutputFile';
-import {CHUNK_BYTE_COUNT, encodeUtf8} from './OutputFile';
+import {encodeUtf8} from './OutputFile';
 
 const MAX_RUN_VERTEX_COUNT = 1000;
+/** About this many characters are formatted between two checks of the time slice. */
+const CHUNK_LENGTH = 128_000;
 
 /** Formats consecutive vertices of a sequence. `startIndex` is that of the first in the sequence. */
 type RunFormatter = (run: VertexSequence, startIndex: number) => string;
@@ -67,7 +69,7 @@ export class TextFile {
     const {pieces} = this;
     const texts: string[] = [];
     let length = 0;
-    while (texts.length < pieces.length && length < CHUNK_BYTE_COUNT) {
+    while (texts.length < pieces.length && length < CHUNK_LENGTH) {
       const piece = pieces[texts.length];
       const text = typeof piece === 'string' ? piece : piece();
       texts.push(text);

@@ -112,7 +112,7 @@ it('rejects when a write fails behind the next batch', async () => {
   const {context, request} = await setUpLayer({
     features: Array.from({length: 1500}, () => ({
       geometry: POINT,
-      note: 'x'.repeat(500),
+      note: 'x'.repeat(2000),
     })),
   });
   const appendFile = () => Promise.reject(new Error('ENOSPC'));
