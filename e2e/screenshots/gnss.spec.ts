@@ -53,6 +53,7 @@ test('corrections', async ({page, capture}) => {
   await pressButtons(page, 'Add a profile');
   await pressButtons(page, 'Connect');
   await capture('ntrip-invalid');
+  await pressButtons(page, 'Back', 'Add a profile');
   await getField(page, 'Host').fill('127.0.0.1');
   await getField(page, 'Port').fill(String(casterPort));
   await getField(page, 'Username').fill(user);

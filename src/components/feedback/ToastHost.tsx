@@ -19,7 +19,7 @@ const hostIdsAtom = atom<string[]>([]);
 
 /**
  * Shows the current toast under the status bar, clear of the main actions and the keyboard, or at the
- * bottom of its parent. The map and each sheet have their own host; only the newest host draws.
+ * bottom of its parent. The map, Stakeout and each sheet have their own host; only the newest host draws.
  */
 export function ToastHost({isAtBottom = false}: {isAtBottom?: boolean}) {
   const [toast, setToast] = useAtom(toastAtom);

@@ -104,7 +104,7 @@ export function StatusCard({receiver}: {receiver: Receiver | null}) {
               {label}
             </Text>
             <Text
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.15}
               className={mergeClassNames(
                 'font-bold text-white',
                 isShortWindow ? 'text-button' : 'text-header',

@@ -7,7 +7,9 @@ import {isOnlineAtom} from '@/atoms/network';
 import {Readout} from '@/components/Readout';
 import {Text} from '@/components/Text';
 import {NO_VALUE} from '@/constants/app';
+import {getCasterFailureKey} from '@/gnss/ntrip/getCasterFailureKey';
 import {useRuntime} from '@/hooks/useRuntime';
+import {translateMessage} from '@/locales/translateMessage';
 import type {NtripProfile} from '@/models/ntripProfile';
 
 import {useCorrectionTraffic} from '../hooks/useCorrectionTraffic';
@@ -33,9 +35,9 @@ export function StreamStatus({profile}: {profile: NtripProfile}) {
       </View>
       {status?.phase === 'waiting' ? (
         <RetryNotice
-          cause={
-            isOnline ? t(`failures.${status.failure}`) : t('ntrip.offline')
-          }
+          cause={translateMessage(
+            getCasterFailureKey(status.failure, isOnline),
+          )}
           retryTimestamp={status.retryTimestamp}
           onRetry={() => gnss.corrections.retryNow()}
         />

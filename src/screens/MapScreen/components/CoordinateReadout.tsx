@@ -10,9 +10,6 @@ import type {Position} from '@/models/geometry';
 
 import {useMapState} from '../mapState';
 
-/** UTM coordinates leave room for the height beside them; degrees need smaller type. */
-const MAX_FULL_SIZE_LENGTH = 29;
-
 interface CoordinateReadoutProps {
   position: Position;
   /** `ground` is the live ground height above sea level. */
@@ -31,7 +28,8 @@ export function CoordinateReadout({
   const {formatHeight} = useUnits();
   const {label, text} = describePosition(position);
   const hasHeight = position.length > 2;
-  const isCrowded = useIsNarrow() || text.length > MAX_FULL_SIZE_LENGTH;
+  // Degrees are longer than grid coordinates, and would push the height onto a second line.
+  const isCrowded = useIsNarrow() || text.includes('°');
   const valueClassName = isCrowded ? 'font-bold text-small' : 'font-bold';
   return (
     <View className="px-5">

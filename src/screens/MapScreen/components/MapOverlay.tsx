@@ -35,6 +35,7 @@ export function MapOverlay() {
   const recording = useAtomValue(trackRecordingAtom);
   const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
+  const hasFloatingReadout = showsToolbar && isLandscape;
   const insets = useMapInsets();
   return (
     <>
@@ -72,7 +73,7 @@ export function MapOverlay() {
           )}
         </View>
         {drawing && <ToolHint drawing={drawing} />}
-        {showsToolbar && isLandscape && (
+        {hasFloatingReadout && (
           <View
             className="absolute bottom-3 end-[76px] w-[360px] max-w-[62%] rounded-card bg-white pt-2"
             style={shadows.floating}>
@@ -87,7 +88,10 @@ export function MapOverlay() {
         />
         <View
           pointerEvents="box-none"
-          className="absolute inset-y-0 -start-1 end-14">
+          className={mergeClassNames(
+            'absolute -start-1 end-14 top-0',
+            hasFloatingReadout ? 'bottom-16' : 'bottom-0',
+          )}>
           {isFocused && <ToastHost isAtBottom />}
         </View>
       </View>

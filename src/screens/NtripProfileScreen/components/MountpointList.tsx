@@ -3,11 +3,14 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {isOnlineAtom} from '@/atoms/network';
 import {NoMatches} from '@/components/feedback/NoMatches';
 import {QueryView} from '@/components/feedback/QueryView';
 import {SearchField} from '@/components/fields/SearchField';
 import {Row} from '@/components/rows/Row';
 import {Text} from '@/components/Text';
+import {LinkError} from '@/gnss/link/LinkError';
+import {getCasterFailureKey} from '@/gnss/ntrip/getCasterFailureKey';
 import type {CasterLogin} from '@/gnss/ntrip/request';
 import type {Mountpoint} from '@/gnss/ntrip/sourcetable';
 import {fetchMountpoints, sortByDistance} from '@/gnss/ntrip/sourcetable';
@@ -15,6 +18,7 @@ import {usePositionSnapshot} from '@/hooks/usePositionSnapshot';
 import {useRuntime} from '@/hooks/useRuntime';
 import {useUnits} from '@/hooks/useUnits';
 import {matchesSearch} from '@/models/matchesSearch';
+import {UserError} from '@/models/UserError';
 
 interface MountpointListProps {
   login: CasterLogin;
@@ -31,14 +35,26 @@ function describeMountpoint(mountpoint: Mountpoint): string {
 /** The caster's sourcetable, nearest mountpoint first. */
 export function MountpointList({login, onSelect}: MountpointListProps) {
   const {t} = useTranslation(['gnss', 'common']);
-  const {tcp} = useRuntime().services;
+  const {services, store} = useRuntime();
   const {formatLength} = useUnits();
   const position = usePositionSnapshot();
   const [query, setQuery] = useState('');
   const mountpointsQuery = useQuery({
     queryKey: ['mountpoints', login.host, login.port],
-    queryFn: async ({signal}) =>
-      sortByDistance(await fetchMountpoints(tcp, login, signal), position),
+    async queryFn({signal}) {
+      try {
+        return sortByDistance(
+          await fetchMountpoints(services.tcp, login, signal),
+          position,
+        );
+      } catch (error) {
+        throw error instanceof LinkError
+          ? new UserError(
+              getCasterFailureKey(error.failure, store.get(isOnlineAtom)),
+            )
+          : error;
+      }
+    },
     gcTime: 0,
   });
   return (

@@ -22,7 +22,7 @@ import type {OffsetMethod} from '@/survey/offsets/solveOffset';
 import {BaseField} from './BaseField';
 
 /** Two fields share a row unless the screen is narrow. */
-const PAIRED_CLASS_NAME = 'grow basis-40';
+const PAIRED_CLASS_NAME = 'grow basis-36';
 
 interface LegFieldsProps {
   projectId: string;

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {SkPoint} from '@shopify/react-native-skia';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {DarkIconButton} from '@/components/buttons/DarkIconButton';
@@ -99,9 +100,15 @@ export function AnnotationEditor({
         }
       />
       {tool === 'text' && (
-        <Text className="absolute inset-x-0 top-0 bg-ink/80 p-2 text-center font-medium text-small text-white">
-          {t('annotate.textHint')}
-        </Text>
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 top-0 bg-ink/80 p-2">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            className="text-center font-medium text-small text-white">
+            {t('annotate.textHint')}
+          </Text>
+        </View>
       )}
       <NameSheet
         isVisible={textCenter !== null}

@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {compassStatusAtom} from '@/atoms/compass';
 import {livePositionAtom} from '@/atoms/livePosition';
+import {ToastHost} from '@/components/feedback/ToastHost';
 import {SquareFrame} from '@/components/layout/SquareFrame';
 import {mergeClassNames} from '@/components/mergeClassNames';
 import {CompassNotice} from '@/components/position/CompassNotice';
@@ -42,6 +44,7 @@ export function LiveGuidance({
 }: LiveGuidanceProps) {
   const isLandscape = useIsLandscape();
   const isTablet = useIsTablet();
+  const isFocused = useIsFocused();
   const position = useAtomValue(livePositionAtom);
   const compassStatus = useAtomValue(compassStatusAtom);
   const {toleranceM} = preferences;
@@ -59,7 +62,6 @@ export function LiveGuidance({
     preferences,
   );
 
-  // The stepper is under the thumb, clear of the toast whose Undo appears at the top.
   const status = <View className="flex-row justify-center">{fixBadge}</View>;
   const readout = (
     <DistanceReadout
@@ -115,7 +117,18 @@ export function LiveGuidance({
           {isLandscape && isTablet && map}
           {status}
           {!isLandscape && readout}
-          {!isLandscape && diagram}
+          {!isLandscape && (
+            <View className="min-h-24 flex-1">
+              {diagram}
+              {isFocused && (
+                <View
+                  pointerEvents="box-none"
+                  className="absolute -inset-x-4 inset-y-0">
+                  <ToastHost isAtBottom />
+                </View>
+              )}
+            </View>
+          )}
           {details}
         </ScrollView>
         <View className="px-5 pb-3 pt-2">{actions}</View>

@@ -35,7 +35,10 @@ export function CurrentConditions({forecast}: {forecast: Forecast}) {
   ];
   return (
     <View className="gap-2">
-      <View className="gap-3 rounded-card bg-brand p-4">
+      <Text className="text-small text-secondary">
+        {t('fetched', {time: formatDateTime(fetchedAt)})}
+      </Text>
+      <View className="gap-3 rounded-card bg-brand px-4 py-3">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <Text
@@ -77,9 +80,6 @@ export function CurrentConditions({forecast}: {forecast: Forecast}) {
           ))}
         </View>
       </View>
-      <Text className="text-small text-secondary">
-        {t('fetched', {time: formatDateTime(fetchedAt)})}
-      </Text>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {toastAtom} from '@/atoms/toast';
 import {Notice} from '@/components/feedback/Notice';
 import {usePositionCapture} from '@/hooks/usePositionCapture';
 import {getLastPath} from '@/survey/drawing/shape';
@@ -14,6 +15,8 @@ import type {DrawingProps} from './ToolPanel';
 export function ToolHint({drawing: {toolName, shape}}: DrawingProps) {
   const {t} = useTranslation('tools');
   const {projectId, walkIntervalAtom} = useMapState();
+  // The map's toast takes the same place.
+  const hasToast = useAtomValue(toastAtom) !== null;
   const isWalking = useAtomValue(walkIntervalAtom) !== null;
   const {blockedReason} = usePositionCapture(projectId);
   const {vertices, isHole} = getLastPath(shape);
@@ -45,7 +48,8 @@ export function ToolHint({drawing: {toolName, shape}}: DrawingProps) {
   const warning = findWarning();
   const message = warning ?? findHint();
   return (
-    message !== null && (
+    message !== null &&
+    !hasToast && (
       <View
         pointerEvents="none"
         className="absolute bottom-[72px] end-[76px] start-3 max-w-sm">
