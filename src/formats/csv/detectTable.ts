@@ -1,3 +1,5 @@
+import type {Steps} from '@/models/steps';
+
 import {estimateCoordinate, isCoordinateText} from './cellText';
 import {DELIMITERS} from './CsvLayout';
 import {isBlankRow, parseRows} from './CsvRowReader';
@@ -42,22 +44,25 @@ function readSampleRows(
 }
 
 /** Takes the first delimiter that finds positions in most of the rows in which any does, preferably with their headings. */
-function detectDelimiter(text: string, isComplete: boolean): string {
+function* detectDelimiter(text: string, isComplete: boolean): Steps<string> {
   // Excel's hint.
   const declared = /^"?sep=(.)"?\n/i.exec(text)?.[1];
   if (declared) {
     return declared;
   }
-  const counts = DELIMITERS.map(delimiter => {
+  const allCounts = [];
+  for (const delimiter of DELIMITERS) {
     const rows = readSampleRows(text, delimiter, isComplete);
     const splitRows = rows.filter(row => row.length > 1);
-    return {
+    allCounts.push({
       delimiter,
       positionCount: splitRows.filter(isPositionRow).length,
       splitCount: splitRows.length,
       hasHeader: splitRows.some(row => listNamedPairs(row).length > 0),
-    };
-  }).filter(
+    });
+    yield;
+  }
+  const counts = allCounts.filter(
     ({delimiter}) =>
       delimiter !== ' ' ||
       !text.split('\n', SAMPLE_ROW_COUNT).some(isGeometryText),
@@ -127,19 +132,21 @@ function findUnnamedHeaderIndex(
 }
 
 /** Finds the table in the first part of a file: its delimiter, its header if any, and where its data starts. */
-export function detectTable(
+export function* detectTable(
   text: string,
   isComplete: boolean,
   chosenDelimiter?: string,
-): CsvTable {
+): Steps<CsvTable> {
   const delimiter = includeSpace(
-    chosenDelimiter ?? detectDelimiter(text, isComplete),
+    chosenDelimiter ?? (yield* detectDelimiter(text, isComplete)),
     text,
   );
   const fileRows = readSampleRows(text, delimiter, isComplete);
   const pairIndex = findPairIndex(fileRows);
+  yield;
   const rows = fileRows.map(row => splitPairCell(row, pairIndex));
   let firstDataIndex = findFirstDataIndex(rows);
+  yield;
   const rowsAbove = firstDataIndex < 0 ? rows : rows.slice(0, firstDataIndex);
   let headerIndex = rowsAbove.findIndex(row => listNamedPairs(row).length > 0);
   if (headerIndex < 0) {

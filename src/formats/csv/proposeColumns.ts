@@ -1,5 +1,6 @@
 import type {HeadingKind} from '../import/columnNames';
 import {
+  createHeadingFinder,
   findHeading,
   listHeadingWords,
   namesOtherQuantity,
@@ -49,10 +50,10 @@ function listQualifiedPairs(headings: string[]): NamedPair[] {
 }
 
 export function listNamedPairs(allHeadings: string[]): NamedPair[] {
-  const headings = blankOtherQuantities(allHeadings);
+  const findIndex = createHeadingFinder(blankOtherQuantities(allHeadings));
   return PAIR_HEADINGS.flatMap(([xKind, yKind, naming]) => {
-    const x = findHeading(headings, xKind);
-    const y = findHeading(headings, yKind);
+    const x = findIndex(xKind);
+    const y = findIndex(yKind);
     return x === null || y === null ? [] : {x, y, naming};
   });
 }

@@ -135,7 +135,7 @@ export async function openCsvReader(
   const encoding = choices.encoding ?? head.unicodeEncoding ?? UTF_8;
   const openChunks = () => new TextChunkReader(files, file, encoding);
   const {layout, system, isSystemFixed} = describeCsv(
-    await readTable(openChunks(), choices.delimiter),
+    await readTable(openChunks(), options.slicer, choices.delimiter),
     choices,
   );
   const {columns} = layout;

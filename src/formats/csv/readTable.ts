@@ -1,3 +1,6 @@
+import {runStepsInSlices} from '@/models/steps';
+import type {TimeSlicer} from '@/models/task';
+import {createTimeSlicer} from '@/models/task';
 import type {FileService} from '@/services/FileService';
 
 import type {InputFile} from '../import/InputFiles';
@@ -15,6 +18,7 @@ const MIN_SAMPLE_LINE_COUNT = 10;
 /** Reads enough of the file to find its table. */
 export async function readTable(
   chunks: TextChunkReader,
+  slicer: TimeSlicer,
   delimiter?: string,
 ): Promise<CsvTable> {
   let text = '';
@@ -26,7 +30,10 @@ export async function readTable(
     lineCount += normalizeLineBreaks(chunk).split('\n').length - 1;
     checkRecordSize(text.length);
   }
-  return detectTable(normalizeLineBreaks(text), chunks.isAtEnd, delimiter);
+  return runStepsInSlices(
+    detectTable(normalizeLineBreaks(text), chunks.isAtEnd, delimiter),
+    slicer,
+  );
 }
 
 /** Tells a point list from the read-me beside it in an archive. */
@@ -35,7 +42,10 @@ export async function hasPositionTable(
   file: InputFile,
 ): Promise<boolean> {
   const encoding = (await readFileHead(files, file)).unicodeEncoding ?? LATIN_1;
-  const table = await readTable(new TextChunkReader(files, file, encoding));
+  const table = await readTable(
+    new TextChunkReader(files, file, encoding),
+    createTimeSlicer(),
+  );
   const {layout} = describeCsv(table, {});
   const positionCount = table.dataRows.filter(
     createCoordinateReader(layout.columns, layout),

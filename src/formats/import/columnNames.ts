@@ -88,14 +88,23 @@ function normalizeHeading(heading: string): string {
     .join('');
 }
 
+/** Like `findHeading`, for several kinds among the same headings. */
+export function createHeadingFinder(
+  headings: string[],
+): (kind: HeadingKind) => number | null {
+  const normalized = headings.map(normalizeHeading);
+  return kind => {
+    const match = HEADINGS[kind]
+      .split(' ')
+      .find(name => normalized.includes(name));
+    return match === undefined ? null : normalized.indexOf(match);
+  };
+}
+
 /** Returns the index of the heading that best names `kind`, or null. */
 export function findHeading(
   headings: string[],
   kind: HeadingKind,
 ): number | null {
-  const normalized = headings.map(normalizeHeading);
-  const match = HEADINGS[kind]
-    .split(' ')
-    .find(name => normalized.includes(name));
-  return match === undefined ? null : normalized.indexOf(match);
+  return createHeadingFinder(headings)(kind);
 }
