@@ -38,6 +38,7 @@ test('table and deleted features', async ({page, capture}) => {
   await pressButtons(page, 'Move');
   await capture('table-move');
   await closeSheet(page);
+  await page.getByRole('checkbox', {name: 'Select P-043'}).click();
   await pressButtons(page, 'Delete', 'Back');
   await openMoreItem(page, 'Recently deleted');
   await getButton(page, 'Undo').waitFor({state: 'hidden'});

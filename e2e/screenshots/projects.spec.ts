@@ -132,6 +132,7 @@ test('sharing and merging', async ({page, browser, capture}) => {
   await renamePole(page, 'P-041a');
   await openArchive(page, editedPath);
   await getButton(page, 'Merge').waitFor();
+  await getText(page, 'P-041a saved').waitFor({state: 'hidden'});
   await capture('received-again');
   await pressButtons(page, 'Merge');
   await page.getByRole('radio', {name: 'P-041 replaced'}).waitFor();

@@ -18,7 +18,8 @@ export function ColorGrid({label, value, onChange}: ColorGridProps) {
     <View
       role="radiogroup"
       aria-label={label ?? t('color')}
-      className="flex-row flex-wrap gap-1.5">
+      // At most six colours to a row, so that a wide screen shows two full rows.
+      className="max-w-sm flex-row flex-wrap gap-1.5">
       {FEATURE_COLORS.map(color => (
         <GridChoice
           key={color}

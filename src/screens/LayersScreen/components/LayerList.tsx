@@ -38,18 +38,23 @@ export function LayerList({projectId, layers}: LayerListProps) {
   const [query, setQuery] = useState('');
   const isSearchable =
     layers.length > MAX_LAYER_COUNT_WITHOUT_SEARCH || query !== '';
+  const searchLayers = (text: string) => {
+    setQuery(text);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  };
+
   const selectedIndex = layers.findIndex(layer => layer.id === itemId);
   const selectedLayer: Layer | undefined = layers[selectedIndex];
 
   return (
     <>
       {isSearchable && (
-        <View className="flex-row items-center gap-1 pe-2 ps-5 pt-1">
+        <View className="flex-row items-center gap-1 pb-2 pe-2 ps-5 pt-1">
           <SearchField
             className="flex-1"
             label={t('baseMaps:server.search')}
             value={query}
-            onChangeText={setQuery}
+            onChangeText={searchLayers}
           />
           <IconButton
             icon={MapIcon}

@@ -37,6 +37,7 @@ export function DeletedItemRow({item}: {item: DeletedItem}) {
         <Button
           variant="text"
           label={t('deleted.restore')}
+          isBusy={restoration.isPending}
           onPress={restoration.mutate}
         />
       }
