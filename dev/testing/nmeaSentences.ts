@@ -2,7 +2,7 @@ import {formatSentence} from '@/gnss/nmea/framing';
 import {NmeaDecoder} from '@/gnss/nmea/NmeaDecoder';
 import type {Fix} from '@/models/fix';
 
-export const NOW = Date.UTC(2027, 0, 10, 12);
+const NOW = Date.UTC(2027, 0, 10, 12);
 
 export function createGga({
   time = '120000.00',

@@ -11,7 +11,7 @@ import {ManualClock} from './ManualClock';
 import {waitUntil} from './waitUntil';
 import {GnssController} from '@/gnss/GnssController';
 
-export const GROUND = {lon: 14.5, lat: 50.5, heightM: 400};
+const GROUND = {lon: 14.5, lat: 50.5, heightM: 400};
 
 export async function startGnss() {
   const context = await createTestContext();
