@@ -19,7 +19,7 @@ export function ColorGrid({label, value, onChange}: ColorGridProps) {
       role="radiogroup"
       aria-label={label ?? t('color')}
       // At most six colours to a row, so that a wide screen shows two full rows.
-      className="max-w-sm flex-row flex-wrap gap-1.5">
+      className="max-w-xs flex-row flex-wrap gap-1.5">
       {FEATURE_COLORS.map(color => (
         <GridChoice
           key={color}
