@@ -52,7 +52,7 @@ export function SatelliteOverview({receiver}: {receiver: Receiver | null}) {
         <View
           className={mergeClassNames(
             'flex-row flex-wrap justify-around gap-x-1 gap-y-2',
-            isSideBySide ? 'flex-1' : 'w-full',
+            isSideBySide ? 'flex-1 gap-x-5' : 'w-full',
           )}
           style={LEFT_TO_RIGHT_STYLE}>
           {groups.map(group => (
