@@ -15,11 +15,8 @@ import {
 } from './support/app';
 import type {MapOffset} from './support/map';
 import {addWaypoint, openMoreItem, tapMap} from './support/map';
-import {
-  chooseDownloadSource,
-  measureMapPixels,
-  openNewDownload,
-} from './support/maps';
+import {measureMapPixels} from './support/mapPixels';
+import {chooseDownloadSource, openNewDownload} from './support/maps';
 
 const CORNERS: MapOffset[] = [
   [-120, -120],
