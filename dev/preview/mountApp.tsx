@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {View} from 'react-native';
 
 import {applyLanguage} from '@/locales/applyLanguage';
+import {stopRuntime} from '@/runtime/runningApp';
 import type {DeviceServices} from '@/services/DeviceServices';
 
 import App from '../../App';
@@ -23,6 +24,8 @@ declare global {
     simulator: Simulator;
     /** Changes the language without leaving the current screen, for the screenshots. */
     switchLanguage(code: string): Promise<void>;
+    /** Starts the app again without a reload, so the tests keep its compiled code. */
+    remountApp(): Promise<void>;
   }
 }
 
@@ -42,7 +45,7 @@ export async function mountApp(root: HTMLElement): Promise<void> {
   const simulator = createSimulator();
   persistPhoneState(simulator);
   window.simulator = simulator;
-  const storage = await connectRemoteStorage(simulator);
+  const {storage, disconnect} = await connectRemoteStorage(simulator);
   await seedDatabase(storage, {
     baseMaps: context => addSampleBaseMaps(context, location.origin),
     sampleProject: loadSampleProject,
@@ -83,6 +86,12 @@ export async function mountApp(root: HTMLElement): Promise<void> {
     );
   }
   renderApp();
+  window.remountApp = async () => {
+    appRoot.unmount();
+    await stopRuntime(services);
+    disconnect();
+    await mountApp(root);
+  };
 
   const panelContainer = window.parent.document.getElementById('panel');
   if (panelContainer) {

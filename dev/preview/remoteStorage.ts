@@ -18,7 +18,9 @@ function getPhoneId(): string {
   return phoneId;
 }
 
-async function connectToServer(phoneId: string): Promise<CallMethod> {
+async function connectToServer(
+  phoneId: string,
+): Promise<{callMethod: CallMethod; disconnect(): void}> {
   const socket = new WebSocket(
     `ws://${location.host}/storage?phone=${phoneId}`,
   );
@@ -35,7 +37,7 @@ async function connectToServer(phoneId: string): Promise<CallMethod> {
     replyHandlers.get(reply.requestId)?.(reply);
     replyHandlers.delete(reply.requestId);
   };
-  return <Result>(method: string, ...parameters: unknown[]) =>
+  const callMethod = <Result>(method: string, ...parameters: unknown[]) =>
     new Promise<Result>((resolve, reject) => {
       const requestId = nextRequestId++;
       replyHandlers.set(requestId, ({result, errorMessage}) =>
@@ -45,14 +47,18 @@ async function connectToServer(phoneId: string): Promise<CallMethod> {
       );
       socket.send(encode({requestId, method, parameters}));
     });
+  return {callMethod, disconnect: () => socket.close()};
 }
 
 /** The preview's files and databases live in the dev server, in the stand-ins that the tests use. */
 export async function connectRemoteStorage({
   phone,
-}: Simulator): Promise<StorageContext['services']> {
+}: Simulator): Promise<{
+  storage: StorageContext['services'];
+  disconnect(): void;
+}> {
   const phoneId = getPhoneId();
-  const callMethod = await connectToServer(phoneId);
+  const {callMethod, disconnect} = await connectToServer(phoneId);
   const forwardMethod =
     (method: string) =>
     <Result>(...parameters: unknown[]) =>
@@ -62,7 +68,7 @@ export async function connectRemoteStorage({
   const syncDiskFull = () => callMethod('setDiskFull', phone.get().isDiskFull);
   await syncDiskFull();
   phone.subscribe(syncDiskFull);
-  return {
+  const storage: StorageContext['services'] = {
     files: {
       documentsDirectory,
       cacheDirectory,
@@ -100,4 +106,5 @@ export async function connectRemoteStorage({
       },
     },
   };
+  return {storage, disconnect};
 }

@@ -7,11 +7,26 @@ export {expect};
 
 function ignoreEvent(): void {}
 
+/** On a running app, this is the equivalent of killing it first. */
 export async function openApp(page: Page): Promise<void> {
   // Playwright intercepts the file chooser only some time after its first listener is added.
   page.off('filechooser', ignoreEvent).on('filechooser', ignoreEvent);
   await page.goto('/?phone');
   await page.getByRole('heading').first().waitFor({timeout: 90_000});
+}
+
+async function remountApp(page: Page): Promise<void> {
+  await page.evaluate(() => window.remountApp());
+  await page.getByRole('heading').first().waitFor();
+}
+
+/** The browser's storage holds the phone's ID, keychain and simulated state. */
+async function replacePhone(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    localStorage.clear();
+    sessionStorage.clear();
+  });
+  await remountApp(page);
 }
 
 /** The test starts on the Projects screen, and fails on an uncaught error. */
@@ -21,7 +36,7 @@ async function runOnPhone(
 ): Promise<void> {
   const uncaughtErrors: Error[] = [];
   page.on('pageerror', error => uncaughtErrors.push(error));
-  await openApp(page);
+  await (page.url() === 'about:blank' ? openApp(page) : replacePhone(page));
   await runTest(page);
   page.removeAllListeners('pageerror');
   expect(uncaughtErrors).toEqual([]);
@@ -32,7 +47,7 @@ export const isolatedTest = baseTest.extend({
   page: ({page}, runTest) => runOnPhone(page, runTest),
 });
 
-/** A new, empty phone in the worker's one page, where the compiled app starts in half the time. */
+/** A new, empty phone in the worker's one page, which keeps the app's compiled code. */
 export const test = baseTest.extend<object, {workerPage: Page}>({
   workerPage: [
     async ({playwright}, runWorker, {project}) => {
@@ -50,14 +65,7 @@ export const test = baseTest.extend<object, {workerPage: Page}>({
     },
     {scope: 'worker'},
   ],
-  async page({workerPage}, runTest) {
-    await runOnPhone(workerPage, runTest);
-    // The browser's storage holds the phone's ID, keychain and simulated state.
-    await workerPage.evaluate(() => {
-      localStorage.clear();
-      sessionStorage.clear();
-    });
-  },
+  page: ({workerPage}, runTest) => runOnPhone(workerPage, runTest),
 });
 
 export function getButton(
@@ -96,7 +104,7 @@ export async function loadSampleProject(page: Page): Promise<void> {
   await page.evaluate(() =>
     localStorage.setItem('pendingSeeds', '["sampleProject"]'),
   );
-  await openApp(page);
+  await remountApp(page);
 }
 
 export async function updatePhone(
