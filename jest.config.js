@@ -20,6 +20,11 @@ const ES_MODULE_PACKAGES = [
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   transform: {
+    // The project's own Babel plugins would double the time that libraries take to compile.
+    'node_modules/.+\\.[cm]?[jt]sx?$': [
+      'babel-jest',
+      {configFile: false, presets: ['module:@react-native/babel-preset']},
+    ],
     '\\.[cm]?[jt]sx?$': 'babel-jest',
     '\\.(otf|png|css)$':
       '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -30,8 +35,10 @@ const sharedConfig = {
 };
 
 module.exports = {
-  maxWorkers: '100%',
+  // The tests spend a fifth of their time waiting for the disk and for sockets.
+  maxWorkers: '150%',
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/dev/testing/TestSequencer.js',
   projects: [
     {
       ...sharedConfig,
