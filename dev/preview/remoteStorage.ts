@@ -51,9 +51,7 @@ async function connectToServer(
 }
 
 /** The preview's files and databases live in the dev server, in the stand-ins that the tests use. */
-export async function connectRemoteStorage({
-  phone,
-}: Simulator): Promise<{
+export async function connectRemoteStorage({phone}: Simulator): Promise<{
   storage: StorageContext['services'];
   disconnect(): void;
 }> {
