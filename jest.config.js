@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@exodus',
@@ -36,7 +38,7 @@ const sharedConfig = {
 
 module.exports = {
   // The tests spend a fifth of their time waiting for the disk and for sockets.
-  maxWorkers: '150%',
+  maxWorkers: availableParallelism() + 1,
   testTimeout: 120_000,
   testSequencer: '<rootDir>/dev/testing/TestSequencer.js',
   projects: [
