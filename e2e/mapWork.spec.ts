@@ -4,6 +4,7 @@ import {
   expect,
   isolatedTest,
   loadSampleProject,
+  openApp,
   openProject,
 } from './support/app';
 import {updateGnss} from './support/gnss';
@@ -59,6 +60,8 @@ isolatedTest.beforeEach(async ({page}) => {
   await page.clock.install();
   // Tiles arrive at times of their own, and each is stored.
   await page.route('**/maps/**', route => route.abort());
+  // The counters take effect at the next page load.
+  await openApp(page);
   await loadSampleProject(page);
   await openProject(page, 'North ridge line');
   await waitForPosition(page);

@@ -5,6 +5,7 @@ import type {
   StorageReply,
   StorageRequest,
 } from '../../../dev/server/storageProtocol';
+import {openApp} from '../../support/app';
 
 interface StorageInterceptor {
   /** Delays the calls whose method or SQL matches, which keeps a loading or progress state on screen. */
@@ -15,7 +16,7 @@ interface StorageInterceptor {
   release(): void;
 }
 
-/** Stands between the preview and its files and databases, from the next page load on. */
+/** Reloads the preview, and stands between it and its files and databases. */
 export async function interceptStorage(
   page: Page,
 ): Promise<StorageInterceptor> {
@@ -38,6 +39,7 @@ export async function interceptStorage(
       }
     });
   });
+  await openApp(page);
   return {
     hold(pattern) {
       rule = {pattern, action: 'hold'};

@@ -8,7 +8,7 @@ const TIMEOUT_MS = 15_000;
 
 /**
  * Returns a function that waits until the app has stopped loading. Tiles arrive over HTTP, and the
- * preview reaches its files and database over a WebSocket, which is seen from the next page load on.
+ * preview reaches its files and database over a WebSocket, which is seen from the app's next start on.
  */
 export function watchActivity(page: Page): () => Promise<void> {
   const pendingRequests = new Set<Request>();
