@@ -231,6 +231,7 @@ test('continues a track after a kill, without the gap', async ({page}) => {
   await walkNorth(page, [1, 2]);
   await getReadout(page, 'Ascent', '20 m').waitFor();
   await restartApp(page);
+  await waitForPosition(page);
   await getButton(page, 'Recording').click();
   await getText(page, '4 points').waitFor();
   await walkNorth(page, [1]);

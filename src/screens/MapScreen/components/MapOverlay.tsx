@@ -66,8 +66,8 @@ export function MapOverlay() {
           <FixBadge projectId={projectId} />
           {showsToolbar && (
             <>
-              <WaypointLayerChip />
               {recording && <TrackChip recording={recording} />}
+              <WaypointLayerChip />
               <MapStatusChips projectId={projectId} />
             </>
           )}
